@@ -1,0 +1,20 @@
+const { transformSync } = require('esbuild');
+
+const MODULE_SYNTAX = /(^|[;}])\s*(import\s*[\w{*'"]|export\s*[\w{*]+[\s,}])/m;
+
+// Converts ES modules to CommonJS for Jest, many times faster than Babel.
+module.exports = {
+  process(source, filename) {
+    if (filename.includes('node_modules') && !MODULE_SYNTAX.test(source)) {
+      return { code: source };
+    }
+    return transformSync(source, {
+      format: 'cjs',
+      loader: 'jsx',
+      jsx: 'automatic',
+      sourcefile: filename,
+      sourcemap: true,
+      supported: { 'dynamic-import': false },
+    });
+  },
+};
