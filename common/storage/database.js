@@ -1,0 +1,176 @@
+import * as v from 'valibot';
+import { createSerialQueue } from '../async';
+import { createEmitter } from '../emitter';
+import { createBlobStore } from './blobStore';
+import { defineCollection, idSchema } from './defineCollection';
+import { openRecordLog } from './recordLog';
+import { createTransaction, isLive } from './transaction';
+
+export const INITIAL_PARTITION_ID = 'initial';
+
+const activePartition = defineCollection({
+  name: 'activePartition',
+  scope: 'device',
+  fields: { partitionId: idSchema },
+});
+
+export const getPartitionDirectory = (partitionId) =>
+  `partitions/${v.parse(idSchema, partitionId)}`;
+
+function getReleasedBlobIds({ collection, previous, next }) {
+  const getBlobIds = (record) => (isLive(record) ? collection.getBlobIds(record) : []);
+  const retainedIds = getBlobIds(next);
+  return getBlobIds(previous).filter((blobId) => !retainedIds.includes(blobId));
+}
+
+/**
+ * The phone's records. Reads are synchronous and from memory; a write is visible only once it is
+ * on disk. Account-scoped collections live in the active partition, one for each account.
+ */
+class Database {
+  /** @type {import('./recordLog').StorageProblem[]} */
+  problems = [];
+  partitionId = INITIAL_PARTITION_ID;
+  logsByScope = {};
+  liveRecordCache = new Map();
+  beforeCommitHooks = [];
+  emitter = createEmitter();
+  enqueue = createSerialQueue();
+
+  constructor({ files, getNow = Date.now }) {
+    this.files = files;
+    this.getNow = getNow;
+    this.blobs = createBlobStore({
+      files,
+      getDirectory: () => `${getPartitionDirectory(this.partitionId)}/blobs`,
+    });
+  }
+
+  async open() {
+    await this.enqueue(async () => {
+      this.logsByScope.device = await this.openLog('device');
+      this.partitionId = this.get(activePartition, 'active')?.partitionId ?? INITIAL_PARTITION_ID;
+      this.activatePartition(await this.openLog(getPartitionDirectory(this.partitionId)));
+    });
+    return this;
+  }
+
+  /** Makes another partition active, now and after a restart. The previous one stays on disk. */
+  switchPartition(partitionId) {
+    return this.enqueue(async () => {
+      const log = await this.openLog(getPartitionDirectory(partitionId));
+      await this.runTransaction((transaction) =>
+        transaction.put(activePartition, { id: 'active', partitionId }),
+      );
+      this.partitionId = partitionId;
+      this.activatePartition(log);
+    });
+  }
+
+  openLog(parentDirectory) {
+    return openRecordLog({
+      files: this.files,
+      directory: `${parentDirectory}/records`,
+      onProblem: (problem) => {
+        this.problems.push(problem);
+        this.emitter.emit({ type: 'problem', problem });
+      },
+    });
+  }
+
+  activatePartition(log) {
+    this.logsByScope.account = log;
+    this.liveRecordCache.clear();
+    this.emitter.emit({ type: 'load' });
+  }
+
+  getTable(collection) {
+    return this.logsByScope[collection.scope].getTable(collection.name);
+  }
+
+  get(collection, id) {
+    const record = this.getTable(collection).get(id);
+    return isLive(record) ? record : null;
+  }
+
+  /** Live records. The array is shared until the collection changes: copy it before sorting. */
+  list(collection) {
+    if (!this.liveRecordCache.has(collection.name)) {
+      this.liveRecordCache.set(collection.name, this.listStored(collection).filter(isLive));
+    }
+    return this.liveRecordCache.get(collection.name);
+  }
+
+  /** All records, tombstones included. */
+  listStored(collection) {
+    return Array.from(this.getTable(collection).values());
+  }
+
+  /**
+   * Listens for `{ type: 'load' }` (every account record may differ), `{ type: 'commit', changes }`
+   * and `{ type: 'problem', problem }`.
+   */
+  subscribe = this.emitter.subscribe;
+
+  /** `hook(transaction)` runs before each commit and may add derived writes to it. */
+  addBeforeCommitHook(hook) {
+    this.beforeCommitHooks.push(hook);
+  }
+
+  /**
+   * Runs the synchronous `stageWrites(transaction)` and stores all of its writes or none.
+   * Resolves to the callback's result. A transaction writes to one scope only.
+   */
+  transact(stageWrites) {
+    return this.enqueue(() => this.runTransaction(stageWrites));
+  }
+
+  put(collection, record) {
+    return this.transact((transaction) => transaction.put(collection, record));
+  }
+
+  update(collection, id, fields) {
+    return this.transact((transaction) => transaction.update(collection, id, fields));
+  }
+
+  remove(collection, id) {
+    return this.transact((transaction) => transaction.remove(collection, id));
+  }
+
+  /** Erases superseded and purged account records from disk. */
+  compact() {
+    return this.enqueue(() => this.logsByScope.account.compact());
+  }
+
+  async runTransaction(stageWrites) {
+    const transaction = createTransaction({
+      getTable: (collection) => this.getTable(collection),
+      now: this.getNow(),
+    });
+    const result = stageWrites(transaction);
+    this.beforeCommitHooks.forEach((hook) => hook(transaction));
+    const changes = transaction.getChanges();
+    if (changes.length > 0) {
+      await this.commitChanges(changes);
+    }
+    return result;
+  }
+
+  async commitChanges(changes) {
+    const { scope } = changes[0].collection;
+    if (changes.some((change) => change.collection.scope !== scope)) {
+      throw new Error(
+        'A transaction cannot write both scope=account and scope=device collections.',
+      );
+    }
+    await this.logsByScope[scope].append(
+      changes.map(({ collection, id, next }) => [collection.name, id, next]),
+    );
+    changes.forEach((change) => this.liveRecordCache.delete(change.collection.name));
+    this.emitter.emit({ type: 'commit', changes });
+    // The commit stands even if a blob cannot be deleted; the file is then only unused space.
+    await Promise.allSettled(changes.flatMap(getReleasedBlobIds).map(this.blobs.remove));
+  }
+}
+
+export const createDatabase = (options) => new Database(options);
