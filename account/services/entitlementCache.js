@@ -1,0 +1,11 @@
+import * as v from 'valibot';
+import { defineCollection } from '../../common/storage/defineCollection';
+
+export const ENTITLEMENT_ID = 'current';
+
+/** The phone's copy of `entitlements/{uid}`, kept so that Premium works with no signal. */
+export const entitlementCache = defineCollection({
+  name: 'entitlementCache',
+  isSynced: false,
+  fields: { premium: v.boolean(), expiresAt: v.number(), trialEndsAt: v.nullish(v.number(), null) },
+});

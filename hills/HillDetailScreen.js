@@ -1,0 +1,139 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from '../common/components/AppText';
+import Button from '../common/components/Button';
+import Card from '../common/components/Card';
+import Chip from '../common/components/Chip';
+import Column from '../common/components/Column';
+import ListRow from '../common/components/ListRow';
+import NotFoundScreen from '../common/components/NotFoundScreen';
+import Row from '../common/components/Row';
+import Screen from '../common/components/Screen';
+import Section from '../common/components/Section';
+import Slot from '../common/components/Slot';
+import StatRow from '../common/components/StatRow';
+import { formatPartialDate } from '../common/format/dates';
+import { joinNames } from '../common/format/text';
+import { formatCompassPoint } from '../common/format/units';
+import { getBearingDeg, getDistanceM } from '../common/geo/distance';
+import useFormatters from '../common/hooks/useFormatters';
+import HillFactsSection from './components/HillFactsSection';
+import HillRow from './components/HillRow';
+import SummitMark from './components/SummitMark';
+import useProgress from './hooks/useProgress';
+import { getHill, getHillList } from './services/hillTable';
+import { findNeighbouringHills } from './services/neighbours';
+
+const SOURCE_LABELS = {
+  gps: 'Recorded',
+  manual: 'Logged by hand',
+  import: 'Imported',
+  watch: 'Recorded on your watch',
+};
+
+function AscentsSection({ ascents, navigation }) {
+  const openAscent = ({ id, walkId }) =>
+    walkId
+      ? navigation.push('WalkDetail', { walkId })
+      : navigation.push('EditAscent', { ascentId: id });
+  return (
+    <Section title="Your ascents">
+      <Card isList>
+        {[...ascents].reverse().map((ascent) => (
+          <ListRow
+            key={ascent.id}
+            title={formatPartialDate(ascent.date)}
+            subtitle={ascent.notes || SOURCE_LABELS[ascent.source]}
+            onPress={() => openAscent(ascent)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function NeighboursSection({ hill, navigation }) {
+  const { formatDistance } = useFormatters();
+  const neighbours = useMemo(() => findNeighbouringHills(hill, { maxCount: 4 }), [hill]);
+  if (neighbours.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Nearby">
+      <Card isList>
+        {neighbours.map((neighbour) => (
+          <HillRow
+            key={neighbour.id}
+            hill={neighbour}
+            detail={`${formatDistance(getDistanceM(hill, neighbour))} ${formatCompassPoint(getBearingDeg(hill, neighbour))}`}
+            onPress={() => navigation.push('HillDetail', { hillId: neighbour.id })}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export default function HillDetailScreen({ route, navigation }) {
+  const { formatHeight } = useFormatters();
+  const progress = useProgress();
+  const hill = getHill(route.params.hillId);
+  if (!hill) {
+    return <NotFoundScreen itemName="hill" />;
+  }
+  const ascents = progress.getHillAscents(hill.id);
+
+  return (
+    <Screen>
+      <Card>
+        <Row gap={12}>
+          <Column fill gap={2}>
+            <AppText variant="title">{hill.name}</AppText>
+            {hill.alternativeNames.length > 0 && (
+              <AppText color="muted">Also {joinNames(hill.alternativeNames)}</AppText>
+            )}
+            <AppText color="muted">{hill.area}</AppText>
+          </Column>
+          <SummitMark size={36} isBagged={ascents.length > 0} />
+        </Row>
+        <StatRow
+          stats={[
+            { label: 'Height', value: formatHeight(hill.heightM) },
+            { label: 'Drop', value: formatHeight(hill.dropM) },
+            { label: 'Grid reference', value: hill.gridRef },
+          ]}
+        />
+      </Card>
+      <Button
+        icon="checkmark-circle"
+        label="Log summit"
+        onPress={() => navigation.push('ManualLog', { hillId: hill.id })}
+      />
+      <Row wrap>
+        <Slot name="hillDetail.actions" hill={hill} />
+      </Row>
+      {ascents.length > 0 && <AscentsSection ascents={ascents} navigation={navigation} />}
+      <Slot name="hillDetail.sections" hill={hill} />
+      <Section title="Lists">
+        {hill.listIds.length === 0 && (
+          <AppText color="muted">This top is on no current list, but you can still log it.</AppText>
+        )}
+        <Row wrap style={styles.chips}>
+          {hill.listIds.map((listId) => (
+            <Chip
+              key={listId}
+              label={getHillList(listId).name}
+              onPress={() => navigation.push('ListDetail', { listId })}
+            />
+          ))}
+        </Row>
+      </Section>
+      <NeighboursSection hill={hill} navigation={navigation} />
+      <HillFactsSection hill={hill} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

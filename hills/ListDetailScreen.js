@@ -1,0 +1,161 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useScreenRequest } from '../bridges/useScreenRequest';
+import { toggleItem } from '../common/arrays';
+import Button from '../common/components/Button';
+import EmptyState from '../common/components/EmptyState';
+import NotFoundScreen from '../common/components/NotFoundScreen';
+import Row from '../common/components/Row';
+import Screen from '../common/components/Screen';
+import ScreenHeader from '../common/components/ScreenHeader';
+import VirtualList from '../common/components/VirtualList';
+import { formatPartialDate } from '../common/format/dates';
+import { formatCount } from '../common/format/text';
+import { getDistanceM } from '../common/geo/distance';
+import useCurrentPosition from '../common/hooks/useCurrentPosition';
+import useDiscardGuard from '../common/hooks/useDiscardGuard';
+import useFormatters from '../common/hooks/useFormatters';
+import AreaHeading from './components/AreaHeading';
+import FollowButton from './components/FollowButton';
+import HillRow from './components/HillRow';
+import ListDetailHeader from './components/ListDetailHeader';
+import useProgress from './hooks/useProgress';
+import { getHillList } from './services/hillTable';
+import { buildListItems, sortListHills } from './services/listItems';
+
+const EMPTY_STATES = {
+  done: {
+    icon: 'footsteps',
+    title: 'None bagged yet',
+    message: 'Open a hill to log it, or tick many at once.',
+  },
+  remaining: {
+    icon: 'trophy',
+    title: 'None left',
+    message: 'You have climbed every hill on this list.',
+  },
+};
+
+const getItemType = (item) => (item.isHeading ? 'heading' : 'hill');
+
+function useListItems({ listId }) {
+  const { listFilter: filter, listOrder: order } = useSelector((state) => state.hills);
+  const progress = useProgress();
+  const { position, locate, isLocating, errorMessage } = useCurrentPosition({
+    showsErrorInline: true,
+  });
+  const isByDistance = order === 'distance';
+
+  const requestPosition = useEffectEvent(locate);
+  useEffect(() => {
+    if (isByDistance) {
+      requestPosition();
+    }
+  }, [isByDistance]);
+
+  const sortedHills = useMemo(
+    () => sortListHills({ listId, order, position }),
+    [listId, order, position],
+  );
+  const items = useMemo(
+    () =>
+      buildListItems({
+        sortedHills,
+        filter,
+        isGrouped: order === 'area',
+        isBagged: progress.isBagged,
+      }),
+    [sortedHills, filter, order, progress],
+  );
+  return {
+    items,
+    filter,
+    origin: isByDistance ? position : null,
+    locationMessage: isByDistance && (isLocating ? 'Finding where you are…' : errorMessage),
+  };
+}
+
+function ListDetail({ list, navigation }) {
+  const progress = useProgress();
+  const { formatDistance } = useFormatters();
+  const { items, filter, origin, locationMessage } = useListItems({ listId: list.id });
+  const requestBulkTick = useScreenRequest({ screenName: 'BulkTick' });
+  const [tickedIds, setTickedIds] = useState(null);
+  const isTicking = tickedIds !== null;
+  useDiscardGuard({ hasChanges: tickedIds?.length > 0 });
+
+  async function logTickedHills() {
+    if (await requestBulkTick({ hillIds: tickedIds })) {
+      setTickedIds(null);
+    }
+  }
+
+  function renderItem({ item }) {
+    if (item.isHeading) {
+      return <AreaHeading area={item} />;
+    }
+    const lastDate = progress.getHillAscents(item.id).at(-1)?.date;
+    const detail = origin
+      ? `${formatDistance(getDistanceM(origin, item))} away`
+      : lastDate && formatPartialDate(lastDate);
+    const actionProps = isTicking
+      ? {
+          isChecked: tickedIds.includes(item.id),
+          onChange: () => setTickedIds((ids) => toggleItem(ids, item.id)),
+        }
+      : { onPress: () => navigation.push('HillDetail', { hillId: item.id }) };
+    return <HillRow hill={item} detail={detail} {...actionProps} />;
+  }
+
+  const tickAllRemaining = () =>
+    setTickedIds(
+      items.filter((item) => !item.isHeading && !progress.isBagged(item.id)).map((hill) => hill.id),
+    );
+
+  const footer = isTicking && (
+    <Row>
+      <Button variant="secondary" label="Cancel" onPress={() => setTickedIds(null)} />
+      <Button
+        grow
+        label={`Log ${formatCount(tickedIds.length, 'hill')}`}
+        disabled={tickedIds.length === 0}
+        onPress={logTickedHills}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen isScrollable={false} footer={footer}>
+      <ScreenHeader title={list.name}>
+        {isTicking ? (
+          <Button variant="link" label="Tick all" onPress={tickAllRemaining} />
+        ) : (
+          <FollowButton list={list} />
+        )}
+      </ScreenHeader>
+      <VirtualList
+        data={items}
+        renderItem={renderItem}
+        getItemType={getItemType}
+        ListHeaderComponent={
+          <ListDetailHeader
+            list={list}
+            isTicking={isTicking}
+            onStartTicking={() => setTickedIds([])}
+            locationMessage={locationMessage}
+          />
+        }
+        ListEmptyComponent={<EmptyState {...EMPTY_STATES[filter]} />}
+      />
+    </Screen>
+  );
+}
+
+export default function ListDetailScreen({ route, navigation }) {
+  const list = getHillList(route.params.listId);
+  return list ? (
+    <ListDetail list={list} navigation={navigation} />
+  ) : (
+    <NotFoundScreen itemName="list" />
+  );
+}

@@ -1,0 +1,198 @@
+import { distance as getEditDistance } from 'fastest-levenshtein';
+import table from '../../assets/hills.json';
+import { toNameKey } from './hillNames';
+import { getHillByRank } from './hillTable';
+
+// The index is one string with a line of "|key|key|" for each hill, best known first, so a search
+// is a few native indexOf scans and there is no index to build at run time.
+const MAX_QUERY_LENGTH = 100;
+const MAX_CORRECTIONS_PER_WORD = 6;
+const MAX_CORRECTED_QUERIES = 24;
+const MAX_EDITS = 3;
+
+let indexes;
+let ranksByName;
+const wordListsByLength = new Map();
+
+const removeSpaces = (text) => text.split(' ').join('');
+
+function createLineIndex(text) {
+  const lineEnds = new Int32Array(table.rows.length);
+  let offset = -1;
+  for (let rank = 0; rank < lineEnds.length; rank += 1) {
+    offset = text.indexOf('\n', offset + 1);
+    lineEnds[rank] = offset < 0 ? text.length : offset;
+  }
+  return { text, lineEnds };
+}
+
+function getIndexes() {
+  indexes ??= {
+    spaced: createLineIndex(table.nameKeys),
+    unspaced: createLineIndex(removeSpaces(table.nameKeys)),
+  };
+  return indexes;
+}
+
+function findRankAtOffset({ lineEnds }, offset) {
+  let low = 0;
+  let high = lineEnds.length - 1;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (lineEnds[middle] < offset) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+function* findRanks(index, pattern) {
+  let offset = index.text.indexOf(pattern);
+  while (offset >= 0) {
+    const rank = findRankAtOffset(index, offset);
+    yield rank;
+    offset = index.text.indexOf(pattern, index.lineEnds[rank]);
+  }
+}
+
+const findRanksByWholeName = (key) => findRanks(getIndexes().unspaced, `|${removeSpaces(key)}|`);
+const findRanksByNamePrefix = (key) => findRanks(getIndexes().unspaced, `|${removeSpaces(key)}`);
+
+function* findRanksByWordPrefixes(key) {
+  const { spaced } = getIndexes();
+  const words = key.split(' ').sort((a, b) => b.length - a.length);
+  for (const rank of findRanks(spaced, words[0])) {
+    const line = spaced.text.slice(spaced.lineEnds[rank - 1] ?? 0, spaced.lineEnds[rank]);
+    if (words.every((word) => line.includes(` ${word}`) || line.includes(`|${word}`))) {
+      yield rank;
+    }
+  }
+}
+
+function getWordsOfLength(length) {
+  if (!wordListsByLength.has(length)) {
+    wordListsByLength.set(length, table.wordsByLength[length]?.split(' ') ?? []);
+  }
+  return wordListsByLength.get(length);
+}
+
+const sortLetters = (word) => [...word].sort().join('');
+
+/** Levenshtein distance, except that two swapped letters count as one edit. */
+function countEdits(typedWord, word) {
+  const editCount = getEditDistance(typedWord, word);
+  return editCount === 2 && sortLetters(typedWord) === sortLetters(word) ? 1 : editCount;
+}
+
+function findCorrections(typedWord) {
+  const corrections = [{ key: typedWord, editCount: 0 }];
+  if (typedWord.length < 3) {
+    return corrections;
+  }
+  const maxEdits = typedWord.length > 5 ? 2 : 1;
+  const firstLetter = typedWord[0];
+  const ending = typedWord.slice(-2);
+  for (
+    let length = typedWord.length - maxEdits;
+    length <= typedWord.length + maxEdits;
+    length += 1
+  ) {
+    // A typo rarely spoils both ends of a word, and this test is far cheaper than the distance.
+    getWordsOfLength(length)
+      .filter((word) => word[0] === firstLetter || word.endsWith(ending))
+      .map((word) => ({ key: word, editCount: countEdits(typedWord, word) }))
+      .filter(({ editCount }) => editCount > 0 && editCount <= maxEdits)
+      .forEach((correction) => corrections.push(correction));
+  }
+  const getFirstUse = ({ key }) => table.nameKeys.indexOf(key);
+  return corrections
+    .map((correction) => ({ ...correction, firstUse: getFirstUse(correction) }))
+    .sort((a, b) => a.editCount - b.editCount || a.firstUse - b.firstUse)
+    .slice(0, MAX_CORRECTIONS_PER_WORD);
+}
+
+/** Spellings of the query that occur in some name, fewest edits first. */
+function listCorrectedQueries(key) {
+  const { unspaced } = getIndexes();
+  let queries = [{ key: '', editCount: 0 }];
+  for (const corrections of key.split(' ').map(findCorrections)) {
+    queries = queries
+      .flatMap((query) =>
+        corrections.map((word) => ({
+          key: `${query.key} ${word.key}`.trim(),
+          editCount: query.editCount + word.editCount,
+        })),
+      )
+      .filter(
+        (query) => query.editCount <= MAX_EDITS && unspaced.text.includes(removeSpaces(query.key)),
+      )
+      .sort((a, b) => a.editCount - b.editCount)
+      .slice(0, MAX_CORRECTED_QUERIES);
+  }
+  return queries.filter((query) => query.editCount > 0);
+}
+
+// A match's score is its rank times its penalty, and the lowest comes first. So a famous hill that
+// nearly matches can lead an obscure one that matches exactly.
+const MATCHERS = [
+  { findMatches: findRanksByWholeName, penalty: 1 },
+  { findMatches: findRanksByNamePrefix, penalty: 12 },
+  { findMatches: findRanksByWordPrefixes, penalty: 30 },
+];
+const PENALTY_PER_EDIT = 40;
+const RANK_OFFSET = 100;
+
+/** Hills whose names match the typed text, forgiving case, accents, spacing and typos. */
+export function searchHills(text, { maxCount = 30, filter } = {}) {
+  const typedKey = toNameKey(text.slice(0, MAX_QUERY_LENGTH));
+  if (!typedKey) {
+    return [];
+  }
+  const scoresByRank = new Map();
+
+  function collectMatches({ key, editCount }) {
+    for (const { findMatches, penalty } of MATCHERS) {
+      let matchCount = 0;
+      for (const rank of findMatches(key)) {
+        if (!filter || filter(getHillByRank(rank))) {
+          const score = (rank + RANK_OFFSET) * penalty * PENALTY_PER_EDIT ** editCount;
+          scoresByRank.set(rank, Math.min(score, scoresByRank.get(rank) ?? Infinity));
+          matchCount += 1;
+        }
+        if (matchCount === maxCount) {
+          break;
+        }
+      }
+    }
+  }
+
+  collectMatches({ key: typedKey, editCount: 0 });
+  if (scoresByRank.size < maxCount) {
+    listCorrectedQueries(typedKey).forEach(collectMatches);
+  }
+  return [...scoresByRank]
+    .sort((a, b) => a[1] - b[1])
+    .slice(0, maxCount)
+    .map(([rank]) => getHillByRank(rank));
+}
+
+// Importing looks up thousands of names, which repays a hash index that typing would not.
+function buildNameIndex() {
+  const index = new Map();
+  getIndexes()
+    .unspaced.text.split('\n')
+    .forEach((line, rank) => {
+      new Set(line.slice(1, -1).split('|')).forEach((key) =>
+        index.set(key, (index.get(key) ?? []).concat(rank)),
+      );
+    });
+  return index;
+}
+
+/** Every hill with exactly this name or alternative name, ignoring case, accents and spacing. */
+export function findHillsByName(name) {
+  ranksByName ??= buildNameIndex();
+  return (ranksByName.get(removeSpaces(toNameKey(name))) ?? []).map(getHillByRank);
+}

@@ -1,0 +1,97 @@
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
+import table from '../../assets/hills.json';
+import { decodeHillRow } from './hillRows';
+import { LIST_DEFINITIONS } from './listDefinitions';
+
+// Rows are decoded and indexes are built on first use, so start-up pays only for what it shows.
+const decodedHills = new Array(table.rows.length);
+const hillsByListId = new Map();
+let ranksByNumber;
+let spatialIndex;
+
+export const HILL_DATA_VERSION = table.sourceVersion;
+export const HILL_COUNT = table.rows.length;
+
+export const HILL_LISTS = LIST_DEFINITIONS.map((list) => ({
+  ...list,
+  hillCount: table.ranksByListId[list.id].length,
+}));
+const listsById = new Map(HILL_LISTS.map((list) => [list.id, list]));
+
+export const getHillList = (listId) => listsById.get(listId) ?? null;
+
+export function getHillByRank(rank) {
+  decodedHills[rank] ??= decodeHillRow(table, rank);
+  return decodedHills[rank];
+}
+
+function buildNumberIndex() {
+  const maxNumber = table.numbers.reduce((max, number) => (number > max ? number : max), 0);
+  const ranks = new Int32Array(maxNumber + 1).fill(-1);
+  for (let rank = 0; rank < HILL_COUNT; rank += 1) {
+    ranks[table.numbers[rank]] = rank;
+  }
+  return ranks;
+}
+
+/** @returns {?import('./hillRows').Hill} */
+export function getHill(hillId) {
+  ranksByNumber ??= buildNumberIndex();
+  const rank = ranksByNumber[Number(hillId)];
+  return rank >= 0 ? getHillByRank(rank) : null;
+}
+
+/** A list's hills, best known first. The array is shared: copy it before sorting. */
+export function getListHills(listId) {
+  if (!hillsByListId.has(listId)) {
+    hillsByListId.set(listId, table.ranksByListId[listId].map(getHillByRank));
+  }
+  return hillsByListId.get(listId);
+}
+
+/** Decodes every row, so keep it off the start-up path. */
+export const getAllHills = () => table.rows.map((row, rank) => getHillByRank(rank));
+
+/** A list's `{ id, lat, lon }` with no row decoded. */
+export function getListPositions(listId) {
+  return table.ranksByListId[listId].map((rank) => ({
+    id: String(table.numbers[rank]),
+    lat: table.latitudes[rank] / table.coordinateScale,
+    lon: table.longitudes[rank] / table.coordinateScale,
+  }));
+}
+
+function getSpatialIndex() {
+  if (!spatialIndex) {
+    spatialIndex = new KDBush(HILL_COUNT, 32);
+    for (let rank = 0; rank < HILL_COUNT; rank += 1) {
+      spatialIndex.add(
+        table.longitudes[rank] / table.coordinateScale,
+        table.latitudes[rank] / table.coordinateScale,
+      );
+    }
+    spatialIndex.finish();
+  }
+  return spatialIndex;
+}
+
+export function findHillsInBox([west, south, east, north]) {
+  return getSpatialIndex().range(west, south, east, north).map(getHillByRank);
+}
+
+/** Hills that pass `filter`, nearest first. */
+export function findNearestHills(
+  point,
+  { maxCount = Infinity, maxDistanceM = Infinity, filter } = {},
+) {
+  const isIncluded = filter && ((rank) => filter(getHillByRank(rank)));
+  return around(
+    getSpatialIndex(),
+    point.lon,
+    point.lat,
+    maxCount,
+    maxDistanceM / 1000,
+    isIncluded,
+  ).map(getHillByRank);
+}

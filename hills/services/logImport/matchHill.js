@@ -1,0 +1,146 @@
+import { removeDuplicates } from '../../../common/arrays';
+import { normalizeText } from '../../../common/format/text';
+import { getDistanceM } from '../../../common/geo/distance';
+import { parseGridReference } from '../../../common/geo/gridReference';
+import { removeQualifiers, splitAlternativeNames, toNameKey } from '../hillNames';
+import { findHillsByName, searchHills } from '../hillSearch';
+import { findNearestHills, getHill } from '../hillTable';
+import { readHeightsM } from './cells';
+
+// Resurveys move heights by a few metres, and sometimes move a summit along its ridge.
+const HEIGHT_LIMITS = { maxError: 15, tieMargin: 2.5 };
+const POSITION_LIMITS = { maxError: 1500, tieMargin: 150 };
+const SAME_SUMMIT_DISTANCE_M = 150;
+const SAME_HILL_DISTANCE_M = 1500;
+
+/** Hills of this name, trying the whole name before looser parts of it. */
+export function findNamesakes(fullName) {
+  const { name, alternativeNames } = splitAlternativeNames(fullName);
+  const bareName = removeQualifiers(name);
+  for (const candidateName of removeDuplicates([name, bareName, ...alternativeNames])) {
+    const hills = findHillsByName(candidateName);
+    if (hills.length > 0) {
+      return hills;
+    }
+  }
+  const parts = bareName.split(/ [-–] |\//);
+  return parts.length > 1
+    ? parts
+        .map(findHillsByName)
+        .reduce((common, hills) => common.filter((hill) => hills.includes(hill)))
+    : [];
+}
+
+export const getHillByNumber = (text = '') => (/^\d+(\.0+)?$/.test(text) ? getHill(text) : null);
+
+/** A misspelt name still agrees, unless it is exactly another hill's name. */
+export function doesNameFitHill(name, hill) {
+  const namesakes = findNamesakes(name);
+  return (
+    namesakes.length > 0 ? namesakes : searchHills(name, { filter: (other) => other === hill })
+  ).includes(hill);
+}
+
+function keepClosest(hills, getError, { maxError, tieMargin }) {
+  const errors = hills.map(getError);
+  const limit = Math.min(maxError, Math.min(...errors) + tieMargin);
+  return hills.filter((hill, index) => errors[index] <= limit);
+}
+
+function preferHills(hills, isPreferred) {
+  const preferred = hills.length > 1 ? hills.filter(isPreferred) : hills;
+  return preferred.length > 0 ? preferred : hills;
+}
+
+function filterByMeasurements(hills, cells) {
+  const position = parseGridReference(cells.gridRef ?? '');
+  const nearHills = position
+    ? keepClosest(hills, (hill) => getDistanceM(position, hill), POSITION_LIMITS)
+    : hills;
+  const heightsM = [
+    readHeightsM(cells.metres, 'm'),
+    readHeightsM(cells.feet, 'ft'),
+    readHeightsM(cells.height),
+  ].flat();
+  if (heightsM.length === 0 || (position && nearHills.length === 1)) {
+    return nearHills;
+  }
+  const getHeightErrorM = (hill) =>
+    Math.min(...heightsM.map((heightM) => Math.abs(heightM - hill.heightM)));
+  return keepClosest(nearHills, getHeightErrorM, HEIGHT_LIMITS);
+}
+
+function isDescribedBy(hill, hint) {
+  const description = normalizeText(
+    [hill.name, hill.area, hill.sectionName, hill.island, ...hill.counties].join(' '),
+  );
+  return hint !== '' && ` ${description} `.includes(` ${hint} `);
+}
+
+function narrowNamesakes(hills, { name, area = '' }, listId) {
+  const hints = [/\(([^)]*)/.exec(name)?.[1] ?? '', area].map(normalizeText);
+  const listed = preferHills(hills, (hill) => hill.listIds.includes(listId));
+  const described = preferHills(listed, (hill) => hints.some((hint) => isDescribedBy(hill, hint)));
+  // "Armboth Fell" and "Armboth Fell (Birkett)" are tops of one hill, not namesakes.
+  const isOneHill = described.every(
+    (hill) => getDistanceM(hill, described[0]) < SAME_HILL_DISTANCE_M,
+  );
+  return isOneHill
+    ? preferHills(described, (hill) => toNameKey(hill.name) === toNameKey(name))
+    : described;
+}
+
+function matchByName(cells, listId) {
+  const namesakes = findNamesakes(cells.name);
+  if (namesakes.length === 0) {
+    const { hill } = matchByPosition(cells);
+    return hill && doesNameFitHill(cells.name, hill)
+      ? { hill }
+      : { error: `No hill is called “${cells.name}”.` };
+  }
+  const fitting = filterByMeasurements(namesakes, cells);
+  if (fitting.length === 0) {
+    return {
+      error: `No “${cells.name}” has that height or grid reference.`,
+      candidates: namesakes,
+    };
+  }
+  const candidates = fitting.length > 1 ? narrowNamesakes(fitting, cells, listId) : fitting;
+  return candidates.length === 1
+    ? { hill: candidates[0] }
+    : { error: `${candidates.length} hills are called “${cells.name}”.`, candidates };
+}
+
+function matchByPosition({ gridRef = '', number }) {
+  const position = parseGridReference(gridRef);
+  const candidates =
+    position?.precisionM <= 100
+      ? findNearestHills(position, { maxDistanceM: SAME_SUMMIT_DISTANCE_M })
+      : [];
+  if (candidates.length === 1) {
+    return { hill: candidates[0] };
+  }
+  return {
+    error: number ? `No hill has the number ${number}.` : 'It does not name a hill.',
+    candidates,
+  };
+}
+
+/** @returns {{ hill: object } | { error: string, candidates?: object[] }} never a guess */
+export function matchHill(cells, { listId }) {
+  const numberedHill = getHillByNumber(cells.number);
+  if (!numberedHill) {
+    return cells.name ? matchByName(cells, listId) : matchByPosition(cells);
+  }
+  if (
+    !cells.name ||
+    cells.name === numberedHill.name ||
+    doesNameFitHill(cells.name, numberedHill)
+  ) {
+    return { hill: numberedHill };
+  }
+  return {
+    error: `Hill number ${cells.number} is ${numberedHill.name}, not “${cells.name}”.`,
+    candidates: [...findNamesakes(cells.name), numberedHill],
+  };
+}

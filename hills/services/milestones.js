@@ -1,0 +1,105 @@
+import { comparePartialDates } from '../../common/format/dates';
+import { badges } from './collections';
+import { getHill, HILL_LISTS } from './hillTable';
+
+export const COMPLETION_THRESHOLD = 100;
+export const MILESTONE_THRESHOLDS = [25, 50, 75, COMPLETION_THRESHOLD];
+
+export const isPremiumMilestone = (threshold) => threshold > 50;
+export const getMilestoneId = (listId, threshold) => `milestone.${listId}.${threshold}`;
+export const getRequiredHillCount = (hillCount, threshold) =>
+  Math.ceil((hillCount * threshold) / 100);
+
+export const getMilestoneBadge = (database, listId, threshold) =>
+  database.get(badges, getMilestoneId(listId, threshold));
+
+/** @returns {?{ threshold: number, remainingCount: number }} the lowest one not yet awarded */
+export function getNextMilestone(database, { listId, baggedCount, hillCount, percentage }) {
+  const threshold = MILESTONE_THRESHOLDS.find(
+    (candidate) => candidate > percentage && !getMilestoneBadge(database, listId, candidate),
+  );
+  return threshold
+    ? { threshold, remainingCount: getRequiredHillCount(hillCount, threshold) - baggedCount }
+    : null;
+}
+
+/** What bagging these hills would add to each list, with the list's progress afterwards. */
+export function previewListGains(progress, hillIds) {
+  const gainsByListId = new Map();
+  for (const hillId of new Set(hillIds)) {
+    if (!progress.isBagged(hillId)) {
+      getHill(hillId).listIds.forEach((listId) =>
+        gainsByListId.set(listId, (gainsByListId.get(listId) ?? 0) + 1),
+      );
+    }
+  }
+  return HILL_LISTS.filter((list) => gainsByListId.has(list.id)).map((list) => {
+    const gainedCount = gainsByListId.get(list.id);
+    const baggedCount = progress.getListProgress(list.id).baggedCount + gainedCount;
+    return { list, gainedCount, baggedCount, isCompleting: baggedCount === list.hillCount };
+  });
+}
+
+function getEarliestDatesByListId(changedAscents) {
+  const datesByListId = new Map();
+  for (const { hillId, date } of changedAscents) {
+    for (const listId of getHill(hillId)?.listIds ?? []) {
+      if (!datesByListId.has(listId) || comparePartialDates(date, datesByListId.get(listId)) < 0) {
+        datesByListId.set(listId, date);
+      }
+    }
+  }
+  return datesByListId;
+}
+
+/** Awards milestones that have been reached, and corrects the dates of those an edit has moved. */
+export function reconcileMilestones(transaction, { progress, changedAscents }) {
+  const earliestDatesByListId = getEarliestDatesByListId(changedAscents);
+  for (const list of HILL_LISTS) {
+    const { percentage } = progress.getListProgress(list.id);
+    // Only a change on or before a badge's date can move it, so logging today's hill sorts nothing.
+    const isOutdated = (badge) =>
+      !badge ||
+      (earliestDatesByListId.has(list.id) &&
+        comparePartialDates(earliestDatesByListId.get(list.id), badge.earnedOn) <= 0);
+    const thresholds = MILESTONE_THRESHOLDS.filter(
+      (threshold) =>
+        threshold <= percentage && isOutdated(getMilestoneBadge(transaction, list.id, threshold)),
+    );
+    const firstAscents = thresholds.length > 0 ? progress.getFirstAscents(list.id) : [];
+    thresholds.forEach((threshold) =>
+      putMilestone(
+        transaction,
+        list.id,
+        threshold,
+        firstAscents[getRequiredHillCount(list.hillCount, threshold) - 1],
+      ),
+    );
+  }
+}
+
+function putMilestone(transaction, listId, threshold, ascent) {
+  const existing = getMilestoneBadge(transaction, listId, threshold);
+  if (existing && existing.earnedOn === ascent.date && existing.hillId === ascent.hillId) {
+    return;
+  }
+  transaction.put(badges, {
+    id: getMilestoneId(listId, threshold),
+    kind: threshold === COMPLETION_THRESHOLD ? 'completion' : 'milestone',
+    listId,
+    threshold,
+    earnedOn: ascent.date,
+    earnedAt: existing?.earnedAt ?? transaction.now,
+    hillId: ascent.hillId,
+    walkId: ascent.walkId,
+  });
+}
+
+/** Reconciles after every change and at each load, which also covers a kill between the two saves. */
+export function watchMilestones({ database, progress, onError }) {
+  return progress.subscribe(({ changedAscents }) => {
+    database
+      .transact((transaction) => reconcileMilestones(transaction, { progress, changedAscents }))
+      .catch(onError);
+  });
+}

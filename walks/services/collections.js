@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+import { partialDateSchema } from '../../common/format/dates';
+import { defineCollection, idSchema } from '../../common/storage/defineCollection';
+import { ASCENT_SOURCES, hillIdSchema, notesSchema } from '../../hills/services/collections';
+
+export const MAX_WALK_NAME_LENGTH = 120;
+
+const optionalAmountSchema = v.nullish(v.pipe(v.number(), v.finite(), v.minValue(0)), null);
+
+/**
+ * @typedef {object} Walk a figure is null when it is not known
+ * @property {string} id
+ * @property {string} name empty until the walker names it
+ * @property {import('../../common/format/dates').PartialDate} date
+ * @property {'gps'|'manual'|'import'|'watch'} source
+ * @property {'recording'|'paused'|'finished'} state
+ * @property {?number} startedAt
+ * @property {?number} endedAt
+ * @property {?number} durationS
+ * @property {?number} distanceM
+ * @property {?number} ascentM
+ * @property {string} notes
+ * @property {?string} routeId
+ * @property {?string} externalActivityId
+ * @property {boolean} isPublic
+ * @property {?string} trackBlobId
+ * @property {string[]} photoBlobIds
+ * @property {string[]} offeredHillIds near misses that the walker may tick
+ */
+export const walks = defineCollection({
+  name: 'walks',
+  fields: {
+    name: v.optional(v.pipe(v.string(), v.maxLength(MAX_WALK_NAME_LENGTH)), ''),
+    date: partialDateSchema,
+    source: v.picklist(ASCENT_SOURCES),
+    state: v.optional(v.picklist(['recording', 'paused', 'finished']), 'finished'),
+    startedAt: optionalAmountSchema,
+    endedAt: optionalAmountSchema,
+    durationS: optionalAmountSchema,
+    distanceM: optionalAmountSchema,
+    ascentM: optionalAmountSchema,
+    notes: notesSchema,
+    routeId: v.nullish(idSchema, null),
+    externalActivityId: v.nullish(idSchema, null),
+    isPublic: v.optional(v.boolean(), false),
+    trackBlobId: v.nullish(idSchema, null),
+    photoBlobIds: v.optional(v.array(idSchema), []),
+    offeredHillIds: v.optional(v.array(hillIdSchema), []),
+  },
+  getBlobIds: (walk) => [walk.trackBlobId, ...walk.photoBlobIds].filter(Boolean),
+});
