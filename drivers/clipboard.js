@@ -1,0 +1,5 @@
+import { setStringAsync } from 'expo-clipboard';
+
+export default {
+  copyText: (text) => setStringAsync(text),
+};

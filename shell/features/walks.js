@@ -1,0 +1,3 @@
+import { walks } from '../../walks/services/collections';
+
+export default { collections: [walks] };
