@@ -1,1 +1,3 @@
-export default {};
+import { routes } from '../../routes/services/collections';
+
+export default { collections: [routes] };
