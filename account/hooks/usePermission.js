@@ -1,8 +1,7 @@
-import { useRecord } from '../../common/hooks/useRecords';
-import { ENTITLEMENT_ID, entitlementCache } from '../services/entitlementCache';
 import { isActionAllowed } from '../services/permissions';
+import useEntitlement from './useEntitlement';
 
 export default function usePermission({ action, existingCount }) {
-  const entitlement = useRecord({ collection: entitlementCache, id: ENTITLEMENT_ID });
+  const { entitlement } = useEntitlement();
   return { isAllowed: isActionAllowed({ action, entitlement, existingCount }) };
 }

@@ -7,5 +7,13 @@ export const ENTITLEMENT_ID = 'current';
 export const entitlementCache = defineCollection({
   name: 'entitlementCache',
   isSynced: false,
-  fields: { premium: v.boolean(), expiresAt: v.number(), trialEndsAt: v.nullish(v.number(), null) },
+  fields: {
+    premium: v.boolean(),
+    expiresAt: v.number(),
+    trialEndsAt: v.nullish(v.number(), null),
+    willRenew: v.optional(v.boolean(), false),
+    store: v.nullish(v.picklist(['apple', 'google']), null),
+  },
 });
+
+export const getCachedEntitlement = (database) => database.get(entitlementCache, ENTITLEMENT_ID);
