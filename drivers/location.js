@@ -1,0 +1,129 @@
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { AppState, Linking, Platform } from 'react-native';
+import { UserFacingError } from '../common/errors';
+import { getGeoidHeightM } from '../common/geo/geoid';
+import { colors } from '../common/theme';
+
+/** @typedef {import('../common/geo/distance').Point & { accuracyM: ?number }} Fix */
+
+const TASK_NAME = 'fellmark-recording';
+const POSITION_TIMEOUT_MS = 30_000;
+const MAX_HEIGHT_ERROR_M = 30;
+
+// Without distanceInterval: 0, a walker standing on a summit would produce no fixes.
+const UPDATE_OPTIONS = {
+  accuracy: Location.Accuracy.Highest,
+  distanceInterval: 0,
+  timeInterval: 2000,
+};
+const TRACKING_OPTIONS = {
+  ...UPDATE_OPTIONS,
+  activityType: Location.ActivityType.Fitness,
+  // Documented as off by default, but the iOS module turns it on unless it is given.
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+  foregroundService: {
+    notificationTitle: 'Walk in progress',
+    notificationBody: 'Fellmark is using GPS until you finish your walk.',
+    notificationColor: colors.primary,
+    killServiceOnDestroy: false,
+  },
+};
+
+// A missing height is 0 on Android, and has a negative accuracy on iOS.
+const hasUsableHeight = ({ altitude, altitudeAccuracy }) =>
+  Boolean(altitude) && !(altitudeAccuracy < 0 || altitudeAccuracy > MAX_HEIGHT_ERROR_M);
+
+function toFix({ coords, timestamp }, { isEllipsoidHeight }) {
+  const position = { lat: coords.latitude, lon: coords.longitude };
+  const datumOffsetM = isEllipsoidHeight ? getGeoidHeightM(position) : 0;
+  return {
+    ...position,
+    eleM: hasUsableHeight(coords) ? coords.altitude - datumOffsetM : null,
+    t: Math.round(timestamp),
+    accuracyM: coords.accuracy,
+  };
+}
+
+// expo-location gives ellipsoid heights everywhere except in its iOS foreground calls.
+const toTaskFix = (location) => toFix(location, { isEllipsoidHeight: true });
+const toForegroundFix = (location) =>
+  toFix(location, { isEllipsoidHeight: Platform.OS === 'android' });
+
+const createNoFixError = (cause) =>
+  new UserFacingError('No GPS fix yet. Move into the open and try again.', {
+    code: 'location-timeout',
+    cause,
+  });
+
+async function getCurrentPosition() {
+  if (!(await Location.hasServicesEnabledAsync())) {
+    throw new UserFacingError('Location is switched off. Turn it on in your phone’s settings.', {
+      code: 'location-off',
+    });
+  }
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(createNoFixError()), POSITION_TIMEOUT_MS);
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Highest })
+      .then(toForegroundFix)
+      .then(resolve, (error) => reject(createNoFixError(error)))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+function watchPosition(listener) {
+  let isSubscribed = true;
+  const subscribing = Location.watchPositionAsync(
+    UPDATE_OPTIONS,
+    (location) => isSubscribed && listener(toForegroundFix(location)),
+  ).catch(console.warn);
+  return () => {
+    isSubscribed = false;
+    subscribing.then((subscription) => subscription?.remove());
+  };
+}
+
+/** Call at module level: the system may run the task with no screen mounted. */
+export default function createLocationDriver() {
+  let trackingHandler = null;
+  let isStartDeferred = false;
+
+  defineTask(TASK_NAME, async ({ data, error }) => {
+    if (error) {
+      console.warn(error);
+    } else {
+      await trackingHandler?.(data.locations.map(toTaskFix));
+    }
+  });
+
+  async function startTracking() {
+    // Android starts a foreground service only while the app is in front.
+    isStartDeferred = Platform.OS === 'android' && AppState.currentState !== 'active';
+    if (!isStartDeferred) {
+      await Location.startLocationUpdatesAsync(TASK_NAME, TRACKING_OPTIONS);
+    }
+  }
+
+  AppState.addEventListener('change', () => isStartDeferred && startTracking().catch(console.warn));
+
+  return {
+    /** @returns {Promise<'granted'|'denied'|'undetermined'>} */
+    getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+    requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+    openSettings: () => Linking.openSettings().catch(console.warn),
+    getCurrentPosition,
+    watchPosition,
+    /** The task stays alive until `handler(fixes)` resolves. */
+    setTrackingHandler(handler) {
+      trackingHandler = handler;
+    },
+    startTracking,
+    async stopTracking() {
+      isStartDeferred = false;
+      if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
+        await Location.stopLocationUpdatesAsync(TASK_NAME);
+      }
+    },
+  };
+}
