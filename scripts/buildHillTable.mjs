@@ -1,6 +1,7 @@
 // Builds assets/hills.json from the Database of British and Irish Hills in FELLMARK_DATA.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
+import KDBush from 'kdbush';
 import Papa from 'papaparse';
 import { groupBy, removeDuplicates } from '../common/arrays';
 import { listNameKeys, splitAlternativeNames } from '../hills/services/hillNames';
@@ -87,11 +88,17 @@ function buildSearchIndex(hills) {
   const words = removeDuplicates(keysByHill.flat().flatMap((key) => key.split(' ')));
   const wordsByLength = groupBy(words, (word) => word.length);
   return {
-    nameKeys: keysByHill.map((keys) => `|${keys.join('|')}|`).join('\n'),
+    nameKeys: keysByHill.map((keys) => `|${keys.join('|')}|\n`).join(''),
     wordsByLength: Object.fromEntries(
       [...wordsByLength].map(([length, group]) => [length, group.join(' ')]),
     ),
   };
+}
+
+function buildSpatialIndex(hills) {
+  const index = new KDBush(hills.length, 32);
+  hills.forEach((hill) => index.add(hill.lon, hill.lat));
+  return Buffer.from(index.finish().data).toString('base64');
 }
 
 function buildTable({ version, rows }) {
@@ -118,6 +125,7 @@ function buildTable({ version, rows }) {
     rows: hills.map((hill) => encodeHillRow(hill, internString)),
     strings: [...indexesByString.keys()],
     ranksByListId: Object.fromEntries(LIST_DEFINITIONS.map(({ id }) => [id, listRanks(id)])),
+    spatialIndex: buildSpatialIndex(hills),
     ...buildSearchIndex(hills),
   };
 }

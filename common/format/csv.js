@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { UserFacingError } from '../errors';
 
-const DELIMITERS = ['\t', ',', ';', '|'];
+const DELIMITERS = ['\t', ';', ',', '|'];
 const DELIMITER_SAMPLE_ROW_COUNT = 50;
 // A spreadsheet runs a cell that starts like a formula. A leading apostrophe keeps it text.
 const NEEDS_ESCAPE_PATTERN = /^'*[=+\-@\t\r]/;

@@ -11,7 +11,7 @@ const SPREADSHEET_EPOCH = new Date(1899, 11, 30);
 
 const ZONED_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
 const CLOCK_TIME_PATTERN = /(?:t|,?\s+)\d{1,2}:\d\d.*$/;
-const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+const WEEKDAY_PATTERN = /^(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b/;
 const ORDINAL_PATTERN = /(\d)(?:st|nd|rd|th)\b(?: of)?/;
 
 // Each layout names its capture groups in order: d(ay), m(onth), y(ear).

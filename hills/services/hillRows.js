@@ -60,6 +60,11 @@ export function encodeHillRow(hill, internString) {
   ].join(FIELD_SEPARATOR);
 }
 
+export function decodeListIds(table, rank) {
+  const row = table.rows[rank];
+  return splitValues(table.strings[row.slice(row.lastIndexOf(FIELD_SEPARATOR) + 1)], ' ');
+}
+
 /** @returns {Hill} */
 export function decodeHillRow(table, rank) {
   const fields = table.rows[rank].split(FIELD_SEPARATOR);
@@ -84,6 +89,6 @@ export function decodeHillRow(table, rank) {
     mapSheets50k: splitValues(strings[fields[12]], ' '),
     mapSheets25k: splitValues(strings[fields[13]], ' '),
     feature: strings[fields[14]],
-    listIds: splitValues(strings[fields[15]], ' '),
+    listIds: decodeListIds(table, rank),
   };
 }

@@ -6,35 +6,38 @@ import { getHillByRank } from './hillTable';
 // The index is one string with a line of "|key|key|" for each hill, best known first, so a search
 // is a few native indexOf scans and there is no index to build at run time.
 const MAX_QUERY_LENGTH = 100;
-const MAX_CORRECTIONS_PER_WORD = 6;
+const MAX_SPELLINGS_TRIED = 100;
 const MAX_CORRECTED_QUERIES = 24;
 const MAX_EDITS = 3;
+// English and Gaelic forms that are too far apart to pass as typos.
+const EQUIVALENT_WORDS = new Map([
+  ['ben', 'beinn'],
+  ['beinn', 'ben'],
+  ['more', 'mhor'],
+  ['saint', 'st'],
+]);
 
 let indexes;
 let ranksByName;
 const wordListsByLength = new Map();
 
-const removeSpaces = (text) => text.split(' ').join('');
-
-function createLineIndex(text) {
-  const lineEnds = new Int32Array(table.rows.length);
-  let offset = -1;
-  for (let rank = 0; rank < lineEnds.length; rank += 1) {
-    offset = text.indexOf('\n', offset + 1);
-    lineEnds[rank] = offset < 0 ? text.length : offset;
-  }
-  return { text, lineEnds };
-}
+const removeSpaces = (text) => text.replaceAll(' ', '');
 
 function getIndexes() {
   indexes ??= {
-    spaced: createLineIndex(table.nameKeys),
-    unspaced: createLineIndex(removeSpaces(table.nameKeys)),
+    spaced: { text: table.nameKeys, lineEnds: [] },
+    unspaced: { text: removeSpaces(table.nameKeys), lineEnds: [] },
   };
   return indexes;
 }
 
-function findRankAtOffset({ lineEnds }, offset) {
+function findRankAtOffset({ text, lineEnds }, offset) {
+  // Line ends are found only as far as a match needs, and well-known hills come first.
+  let lineEnd = lineEnds.at(-1) ?? -1;
+  while (lineEnd < offset) {
+    lineEnd = text.indexOf('\n', lineEnd + 1);
+    lineEnds.push(lineEnd);
+  }
   let low = 0;
   let high = lineEnds.length - 1;
   while (low < high) {
@@ -88,8 +91,8 @@ function countEdits(typedWord, word) {
 
 function findCorrections(typedWord) {
   const corrections = [{ key: typedWord, editCount: 0 }];
-  if (typedWord.length < 3) {
-    return corrections;
+  if (EQUIVALENT_WORDS.has(typedWord)) {
+    corrections.push({ key: EQUIVALENT_WORDS.get(typedWord), editCount: 1 });
   }
   const maxEdits = typedWord.length > 5 ? 2 : 1;
   const firstLetter = typedWord[0];
@@ -106,11 +109,7 @@ function findCorrections(typedWord) {
       .filter(({ editCount }) => editCount > 0 && editCount <= maxEdits)
       .forEach((correction) => corrections.push(correction));
   }
-  const getFirstUse = ({ key }) => table.nameKeys.indexOf(key);
-  return corrections
-    .map((correction) => ({ ...correction, firstUse: getFirstUse(correction) }))
-    .sort((a, b) => a.editCount - b.editCount || a.firstUse - b.firstUse)
-    .slice(0, MAX_CORRECTIONS_PER_WORD);
+  return corrections.sort((a, b) => a.editCount - b.editCount);
 }
 
 /** Spellings of the query that occur in some name, fewest edits first. */
@@ -125,13 +124,12 @@ function listCorrectedQueries(key) {
           editCount: query.editCount + word.editCount,
         })),
       )
-      .filter(
-        (query) => query.editCount <= MAX_EDITS && unspaced.text.includes(removeSpaces(query.key)),
-      )
+      .filter((query) => query.editCount <= MAX_EDITS)
       .sort((a, b) => a.editCount - b.editCount)
-      .slice(0, MAX_CORRECTED_QUERIES);
+      .slice(0, MAX_SPELLINGS_TRIED)
+      .filter((query) => unspaced.text.includes(removeSpaces(query.key)));
   }
-  return queries.filter((query) => query.editCount > 0);
+  return queries.filter((query) => query.editCount > 0).slice(0, MAX_CORRECTED_QUERIES);
 }
 
 // A match's score is its rank times its penalty, and the lowest comes first. So a famous hill that
@@ -169,7 +167,8 @@ export function searchHills(text, { maxCount = 30, filter } = {}) {
   }
 
   collectMatches({ key: typedKey, editCount: 0 });
-  if (scoresByRank.size < maxCount) {
+  const hasWellKnownMatch = Math.min(...scoresByRank.values()) < RANK_OFFSET * PENALTY_PER_EDIT;
+  if (!hasWellKnownMatch && scoresByRank.size < maxCount) {
     listCorrectedQueries(typedKey).forEach(collectMatches);
   }
   return [...scoresByRank]
@@ -182,7 +181,8 @@ export function searchHills(text, { maxCount = 30, filter } = {}) {
 function buildNameIndex() {
   const index = new Map();
   getIndexes()
-    .unspaced.text.split('\n')
+    .unspaced.text.trimEnd()
+    .split('\n')
     .forEach((line, rank) => {
       new Set(line.slice(1, -1).split('|')).forEach((key) =>
         index.set(key, (index.get(key) ?? []).concat(rank)),

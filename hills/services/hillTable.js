@@ -1,7 +1,8 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import table from '../../assets/hills.json';
-import { decodeHillRow } from './hillRows';
+import { decodeHillRow, decodeListIds } from './hillRows';
 import { LIST_DEFINITIONS } from './listDefinitions';
 
 // Rows are decoded and indexes are built on first use, so start-up pays only for what it shows.
@@ -35,11 +36,21 @@ function buildNumberIndex() {
   return ranks;
 }
 
+function findRank(hillId) {
+  ranksByNumber ??= buildNumberIndex();
+  return ranksByNumber[Number(hillId)] ?? -1;
+}
+
 /** @returns {?import('./hillRows').Hill} */
 export function getHill(hillId) {
-  ranksByNumber ??= buildNumberIndex();
-  const rank = ranksByNumber[Number(hillId)];
+  const rank = findRank(hillId);
   return rank >= 0 ? getHillByRank(rank) : null;
+}
+
+/** A hill's lists, without the cost of decoding its row. */
+export function getHillListIds(hillId) {
+  const rank = findRank(hillId);
+  return rank >= 0 ? decodeListIds(table, rank) : [];
 }
 
 /** A list's hills, best known first. The array is shared: copy it before sorting. */
@@ -62,17 +73,11 @@ export function getListPositions(listId) {
   }));
 }
 
+export const getListHillIds = (listId) =>
+  table.ranksByListId[listId].map((rank) => String(table.numbers[rank]));
+
 function getSpatialIndex() {
-  if (!spatialIndex) {
-    spatialIndex = new KDBush(HILL_COUNT, 32);
-    for (let rank = 0; rank < HILL_COUNT; rank += 1) {
-      spatialIndex.add(
-        table.longitudes[rank] / table.coordinateScale,
-        table.latitudes[rank] / table.coordinateScale,
-      );
-    }
-    spatialIndex.finish();
-  }
+  spatialIndex ??= KDBush.from(fromBase64(table.spatialIndex).slice().buffer);
   return spatialIndex;
 }
 

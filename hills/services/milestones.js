@@ -1,6 +1,6 @@
 import { comparePartialDates } from '../../common/format/dates';
 import { badges } from './collections';
-import { getHill, HILL_LISTS } from './hillTable';
+import { getHillListIds, HILL_LISTS } from './hillTable';
 
 export const COMPLETION_THRESHOLD = 100;
 export const MILESTONE_THRESHOLDS = [25, 50, 75, COMPLETION_THRESHOLD];
@@ -28,7 +28,7 @@ export function previewListGains(progress, hillIds) {
   const gainsByListId = new Map();
   for (const hillId of new Set(hillIds)) {
     if (!progress.isBagged(hillId)) {
-      getHill(hillId).listIds.forEach((listId) =>
+      getHillListIds(hillId).forEach((listId) =>
         gainsByListId.set(listId, (gainsByListId.get(listId) ?? 0) + 1),
       );
     }
@@ -43,7 +43,7 @@ export function previewListGains(progress, hillIds) {
 function getEarliestDatesByListId(changedAscents) {
   const datesByListId = new Map();
   for (const { hillId, date } of changedAscents) {
-    for (const listId of getHill(hillId)?.listIds ?? []) {
+    for (const listId of getHillListIds(hillId)) {
       if (!datesByListId.has(listId) || comparePartialDates(date, datesByListId.get(listId)) < 0) {
         datesByListId.set(listId, date);
       }
@@ -53,15 +53,19 @@ function getEarliestDatesByListId(changedAscents) {
 }
 
 /** Awards milestones that have been reached, and corrects the dates of those an edit has moved. */
-export function reconcileMilestones(transaction, { progress, changedAscents }) {
-  const earliestDatesByListId = getEarliestDatesByListId(changedAscents);
+function reconcileMilestones(transaction, { progress, added, removed }) {
+  const [earliestAdded, earliestRemoved] = [added, removed].map(getEarliestDatesByListId);
   for (const list of HILL_LISTS) {
     const { percentage } = progress.getListProgress(list.id);
-    // Only a change on or before a badge's date can move it, so logging today's hill sorts nothing.
+    const compareWithBadge = (datesByListId, badge) =>
+      datesByListId.has(list.id)
+        ? comparePartialDates(datesByListId.get(list.id), badge.earnedOn)
+        : 1;
+    // A change after a badge's date cannot move it, so logging today's hill sorts nothing.
     const isOutdated = (badge) =>
       !badge ||
-      (earliestDatesByListId.has(list.id) &&
-        comparePartialDates(earliestDatesByListId.get(list.id), badge.earnedOn) <= 0);
+      compareWithBadge(earliestAdded, badge) < 0 ||
+      compareWithBadge(earliestRemoved, badge) <= 0;
     const thresholds = MILESTONE_THRESHOLDS.filter(
       (threshold) =>
         threshold <= percentage && isOutdated(getMilestoneBadge(transaction, list.id, threshold)),
@@ -97,9 +101,9 @@ function putMilestone(transaction, listId, threshold, ascent) {
 
 /** Reconciles after every change and at each load, which also covers a kill between the two saves. */
 export function watchMilestones({ database, progress, onError }) {
-  return progress.subscribe(({ changedAscents }) => {
+  return progress.subscribe(({ added, removed }) => {
     database
-      .transact((transaction) => reconcileMilestones(transaction, { progress, changedAscents }))
+      .transact((transaction) => reconcileMilestones(transaction, { progress, added, removed }))
       .catch(onError);
   });
 }

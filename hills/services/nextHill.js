@@ -57,8 +57,11 @@ export function getActiveListIds({ database, progress }) {
 }
 
 function getRecentHills(database) {
+  const allAscents = database.list(ascents);
   let recent = [];
-  for (const ascent of database.list(ascents)) {
+  // Ascents are mostly stored oldest first, so a backward scan rarely has to replace an entry.
+  for (let index = allAscents.length - 1; index >= 0; index -= 1) {
+    const ascent = allAscents[index];
     const isRecent = recent.length < RECENT_ASCENT_COUNT || compareAscents(ascent, recent[0]) > 0;
     if (isRecent && getHill(ascent.hillId)) {
       recent = [...recent, ascent].sort(compareAscents).slice(-RECENT_ASCENT_COUNT);

@@ -2,7 +2,7 @@ import { createEmitter } from '../../common/emitter';
 import { comparePartialDates } from '../../common/format/dates';
 import { isLive } from '../../common/storage/transaction';
 import { ascents } from './collections';
-import { getHill, getHillList } from './hillTable';
+import { getHillList, getHillListIds, getListHillIds } from './hillTable';
 
 const NO_ASCENTS = Object.freeze([]);
 
@@ -45,7 +45,7 @@ export function createProgress(database) {
   let baggedCountsByListId = {};
 
   function adjustListCounts(hillId, delta) {
-    getHill(hillId)?.listIds.forEach((listId) => {
+    getHillListIds(hillId).forEach((listId) => {
       baggedCountsByListId[listId] = (baggedCountsByListId[listId] ?? 0) + delta;
     });
   }
@@ -76,7 +76,7 @@ export function createProgress(database) {
       ascentsByWalkId.clear();
       baggedCountsByListId = {};
       database.list(ascents).forEach(addAscent);
-      emitter.emit({ changedAscents: [] });
+      emitter.emit({ added: [], removed: [] });
     }
     const changes = event.changes?.filter((change) => change.collection === ascents) ?? [];
     if (changes.length > 0) {
@@ -84,7 +84,7 @@ export function createProgress(database) {
       const added = changes.map((change) => change.next).filter(isLive);
       removed.forEach(removeAscent);
       added.forEach(addAscent);
-      emitter.emit({ changedAscents: [...removed, ...added] });
+      emitter.emit({ added, removed });
     }
   });
 
@@ -92,7 +92,7 @@ export function createProgress(database) {
   const getHillAscents = (hillId) => sortAscents(ascentsByHillId.get(hillId));
 
   return {
-    /** Fires after the indexes change, with the old and new versions of each changed ascent. */
+    /** Fires after the indexes change, with `{ added, removed }` ascents. An edit is in both. */
     subscribe: emitter.subscribe,
     isBagged: (hillId) => ascentsByHillId.has(hillId),
     getBaggedHillIds: () => [...ascentsByHillId.keys()],
@@ -106,8 +106,8 @@ export function createProgress(database) {
     },
     /** The first ascent of each bagged hill on the list, in the order they were climbed. */
     getFirstAscents(listId) {
-      return [...ascentsByHillId.keys()]
-        .filter((hillId) => getHill(hillId)?.listIds.includes(listId))
+      return getListHillIds(listId)
+        .filter((hillId) => ascentsByHillId.has(hillId))
         .map((hillId) => getHillAscents(hillId)[0])
         .sort(compareAscents);
     },

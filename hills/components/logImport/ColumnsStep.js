@@ -36,7 +36,9 @@ export default function ColumnsStep({ wizard, ...stepProps }) {
   const isComplete = canIdentifyHills(roles);
 
   function assignRole(role) {
-    const otherRoles = roles.map((current) => (current === role ? null : current));
+    const otherRoles = roles.map((current) =>
+      current === role && role !== 'date' ? null : current,
+    );
     updateOptions({
       roles: otherRoles.map((current, index) => (index === editedColumn.index ? role : current)),
     });

@@ -18,6 +18,8 @@ import UnmatchedRowCard from './UnmatchedRowCard';
 
 const ROWS_PER_PAGE = 15;
 
+const countSourceRows = (rows) => new Set(rows.map((row) => row.rowNumber)).size;
+
 function UnmatchedRowsSection({ rows, onChooseHill }) {
   const [shownCount, setShownCount] = useState(ROWS_PER_PAGE);
   const fixableFirst = [...rows].sort(
@@ -55,7 +57,7 @@ export default function ReviewStep({ wizard, onImported, ...stepProps }) {
     [progress, matchedRows],
   );
   const problemRows = rows.filter((row) => row.error);
-  const skippedCount = source.table.rows.length - rows.length;
+  const skippedCount = countSourceRows(source.table.rows) - countSourceRows(rows);
 
   const undo = useAsyncAction({ action: (importId) => undoImport(database, importId) });
   const save = useAsyncAction({

@@ -45,7 +45,8 @@ function readClimbedCell(climbed, date, dateOptions) {
 /** The heights in metres that a cell could mean: two when neither it nor `unit` says which. */
 export function readHeightsM(text = '', unit) {
   const match = HEIGHT_PATTERN.exec(text.slice(0, 20));
-  const value = match && parseDecimal(match[1]);
+  // No hill is one metre high, so the point in "1.034" separates thousands.
+  const value = match && parseDecimal(match[1].replace(/^(\d)\.(\d{3})$/, '$1$2'));
   if (!value) {
     return [];
   }
@@ -58,3 +59,5 @@ export function readHeightsM(text = '', unit) {
 
 export const isTickOrCross = (text) =>
   !/\d/.test(text) && (YES_PATTERN.test(text) || NO_PATTERN.test(text));
+
+export const isDate = (text) => Boolean(parsePastDate(text, { today: '2100' }).date);

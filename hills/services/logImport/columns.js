@@ -1,7 +1,6 @@
-import { parsePastDate } from '../../../common/format/parseDate';
 import { normalizeText } from '../../../common/format/text';
 import { parseGridReference } from '../../../common/geo/gridReference';
-import { isTickOrCross, readHeightsM } from './cells';
+import { isDate, isTickOrCross, readHeightsM } from './cells';
 import { doesNameFitHill, findNamesakes, getHillByNumber } from './matchHill';
 
 const SAMPLE_ROW_COUNT = 40;
@@ -10,6 +9,9 @@ const HILL =
 const HEIGHT = '(height|ht|elev|elevation|alt|altitude)';
 const CLIMBED =
   '(climbed|done|bagged|completed?|tick(ed)?|visited|ascended|summited|walked|status)';
+
+const REPEAT_DATE_HEADER_PATTERN =
+  /^((date|ascent|round)\d|(1st|2nd|3rd|\dth|first|second|third)(date|ascent|round))$/;
 
 /** `headerPattern` is tested on a header in lower case with only its letters and digits. */
 export const COLUMN_ROLES = [
@@ -33,6 +35,9 @@ const toHeaderKey = (header) => normalizeText(header).replace(/ /g, '');
 
 export function getRoleForHeader(header) {
   const key = toHeaderKey(header);
+  if (REPEAT_DATE_HEADER_PATTERN.test(key)) {
+    return 'date';
+  }
   return COLUMN_ROLES.find((role) => role.headerPattern.test(key))?.id ?? null;
 }
 
@@ -40,7 +45,6 @@ export const isNumberHeader = (header) => /^(number|id)$/.test(toHeaderKey(heade
 export const isHillName = (text) => /[a-z]/i.test(text) && findNamesakes(text).length > 0;
 
 const isMajority = (items, predicate) => items.filter(predicate).length > items.length / 2;
-const isDate = (text) => Boolean(parsePastDate(text, { today: '2100' }).date);
 
 function getSampleRows({ rows }, columnIndex) {
   return rows.filter((row) => row.cells[columnIndex]?.trim()).slice(0, SAMPLE_ROW_COUNT);
@@ -98,15 +102,26 @@ function assignRolesByContent(table, roles) {
   );
 }
 
-/** @returns {(?string)[]} the id of each column's role, or null for a column to ignore */
+/** A "Hill" or "Munro" column can hold numbers or flags, beside a "Name" column. */
+function selectNameColumn(table, headerRoles) {
+  const nameCounts = headerRoles.map((role, index) =>
+    role === 'name' ? getSampleValues(table, index).filter(isHillName).length : -1,
+  );
+  return nameCounts.indexOf(Math.max(...nameCounts));
+}
+
+/** @returns {(?string)[]} each column's role id, or null to ignore it. Only 'date' can repeat */
 export function guessColumnRoles(table) {
   const isDobihSheet = table.headers.some((header) => toHeaderKey(header) === 'colgridref');
-  const roles = table.headers
-    // That sheet's "Comments" are its editors' and not the walker's.
-    .map((header) =>
-      isDobihSheet && toHeaderKey(header) === 'comments' ? null : getRoleForHeader(header),
-    )
-    .map((role, index, allRoles) => (allRoles.indexOf(role) === index ? role : null));
+  // That sheet's "Comments" are its editors' and not the walker's.
+  const headerRoles = table.headers.map((header) =>
+    isDobihSheet && toHeaderKey(header) === 'comments' ? null : getRoleForHeader(header),
+  );
+  const nameIndex = selectNameColumn(table, headerRoles);
+  const roles = headerRoles.map((role, index) => {
+    const chosenIndex = role === 'name' ? nameIndex : headerRoles.indexOf(role);
+    return role === 'date' || index === chosenIndex ? role : null;
+  });
   assignRolesByContent(table, roles);
   return roles;
 }

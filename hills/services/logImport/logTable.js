@@ -3,6 +3,7 @@ import { decodeText, MEGABYTE } from '../../../common/format/bytes';
 import { parseCsv } from '../../../common/format/csv';
 import { formatNumber } from '../../../common/format/text';
 import { getRoleForHeader, isHillName, isNumberHeader } from './columns';
+import { tabulateFreeText } from './freeText';
 
 const MAX_FILE_MEGABYTES = 30;
 const MAX_ROW_COUNT = 100_000;
@@ -56,24 +57,13 @@ function assertWithinLimits(rowCount, columnCount) {
   }
 }
 
-/** Turns "Helvellyn, Skiddaw, Scafell" into a row for each name. */
-function splitNameLists(rows) {
-  const splitRow = ({ rowNumber, cells }) =>
-    cells.filter((cell) => cell.trim()).map((cell) => ({ rowNumber, cells: [cell] }));
-  const sampleRows = rows.slice(0, MAX_TITLE_ROW_COUNT);
-  const laterCells = sampleRows.flatMap((row) => splitRow(row).slice(1));
-  const isNameList =
-    laterCells.filter(({ cells }) => isHillName(cells[0])).length > laterCells.length * 0.6;
-  return isNameList ? rows.flatMap(splitRow) : rows;
-}
-
 /** @returns {LogTable} */
 export function parseLogTable(text) {
   assertReadableText(text);
   const allRows = parseCsv(text);
   const headerIndex = findHeaderIndex(allRows);
   const headerCells = allRows[headerIndex]?.cells ?? [];
-  const rows = headerIndex < 0 ? splitNameLists(allRows) : allRows.slice(headerIndex + 1);
+  const rows = headerIndex < 0 ? tabulateFreeText(allRows) : allRows.slice(headerIndex + 1);
   const columnCount = rows.reduce(
     (max, row) => Math.max(max, row.cells.length),
     headerCells.length,

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../../common/arrays';
 import { createTimeSlicer } from '../../../common/async';
 import { UserFacingError } from '../../../common/errors';
 import { getToday } from '../../../common/format/dates';
@@ -72,13 +73,18 @@ function matchRow(cells, options) {
   return { name, date, notes: cells.notes ?? '', hillId: hill?.id, error, candidates };
 }
 
-function getCellsByRole(row, columns) {
+/** A row's cells by role: one set, and another for each further date in the row. */
+function listCellSets(row, columns) {
   const cells = {};
+  const dates = [];
   columns.forEach(({ role, index }) => {
-    const text = row.cells[index] ?? '';
-    cells[role] = role === 'notes' ? text.trim() : text.trim().slice(0, MAX_CELL_LENGTH);
+    const text = (row.cells[index] ?? '').trim();
+    cells[role] = role === 'notes' ? text : text.slice(0, MAX_CELL_LENGTH);
+    if (role === 'date' && text !== '') {
+      dates.push(cells.date);
+    }
   });
-  return cells;
+  return dates.length > 0 ? removeDuplicates(dates).map((date) => ({ ...cells, date })) : [cells];
 }
 
 /** @returns {Promise<MatchedRow[]>} every row except those marked as not climbed */
@@ -91,9 +97,11 @@ export async function matchRows(table, importOptions, { signal, onProgress } = {
   const timeSlicer = createTimeSlicer({ signal });
   const matchedRows = [];
   for (const [index, row] of table.rows.entries()) {
-    const match = matchRow(getCellsByRole(row, columns), options);
-    if (match) {
-      matchedRows.push({ index, rowNumber: row.rowNumber, ...match });
+    for (const cells of listCellSets(row, columns)) {
+      const match = matchRow(cells, options);
+      if (match) {
+        matchedRows.push({ index: matchedRows.length, rowNumber: row.rowNumber, ...match });
+      }
     }
     if (timeSlicer.isYieldDue()) {
       onProgress?.(index / table.rows.length);

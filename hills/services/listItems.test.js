@@ -1,0 +1,42 @@
+import { getHill } from './hillTable';
+import { buildListItems, sortListHills } from './listItems';
+
+const CAT_BELLS_ID = '2490';
+const isBagged = (hillId) => hillId === CAT_BELLS_ID;
+const sortedHills = sortListHills({ listId: 'wainwrights', order: 'height' });
+
+test.each([
+  ['name', 'Allen Crags'],
+  ['height', 'Scafell Pike'],
+  ['distance', 'Cat Bells'],
+])('order %s starts with %s', (order, expectedName) => {
+  expect(
+    sortListHills({ listId: 'wainwrights', order, position: getHill(CAT_BELLS_ID) })[0].name,
+  ).toBe(expectedName);
+});
+
+test.each([
+  ['all', 214],
+  ['done', 1],
+  ['remaining', 213],
+])('filter %s keeps %i hills', (filter, expectedCount) => {
+  expect(buildListItems({ sortedHills, filter, isBagged })).toHaveLength(expectedCount);
+});
+
+test('the Wainwrights group into their seven books, each with its progress', () => {
+  const headings = buildListItems({
+    sortedHills,
+    filter: 'remaining',
+    isGrouped: true,
+    isBagged,
+  }).filter((item) => item.isHeading);
+  expect(headings.map(({ baggedCount, hillCount }) => `${baggedCount}/${hillCount}`)).toEqual([
+    '0/27',
+    '0/35',
+    '0/36',
+    '1/29',
+    '0/24',
+    '0/30',
+    '0/33',
+  ]);
+});

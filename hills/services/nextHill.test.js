@@ -1,0 +1,33 @@
+import { setPreference } from '../../common/storage/preferences';
+import { openHillLog } from '../../test/support/hillLog';
+import { followedListsPreference } from './collections';
+import { getHill } from './hillTable';
+import { suggestNextHills } from './nextHill';
+
+const BEN_NEVIS_ID = '278';
+const BEN_LOMOND_ID = '32';
+
+async function openLogFollowing(listId) {
+  const log = await openHillLog();
+  await setPreference(log.database, followedListsPreference, [listId]);
+  return log;
+}
+
+const getFirstName = (options) => suggestNextHills(options).suggestions[0].hill.name;
+
+test('a walker with no ascents is offered a popular first hill on their list', async () => {
+  expect(getFirstName(await openLogFollowing('wainwrights'))).toBe('Cat Bells');
+});
+
+test('only the last ten ascents set the centroid', async () => {
+  const log = await openLogFollowing('munros');
+  await log.logAscents(Array(10).fill({ hillId: BEN_NEVIS_ID, date: '2024-01-01' }));
+  await log.logAscents(Array(30).fill({ hillId: BEN_LOMOND_ID, date: '2010-01-01' }));
+  expect(getFirstName(log)).toBe('Carn Mor Dearg');
+});
+
+test('an origin replaces the centroid', async () => {
+  const log = await openLogFollowing('munros');
+  await log.logAscents([{ hillId: BEN_NEVIS_ID }]);
+  expect(getFirstName({ ...log, origin: getHill(BEN_LOMOND_ID) })).toBe('Ben Lomond');
+});

@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import { UserFacingError } from '../../common/errors';
+import { ascents } from '../../hills/services/collections';
+import { createPickedFile, openHillLog } from '../../test/support/hillLog';
+import { walks } from '../../walks/services/collections';
+import { restoreBackup, writeBackup } from './backup';
+
+const collections = [ascents, walks];
+const TRACK_BYTES = Uint8Array.of(0, 10, 255);
+
+async function createBackup(trackBytes = TRACK_BYTES) {
+  const { database, logAscents } = await openHillLog();
+  await database.blobs.write('track', trackBytes);
+  await database.put(walks, {
+    id: 'walk',
+    date: '2020-06-01',
+    source: 'gps',
+    trackBlobId: 'track',
+  });
+  await logAscents([{ id: 'ascent', hillId: '278', walkId: 'walk', notes: 'Ceò\nand rain' }]);
+  const lines = [];
+  await writeBackup({ database, collections, append: (line) => lines.push(line) });
+  return { database, text: lines.join('') };
+}
+
+const restoreText = (database, text) =>
+  restoreBackup({ database, collections, file: createPickedFile(text) });
+
+test('records are restored on a new phone', async () => {
+  const { database } = await openHillLog();
+  await restoreText(database, (await createBackup()).text);
+  expect(database.list(ascents)).toMatchObject([
+    { hillId: '278', walkId: 'walk', notes: 'Ceò\nand rain' },
+  ]);
+});
+
+test('a blob larger than one read is restored', async () => {
+  const bytes = new Uint8Array(3_500_000).fill(7);
+  const { database } = await openHillLog();
+  await restoreText(database, (await createBackup(bytes)).text);
+  expect(Buffer.compare(await database.blobs.read('track'), bytes)).toBe(0);
+});
+
+test('a deleted walk comes back with its track', async () => {
+  const { database, text } = await createBackup();
+  await database.remove(walks, 'walk');
+  await restoreText(database, text);
+  expect(await database.blobs.read(database.get(walks, 'walk').trackBlobId)).toEqual(TRACK_BYTES);
+});
+
+test('an edit made after the backup is kept', async () => {
+  const { database, text } = await createBackup();
+  await database.update(ascents, 'ascent', { notes: 'Edited' });
+  await restoreText(database, text);
+  expect(database.get(ascents, 'ascent').notes).toBe('Edited');
+});
+
+test.each([
+  ['another kind of file', 'Name,Date', 'not a Fellmark backup'],
+  ['a newer format', '{"format":"fellmark-backup","version":2}\n', 'newer version'],
+])('%s is refused', async (description, text, expectedMessage) => {
+  await expect(restoreText((await openHillLog()).database, text)).rejects.toThrow(expectedMessage);
+});
+
+test('a backup cut at any point is refused and changes nothing', async () => {
+  const { text } = await createBackup();
+  await fc.assert(
+    fc.asyncProperty(fc.nat(text.length - 2), async (length) => {
+      const { database, files } = await openHillLog();
+      await expect(restoreText(database, text.slice(0, length))).rejects.toThrow(UserFacingError);
+      expect(files.listAllPaths()).toEqual([]);
+    }),
+  );
+});
