@@ -1,11 +1,30 @@
 import * as v from 'valibot';
 import { partialDateSchema } from '../../common/format/dates';
 import { defineCollection, idSchema } from '../../common/storage/defineCollection';
+import { definePreference } from '../../common/storage/preferences';
 import { ASCENT_SOURCES, hillIdSchema, notesSchema } from '../../hills/services/collections';
 
 export const MAX_WALK_NAME_LENGTH = 120;
+export const MAX_PHOTO_COUNT = 30;
+/** The fields that describe one track, and so always change together. */
+export const TRACK_FIELDS = [
+  'trackBlobId',
+  'outline',
+  'startedAt',
+  'endedAt',
+  'durationS',
+  'distanceM',
+  'ascentM',
+];
 
 const optionalAmountSchema = v.nullish(v.pipe(v.number(), v.finite(), v.minValue(0)), null);
+
+/** @typedef {{ hillId: string, date: ?string, reachedAt: ?number }} Summit */
+const summitSchema = v.object({
+  hillId: hillIdSchema,
+  date: partialDateSchema,
+  reachedAt: optionalAmountSchema,
+});
 
 /**
  * @typedef {object} Walk a figure is null when it is not known
@@ -26,9 +45,13 @@ const optionalAmountSchema = v.nullish(v.pipe(v.number(), v.finite(), v.minValue
  * @property {?string} trackBlobId
  * @property {string[]} photoBlobIds
  * @property {string[]} offeredHillIds near misses that the walker may tick
+ * @property {string} outline the track's rough shape, as an encoded polyline
+ * @property {Summit[]} sharedSummits reached on this walk, but already logged elsewhere for the day
  */
 export const walks = defineCollection({
   name: 'walks',
+  label: 'Walk',
+  linkedFields: TRACK_FIELDS,
   fields: {
     name: v.optional(v.pipe(v.string(), v.maxLength(MAX_WALK_NAME_LENGTH)), ''),
     date: partialDateSchema,
@@ -46,6 +69,15 @@ export const walks = defineCollection({
     trackBlobId: v.nullish(idSchema, null),
     photoBlobIds: v.optional(v.array(idSchema), []),
     offeredHillIds: v.optional(v.array(hillIdSchema), []),
+    outline: v.optional(v.pipe(v.string(), v.maxLength(1000)), ''),
+    sharedSummits: v.optional(v.array(summitSchema), []),
   },
   getBlobIds: (walk) => [walk.trackBlobId, ...walk.photoBlobIds].filter(Boolean),
+});
+
+export const spokenAlertsPreference = definePreference({
+  id: 'speaksAlerts',
+  scope: 'device',
+  schema: v.boolean(),
+  defaultValue: true,
 });

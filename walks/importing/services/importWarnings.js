@@ -1,0 +1,42 @@
+import { getDistanceM } from '../../../common/geo/distance';
+import { getMedian } from '../../services/median';
+
+const NOT_ON_FOOT_PATTERN =
+  /rid(e\b|ing)|cycl|bik(e|ing)|swim|row|kayak|canoe|paddl|sail|surf|boat|driv|motor|fly|virtual/i;
+const MAX_AVERAGE_FOOT_SPEED_MPS = 5.5;
+const MIN_STEP_COUNT = 10;
+const MAX_SAMPLED_STEP_COUNT = 500;
+const CONSTANT_SPEED_TOLERANCE = 0.05;
+const MIN_CONSTANT_STEP_RATIO = 0.9;
+
+/** Route planners invent times by dividing each step's length by one speed. */
+function hasConstantSpeed(points) {
+  const stride = Math.ceil(points.length / MAX_SAMPLED_STEP_COUNT);
+  const speeds = [];
+  for (let index = 1; index < points.length; index += stride) {
+    const [from, to] = [points[index - 1], points[index]];
+    if (from.t && to.t) {
+      speeds.push(getDistanceM(from, to) / (to.t - from.t));
+    }
+  }
+  const medianSpeed = getMedian(speeds);
+  const isConstant = (speed) => Math.abs(speed / medianSpeed - 1) <= CONSTANT_SPEED_TOLERANCE;
+  return (
+    speeds.length >= MIN_STEP_COUNT &&
+    speeds.filter(isConstant).length >= speeds.length * MIN_CONSTANT_STEP_RATIO
+  );
+}
+
+/** @returns {?('untimed'|'not-on-foot'|'constant-speed')} why the review leaves a track unticked */
+export function findImportWarning({ summary, segments, sport }) {
+  if (summary.startedAt === null) {
+    return 'untimed';
+  }
+  if (
+    NOT_ON_FOOT_PATTERN.test(sport) ||
+    summary.distanceM > summary.durationS * MAX_AVERAGE_FOOT_SPEED_MPS
+  ) {
+    return 'not-on-foot';
+  }
+  return hasConstantSpeed(segments.flat()) ? 'constant-speed' : null;
+}

@@ -1,0 +1,160 @@
+import { getBoundingBox, getDistanceM, getRuler } from '../../common/geo/distance';
+import { findHillsInBox } from '../../hills/services/hillTable';
+
+export const SUMMIT_RADIUS_M = 50;
+export const SUMMIT_HEIGHT_TOLERANCE_M = 20;
+const SUMMIT_DWELL_MS = 10_000;
+const NEAR_MISS_RADIUS_M = 150;
+
+const SAMPLE_SPACING_M = 2;
+// Further than this from a real fix, a straight line is no evidence of where the walker went.
+const MAX_INTERPOLATION_M = 250;
+const MAX_LEG_M = 5000;
+const SEARCH_MARGIN_M = 300;
+
+// A walker can stand within the rule's distance of these without climbing them.
+const ROCK_CLIMB_HILL_IDS = new Set([
+  '79', // The Cobbler
+  '1240', // Inaccessible Pinnacle
+  '1260', // Bhasteir Tooth
+  '2390', // Pillar Rock
+  '2952', // The Cobbler South Peak
+  '3689', // Napes Needle
+  '4927', // Old Man of Hoy
+  '6843', // Old Man of Storr
+  '18789', // Old Man of Stoer
+  '18980', // Old Man of Mow
+]);
+
+const isInBox = ({ lat, lon }, box) =>
+  lon >= box[0] && lat >= box[1] && lon <= box[2] && lat <= box[3];
+
+const clampFraction = (fraction) => Math.min(Math.max(fraction, 0), 1);
+
+function interpolateValue(from, to, fraction) {
+  if (from === null || to === null) {
+    return fraction < 0.5 ? from : to;
+  }
+  return from + (to - from) * fraction;
+}
+
+const interpolatePoint = ({ from, to }, fraction) => ({
+  lat: interpolateValue(from.lat, to.lat, fraction),
+  lon: interpolateValue(from.lon, to.lon, fraction),
+  eleM: interpolateValue(from.eleM, to.eleM, fraction),
+  t: interpolateValue(from.t, to.t, fraction),
+});
+
+/** Where the leg's line, extended both ways, is closest to the hill: 0 at its start, 1 at its end. */
+function projectOntoLeg({ from, to, lengthM }, hill) {
+  if (lengthM === 0) {
+    return 0;
+  }
+  const { kx, ky } = getRuler(hill.lat);
+  const eastProduct = (hill.lon - from.lon) * (to.lon - from.lon) * kx * kx;
+  const northProduct = (hill.lat - from.lat) * (to.lat - from.lat) * ky * ky;
+  return (eastProduct + northProduct) / (lengthM * lengthM);
+}
+
+function isOnSummit(point, hill, nearbyHills) {
+  const distanceM = getDistanceM(point, hill);
+  return (
+    distanceM <= SUMMIT_RADIUS_M &&
+    (point.eleM === null || Math.abs(point.eleM - hill.heightM) <= SUMMIT_HEIGHT_TOLERANCE_M) &&
+    nearbyHills.every((other) => other === hill || getDistanceM(point, other) >= distanceM)
+  );
+}
+
+/**
+ * @typedef {object} Pass a top that the track came within NEAR_MISS_RADIUS_M of
+ * @property {import('../../hills/services/hillRows').Hill} hill
+ * @property {number} distanceM at the closest approach
+ * @property {?number} eleM the track's height there
+ * @property {boolean} isRockClimb
+ * @property {?number} reachedAt set once the summit rule is met
+ */
+
+/** Applies the summit rule to points as they arrive. Heights must be above sea level. */
+export function createSummitDetector({ onSummit } = {}) {
+  const passesByHill = new Map();
+  let lastPoint = null;
+  let searchedBox = [0, 0, 0, 0];
+  let nearbyHills = [];
+
+  function searchAround(from, to) {
+    const ruler = getRuler(to.lat);
+    searchedBox = ruler.bufferBBox(getBoundingBox([from, to]), SEARCH_MARGIN_M);
+    nearbyHills = findHillsInBox(ruler.bufferBBox(searchedBox, NEAR_MISS_RADIUS_M));
+  }
+
+  function addDwellTime(pass, leg, projection) {
+    const reach = SUMMIT_RADIUS_M / leg.lengthM;
+    const start = clampFraction(projection - reach);
+    const span = clampFraction(projection + reach) - start;
+    const sampleCount = Math.max(Math.ceil((span * leg.lengthM) / SAMPLE_SPACING_M), 1);
+    for (let index = 0; index < sampleCount && pass.reachedAt === null; index += 1) {
+      const fraction = start + (span * (index + 0.5)) / sampleCount;
+      const sample = interpolatePoint(leg, fraction);
+      const isNearFix = Math.min(fraction, 1 - fraction) * leg.lengthM <= MAX_INTERPOLATION_M;
+      if (isNearFix && isOnSummit(sample, pass.hill, nearbyHills)) {
+        pass.dwellMs += ((leg.to.t - leg.from.t) * span) / sampleCount;
+      }
+      if (Math.round(pass.dwellMs) >= SUMMIT_DWELL_MS) {
+        pass.reachedAt = Math.round(sample.t);
+        onSummit?.({ hillId: pass.hill.id, reachedAt: pass.reachedAt });
+      }
+    }
+  }
+
+  function recordPass(hill, distanceM, { eleM }) {
+    const pass = passesByHill.get(hill) ?? {
+      hill,
+      distanceM,
+      eleM,
+      isRockClimb: ROCK_CLIMB_HILL_IDS.has(hill.id),
+      dwellMs: 0,
+      reachedAt: null,
+    };
+    if (distanceM < pass.distanceM) {
+      pass.distanceM = distanceM;
+      pass.eleM = eleM ?? pass.eleM;
+    }
+    passesByHill.set(hill, pass);
+    return pass;
+  }
+
+  function checkHill(hill, leg) {
+    const projection = projectOntoLeg(leg, hill);
+    const closestPoint = interpolatePoint(leg, clampFraction(projection));
+    const distanceM = getDistanceM(closestPoint, hill);
+    if (distanceM > NEAR_MISS_RADIUS_M) {
+      return;
+    }
+    const pass = recordPass(hill, distanceM, closestPoint);
+    const isTimed = leg.from.t !== null && leg.to.t !== null;
+    if (distanceM <= SUMMIT_RADIUS_M && isTimed && !pass.isRockClimb) {
+      addDwellTime(pass, leg, projection);
+    }
+    if (getDistanceM(leg.to, hill) > SUMMIT_RADIUS_M) {
+      pass.dwellMs = 0;
+    }
+  }
+
+  return {
+    addPoint(to) {
+      const stepM = lastPoint ? getDistanceM(lastPoint, to) : Infinity;
+      const leg =
+        stepM <= MAX_LEG_M ? { from: lastPoint, to, lengthM: stepM } : { from: to, to, lengthM: 0 };
+      if (!isInBox(to, searchedBox)) {
+        searchAround(leg.from, to);
+      }
+      nearbyHills.forEach((hill) => checkHill(hill, leg));
+      lastPoint = to;
+    },
+    endSegment() {
+      lastPoint = null;
+    },
+    /** @returns {Pass[]} in the order the track first came near them */
+    getPasses: () => [...passesByHill.values()],
+  };
+}

@@ -1,0 +1,86 @@
+import { isLive } from '../../common/storage/transaction';
+import { ascents } from '../../hills/services/collections';
+import { getHill } from '../../hills/services/hillTable';
+import { walks } from './collections';
+import { buildAscent, isLoggedOnDay } from './walkRecords';
+
+const getSortTime = (summit) => summit.reachedAt ?? Number.MAX_SAFE_INTEGER;
+
+/** The walk's own ascents and its shared summits, in walking order where times give one. */
+export function getWalkSummits(progress, walk) {
+  const ownAscents = progress.getWalkAscents(walk.id);
+  const sharedSummits = walk.sharedSummits.filter(
+    (summit) => !ownAscents.some((ascent) => ascent.hillId === summit.hillId),
+  );
+  return [...ownAscents, ...sharedSummits]
+    .filter((summit) => getHill(summit.hillId))
+    .sort((a, b) => getSortTime(a) - getSortTime(b));
+}
+
+/**
+ * `progress.getHillAscents`, extended by the ascents that `putAscent` stages, which the progress
+ * index cannot see until the transaction commits.
+ */
+export function createAscentWriter(transaction, progress) {
+  const stagedByHillId = new Map();
+  const getStaged = (hillId) => stagedByHillId.get(hillId) ?? [];
+  return {
+    getHillAscents: (hillId) => [...progress.getHillAscents(hillId), ...getStaged(hillId)],
+    putAscent(ascent) {
+      transaction.put(ascents, ascent);
+      stagedByHillId.set(ascent.hillId, [...getStaged(ascent.hillId), ascent]);
+    },
+  };
+}
+
+/** Adds summits to a stored walk with a track. Returns the walk's changed fields. */
+export function addTrackSummits(ascentWriter, walk, summits) {
+  const sharedSummits = [...walk.sharedSummits];
+  for (const summit of summits) {
+    if (isLoggedOnDay(summit, ascentWriter.getHillAscents)) {
+      sharedSummits.push(summit);
+    } else {
+      const sequence = walk.offeredHillIds.indexOf(summit.hillId);
+      ascentWriter.putAscent(buildAscent(walk, summit, sequence));
+    }
+  }
+  const offeredHillIds = walk.offeredHillIds.filter(
+    (hillId) => !summits.some((summit) => summit.hillId === hillId),
+  );
+  return { sharedSummits, offeredHillIds };
+}
+
+const getSummitKey = ({ hillId, date }) => `${hillId}/${date}`;
+
+const isLocalRemoval = ({ collection, previous, next }) =>
+  collection === ascents && isLive(previous) && !isLive(next) && next?.syncState === 'queued';
+
+/**
+ * A before-commit hook. When the only ascent behind a shared summit is deleted, the walk that
+ * shared it gets its own, so removing a duplicate never unbags the hill.
+ */
+export function restoreSharedSummits(transaction, { database, progress }) {
+  const removals = transaction.getChanges().filter(isLocalRemoval);
+  if (removals.length === 0) {
+    return;
+  }
+  const getLiveAscents = (hillId) =>
+    progress.getHillAscents(hillId).filter((ascent) => transaction.get(ascents, ascent.id));
+  const unloggedKeys = new Set(
+    removals
+      .filter(({ previous }) => !isLoggedOnDay(previous, getLiveAscents))
+      .map(({ previous }) => getSummitKey(previous)),
+  );
+  for (const { id } of database.list(walks).filter((walk) => walk.sharedSummits.length > 0)) {
+    const walk = transaction.get(walks, id);
+    const restored = walk?.sharedSummits.filter((summit) =>
+      unloggedKeys.delete(getSummitKey(summit)),
+    );
+    if (restored?.length > 0) {
+      restored.forEach((summit) => transaction.put(ascents, buildAscent(walk, summit, 0)));
+      transaction.update(walks, id, {
+        sharedSummits: walk.sharedSummits.filter((summit) => !restored.includes(summit)),
+      });
+    }
+  }
+}
