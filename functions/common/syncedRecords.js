@@ -1,0 +1,126 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import {
+  createBlobChunkWrites,
+  createBlobDeletions,
+  fetchBlob,
+  getChunkCount,
+} from '../../account/sync/services/blobDocuments';
+import {
+  createHeadWrite,
+  createRecordWrite,
+  getCollectionPath,
+  getHeadPath,
+  getRecordKey,
+  getRecordPath,
+} from '../../account/sync/services/documents';
+import { parseRecordFields } from '../../common/storage/defineCollection';
+import { isLive } from '../../common/storage/transaction';
+import { firestore } from './admin';
+
+const SERVER_WRITER_ID = 'server';
+
+const toRecord = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
+const toLiveRecords = (querySnapshot) => querySnapshot.docs.map(toRecord).filter(isLive);
+
+function buildQuery(uid, collectionName, filters = []) {
+  return filters.reduce(
+    (query, filter) => query.where(...filter),
+    firestore.collection(getCollectionPath(uid, collectionName)),
+  );
+}
+
+function applyWrites(batch, writes) {
+  for (const { path, data, merge = false } of writes) {
+    if (data) {
+      batch.set(firestore.doc(path), data, { merge });
+    } else {
+      batch.delete(firestore.doc(path));
+    }
+  }
+}
+
+async function listReleasedBlobDeletions(transaction, { uid, collection, record }) {
+  const retainedIds = isLive(record) ? collection.getBlobIds(record) : [];
+  const manifests = await transaction.get(
+    buildQuery(uid, 'blobs', [['recordKey', '==', getRecordKey(collection, record.id)]]),
+  );
+  return manifests.docs
+    .filter((manifest) => !retainedIds.includes(manifest.id))
+    .flatMap((manifest) => createBlobDeletions(uid, manifest.id, manifest.data()));
+}
+
+async function prepareWrites(transaction, uid, { collection, fields, deletedAt }) {
+  const reference = firestore.doc(getRecordPath(uid, collection, fields.id));
+  const stored = toRecord(await transaction.get(reference));
+  if (deletedAt && !isLive(stored)) {
+    return [];
+  }
+  const record = {
+    ...fields,
+    updatedAt: Date.now(),
+    deletedAt,
+    revision: stored?.revision ?? 0,
+    editIds: stored?.editIds,
+  };
+  const entry = { uid, collection, record };
+  const serverTime = FieldValue.serverTimestamp();
+  return [
+    createRecordWrite({ ...entry, writerId: SERVER_WRITER_ID, serverTime }),
+    ...(collection.hasBlobs ? await listReleasedBlobDeletions(transaction, entry) : []),
+  ];
+}
+
+/**
+ * Edits a walker's synced records atomically, as another of their phones would. `stageEdits` may
+ * run more than once, and its reads do not see its own edits. Resolves to its result.
+ */
+export function transactRecords(uid, stageEdits) {
+  return firestore.runTransaction(async (transaction) => {
+    // Locks the head, which orders this commit among the phones' commits.
+    await transaction.get(firestore.doc(getHeadPath(uid)));
+    const editsByKey = new Map();
+    function stageEdit(collection, fields, deletedAt) {
+      editsByKey.set(getRecordKey(collection, fields.id), { collection, fields, deletedAt });
+      return fields;
+    }
+    const result = await stageEdits({
+      getStored: async (collection, id) =>
+        toRecord(await transaction.get(firestore.doc(getRecordPath(uid, collection, id)))),
+      list: async (collection, filters) =>
+        toLiveRecords(await transaction.get(buildQuery(uid, collection.name, filters))),
+      put: (collection, record) =>
+        stageEdit(collection, parseRecordFields(collection, record), null),
+      remove: (collection, id) => stageEdit(collection, { id }, Date.now()),
+    });
+    const edits = [...editsByKey.values()];
+    const writes = (
+      await Promise.all(edits.map((edit) => prepareWrites(transaction, uid, edit)))
+    ).flat();
+    if (writes.length > 0) {
+      const collections = edits.map((edit) => edit.collection);
+      const serverTime = FieldValue.serverTimestamp();
+      applyWrites(transaction, [...writes, createHeadWrite({ uid, collections, serverTime })]);
+    }
+    return result;
+  });
+}
+
+/** A collection's live records. `filters` are `[field, operator, value]`. */
+export async function listRecords(uid, collection, filters) {
+  return toLiveRecords(await buildQuery(uid, collection.name, filters).get());
+}
+
+/** Call this before storing the record that owns the blob. */
+export async function writeBlob(uid, { collection, recordId, blobId, bytes }) {
+  const recordKey = getRecordKey(collection, recordId);
+  for (let index = 0; index < getChunkCount(bytes); index += 1) {
+    const batch = firestore.batch();
+    applyWrites(batch, createBlobChunkWrites({ uid, recordKey, blobId, bytes, index }));
+    await batch.commit();
+  }
+}
+
+export function readBlob(uid, blobId) {
+  const getDocument = async (path) => (await firestore.doc(path).get()).data();
+  return fetchBlob({ uid, blobId, getDocument });
+}
