@@ -23,6 +23,7 @@ export const notesSchema = v.optional(v.pipe(v.string(), v.maxLength(MAX_NOTES_L
  */
 export const ascents = defineCollection({
   name: 'ascents',
+  label: 'Ascent',
   fields: {
     hillId: hillIdSchema,
     walkId: v.nullish(idSchema, null),
@@ -48,6 +49,7 @@ export const ascents = defineCollection({
  */
 export const badges = defineCollection({
   name: 'badges',
+  label: 'Badge',
   fields: {
     kind: v.picklist(['milestone', 'distance', 'elevation', 'streak', 'completion', 'hidden']),
     listId: v.nullish(idSchema, null),
@@ -61,6 +63,7 @@ export const badges = defineCollection({
 
 export const logImports = defineCollection({
   name: 'logImports',
+  label: 'Log import',
   fields: {
     name: v.pipe(v.string(), v.maxLength(200)),
     importedAt: v.number(),

@@ -55,7 +55,11 @@ function getEarliestDatesByListId(changedAscents) {
 /** Awards milestones that have been reached, and corrects the dates of those an edit has moved. */
 function reconcileMilestones(transaction, { progress, added, removed }) {
   const [earliestAdded, earliestRemoved] = [added, removed].map(getEarliestDatesByListId);
-  for (const list of HILL_LISTS) {
+  const isLoad = added.length + removed.length === 0;
+  const affectedLists = HILL_LISTS.filter(
+    ({ id }) => isLoad || earliestAdded.has(id) || earliestRemoved.has(id),
+  );
+  for (const list of affectedLists) {
     const { percentage } = progress.getListProgress(list.id);
     const compareWithBadge = (datesByListId, badge) =>
       datesByListId.has(list.id)

@@ -8,7 +8,7 @@ import { findNearestHills, getHill } from '../hillTable';
 import { readHeightsM } from './cells';
 
 // Resurveys move heights by a few metres, and sometimes move a summit along its ridge.
-const HEIGHT_LIMITS = { maxError: 15, tieMargin: 2.5 };
+const HEIGHT_LIMITS = { maxError: 15, tieMargin: 1.5 };
 const POSITION_LIMITS = { maxError: 1500, tieMargin: 150 };
 const SAME_SUMMIT_DISTANCE_M = 150;
 const SAME_HILL_DISTANCE_M = 1500;
