@@ -12,6 +12,7 @@ export function createBlobStore({ files, getDirectory }) {
 
   return {
     has,
+    listIds: async () => (await files.list(getDirectory())).filter((name) => v.is(idSchema, name)),
     /** @returns {Promise<?Uint8Array>} */
     read: (blobId) => files.readBytes(getPath(blobId)),
     getUri: (blobId) => files.getUri(getPath(blobId)),

@@ -17,6 +17,8 @@ const activePartition = defineCollection({
 export const getPartitionDirectory = (partitionId) =>
   `partitions/${v.parse(idSchema, partitionId)}`;
 
+export const getBlobDirectory = (partitionId) => `${getPartitionDirectory(partitionId)}/blobs`;
+
 function getReleasedBlobIds({ collection, previous, next }) {
   const getBlobIds = (record) => (isLive(record) ? collection.getBlobIds(record) : []);
   const retainedIds = getBlobIds(next);
@@ -42,7 +44,7 @@ class Database {
     this.getNow = getNow;
     this.blobs = createBlobStore({
       files,
-      getDirectory: () => `${getPartitionDirectory(this.partitionId)}/blobs`,
+      getDirectory: () => getBlobDirectory(this.partitionId),
     });
   }
 
@@ -71,11 +73,13 @@ class Database {
     return openRecordLog({
       files: this.files,
       directory: `${parentDirectory}/records`,
-      onProblem: (problem) => {
-        this.problems.push(problem);
-        this.emitter.emit({ type: 'problem', problem });
-      },
+      onProblem: (problem) => this.reportProblem(problem),
     });
+  }
+
+  reportProblem(problem) {
+    this.problems.push(problem);
+    this.emitter.emit({ type: 'problem', problem });
   }
 
   activatePartition(log) {

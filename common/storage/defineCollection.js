@@ -7,7 +7,10 @@ import * as v from 'valibot';
  * @property {number} updatedAt this device's clock; never used to order writes
  * @property {?number} deletedAt set on a tombstone, which keeps no fields of the collection
  * @property {number} [revision] synced collections: the server revision this copy is based on
+ * @property {string[]} [editIds] synced collections: the last edits that this revision includes
  * @property {'queued'|'sent'|'failed'} [syncState] synced collections only
+ * @property {'refused'|'server'|'limit'} [syncError] why `syncState` is failed
+ * @property {object} [baseFields] the earlier value of each field that has an unsent edit
  */
 
 /** Safe as a file name and as a Firestore document id. */
@@ -21,6 +24,10 @@ export const idSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w.-]{0,159}$/)
  * @param {boolean} [definition.isSynced]
  * @param {boolean} [definition.isBackedUp]
  * @param {(record: object) => string[]} [definition.getBlobIds] blobs that the record alone owns
+ * @param {string} [definition.label] names a record in the list of failed changes
+ * @param {(record: object) => boolean} [definition.canSync] false keeps a live record unsent
+ * @param {string[]} [definition.linkedFields] a conflict takes all of these from the same device
+ * @param {string} [definition.limitAction] the action whose free limit counts these records
  */
 export function defineCollection({
   name,
@@ -28,11 +35,20 @@ export function defineCollection({
   scope = 'account',
   isSynced = scope === 'account',
   isBackedUp = isSynced,
-  getBlobIds = () => [],
+  getBlobIds,
   ...syncOptions
 }) {
   const schema = v.object({ id: idSchema, ...fields });
-  return { name, schema, scope, isSynced, isBackedUp, getBlobIds, ...syncOptions };
+  return {
+    name,
+    schema,
+    scope,
+    isSynced,
+    isBackedUp,
+    hasBlobs: Boolean(getBlobIds),
+    getBlobIds: getBlobIds ?? (() => []),
+    ...syncOptions,
+  };
 }
 
 /** Returns the record's id and declared fields, with defaults applied, or throws a TypeError. */

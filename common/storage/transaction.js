@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { parseRecordFields } from './defineCollection';
 
 /**
@@ -8,7 +9,57 @@ import { parseRecordFields } from './defineCollection';
  * @property {?object} next the stored record after it; null when purged
  */
 
+const METADATA_FIELDS = new Set([
+  ...['id', 'updatedAt', 'deletedAt', 'revision', 'editIds'],
+  ...['syncState', 'syncError', 'baseFields', 'syncedAt'],
+]);
+
 export const isLive = (record) => Boolean(record) && !record.deletedAt;
+
+/** A record's own fields, including those that only a newer version of the app declares. */
+export function omitMetadata(record) {
+  const fields = {};
+  for (const name of Object.keys(record)) {
+    if (!METADATA_FIELDS.has(name)) {
+      fields[name] = record[name];
+    }
+  }
+  return fields;
+}
+
+function getUndeclaredFields(collection, record) {
+  const entries = Object.entries(omitMetadata(record));
+  return Object.fromEntries(entries.filter(([name]) => !(name in collection.schema.entries)));
+}
+
+/** The value in `previous` of each field that `fields` changes. */
+export function getBaseFields(previous, fields) {
+  const editedNames = Object.keys(fields).filter((name) => !isEqual(fields[name], previous[name]));
+  return {
+    ...Object.fromEntries(editedNames.map((name) => [name, previous[name] ?? null])),
+    ...previous.baseFields,
+  };
+}
+
+function createSyncedEdit({ collection, previous, fields, deletedAt, now }) {
+  if (!previous) {
+    return { ...fields, updatedAt: now, deletedAt, revision: 0, syncState: 'queued' };
+  }
+  const edit = {
+    ...fields,
+    // Sync identifies an edit by this value, so it grows even if the clock does not.
+    updatedAt: Math.max(now, previous.updatedAt + 1),
+    deletedAt,
+    revision: previous.revision,
+    editIds: previous.editIds,
+    syncState: 'queued',
+  };
+  if (deletedAt) {
+    return edit;
+  }
+  const baseFields = getBaseFields(previous, fields);
+  return { ...getUndeclaredFields(collection, previous), ...edit, baseFields };
+}
 
 /** Collects writes in memory. Reads see the transaction's own writes. */
 export function createTransaction({ getTable, now }) {
@@ -32,11 +83,10 @@ export function createTransaction({ getTable, now }) {
   }
 
   function stageLocalEdit(collection, fields, deletedAt) {
-    const record = { ...fields, updatedAt: now, deletedAt };
-    if (collection.isSynced) {
-      record.revision = getStored(collection, fields.id)?.revision ?? 0;
-      record.syncState = 'queued';
-    }
+    const previous = getStored(collection, fields.id);
+    const record = collection.isSynced
+      ? createSyncedEdit({ collection, previous, fields, deletedAt, now })
+      : { ...fields, updatedAt: now, deletedAt };
     return stageChange(collection, record.id, record);
   }
 

@@ -6,7 +6,10 @@ function mapChildren(value, convert) {
   }
   const converted = {};
   for (const key of Object.keys(value)) {
-    converted[key] = convert(value[key]);
+    // Firestore refuses undefined, so it is left out, as in JSON.
+    if (value[key] !== undefined) {
+      converted[key] = convert(value[key]);
+    }
   }
   return converted;
 }

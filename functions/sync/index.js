@@ -1,1 +1,3 @@
-export {};
+export { deleteAccount } from './deleteAccount';
+export { grantRecordSlot } from './grantRecordSlot';
+export { recordCrash } from './recordCrash';

@@ -40,19 +40,13 @@ async function prepareCase(table, { isStored }) {
   return { ...ids, path, data, updatedData: updateData(ids), companions, query };
 }
 
-// A field that is set to undefined is left out of the document.
-const withFields = (data, fields) =>
-  Object.fromEntries(
-    Object.entries({ ...data, ...fields }).filter(([, value]) => value !== undefined),
-  );
-
 const OPERATIONS = {
   get: (client, { path }) => client.getDocument(path),
   list: (client, { query }) => client.queryDocuments(query),
   create: (client, { path, data, companions }, fields) =>
-    client.commit([{ path, data: withFields(data, fields) }, ...companions]),
+    client.commit([{ path, data: { ...data, ...fields } }, ...companions]),
   update: (client, { path, updatedData }, fields) =>
-    client.commit([{ path, data: withFields(updatedData, fields) }]),
+    client.commit([{ path, data: { ...updatedData, ...fields } }]),
   delete: (client, { path, companions }) =>
     client.commit([{ path }, ...companions].map((write) => ({ path: write.path, data: null }))),
 };

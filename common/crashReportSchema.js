@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+
+export const MAX_FRAME_COUNT = 30;
+export const MAX_FRAME_LENGTH = 200;
+
+export const errorLabelSchema = v.pipe(v.string(), v.regex(/^[A-Za-z][\w/-]{0,59}$/));
+
+/** All that a crash report may hold. It has no field for an error's message or for an account. */
+export const crashReportSchema = v.strictObject({
+  id: v.pipe(v.string(), v.uuid()),
+  name: errorLabelSchema,
+  code: v.nullable(errorLabelSchema),
+  stack: v.pipe(
+    v.array(v.pipe(v.string(), v.maxLength(MAX_FRAME_LENGTH))),
+    v.maxLength(MAX_FRAME_COUNT),
+  ),
+  isFatal: v.boolean(),
+  appVersion: v.pipe(v.string(), v.maxLength(40)),
+  platform: v.pipe(v.string(), v.maxLength(40)),
+  occurredAt: v.number(),
+});

@@ -1,0 +1,41 @@
+import { DAY_MS } from '../../common/format/dates';
+import { auth, firestore } from '../common/admin';
+import { defineCallable } from '../common/endpoints';
+import userDataSources from './userDataSources';
+
+async function listOwnedReferences(uid, collectionName, { isKeyedByUid, ownerField }) {
+  const collection = firestore.collection(collectionName);
+  if (ownerField) {
+    const snapshot = await collection.where(ownerField, '==', uid).select().get();
+    return snapshot.docs.map(({ ref }) => ref);
+  }
+  return isKeyedByUid ? [collection.doc(uid)] : [];
+}
+
+async function deleteUserData(uid) {
+  for (const source of Object.values(userDataSources)) {
+    await source.deleteData?.(uid);
+  }
+  await Promise.all(
+    Object.entries(userDataSources).map(async ([collectionName, source]) => {
+      for (const reference of await listOwnedReferences(uid, collectionName, source)) {
+        await firestore.recursiveDelete(reference);
+      }
+    }),
+  );
+}
+
+/** Idempotent. The Auth user goes last, so that an interrupted deletion can be requested again. */
+export const deleteAccount = defineCallable(
+  { allowsDeletedAccount: true, options: { timeoutSeconds: 540 } },
+  async ({ uid }) => {
+    // From here the rules refuse the walker's other phones, which would otherwise upload again.
+    await firestore.doc(`deletedAccounts/${uid}`).set({ expiresAt: new Date(Date.now() + DAY_MS) });
+    await deleteUserData(uid);
+    await auth.deleteUser(uid).catch((error) => {
+      if (error.code !== 'auth/user-not-found') {
+        throw error;
+      }
+    });
+  },
+);
