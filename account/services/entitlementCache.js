@@ -17,3 +17,17 @@ export const entitlementCache = defineCollection({
 });
 
 export const getCachedEntitlement = (database) => database.get(entitlementCache, ENTITLEMENT_ID);
+
+/** Stores the server's answer for `uid`, unless the phone has since changed account. */
+export function cacheEntitlement({ database, session, uid, entitlement }) {
+  return database.transact((transaction) => {
+    if (session.getUser()?.uid !== uid) {
+      return;
+    }
+    if (entitlement) {
+      transaction.put(entitlementCache, { ...entitlement, id: ENTITLEMENT_ID });
+    } else if (getCachedEntitlement(transaction)) {
+      transaction.remove(entitlementCache, ENTITLEMENT_ID);
+    }
+  });
+}

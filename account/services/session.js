@@ -8,7 +8,12 @@ export const MAX_DISPLAY_NAME_LENGTH = 40;
 // Other walkers see this name, so it is never taken from an e-mail address or a provider's profile.
 export const displayNamePreference = definePreference({
   id: 'displayName',
-  schema: v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_DISPLAY_NAME_LENGTH)),
+  schema: v.pipe(
+    v.string(),
+    v.transform((text) => text.replace(/\s+/g, ' ').trim()),
+    v.nonEmpty('Enter a name. It need not be your real one.'),
+    v.maxLength(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.`),
+  ),
   defaultValue: 'Walker',
 });
 
@@ -26,6 +31,8 @@ const identityPreference = definePreference({
     }),
   ),
 });
+
+export const hasUnconfirmedEmail = (user) => Boolean(user?.email) && !user.isEmailVerified;
 
 const isSameJson = (first, second) => JSON.stringify(first) === JSON.stringify(second);
 
@@ -46,20 +53,29 @@ export function createSession({ auth, database, sync, onError }) {
     }
   }
 
-  async function activateIdentity(nextIdentity) {
-    // While the partition changes, no listener may pair one account with another's records.
-    identity = null;
+  function setIdentity(nextIdentity) {
+    identity = nextIdentity;
     publishUser();
-    await sync?.activateAccount(nextIdentity?.uid ?? null);
+  }
+
+  // While the partition changes, no listener may pair one account with another's records.
+  async function switchAccount(nextIdentity) {
+    const previousIdentity = identity;
+    setIdentity(null);
+    try {
+      await sync.activateAccount(nextIdentity?.uid ?? null);
+    } catch (error) {
+      setIdentity(previousIdentity);
+      throw error;
+    }
   }
 
   const applyIdentity = (nextIdentity) =>
     enqueue(async () => {
       if (nextIdentity?.uid !== identity?.uid) {
-        await activateIdentity(nextIdentity);
+        await switchAccount(nextIdentity);
       }
-      identity = nextIdentity;
-      publishUser();
+      setIdentity(nextIdentity);
       if (!isSameJson(nextIdentity, getPreference(database, identityPreference))) {
         await setPreference(database, identityPreference, nextIdentity);
       }
@@ -68,13 +84,13 @@ export function createSession({ auth, database, sync, onError }) {
   return {
     getUser: () => user,
     getDisplayName,
+    applyIdentity,
     subscribe: emitter.subscribe,
 
     async start() {
       const storedIdentity = auth ? getPreference(database, identityPreference) : null;
-      await activateIdentity(storedIdentity);
-      identity = storedIdentity;
-      publishUser();
+      await switchAccount(storedIdentity);
+      setIdentity(storedIdentity);
       database.subscribe(publishUser);
       auth?.subscribe((nextIdentity) => applyIdentity(nextIdentity).catch(onError));
     },

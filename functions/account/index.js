@@ -1,1 +1,65 @@
-export {};
+import * as v from 'valibot';
+import { defineCallable, defineHttpEndpoint } from '../common/endpoints';
+import { createNotificationHandler, redeemReceipt } from './billing/receipts';
+import { sendCode, verifyCode } from './signIn/codes';
+import {
+  finishPasskeyRegistration,
+  finishPasskeySignIn,
+  listPasskeys,
+  removePasskey,
+  startPasskeyRegistration,
+  startPasskeySignIn,
+} from './signIn/passkeys';
+import {
+  finishProviderSignIn,
+  forwardProviderResult,
+  startProviderSignIn,
+} from './signIn/providers';
+
+/**
+ * One function for several operations, so that a second step finds a warm instance. An operation
+ * is `{ input?, handle }`, where `input` holds valibot schemas by field name.
+ */
+function defineOperations({ requiresAuth }, operations) {
+  const schemas = Object.entries(operations).map(([name, { input }]) =>
+    v.object({ operation: v.literal(name), ...input }),
+  );
+  return defineCallable({ schema: v.variant('operation', schemas), requiresAuth }, (call) =>
+    operations[call.data.operation].handle(call),
+  );
+}
+
+export const signIn = defineOperations(
+  { requiresAuth: false },
+  {
+    sendCode,
+    verifyCode,
+    startProviderSignIn,
+    finishProviderSignIn,
+    startPasskeySignIn,
+    finishPasskeySignIn,
+  },
+);
+
+export const account = defineOperations(
+  { requiresAuth: true },
+  {
+    startPasskeyRegistration,
+    finishPasskeyRegistration,
+    listPasskeys,
+    removePasskey,
+    redeemReceipt,
+  },
+);
+
+const CALLBACK_HANDLERS = new Map([
+  ['sign-in', forwardProviderResult],
+  ['app-store', createNotificationHandler('apple')],
+  ['play-store', createNotificationHandler('google')],
+]);
+
+/** Where Google, Apple and their stores call back. */
+export const accountCallback = defineHttpEndpoint({}, (request, response) => {
+  const handleCallback = CALLBACK_HANDLERS.get(request.path.split('/').at(-1));
+  return handleCallback ? handleCallback(request, response) : response.sendStatus(404);
+});

@@ -1,0 +1,78 @@
+import { IDENTITY_PORT } from '../../dev/servers/account/ports';
+import createAuthDriver from '../../drivers/auth';
+import { createEmailAddress } from '../support/inbox';
+import {
+  createSignedOutCloud,
+  createTestUser,
+  FUNCTIONS_URL,
+  getServerUrl,
+} from './support/backend';
+
+const signedOutCloud = createSignedOutCloud();
+
+const startSignIn = (provider, returnUrl = 'fellmark://consent') =>
+  signedOutCloud.call('signIn', { operation: 'startProviderSignIn', provider, returnUrl });
+const finishSignIn = (grant) =>
+  signedOutCloud.call('signIn', { operation: 'finishProviderSignIn', ...grant });
+
+/** Consents on the stand-in's page, and takes the code from its redirect or its form. */
+async function obtainGrant(provider, email = createEmailAddress()) {
+  const { url, verifier } = await startSignIn(provider);
+  const body = new URLSearchParams({ email, decision: 'allow' });
+  const response = await fetch(url, { method: 'POST', body, redirect: 'manual' });
+  const [, code] = /code(?:=|" value=")([\w-]+)/.exec(
+    response.headers.get('location') ?? (await response.text()),
+  );
+  return { provider, code, verifier };
+}
+
+async function listAuthorizedEmails() {
+  return (await fetch(`${getServerUrl(IDENTITY_PORT)}/authorized-emails`)).json();
+}
+
+describe.each(['google', 'apple'])('%s', (provider) => {
+  test('a code is refused with the verifier of another sign-in', async () => {
+    const { verifier } = await startSignIn(provider);
+    await expect(finishSignIn({ ...(await obtainGrant(provider)), verifier })).rejects.toThrow(
+      'did not confirm',
+    );
+  });
+
+  test('a code works once', async () => {
+    const grant = await obtainGrant(provider);
+    await finishSignIn(grant);
+    await expect(finishSignIn(grant)).rejects.toThrow('did not confirm');
+  });
+});
+
+test('a sign-in cannot start with the return URL of another app', async () => {
+  await expect(startSignIn('google', 'other://consent')).rejects.toMatchObject({
+    code: 'invalid-argument',
+  });
+});
+
+test.each([
+  ['fellmark://consent', 303],
+  ['other://consent', 400],
+])(
+  'the callback answers a state that names %s with status %i',
+  async (returnUrl, expectedStatus) => {
+    const state = `${Buffer.from(returnUrl).toString('base64url')}.1`;
+    const response = await fetch(`${FUNCTIONS_URL}/accountCallback/sign-in?code=1&state=${state}`, {
+      redirect: 'manual',
+    });
+    expect(response.status).toBe(expectedStatus);
+  },
+);
+
+test('deleting an account revokes its Apple token', async () => {
+  const email = createEmailAddress();
+  const { clientAuth, cloud } = await createTestUser();
+  const proof = await finishSignIn(await obtainGrant('apple', email));
+  await createAuthDriver(clientAuth).signInWithIdToken({ provider: 'apple', ...proof });
+  expect(await listAuthorizedEmails()).toContain(email);
+
+  await cloud.call('deleteAccount');
+
+  expect(await listAuthorizedEmails()).not.toContain(email);
+});
