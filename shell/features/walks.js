@@ -1,3 +1,14 @@
+import TrackDataSection from '../../walks/components/TrackDataSection';
+import TrackImportScreen from '../../walks/importing/TrackImportScreen';
+import LogbookScreen from '../../walks/LogbookScreen';
+import ManualLogScreen from '../../walks/ManualLogScreen';
+import RecordingBar from '../../walks/recording/components/RecordingBar';
+import RestoredWalkRedirect from '../../walks/recording/components/RestoredWalkRedirect';
+import RecordOptionsScreen from '../../walks/recording/RecordOptionsScreen';
+import RecordScreen from '../../walks/recording/RecordScreen';
+import WalkDetailScreen from '../../walks/WalkDetailScreen';
+import WalkMapScreen from '../../walks/WalkMapScreen';
+import WalkPhotoScreen from '../../walks/WalkPhotoScreen';
 import { clearStagedTracks } from '../../walks/importing/services/trackImport';
 import { createRecorder } from '../../walks/recording/services/recorder';
 import { createSummitAnnouncer } from '../../walks/recording/services/summitAlerts';
@@ -29,4 +40,26 @@ export default {
 
   start: ({ drivers, services }) =>
     Promise.all([services.recorder.restore(), clearStagedTracks(drivers.files)]),
+
+  screens: [
+    { name: 'Logbook', component: LogbookScreen, title: 'Walks', path: 'walks' },
+    { name: 'ManualLog', component: ManualLogScreen, title: 'Log a walk', path: 'log' },
+    { name: 'WalkDetail', component: WalkDetailScreen, title: 'Walk', path: 'walks/:walkId' },
+    { name: 'WalkMap', component: WalkMapScreen, title: 'Track' },
+    { name: 'WalkPhoto', component: WalkPhotoScreen, title: 'Photo' },
+    { name: 'Record', component: RecordScreen, title: 'Record a walk', path: 'record' },
+    { name: 'RecordOptions', component: RecordOptionsScreen, title: 'Walk options' },
+    {
+      name: 'TrackImport',
+      component: TrackImportScreen,
+      title: 'Import tracks',
+      path: 'import-tracks',
+    },
+  ].map((screen) => ({ ...screen, tab: 'WalksTab' })),
+
+  slots: [
+    { name: 'app.aboveTabs', order: 100, component: RecordingBar },
+    { name: 'app.overlays', order: 10, component: RestoredWalkRedirect },
+    { name: 'yourData.sections', order: 10, component: TrackDataSection },
+  ],
 };

@@ -5,13 +5,15 @@ import { forEachPoint } from './forEachPoint';
 import { convertToSeaLevel, hasEllipsoidHeights } from './heightDatum';
 import { createSummitDetector, SUMMIT_RADIUS_M } from './summitDetector';
 import { encodeOutline } from './trackOutline';
-import { createTrackTotals } from './trackTotals';
+import { measureTrack } from './trackTotals';
 
 /**
  * @typedef {object} TrackSummary the fields of a Walk that come from its track, and:
  * @property {import('./collections').Summit[]} summits tops that met the summit rule
  * @property {string[]} crossedHillIds the offered tops that the line passes within 50 m of
  */
+
+const MAX_HEIGHT_SPACING_M = 750;
 
 // A device with a fast clock must not date an ascent in the future.
 const toWalkDay = (timestamp) => timestamp && toBritishDay(Math.min(timestamp, Date.now()));
@@ -36,10 +38,14 @@ function summarisePasses(passes) {
   };
 }
 
+/** Some planners give a height only to named waypoints, which says little about the climb. */
+function hasEnoughHeights(points, distanceM) {
+  const heightCount = points.filter((point) => point.eleM !== null).length;
+  return heightCount * 2 >= points.length || heightCount * MAX_HEIGHT_SPACING_M > distanceM;
+}
+
 async function summariseFigures(segments, options) {
-  const totals = createTrackTotals();
-  await forEachPoint(segments, totals, options);
-  const { distanceM, ascentM, durationS } = totals.getTotals();
+  const { distanceM, ascentM, durationS } = await measureTrack(segments, options);
   const points = segments.flat();
   const startedAt = getStartTime(points);
   return {
@@ -48,7 +54,7 @@ async function summariseFigures(segments, options) {
     endedAt: getEndTime(points),
     durationS: startedAt && Math.round(durationS),
     distanceM: Math.round(distanceM),
-    ascentM: points.some((point) => point.eleM !== null) ? Math.round(ascentM) : null,
+    ascentM: hasEnoughHeights(points, distanceM) ? Math.round(ascentM) : null,
     outline: encodeOutline(points),
   };
 }

@@ -85,19 +85,19 @@ export function searchLogbook(entries, query) {
     );
 }
 
-/** Puts a heading, with the year's totals, before each year's entries. */
-export function addYearHeadings(entries) {
+/** Each year's entries and totals, in the order of `entries`. */
+export function groupByYear(entries) {
   const entriesByYear = groupBy(entries, ({ record }) => record.date?.slice(0, 4) ?? UNDATED_YEAR);
-  return [...entriesByYear].flatMap(([year, yearEntries]) => {
+  return [...entriesByYear].map(([year, yearEntries]) => {
     const walkEntries = yearEntries.filter((entry) => entry.kind === 'walk');
-    const heading = {
+    return {
       id: `year/${year}`,
       kind: 'year',
-      year,
+      label: year || 'No date',
+      entries: yearEntries,
       walkCount: walkEntries.length,
       summitCount: sumBy(yearEntries, (entry) => entry.summits.length),
       distanceM: sumBy(walkEntries, ({ record }) => record.distanceM ?? 0),
     };
-    return [heading, ...yearEntries];
   });
 }

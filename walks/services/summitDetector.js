@@ -1,4 +1,5 @@
 import { getBoundingBox, getDistanceM, getRuler } from '../../common/geo/distance';
+import { needsRockClimb } from '../../hills/services/climbingTops';
 import { findHillsInBox } from '../../hills/services/hillTable';
 
 export const SUMMIT_RADIUS_M = 50;
@@ -11,20 +12,6 @@ const SAMPLE_SPACING_M = 2;
 const MAX_INTERPOLATION_M = 250;
 const MAX_LEG_M = 5000;
 const SEARCH_MARGIN_M = 300;
-
-// A walker can stand within the rule's distance of these without climbing them.
-const ROCK_CLIMB_HILL_IDS = new Set([
-  '79', // The Cobbler
-  '1240', // Inaccessible Pinnacle
-  '1260', // Bhasteir Tooth
-  '2390', // Pillar Rock
-  '2952', // The Cobbler South Peak
-  '3689', // Napes Needle
-  '4927', // Old Man of Hoy
-  '6843', // Old Man of Storr
-  '18789', // Old Man of Stoer
-  '18980', // Old Man of Mow
-]);
 
 const isInBox = ({ lat, lon }, box) =>
   lon >= box[0] && lat >= box[1] && lon <= box[2] && lat <= box[3];
@@ -111,7 +98,7 @@ export function createSummitDetector({ onSummit } = {}) {
       hill,
       distanceM,
       eleM,
-      isRockClimb: ROCK_CLIMB_HILL_IDS.has(hill.id),
+      isRockClimb: needsRockClimb(hill.id),
       dwellMs: 0,
       reachedAt: null,
     };

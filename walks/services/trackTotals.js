@@ -1,5 +1,6 @@
-import { createAscentFilter } from '../../common/geo/ascent';
 import { getDistanceM } from '../../common/geo/distance';
+import { createClimbTotals } from './climbTotals';
+import { forEachPoint } from './forEachPoint';
 import { getMedian } from './median';
 
 // Movement counts in legs. A leg ends once the walker is MIN_LEG_M from its start, which the drift
@@ -9,43 +10,6 @@ const MIN_STEP_M = 8;
 const MAX_DETOUR_RATIO = 1.5;
 const MIN_MOVING_SPEED_MPS = 0.2;
 const MAX_UNSMOOTHED_HEIGHT_COUNT = 3;
-const MIN_SPIKE_M = 15;
-const MAX_SPIKE_BASE_RATIO = 0.25;
-
-/** One height far above or below two neighbours that agree, on a slope steeper than 45°. */
-function isHeightSpike(previous, point, next) {
-  const spikeM = Math.min(Math.abs(point.eleM - previous.eleM), Math.abs(point.eleM - next.eleM));
-  return (
-    spikeM > MIN_SPIKE_M &&
-    Math.abs(next.eleM - previous.eleM) < spikeM * MAX_SPIKE_BASE_RATIO &&
-    spikeM > Math.max(getDistanceM(previous, point), getDistanceM(point, next))
-  );
-}
-
-/** The ascent filter, one point behind so that it can leave out spikes. */
-function createClimbTotals() {
-  const filter = createAscentFilter();
-  let previous = null;
-  let pending = null;
-  return {
-    getTotals: filter.getTotals,
-    addPoint(point) {
-      if (pending && !(previous && isHeightSpike(previous, pending, point))) {
-        filter.addHeight(pending.eleM);
-        previous = pending;
-      }
-      pending = point;
-    },
-    endSegment() {
-      if (pending) {
-        filter.addHeight(pending.eleM);
-      }
-      previous = null;
-      pending = null;
-      filter.startSegment();
-    },
-  };
-}
 
 /** Running distance, climb and time. Each point costs the same, however long the track. */
 export function createTrackTotals() {
@@ -121,12 +85,9 @@ export function createTrackTotals() {
   };
 }
 
-/** @returns {{ distanceM: number, ascentM: number, descentM: number, durationS: number, movingS: number }} */
-export function measureTrack(segments) {
+/** Resolves to `{ distanceM, ascentM, descentM, durationS, movingS }`. */
+export async function measureTrack(segments, { timeSlicer }) {
   const totals = createTrackTotals();
-  for (const points of segments) {
-    points.forEach(totals.addPoint);
-    totals.endSegment();
-  }
+  await forEachPoint(segments, totals, { timeSlicer });
   return totals.getTotals();
 }

@@ -59,11 +59,13 @@ export function saveWalk({ database, progress, walkId, fields, hillIds }) {
   });
 }
 
-export function tickWalkHill({ database, progress, walkId, hillId }) {
+export function setWalkHillTicked({ database, progress, walkId, hillId, isTicked }) {
   return database.transact((transaction) => {
     const stored = requireWalk(transaction, walkId);
-    const loggedIds = getWalkSummits(progress, stored).map((summit) => summit.hillId);
-    const hillIds = removeDuplicates([...loggedIds, hillId]);
+    const otherIds = getWalkSummits(progress, stored)
+      .map((summit) => summit.hillId)
+      .filter((id) => id !== hillId);
+    const hillIds = isTicked ? [...otherIds, hillId] : otherIds;
     return stageWalkEdit(transaction, { progress, stored, fields: {}, hillIds });
   });
 }

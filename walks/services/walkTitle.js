@@ -5,12 +5,14 @@ const MAX_LISTED_HILL_COUNT = 2;
 
 /** The walker's own name for the walk, or else its best-known hills. */
 export function getWalkTitle({ name }, summits) {
-  if (name || summits.length === 0) {
-    return name || 'Walk';
+  if (name) {
+    return name;
   }
-  const names = summits
+  const hillNames = summits
     .map((summit) => getHill(summit.hillId))
+    .filter(Boolean)
     .sort((a, b) => a.rank - b.rank)
     .map((hill) => hill.name);
-  return joinNames(names, names.length > MAX_LISTED_HILL_COUNT ? 1 : MAX_LISTED_HILL_COUNT);
+  const listedCount = hillNames.length > MAX_LISTED_HILL_COUNT ? 1 : MAX_LISTED_HILL_COUNT;
+  return joinNames(hillNames, listedCount) || 'Walk';
 }

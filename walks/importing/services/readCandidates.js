@@ -18,7 +18,8 @@ import { splitIntoOutings } from './outings';
  */
 
 // A name that a device made up says less than the hills do.
-const DEVICE_NAME_PATTERN = /^((current )?track|active log|route|untitled)?[\d\s:./#_+TZ-]*$/i;
+const DEVICE_NAME_PATTERN =
+  /^((current )?track|active log|(new )?route|untitled( path)?)?[\d\s:./#_+TZ-]*$/i;
 
 const truncateText = (text, maxLength) => text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
 

@@ -1,5 +1,5 @@
 import { removeDuplicates, splitIntoChunks } from '../../../common/arrays';
-import { sleep } from '../../../common/async';
+import { createTimeSlicer } from '../../../common/async';
 import { createStorageError } from '../../../common/errors';
 import { ascents } from '../../../hills/services/collections';
 import { walks } from '../../services/collections';
@@ -91,11 +91,12 @@ export async function prepareImport({ database, files, importId, ...readOptions 
 }
 
 /** Stores reviewed candidates and resolves to the stored walks. Repeating it adds nothing. */
-export async function commitImport({ database, progress, files, candidates, onProgress }) {
+export async function commitImport({ database, progress, files, candidates, onProgress, signal }) {
+  const timeSlicer = createTimeSlicer({ signal });
   const storedWalks = [];
   for (const chunk of splitIntoChunks(candidates, WALKS_PER_TRANSACTION)) {
     onProgress?.({ doneCount: storedWalks.length, totalCount: candidates.length });
-    await sleep(0);
+    await timeSlicer.yieldToEventLoop();
     const entries = await Promise.all(
       chunk.map(async (walk) => ({ walk, trackBytes: await files.readBytes(walk.stagedPath) })),
     );

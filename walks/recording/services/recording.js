@@ -6,7 +6,7 @@ import { quantisePoint } from '../../services/trackCodec';
 import { createTrackTotals } from '../../services/trackTotals';
 
 // A longer gap is a flat battery or a reset clock, and counts as a pause.
-const MAX_FIX_GAP_MS = 2 * HOUR_MS;
+export const MAX_FIX_GAP_MS = 2 * HOUR_MS;
 
 export const NO_OPTIONS = Object.freeze({ routeId: null, metadata: {} });
 

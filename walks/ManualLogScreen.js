@@ -1,0 +1,81 @@
+import Button from '../common/components/Button';
+import NotFoundScreen from '../common/components/NotFoundScreen';
+import Notice from '../common/components/Notice';
+import PastDateField from '../common/components/PastDateField';
+import Screen from '../common/components/Screen';
+import ScreenHeader from '../common/components/ScreenHeader';
+import Section from '../common/components/Section';
+import TextField from '../common/components/TextField';
+import ListGainsCard from '../hills/components/ListGainsCard';
+import { MAX_NOTES_LENGTH } from '../hills/services/collections';
+import { getHill } from '../hills/services/hillTable';
+import WalkFigureFields from './components/WalkFigureFields';
+import WalkHillsField from './components/WalkHillsField';
+import useWalk from './hooks/useWalk';
+import useWalkForm from './hooks/useWalkForm';
+import { MAX_WALK_NAME_LENGTH } from './services/collections';
+
+// A recording's date is a fact. A file's can be a planner's invention.
+const RECORDED_SOURCES = ['gps', 'watch'];
+
+function WalkForm({ walk, initialHillIds }) {
+  const form = useWalkForm({ walk, initialHillIds });
+  const { values, errors, setValue, save } = form;
+  const hasErrors = Object.keys(errors).length > 0;
+  const footer = (
+    <>
+      <Notice
+        tone="danger"
+        message={hasErrors ? 'Check what is marked in red.' : save.errorMessage}
+      />
+      <Button label="Save" isBusy={save.isBusy} onPress={save.run} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <ScreenHeader title={walk && 'Edit walk'} />
+      <WalkHillsField
+        hillIds={values.hillIds}
+        walk={walk}
+        date={form.date}
+        error={errors.hillIds}
+        onChange={(hillIds) => setValue('hillIds', hillIds)}
+      />
+      {!RECORDED_SOURCES.includes(walk?.source) && (
+        <PastDateField
+          text={values.date}
+          onChangeText={(text) => setValue('date', text)}
+          error={errors.date}
+        />
+      )}
+      <Section title="Details (optional)">
+        <TextField
+          label="Name"
+          value={values.name}
+          onChangeText={(text) => setValue('name', text)}
+          maxLength={MAX_WALK_NAME_LENGTH}
+        />
+        {!form.hasTrack && <WalkFigureFields form={form} />}
+        <TextField
+          multiline
+          label="Notes"
+          placeholder="Route, weather, company"
+          value={values.notes}
+          onChangeText={(text) => setValue('notes', text)}
+          maxLength={MAX_NOTES_LENGTH}
+        />
+      </Section>
+      <ListGainsCard hillIds={values.hillIds} />
+    </Screen>
+  );
+}
+
+export default function ManualLogScreen({ route }) {
+  const { hillId, walkId } = route.params ?? {};
+  const { walk, summits } = useWalk({ walkId });
+  if (walkId && !walk) {
+    return <NotFoundScreen itemName="walk" />;
+  }
+  const hillIds = walk ? summits.map((summit) => summit.hillId) : [getHill(hillId)?.id];
+  return <WalkForm key={walkId ?? hillId} walk={walk} initialHillIds={hillIds.filter(Boolean)} />;
+}

@@ -1,0 +1,98 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../common/components/AppText';
+import Button from '../common/components/Button';
+import Column from '../common/components/Column';
+import IconButton from '../common/components/IconButton';
+import NotFoundScreen from '../common/components/NotFoundScreen';
+import Screen from '../common/components/Screen';
+import ScreenHeader from '../common/components/ScreenHeader';
+import Section from '../common/components/Section';
+import Slot from '../common/components/Slot';
+import { formatClockTime, formatPartialDate } from '../common/format/dates';
+import { joinDetails } from '../common/format/text';
+import { spacing } from '../common/theme';
+import NearMissesSection from './components/NearMissesSection';
+import WalkGainsSection from './components/WalkGainsSection';
+import WalkPhotosSection from './components/WalkPhotosSection';
+import WalkStatsCard from './components/WalkStatsCard';
+import WalkSummitsSection from './components/WalkSummitsSection';
+import WalkTrackSection from './components/WalkTrackSection';
+import useWalk from './hooks/useWalk';
+import useWalkActions from './hooks/useWalkActions';
+import useWalkTrack from './hooks/useWalkTrack';
+import { getWalkTitle } from './services/walkTitle';
+
+const NO_TRACK = { points: [], segments: [] };
+const SOURCE_LABELS = {
+  gps: 'Recorded',
+  manual: 'Logged by hand',
+  import: 'Imported',
+  watch: 'From your watch',
+};
+
+function describeOccasion({ date, startedAt, endedAt, source }) {
+  const times = startedAt && endedAt && `${formatClockTime(startedAt)}–${formatClockTime(endedAt)}`;
+  return joinDetails(formatPartialDate(date), times, SOURCE_LABELS[source]);
+}
+
+export default function WalkDetailScreen({ route, navigation }) {
+  const { walk, summits, offeredHills } = useWalk({ walkId: route.params.walkId });
+  const { track, errorMessage } = useWalkTrack({ walk });
+  const { remove, exportGpx } = useWalkActions({ walk });
+  if (!walk) {
+    return <NotFoundScreen itemName="walk" />;
+  }
+  const { points, segments, totals } = track ?? NO_TRACK;
+  const editWalk = () => navigation.push('ManualLog', { walkId: walk.id });
+
+  return (
+    <Screen>
+      <ScreenHeader>
+        <IconButton icon="create-outline" label="Edit walk" onPress={editWalk} />
+      </ScreenHeader>
+      <Column gap={2}>
+        <AppText variant="title">{getWalkTitle(walk, summits)}</AppText>
+        <AppText color="muted">{describeOccasion(walk)}</AppText>
+      </Column>
+      {walk.trackBlobId && (
+        <WalkTrackSection
+          walk={walk}
+          track={track}
+          errorMessage={errorMessage}
+          summits={summits}
+          offeredHills={offeredHills}
+        />
+      )}
+      <WalkStatsCard walk={walk} totals={totals} />
+      <WalkSummitsSection walk={walk} summits={summits} />
+      <NearMissesSection walk={walk} hills={offeredHills} />
+      <WalkGainsSection summits={summits} />
+      <Slot name="walkDetail.sections" walk={walk} points={points} segments={segments} />
+      <WalkPhotosSection walk={walk} />
+      <Section
+        title="Notes"
+        action={{ label: walk.notes ? 'Edit notes' : 'Add notes', onPress: editWalk }}
+      >
+        <AppText selectable color={walk.notes ? 'text' : 'muted'}>
+          {walk.notes || 'The weather, the company, the way down.'}
+        </AppText>
+      </Section>
+      <Column gap={spacing.sm} style={styles.actions}>
+        {walk.trackBlobId && (
+          <Button
+            variant="secondary"
+            icon="share-outline"
+            label="Export GPX"
+            isBusy={exportGpx.isBusy}
+            onPress={exportGpx.run}
+          />
+        )}
+        <Button variant="danger" icon="trash-outline" label="Delete walk" onPress={remove.run} />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { marginTop: spacing.page },
+});

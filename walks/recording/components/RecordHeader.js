@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import IconButton from '../../../common/components/IconButton';
+import ScreenHeader from '../../../common/components/ScreenHeader';
+
+const TITLES_BY_STATUS = { idle: 'Record a walk', recording: 'Recording', paused: 'Walk paused' };
+
+function RecordHeader({ status }) {
+  const navigation = useNavigation();
+  return (
+    <ScreenHeader title={TITLES_BY_STATUS[status]}>
+      {status !== 'idle' && (
+        <IconButton
+          icon="options-outline"
+          label="Walk options"
+          onPress={() => navigation.navigate('RecordOptions')}
+        />
+      )}
+    </ScreenHeader>
+  );
+}
+
+// Setting header options re-renders the navigator, which a fix must not do.
+export default memo(RecordHeader);
