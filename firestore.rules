@@ -233,6 +233,38 @@ service cloud.firestore {
       allow read, write: if false;
     }
 
+    match /users/{uid}/walks/{id} {
+      function isAmountOrNull(value) {
+        return value == null || (value is number && value >= 0);
+      }
+      function isValidWalk(data) {
+        return isText(data.name, 120)
+          && isPartialDate(data.date)
+          && data.source in ['gps', 'manual', 'import', 'watch']
+          && data.state in ['recording', 'paused', 'finished']
+          && isAmountOrNull(data.startedAt)
+          && isAmountOrNull(data.endedAt)
+          && isAmountOrNull(data.durationS)
+          && isAmountOrNull(data.distanceM)
+          && isAmountOrNull(data.ascentM)
+          && isText(data.notes, 10000)
+          && isIdOrNull(data.routeId)
+          && isIdOrNull(data.externalActivityId)
+          && data.isPublic is bool
+          && isIdOrNull(data.trackBlobId)
+          && isList(data.photoBlobIds, 100)
+          && isList(data.offeredHillIds, 10000)
+          && isText(data.outline, 1000)
+          && isList(data.sharedSummits, 5000);
+      }
+      allow read: if isUser(uid);
+      allow create, update: if isSyncedWrite(uid, id,
+          ['name', 'date', 'source', 'state', 'startedAt', 'endedAt', 'durationS', 'distanceM',
+           'ascentM', 'notes', 'routeId', 'externalActivityId', 'isPublic', 'trackBlobId',
+           'photoBlobIds', 'offeredHillIds', 'outline', 'sharedSummits'])
+        && (isTombstone() || isValidWalk(request.resource.data));
+    }
+
     // A report and its photo are created together, deleted together and never edited.
     match /conditionReports/{id} {
       function getPhotoPath() {
