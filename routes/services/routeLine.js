@@ -19,6 +19,8 @@ export const STEP_FLAGS = {
   water: 64,
   // No pack covers the step, so nothing is known about its ground.
   unmapped: 128,
+  // The planner found no safe way, so the step is part of a straight line between waypoints.
+  unrouted: 256,
 };
 
 /**

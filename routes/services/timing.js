@@ -1,8 +1,8 @@
 import { getDistanceM } from '../../common/geo/distance';
 import { GROUND_FACTORS } from './ground';
 
-export const MINUTES_PER_METRE = 60 / 4500;
-export const MINUTES_PER_METRE_OF_ASCENT = 1 / 10;
+const MINUTES_PER_METRE = 60 / 4500;
+const MINUTES_PER_METRE_OF_ASCENT = 1 / 10;
 const MINUTES_PER_METRE_OF_STEEP_DESCENT = 10 / 300;
 const STEEP_DESCENT_GRADIENT = 0.12;
 
@@ -49,3 +49,5 @@ export function measureLine(points) {
     estMinutes: Math.round(getTotal(minutes)),
   };
 }
+
+export const getLineMinutes = (points) => getCumulativeFigures(points).minutes[points.length - 1];

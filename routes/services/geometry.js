@@ -1,0 +1,54 @@
+import simplify from 'simplify-js';
+import { getBoundingBox, getRuler } from '../../common/geo/distance';
+
+export const interpolatePoint = (from, to, fraction) => ({
+  lat: from.lat + (to.lat - from.lat) * fraction,
+  lon: from.lon + (to.lon - from.lon) * fraction,
+});
+
+/** @returns {number[]} `[west, south, east, north]` */
+export const getPaddedBox = (points, paddingM) =>
+  getRuler(points[0].lat).bufferBBox(getBoundingBox(points), paddingM);
+
+/** The points that keep the line within `toleranceM` of its course. */
+export function simplifyLine(points, toleranceM) {
+  const ruler = getRuler(points[0].lat);
+  const [metresPerLon, metresPerLat] = [
+    ruler.distance([0, 0], [1, 0]),
+    ruler.distance([0, 0], [0, 1]),
+  ];
+  const projected = points.map((point) => ({
+    x: point.lon * metresPerLon,
+    y: point.lat * metresPerLat,
+    point,
+  }));
+  return simplify(projected, toleranceM).map(({ point }) => point);
+}
+
+/** The nearest position on a line. `offset` is a fractional index into `points`. */
+export function projectOntoLine(points, point) {
+  const ruler = getRuler(point.lat);
+  const position = [point.lon, point.lat];
+  const nearest = ruler.pointOnLine(
+    points.map(({ lon, lat }) => [lon, lat]),
+    position,
+  );
+  return {
+    lon: nearest.point[0],
+    lat: nearest.point[1],
+    offset: nearest.index + nearest.t,
+    distanceM: ruler.distance(position, nearest.point),
+  };
+}
+
+/** The point at a fractional index, with the attributes of the step that it lies on. */
+export function getPointAtOffset(points, offset) {
+  const from = points[Math.floor(offset)];
+  const to = points[Math.ceil(offset)];
+  const fraction = offset % 1;
+  return {
+    ...to,
+    ...interpolatePoint(from, to, fraction),
+    eleM: from.eleM + (to.eleM - from.eleM) * fraction,
+  };
+}
