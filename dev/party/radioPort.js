@@ -1,0 +1,1 @@
+export const RADIO_PORT = 8712;
