@@ -1,1 +1,1 @@
-export {};
+export { gearPage } from './gearPage';
