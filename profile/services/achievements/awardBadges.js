@@ -1,0 +1,45 @@
+import { createTimeSlicer } from '../../../common/async';
+import { comparePartialDates } from '../../../common/format/dates';
+import { badges } from '../../../hills/services/collections';
+import { getHistory } from '../history';
+import { BADGE_RULES } from './badgeRules';
+
+function putBadge(transaction, { rule, cause, allowsLaterDate }) {
+  const existing = transaction.get(badges, rule.id);
+  const dateOrder = existing ? comparePartialDates(cause.earnedOn, existing.earnedOn) : -1;
+  if (dateOrder < 0 || (dateOrder > 0 && allowsLaterDate)) {
+    const { id, kind, threshold } = rule;
+    transaction.put(badges, {
+      id,
+      kind,
+      threshold,
+      ...cause,
+      earnedAt: existing?.earnedAt ?? transaction.now,
+    });
+  }
+}
+
+/**
+ * Awards each badge whose rule is met, and corrects the dates of the others. None is ever removed.
+ * A half-synced log dates badges too late, so only a local edit should set `allowsLaterDate`.
+ */
+export async function awardBadges(database, { allowsLaterDate = false } = {}) {
+  const { partitionId } = database;
+  const timeSlicer = createTimeSlicer();
+  const history = getHistory(database);
+  const awards = [];
+  for (const rule of BADGE_RULES) {
+    if (timeSlicer.isYieldDue()) {
+      await timeSlicer.yieldToEventLoop();
+    }
+    const { cause } = rule.measure(history, rule.threshold);
+    if (cause) {
+      awards.push({ rule, cause, allowsLaterDate });
+    }
+  }
+  await database.transact((transaction) => {
+    if (database.partitionId === partitionId) {
+      awards.forEach((award) => putBadge(transaction, award));
+    }
+  });
+}

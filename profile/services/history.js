@@ -1,0 +1,65 @@
+import { groupBy, sumBy } from '../../common/arrays';
+import { isFullDate } from '../../common/format/dates';
+import { ascents } from '../../hills/services/collections';
+import { compareAscents } from '../../hills/services/progress';
+import { walks } from '../../walks/services/collections';
+
+/**
+ * @typedef {object} DateGroup the walks and ascents that share a date, in the order they happened
+ * @property {import('../../common/format/dates').PartialDate} date
+ * @property {object[]} walks
+ * @property {object[]} ascents
+ * @property {number} distanceM
+ * @property {number} ascentM
+ */
+
+/**
+ * @typedef {object} History every array is oldest first, with undated entries before dated ones
+ * @property {object[]} walks finished walks
+ * @property {object[]} ascents
+ * @property {DateGroup[]} dateGroups
+ * @property {DateGroup[]} days the groups that have a full date
+ */
+
+const UNDATED_KEY = '';
+const cachesByDatabase = new WeakMap();
+
+const getDateKey = (record) => record.date ?? UNDATED_KEY;
+const compareWalks = (a, b) => (a.startedAt ?? 0) - (b.startedAt ?? 0) || (a.id < b.id ? -1 : 1);
+
+/** @returns {History} */
+export function buildHistory(records) {
+  const finishedWalks = records.walks.filter((walk) => walk.state === 'finished');
+  const walksByDate = groupBy(finishedWalks, getDateKey);
+  const ascentsByDate = groupBy(records.ascents, getDateKey);
+  // Sorting the distinct dates natively is several times faster than comparing every record.
+  const dateKeys = [...new Set([...walksByDate.keys(), ...ascentsByDate.keys()])].sort();
+  const dateGroups = dateKeys.map((dateKey) => {
+    const groupWalks = walksByDate.get(dateKey)?.sort(compareWalks) ?? [];
+    return {
+      date: dateKey || null,
+      walks: groupWalks,
+      ascents: ascentsByDate.get(dateKey)?.sort(compareAscents) ?? [],
+      distanceM: sumBy(groupWalks, (walk) => walk.distanceM ?? 0),
+      ascentM: sumBy(groupWalks, (walk) => walk.ascentM ?? 0),
+    };
+  });
+  return {
+    dateGroups,
+    days: dateGroups.filter((group) => isFullDate(group.date)),
+    walks: dateGroups.flatMap((group) => group.walks),
+    ascents: dateGroups.flatMap((group) => group.ascents),
+  };
+}
+
+/** The same object until a walk or an ascent changes. */
+export function getHistory(database) {
+  const records = { walks: database.list(walks), ascents: database.list(ascents) };
+  const cache = cachesByDatabase.get(database);
+  if (cache?.walks === records.walks && cache.ascents === records.ascents) {
+    return cache.history;
+  }
+  const history = buildHistory(records);
+  cachesByDatabase.set(database, { ...records, history });
+  return history;
+}
