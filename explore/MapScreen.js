@@ -1,0 +1,110 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenRequest } from '../bridges/useScreenRequest';
+import Slot from '../common/components/Slot';
+import useWatchedPosition from '../common/hooks/useWatchedPosition';
+import { spacing } from '../common/theme';
+import MapControls from '../map/components/MapControls';
+import MapView from '../map/components/MapView';
+import PositionLayer from '../map/layers/PositionLayer';
+import MapTopBar, { TOP_BAR_HEIGHT } from './components/map/MapTopBar';
+import PositionButton from './components/map/PositionButton';
+import SelectableLayers from './components/map/SelectableLayers';
+import SelectionSheet from './components/map/SelectionSheet';
+import useHillFilter from './hooks/useHillFilter';
+import useMapTarget from './hooks/useMapTarget';
+import { SELECTION_ZOOM } from './services/mapTarget';
+
+const CONTROLS_BOTTOM = 30;
+
+function MapContent({ params }) {
+  const mapRef = useRef(null);
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const requestSearch = useScreenRequest({ screenName: 'MapSearch' });
+  const location = useWatchedPosition({ isEnabled: isFocused });
+  const [camera, setCamera] = useState(null);
+  const target = useMapTarget({ params, camera });
+  const filter = useHillFilter({ initialScope: target.listId });
+  const [selection, setSelection] = useState(target.selection);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [isFollowing, setIsFollowing] = useState(false);
+
+  useEffect(() => {
+    if (selection) {
+      mapRef.current.centerOn(selection.point, { zoom: selection.zoom ?? SELECTION_ZOOM });
+    }
+  }, [selection, sheetHeight]);
+
+  function select(nextSelection) {
+    if (nextSelection) {
+      setIsFollowing(false);
+      setSelection(nextSelection);
+    }
+  }
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar style="dark" />}
+      <MapView
+        ref={mapRef}
+        {...target.cameraProps}
+        follow={isFollowing ? location.position : null}
+        padding={{ top: insets.top + TOP_BAR_HEIGHT, bottom: selection ? sheetHeight : 0 }}
+        onCameraChange={setCamera}
+        onPan={() => setIsFollowing(false)}
+        onPress={() => setSelection(null)}
+        onLongPress={(point) => select({ point, zoom: camera.zoom })}
+      >
+        <SelectableLayers
+          hills={filter.hills}
+          selection={selection}
+          onPressHill={(hill) => select({ hill, point: hill, zoom: camera.zoom })}
+        />
+        {camera && <Slot name="map.layers" center={camera.center} />}
+        <PositionLayer position={location.position} />
+      </MapView>
+
+      <MapTopBar
+        camera={camera}
+        filter={filter}
+        onSearch={async () => select(await requestSearch())}
+      />
+      {camera && (
+        <View style={[styles.controls, selection && styles.hidden]}>
+          <PositionButton
+            {...location}
+            isFollowing={isFollowing}
+            onChangeFollowing={setIsFollowing}
+            style={styles.position}
+          />
+          <MapControls style={{ bottom: CONTROLS_BOTTOM }}>
+            <Slot name="map.controls" center={camera.center} />
+          </MapControls>
+        </View>
+      )}
+      {selection && (
+        <SelectionSheet
+          selection={selection}
+          position={location.position}
+          onHeightChange={setSheetHeight}
+          onClose={() => setSelection(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+export default function MapScreen({ route }) {
+  return <MapContent key={JSON.stringify(route.params)} params={route.params} />;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  controls: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+  position: { position: 'absolute', left: spacing.gap, bottom: CONTROLS_BOTTOM },
+});

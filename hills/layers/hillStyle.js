@@ -1,0 +1,90 @@
+import { METRES_PER_FOOT } from '../../common/format/units';
+import { colors } from '../../common/theme';
+import { createTextPaint, interpolateByZoom } from '../../map/services/style/expressions';
+import { FONTS } from '../../map/services/style/fonts';
+import { mapColors } from '../../map/services/style/palette';
+
+const MIN_LABEL_ZOOM = 9;
+const chooseByBagged = (baggedValue, remainingValue) => [
+  'case',
+  ['==', ['get', 'isBagged'], true],
+  baggedValue,
+  remainingValue,
+];
+const HAS_SYMBOL = ['>=', ['zoom'], ['get', 'minZoom']];
+const ICON_LAYOUT = {
+  'icon-image': chooseByBagged('hill-bagged', 'hill-remaining'),
+  'icon-allow-overlap': true,
+  'icon-padding': 0,
+};
+const TEXT_PAINT = createTextPaint(mapColors.text, 1.6);
+
+function createLabelLayout(heightUnit) {
+  const height = ['round', ['/', ['get', 'heightM'], heightUnit === 'ft' ? METRES_PER_FOOT : 1]];
+  return {
+    'text-field': [
+      'step',
+      ['zoom'],
+      ['get', 'name'],
+      11,
+      ['concat', ['get', 'name'], '\n', ['to-string', height], `\u00a0${heightUnit}`],
+    ],
+    'text-font': FONTS.bold,
+    'text-size': interpolateByZoom({ [MIN_LABEL_ZOOM]: 10.5, 14: 13.5 }),
+    'text-max-width': 9,
+    'text-line-height': 1.15,
+    'text-anchor': 'top',
+  };
+}
+
+export const createHillStyleLayers = (heightUnit) => [
+  {
+    type: 'circle',
+    filter: ['!', HAS_SYMBOL],
+    paint: {
+      'circle-radius': interpolateByZoom({ 4: 0.7, 10: 2.6 }),
+      'circle-color': chooseByBagged(mapColors.bagged, mapColors.remaining),
+      'circle-opacity': 0.75,
+    },
+  },
+  {
+    type: 'symbol',
+    filter: HAS_SYMBOL,
+    layout: { ...ICON_LAYOUT, 'icon-size': interpolateByZoom({ 4: 0.3, 8: 0.55, 13: 0.95 }) },
+  },
+  {
+    type: 'symbol',
+    minzoom: MIN_LABEL_ZOOM,
+    filter: HAS_SYMBOL,
+    layout: {
+      ...createLabelLayout(heightUnit),
+      'text-offset': [0, 0.8],
+      'text-padding': interpolateByZoom({ [MIN_LABEL_ZOOM]: 14, 12: 2 }),
+      'symbol-sort-key': ['get', 'rank'],
+    },
+    paint: TEXT_PAINT,
+  },
+];
+
+export const createSelectionStyleLayers = (heightUnit) => [
+  {
+    type: 'circle',
+    paint: {
+      'circle-radius': 17,
+      'circle-color': colors.overlay,
+      'circle-stroke-color': colors.primary,
+      'circle-stroke-width': 3,
+    },
+  },
+  {
+    type: 'symbol',
+    layout: {
+      ...ICON_LAYOUT,
+      ...createLabelLayout(heightUnit),
+      'text-size': 13.5,
+      'text-offset': [0, 1.6],
+      'text-padding': 6,
+    },
+    paint: TEXT_PAINT,
+  },
+];
