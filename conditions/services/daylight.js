@@ -8,7 +8,7 @@ const toTimestamp = (date) => date?.getTime() ?? null;
  * @returns {{ sunriseAt: ?number, sunsetAt: ?number, duskAt: ?number }} Epoch milliseconds.
  */
 export function getDaylight(point, timestamp) {
-  // SunCalc picks the nearest solar noon, which just after local midnight is the previous day's.
+  // SunCalc's day starts at solar midnight, which can be nearly two hours after the clock's.
   const noon = new Date(timestamp);
   noon.setHours(12, 0, 0, 0);
   const { sunrise, sunset, dusk } = getTimes(noon, point.lat, point.lon);

@@ -1,1 +1,2 @@
-export {};
+export { getForecasts } from './forecasts';
+export { dismissReportFlags, hideReport, listFlaggedReports } from './moderation';

@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { signInFreshAccount } from './support/account';
+import {
+  callTestApi,
+  expect,
+  expectAccessible,
+  getVisibleText,
+  openApp,
+  pressButton,
+  reloadApp,
+  test,
+} from './support/fixtures';
+
+const BEN_NEVIS_PATH = '/hills/278';
+const RED_BURN = { lat: 56.8003, lon: -5.0335, eleM: 700 };
+
+const getExactText = (page, text) => getVisibleText(page, text, { exact: true });
+const getReportRow = (page, note) => page.getByRole('button', { name: note });
+const getPhoto = (page) => page.getByRole('img', { name: 'Photo of the conditions' });
+
+async function submitFloodingReport(page, note) {
+  await pressButton(page, 'Report conditions');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Take a photo');
+  await (await fileChooser).setFiles('assets/icon.png');
+  await expect(page.getByRole('button', { name: 'Retake' })).toBeEnabled();
+  await page.getByRole('radio', { name: 'Flooding' }).click();
+  await page.getByLabel('Note (optional)').fill(note);
+  await expect(getVisibleText(page, 'where you are now')).toBeVisible();
+  await expectAccessible(page);
+  await pressButton(page, 'Send report');
+}
+
+test('check 7: a report made offline is queued, sent on reconnect and seen by another account', async ({
+  page,
+  createDevicePage,
+}) => {
+  const note = `The burn is over the path. ${randomUUID()}`;
+  await openApp(page, { path: '/reports' });
+  await signInFreshAccount(page, { displayName: 'Walker A' });
+  await callTestApi(page, 'setPosition', RED_BURN);
+  await callTestApi(page, 'setAirplaneMode', true);
+  await submitFloodingReport(page, note);
+  await expect(getVisibleText(page, 'It will be sent when you have signal.')).toBeVisible();
+
+  await openApp(page, { path: '/reports' });
+  await getReportRow(page, note).click();
+  await expect(getPhoto(page)).toHaveCount(1);
+  await expect(getExactText(page, 'Queued')).toBeVisible();
+
+  const readerPage = await createDevicePage();
+  await openApp(readerPage, { path: BEN_NEVIS_PATH });
+  await signInFreshAccount(readerPage, { displayName: 'Walker B' });
+  await expect(getReportRow(readerPage, note)).toHaveCount(0);
+
+  await callTestApi(page, 'setAirplaneMode', false);
+  await expect(getExactText(page, 'Sent')).toBeVisible();
+  await expect(getReportRow(readerPage, note)).toContainText('Flooding');
+  await getReportRow(readerPage, note).click();
+  await expect(getVisibleText(readerPage, 'by Walker A')).toBeVisible();
+  await expect(getPhoto(readerPage)).toHaveCount(1);
+  await expectAccessible(readerPage);
+
+  await pressButton(page, 'Delete report');
+  await pressButton(page, 'Delete');
+  await expect(getVisibleText(readerPage, 'That report is not here')).toBeVisible();
+});
+
+test('a forecast is shown offline after a restart, with its age', async ({ page }) => {
+  await openApp(page, { path: BEN_NEVIS_PATH });
+  await expect(page.getByRole('radio', { name: /^Today/ })).toBeChecked();
+  await expectAccessible(page);
+
+  await callTestApi(page, 'setAirplaneMode', true);
+  await callTestApi(page, 'ageForecasts', 25.5);
+  await reloadApp(page);
+  await expect(
+    getVisibleText(page, 'You are offline. This forecast is from 25 h ago.'),
+  ).toBeVisible();
+  await expect(getExactText(page, 'Out of date')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Hourly forecast' })).toBeVisible();
+});
+
+test('Where to go ranks any day from one request', async ({ page }) => {
+  const requests = [];
+  page.on('request', (request) => {
+    if (request.method() === 'POST' && request.url().endsWith('/getForecasts')) {
+      requests.push(request);
+    }
+  });
+  const firstWalkButton = page.getByRole('button', { name: /^Find a walk up/ }).first();
+  await openApp(page, { path: '/where-to-go' });
+  await expect(firstWalkButton).toBeVisible();
+  await page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').nth(7).click();
+  await expect(getVisibleText(page, 'This far ahead is an outlook.')).toBeVisible();
+  await expect(firstWalkButton).toBeVisible();
+  await expectAccessible(page);
+  expect(requests).toHaveLength(1);
+});
