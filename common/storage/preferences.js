@@ -5,6 +5,7 @@ import { defineCollection } from './defineCollection';
 // One record for each preference, so that edits on two phones merge.
 export const accountPreferences = defineCollection({
   name: 'preferences',
+  label: 'Setting',
   fields: { value: v.unknown() },
 });
 export const devicePreferences = defineCollection({

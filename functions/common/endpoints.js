@@ -3,7 +3,7 @@ import { onCall, onRequest } from 'firebase-functions/v2/https';
 import * as v from 'valibot';
 import { REGION } from '../../common/cloudRegion';
 import { assertTokenIsCurrent } from '../account/claimedAccounts';
-import { firestore } from './admin';
+import { assertAccountExists } from './deletedAccounts';
 import { createRefusal } from './refusal';
 
 export { createRefusal, REGION };
@@ -26,13 +26,6 @@ function parseRequestData(schema, data) {
     });
   }
   return result.output;
-}
-
-// An ID token stays valid for up to an hour after its account is deleted.
-async function assertAccountExists(uid) {
-  if ((await firestore.doc(`deletedAccounts/${uid}`).get()).exists) {
-    throw createRefusal('unauthenticated', 'This account has been deleted.');
-  }
 }
 
 /**

@@ -16,6 +16,7 @@ import {
 import { parseRecordFields } from '../../common/storage/defineCollection';
 import { isLive } from '../../common/storage/transaction';
 import { firestore } from './admin';
+import { assertAccountExists } from './deletedAccounts';
 
 const SERVER_WRITER_ID = 'server';
 
@@ -78,6 +79,7 @@ export function transactRecords(uid, stageEdits) {
   return firestore.runTransaction(async (transaction) => {
     // Locks the head, which orders this commit among the phones' commits.
     await transaction.get(firestore.doc(getHeadPath(uid)));
+    await assertAccountExists(uid);
     const editsByKey = new Map();
     function stageEdit(collection, fields, deletedAt) {
       editsByKey.set(getRecordKey(collection, fields.id), { collection, fields, deletedAt });
@@ -112,6 +114,7 @@ export async function listRecords(uid, collection, filters) {
 
 /** Call this before storing the record that owns the blob. */
 export async function writeBlob(uid, { collection, recordId, blobId, bytes }) {
+  await assertAccountExists(uid);
   const recordKey = getRecordKey(collection, recordId);
   for (let index = 0; index < getChunkCount(bytes); index += 1) {
     const batch = firestore.batch();

@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../common/format/dates';
 import { auth, firestore } from '../common/admin';
+import { markAccountDeleted } from '../common/deletedAccounts';
 import { defineCallable } from '../common/endpoints';
 import userDataSources from './userDataSources';
 
@@ -29,8 +29,7 @@ async function deleteUserData(uid) {
 export const deleteAccount = defineCallable(
   { allowsDeletedAccount: true, options: { timeoutSeconds: 540 } },
   async ({ uid }) => {
-    // From here the rules refuse the walker's other phones, which would otherwise upload again.
-    await firestore.doc(`deletedAccounts/${uid}`).set({ expiresAt: new Date(Date.now() + DAY_MS) });
+    await markAccountDeleted(uid);
     await deleteUserData(uid);
     await auth.deleteUser(uid).catch((error) => {
       if (error.code !== 'auth/user-not-found') {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
 import { accountPreferences } from '../../common/storage/preferences';
+import { listPrivateCollectionNames, listTopLevelCollectionNames } from '../support/rulePaths';
 import {
   adminClient,
   createClientAs,
@@ -78,4 +80,13 @@ test('the unexpired token of a deleted account cannot write', async () => {
   await adminClient.commit([{ path: `deletedAccounts/${uid}`, data: {} }]);
   const request = createClientAs(uid).commit([{ path: `users/${uid}`, data: HEAD }]);
   expect(await isAllowed(request)).toBe(false);
+});
+
+test('every collection in the rules is named by a rules test', () => {
+  const testFileNames = readdirSync(__dirname).filter((name) => name.endsWith('.test.js'));
+  const words = new Set(
+    testFileNames.flatMap((name) => readFileSync(`${__dirname}/${name}`, 'utf8').split(/\W+/)),
+  );
+  const collectionNames = [...listTopLevelCollectionNames(), ...listPrivateCollectionNames()];
+  expect(collectionNames.filter((name) => !words.has(name))).toEqual([]);
 });

@@ -1,15 +1,15 @@
 // The Admin SDK and the addresses of the running emulators, for backend and browser tests.
+import './setUpEmulatorEnvironment';
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { sleep } from '../../common/async';
 import { DAY_MS } from '../../common/format/dates';
-import { getAdminEnvironment, getStack } from '../../dev/backend/stack.mjs';
+import { getStack } from '../../dev/backend/stack.mjs';
 
 const POLL_INTERVAL_MS = 50;
 
 export const stack = getStack();
-Object.assign(process.env, getAdminEnvironment(stack));
 const app = getApps()[0] ?? initializeApp({ projectId: stack.projectId });
 
 export const auth = getAuth(app);

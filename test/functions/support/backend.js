@@ -22,9 +22,9 @@ function createClient() {
 export const createSignedOutCloud = () => createClient().cloud;
 
 /** A new account, with the app's own cloud driver signed in to it. */
-export async function createTestUser() {
+export async function createTestUser({ emailVerified = false } = {}) {
   const credentials = { email: `walker-${randomUUID()}@example.test`, password: randomUUID() };
-  const { uid } = await auth.createUser(credentials);
+  const { uid } = await auth.createUser({ ...credentials, emailVerified });
   const client = createClient();
   await signInWithEmailAndPassword(client.clientAuth, credentials.email, credentials.password);
   return { uid, ...credentials, ...client };
