@@ -9,7 +9,7 @@ const DEPARTURE_DURATION_MS = 3 * BROADCAST_INTERVAL_MS;
 export class ActiveParty {
   radioStatus = 'starting';
   locationPermission = null;
-  stopWatchingPosition = null;
+  unsubscribeFromPosition = null;
   nextRoundAtMs = 0;
   nextSaveAtMs = 0;
   departureEndsAtMs = null;
@@ -50,6 +50,7 @@ export class ActiveParty {
       expiresAt: Date.now() + relay.getRemainingMs(),
       members: relay.listMembers(),
       ownPosition: relay.lastFix?.position ?? null,
+      ownFixAgeMs: relay.lastFix && relay.clock.getTimeMs() - relay.lastFix.seenAtMs,
       locationPermission: this.locationPermission,
       radioStatus: this.radioStatus,
       cloudStatus: cloudLink.getStatus(),
@@ -71,12 +72,21 @@ export class ActiveParty {
     }
   }
 
-  async watchPositionIfPermitted() {
+  async maintainPositionWatch() {
     const { location } = this.drivers;
     this.locationPermission = await location.getPermission();
-    if (this.locationPermission === 'granted' && this.isSharing()) {
-      this.stopWatchingPosition ??= location.watchPosition((fix) => this.recordFix(fix));
+    const isAvailable = this.locationPermission === 'granted' && this.radioStatus !== 'locationOff';
+    if (isAvailable && this.isSharing()) {
+      this.unsubscribeFromPosition ??= location.watchPosition((fix) => this.recordFix(fix));
+    } else {
+      // A watch that failed while location was unavailable does not recover, so it is replaced.
+      this.stopWatchingPosition();
     }
+  }
+
+  stopWatchingPosition() {
+    this.unsubscribeFromPosition?.();
+    this.unsubscribeFromPosition = null;
   }
 
   async broadcastReports() {
@@ -103,7 +113,7 @@ export class ActiveParty {
     } else {
       this.relay.refreshOwnReport(this.session.getDisplayName());
       await Promise.all([
-        this.watchPositionIfPermitted(),
+        this.maintainPositionWatch(),
         this.broadcastReports(),
         this.cloudLink.syncReports(),
         this.saveIfDue(),
@@ -122,8 +132,7 @@ export class ActiveParty {
   }
 
   stopSharing() {
-    this.stopWatchingPosition?.();
-    this.stopWatchingPosition = null;
+    this.stopWatchingPosition();
     this.cloudLink.close();
   }
 
