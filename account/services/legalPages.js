@@ -32,19 +32,23 @@ const PRIVACY = [
   },
   {
     title: 'What other people see',
-    text: 'Only what you choose to share. A condition report shows its photo, note and position. A public effort shows your display name and split times, not your track. Party members see your name and position. Anyone with a live share link sees your position until it ends, and anyone with a route or gear link sees that route or list.',
+    text: 'Only what you choose to share. A condition report shows its photo, note and position, and your display name, for 7 days. A public effort shows your display name and split times, not your track. Party members see your name and position. Anyone with a live share link sees your position until it ends, and anyone with a route or gear link sees that route or list.',
   },
   {
     title: 'Other services',
-    text: 'Sign-in codes pass through our mail or text message provider. Forecasts are fetched for a hill, not for your position. If you link an activity service, we read your finished activities there and add your list progress to them until you disconnect it.',
+    text: 'Sign-in codes pass through our mail or text message provider. Forecasts are fetched for hills, including those on your saved routes, and reports for squares about 30 km wide. If you link an activity service, we read your finished activities there and add your list progress to them until you disconnect it.',
   },
   {
     title: 'Crash reports',
     text: 'When Fellmark fails it sends us the error and the app’s version. A report holds no positions and nothing that you asked the guide.',
   },
   {
-    title: 'Your choices',
-    text: 'Settings lets you export everything you have logged, and delete your account with all of its cloud data. You can also complain to the Information Commissioner’s Office in the UK or the Data Protection Commission in Ireland.',
+    title: 'Deleting your account',
+    text: 'In the app, open Profile, then Settings, then Delete account. That erases the account and all of its cloud data at once. If you no longer have the app, write to us from the account’s address and we will do it for you.',
+  },
+  {
+    title: 'Your rights',
+    text: 'Settings lets you export everything you have logged. You can complain to the Information Commissioner’s Office in the UK or the Data Protection Commission in Ireland.',
   },
 ];
 
@@ -52,3 +56,12 @@ export const LEGAL_PAGES = [
   { id: 'terms', title: 'Terms of use', sections: TERMS },
   { id: 'privacy', title: 'Privacy', sections: PRIVACY },
 ];
+
+/** The page as the app and the website show it, or null for an unknown `pageId`. */
+export function getLegalPage(pageId, supportEmail) {
+  const page = LEGAL_PAGES.find(({ id }) => id === pageId);
+  const contactSections = supportEmail
+    ? [{ title: 'Contact', text: `Write to ${supportEmail}.` }]
+    : [];
+  return page ? { ...page, sections: [...page.sections, ...contactSections] } : null;
+}

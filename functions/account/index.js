@@ -16,6 +16,8 @@ import {
   startProviderSignIn,
 } from './signIn/providers';
 
+export { legalPage } from './legalPage';
+
 /**
  * One function for several operations, so that a second step finds a warm instance. An operation
  * is `{ input?, handle }`, where `input` holds valibot schemas by field name.
