@@ -57,6 +57,9 @@ export const initializePhoneAuth = (app, files) =>
 
 /** Firebase Authentication. Each sign-in resolves to `{ uid, email, phoneNumber, isEmailVerified }`. */
 export default function createAuthDriver(auth) {
+  // On a weak signal, restoring the stored user can take a minute.
+  const getCurrentUser = () => auth.authStateReady().then(() => auth.currentUser);
+
   return {
     subscribe: (listener) => onIdTokenChanged(auth, (user) => listener(user && toIdentity(user))),
     register: ({ email, password }) =>
@@ -67,7 +70,7 @@ export default function createAuthDriver(auth) {
     signInWithIdToken: (proof) =>
       resolveIdentity(signInWithCredential(auth, createProviderCredential(proof))),
     signOut: () => signOut(auth),
-    sendEmailVerification: () => sendEmailVerification(auth.currentUser).catch(translateError),
+    sendEmailVerification: () => getCurrentUser().then(sendEmailVerification).catch(translateError),
 
     /** Resolves for an unknown address too, so that it does not reveal who has an account. */
     sendPasswordReset: (email) =>
@@ -78,7 +81,7 @@ export default function createAuthDriver(auth) {
       }),
 
     async refreshIdentity() {
-      const user = auth.currentUser;
+      const user = await getCurrentUser();
       await user.reload().catch(translateError);
       await user.getIdToken(true).catch(translateError);
       return toIdentity(user);

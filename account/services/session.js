@@ -32,6 +32,14 @@ const identityPreference = definePreference({
   ),
 });
 
+/** Set when Firebase ends a session, as it does after a password reset on another phone. */
+export const sessionRevokedPreference = definePreference({
+  id: 'wasSessionRevoked',
+  scope: 'device',
+  schema: v.boolean(),
+  defaultValue: false,
+});
+
 export const hasUnconfirmedEmail = (user) => Boolean(user?.email) && !user.isEmailVerified;
 
 const isSameJson = (first, second) => JSON.stringify(first) === JSON.stringify(second);
@@ -70,7 +78,7 @@ export function createSession({ auth, database, sync, onError }) {
     }
   }
 
-  const applyIdentity = (nextIdentity) =>
+  const applyIdentity = (nextIdentity, { isRequested = true } = {}) =>
     enqueue(async () => {
       if (nextIdentity?.uid !== identity?.uid) {
         await switchAccount(nextIdentity);
@@ -78,6 +86,7 @@ export function createSession({ auth, database, sync, onError }) {
       setIdentity(nextIdentity);
       if (!isSameJson(nextIdentity, getPreference(database, identityPreference))) {
         await setPreference(database, identityPreference, nextIdentity);
+        await setPreference(database, sessionRevokedPreference, !nextIdentity && !isRequested);
       }
     });
 
@@ -92,7 +101,9 @@ export function createSession({ auth, database, sync, onError }) {
       await switchAccount(storedIdentity);
       setIdentity(storedIdentity);
       database.subscribe(publishUser);
-      auth?.subscribe((nextIdentity) => applyIdentity(nextIdentity).catch(onError));
+      auth?.subscribe((nextIdentity) =>
+        applyIdentity(nextIdentity, { isRequested: false }).catch(onError),
+      );
     },
   };
 }

@@ -1,7 +1,7 @@
 import { createDatabase } from '../../common/storage/database';
-import { setPreference } from '../../common/storage/preferences';
+import { getPreference, setPreference } from '../../common/storage/preferences';
 import { createMemoryFiles } from '../../test/support/memoryFiles';
-import { createSession, displayNamePreference } from './session';
+import { createSession, displayNamePreference, sessionRevokedPreference } from './session';
 
 const IDENTITY = {
   uid: 'walker-a',
@@ -55,6 +55,15 @@ test('a sign-out that fails leaves the user signed in', async () => {
   sync.activateAccount.mockRejectedValueOnce(new Error('ENOSPC'));
   await expect(session.applyIdentity(null)).rejects.toThrow('ENOSPC');
   expect(session.getUser()).toMatchObject(IDENTITY);
+});
+
+test.each([
+  [false, true],
+  [true, false],
+])('a sign-out with isRequested=%s counts as revoked: %s', async (isRequested, expected) => {
+  const { session, database } = await startSignedInSession();
+  await session.applyIdentity(null, { isRequested });
+  expect(getPreference(database, sessionRevokedPreference)).toBe(expected);
 });
 
 test('a token refresh notifies no listener', async () => {

@@ -79,9 +79,10 @@ export default {
     },
     signInWithPassword: services.authentication.signInWithPassword,
     signOut: services.authentication.signOut,
+    // What the SDK does when Firebase refuses its refresh token.
+    revokeSession: () => drivers.auth.signOut(),
     getUser: services.session.getUser,
     buyPremium: services.billing.purchase,
-    triggerStoreEvent: (event) => drivers.billing.triggerEvent(event),
     endPremium: () => drivers.billing.triggerEvent('refund'),
   }),
 };

@@ -30,6 +30,16 @@ const CREDITS_BY_SECTION = {
       subtitle: 'Towns on the overview map. CC BY 4.0.',
       url: 'https://www.geonames.org',
     },
+    {
+      title: 'Natural Earth',
+      subtitle: 'Counties. Public domain.',
+      url: 'https://www.naturalearthdata.com',
+    },
+    {
+      title: 'Noto Sans',
+      subtitle: 'Map lettering. SIL Open Font Licence.',
+      url: 'https://openfontlicense.org',
+    },
   ],
   Heights: [
     {

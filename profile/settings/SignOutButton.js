@@ -2,13 +2,15 @@ import Button from '../../common/components/Button';
 import useAsyncAction from '../../common/hooks/useAsyncAction';
 import useFeedback from '../../common/hooks/useFeedback';
 import useRuntime from '../../common/hooks/useRuntime';
+import assertNotRecording from './assertNotRecording';
 
 export default function SignOutButton() {
-  const { authentication } = useRuntime().services;
+  const { authentication, recorder } = useRuntime().services;
   const { confirm, showToast } = useFeedback();
 
   const signOut = useAsyncAction({
     async action() {
+      assertNotRecording(recorder);
       const isConfirmed = await confirm({
         title: 'Sign out?',
         message:

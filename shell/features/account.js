@@ -1,4 +1,5 @@
 import OnboardingSignInButton from '../../account/components/OnboardingSignInButton';
+import SessionRevokedPrompt from '../../account/components/SessionRevokedPrompt';
 import LegalScreen from '../../account/LegalScreen';
 import PasswordResetScreen from '../../account/PasswordResetScreen';
 import PasswordSignInScreen from '../../account/PasswordSignInScreen';
@@ -41,7 +42,10 @@ export default {
     }
   },
 
-  slots: [{ name: 'onboarding.actions', order: 10, component: OnboardingSignInButton }],
+  slots: [
+    { name: 'onboarding.actions', order: 10, component: OnboardingSignInButton },
+    { name: 'app.overlays', order: 0, component: SessionRevokedPrompt },
+  ],
 
   screens: [
     { name: 'SignIn', component: SignInScreen, title: 'Sign in', path: 'sign-in' },
