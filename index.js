@@ -1,18 +1,57 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import createAuthDriver, { initializePhoneAuth } from './drivers/auth';
+import bundledMapContext from './drivers/bundledMapContext';
+import createBundledMaps from './drivers/bundledMaps';
 import clipboard from './drivers/clipboard';
+import createCloudDriver from './drivers/cloud';
+import consent from './drivers/consent';
 import documents from './drivers/documents';
 import files from './drivers/files';
+import { getFirebaseApp } from './drivers/firebaseApp';
 import haptics from './drivers/haptics';
+import createLocationDriver from './drivers/location';
+import map from './drivers/map';
 import createNetworkDriver from './drivers/network';
+import passkeys from './drivers/passkeys';
+import photos from './drivers/photos';
+import radio from './drivers/radio';
 import random from './drivers/random';
+import speech from './drivers/speech';
+import uncaughtErrors from './drivers/uncaughtErrors';
+import viewCapture from './drivers/viewCapture';
 import App from './shell/App';
 import createRuntime from './shell/createRuntime';
 
+const config = Constants.expoConfig.extra;
+const firebaseApp = config.firebase ? getFirebaseApp(config.firebase) : null;
+const network = createNetworkDriver();
+
 // Built at module level, because the location task runs with no screen mounted.
 const runtime = createRuntime({
-  config: Constants.expoConfig.extra,
-  drivers: { clipboard, documents, files, haptics, network: createNetworkDriver(), random },
+  config,
+  drivers: {
+    auth: firebaseApp && createAuthDriver(initializePhoneAuth(firebaseApp, files)),
+    // A store adapter goes here: see BillingDriver in account/services/billing.js.
+    billing: null,
+    bundledMaps: createBundledMaps({ context: bundledMapContext }),
+    clipboard,
+    cloud: firebaseApp && createCloudDriver({ app: firebaseApp, network }),
+    consent,
+    documents,
+    files,
+    haptics,
+    location: createLocationDriver(),
+    map,
+    network,
+    passkeys,
+    photos,
+    radio,
+    random,
+    speech,
+    uncaughtErrors,
+    viewCapture,
+  },
 });
 
 registerRootComponent(() => <App runtime={runtime} />);

@@ -37,6 +37,7 @@ module.exports = {
     {
       ...nodeOptions,
       displayName: 'backend',
+      setupFiles: ['<rootDir>/test/support/setUpEmulatorEnvironment.js'],
       testMatch: ['<rootDir>/test/{rules,functions}/**/*.test.js'],
     },
     {
@@ -45,7 +46,10 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: NATIVE_TESTS,
       resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/support/setUpTextDecoder.js',
+      ],
       transform: {
         [`^(?!.*/node_modules/(${NATIVE_PACKAGES})).*/node_modules/.*\\.m?js$`]: esbuildTransform,
         '\\.mjs$': babelTransform,

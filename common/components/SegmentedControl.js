@@ -15,7 +15,11 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              options.length === 2 && styles.half,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText variant="label" align="center" color={isSelected ? 'text' : 'muted'}>
               {option.label}
@@ -39,5 +43,6 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.raised,
   },
+  half: { flexBasis: 0 },
   selected: { backgroundColor: colors.primary },
 });
