@@ -6,6 +6,7 @@ import Screen from '../common/components/Screen';
 import ScreenHeader from '../common/components/ScreenHeader';
 import Section from '../common/components/Section';
 import TextField from '../common/components/TextField';
+import { joinNames } from '../common/format/text';
 import ListGainsCard from '../hills/components/ListGainsCard';
 import { MAX_NOTES_LENGTH } from '../hills/services/collections';
 import { getHill } from '../hills/services/hillTable';
@@ -18,15 +19,40 @@ import { MAX_WALK_NAME_LENGTH } from './services/collections';
 // A recording's date is a fact. A file's can be a planner's invention.
 const RECORDED_SOURCES = ['gps', 'watch'];
 
+function DetailFields({ form }) {
+  const { values, setValue, hasTrack } = form;
+  return (
+    <>
+      <TextField
+        label="Name"
+        value={values.name}
+        onChangeText={(text) => setValue('name', text)}
+        maxLength={MAX_WALK_NAME_LENGTH}
+      />
+      {!hasTrack && <WalkFigureFields form={form} />}
+      <TextField
+        multiline
+        label="Notes"
+        placeholder="Route, weather, company"
+        value={values.notes}
+        onChangeText={(text) => setValue('notes', text)}
+        maxLength={MAX_NOTES_LENGTH}
+      />
+    </>
+  );
+}
+
 function WalkForm({ walk, initialHillIds }) {
   const form = useWalkForm({ walk, initialHillIds });
   const { values, errors, setValue, save } = form;
-  const hasErrors = Object.keys(errors).length > 0;
+  const invalidNames = Object.keys(errors).map((key) => (key === 'hillIds' ? 'summits' : key));
   const footer = (
     <>
       <Notice
         tone="danger"
-        message={hasErrors ? 'Check what is marked in red.' : save.errorMessage}
+        message={
+          invalidNames.length > 0 ? `Check the ${joinNames(invalidNames)}.` : save.errorMessage
+        }
       />
       <Button label="Save" isBusy={save.isBusy} onPress={save.run} />
     </>
@@ -34,6 +60,7 @@ function WalkForm({ walk, initialHillIds }) {
   return (
     <Screen footer={footer}>
       <ScreenHeader title={walk && 'Edit walk'} />
+      {form.hasTrack && <DetailFields form={form} />}
       <WalkHillsField
         hillIds={values.hillIds}
         walk={walk}
@@ -48,23 +75,11 @@ function WalkForm({ walk, initialHillIds }) {
           error={errors.date}
         />
       )}
-      <Section title="Details (optional)">
-        <TextField
-          label="Name"
-          value={values.name}
-          onChangeText={(text) => setValue('name', text)}
-          maxLength={MAX_WALK_NAME_LENGTH}
-        />
-        {!form.hasTrack && <WalkFigureFields form={form} />}
-        <TextField
-          multiline
-          label="Notes"
-          placeholder="Route, weather, company"
-          value={values.notes}
-          onChangeText={(text) => setValue('notes', text)}
-          maxLength={MAX_NOTES_LENGTH}
-        />
-      </Section>
+      {!form.hasTrack && (
+        <Section title="Details (optional)">
+          <DetailFields form={form} />
+        </Section>
+      )}
       <ListGainsCard hillIds={values.hillIds} />
     </Screen>
   );

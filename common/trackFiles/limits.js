@@ -7,10 +7,10 @@ const MAX_POINT_COUNT = 500_000;
 // Track files compress by 5 to 30 times.
 const MAX_COMPRESSION_RATIO = 200;
 
-export function assertFileSize(byteCount) {
-  if (byteCount > MAX_FILE_BYTES) {
+export function assertFileSize(byteCount, maxByteCount = MAX_FILE_BYTES) {
+  if (byteCount > maxByteCount) {
     throw new UserFacingError(
-      `This file is too large. A track can be up to ${MAX_FILE_BYTES / MEGABYTE} MB once unpacked.`,
+      `This file is too large. The limit is ${maxByteCount / MEGABYTE} MB once unpacked.`,
     );
   }
 }

@@ -1,6 +1,11 @@
 import FitParser from 'fit-file-parser';
+import { MEGABYTE } from '../format/bytes';
 import { createDamageError } from './errors';
+import { assertFileSize } from './limits';
 import { createSegmentBuilder } from './segmentBuilder';
+
+// The library decodes a whole file in one step. A day at one record a second is about 4 MB.
+const MAX_FIT_BYTES = 16 * MEGABYTE;
 
 export const isFit = (bytes) => String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
 
@@ -29,6 +34,7 @@ function addRecords(builder, { records = [], events = [] }) {
 
 /** Garmin FIT activities and courses, including several chained in one file. */
 export async function parseFit(bytes) {
+  assertFileSize(bytes.length, MAX_FIT_BYTES);
   const parts = await new FitParser().parseFilesAsync(bytes).catch((error) => {
     throw createDamageError(error);
   });

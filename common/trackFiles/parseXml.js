@@ -20,6 +20,8 @@ const READER_FACTORIES_BY_ROOT = new Map([
   ['kml', createKmlReader],
 ]);
 const CHUNK_LENGTH = 128 * 1024;
+const EXTENSIONS_START_TAG = '<extensions>';
+const EXTENSIONS_END_TAG = '</extensions>';
 const MAX_DEPTH = 100;
 const MAX_ELEMENT_LENGTH = 4 * MEGABYTE;
 
@@ -31,6 +33,18 @@ function createReader(rootName) {
     throw createFormatError();
   }
   return READER_FACTORIES_BY_ROOT.get(rootName)();
+}
+
+/** Sensor extensions are most of a recorded GPX file, and cutting them out is faster than parsing. */
+function removeExtensions(chunk) {
+  const [first, ...parts] = chunk.split(EXTENSIONS_START_TAG);
+  const remainders = parts.map((part) => {
+    const endIndex = part.indexOf(EXTENSIONS_END_TAG);
+    return endIndex < 0
+      ? EXTENSIONS_START_TAG + part
+      : part.slice(endIndex + EXTENSIONS_END_TAG.length);
+  });
+  return first + remainders.join('');
 }
 
 /** Streams the document through the reader for its root element. No entity is ever expanded. */
@@ -88,7 +102,7 @@ export async function parseXml(xml, { timeSlicer }) {
     if (chunkOffset - lastTagOffset > MAX_ELEMENT_LENGTH) {
       throw reader ? createDamageError() : createFormatError();
     }
-    parser.write(xml.slice(chunkOffset, chunkOffset + CHUNK_LENGTH));
+    parser.write(removeExtensions(xml.slice(chunkOffset, chunkOffset + CHUNK_LENGTH)));
     if (timeSlicer.isYieldDue()) {
       await timeSlicer.yieldToEventLoop();
     }

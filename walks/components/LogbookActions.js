@@ -36,7 +36,8 @@ export default function LogbookActions() {
         <Slot name="logbook.actions" />
         <Chip
           icon="download-outline"
-          label="Import tracks"
+          label="Import"
+          aria-label="Import tracks"
           onPress={() => navigation.navigate('TrackImport')}
         />
       </Row>

@@ -2,7 +2,9 @@ import useHillPickerBridge from '../../bridges/useHillPickerBridge';
 import AppText from '../../common/components/AppText';
 import Button from '../../common/components/Button';
 import Card from '../../common/components/Card';
+import Column from '../../common/components/Column';
 import IconButton from '../../common/components/IconButton';
+import { spacing } from '../../common/theme';
 import HillRow from '../../hills/components/HillRow';
 import SummitMark from '../../hills/components/SummitMark';
 import useProgress from '../../hills/hooks/useProgress';
@@ -19,7 +21,10 @@ export default function WalkHillsField({ hillIds, walk, date, error, onChange })
   }
 
   return (
-    <>
+    <Column gap={spacing.sm}>
+      <AppText variant="label" color="muted">
+        Summits
+      </AppText>
       {hillIds.length > 0 && (
         <Card isList>
           {hillIds.map(getHill).map((hill) => (
@@ -46,6 +51,6 @@ export default function WalkHillsField({ hillIds, walk, date, error, onChange })
           {error}
         </AppText>
       )}
-    </>
+    </Column>
   );
 }

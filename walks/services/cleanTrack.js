@@ -7,6 +7,7 @@ import { quantisePoint } from './trackCodec';
 
 const EARLIEST_TIME = Date.UTC(1995, 0, 1);
 const MAX_CREDIBLE_SPEED_MPS = 70;
+const DECISIVE_STEP_COUNT = 100;
 
 /** Clears times that no receiver could have written, or that are later than both neighbours'. */
 function clearInvalidTimes(points) {
@@ -26,6 +27,9 @@ function hasCredibleTimes(points) {
   let credibleBalance = 0;
   let [from] = timedPoints;
   for (const to of timedPoints) {
+    if (credibleBalance === DECISIVE_STEP_COUNT) {
+      break;
+    }
     if (to.t > from.t) {
       const speedMps = (getDistanceM(from, to) * 1000) / (to.t - from.t);
       credibleBalance += speedMps <= MAX_CREDIBLE_SPEED_MPS ? 1 : -1;

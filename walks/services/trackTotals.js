@@ -9,7 +9,7 @@ const MIN_LEG_M = 20;
 const MIN_STEP_M = 8;
 const MAX_DETOUR_RATIO = 1.5;
 const MIN_MOVING_SPEED_MPS = 0.2;
-const MAX_UNSMOOTHED_HEIGHT_COUNT = 3;
+const MAX_UNSMOOTHED_HEIGHT_COUNT = 4;
 
 /** Running distance, climb and time. Each point costs the same, however long the track. */
 export function createTrackTotals() {

@@ -1,5 +1,6 @@
 import CRC32 from 'crc-32';
 import { removeDuplicates } from '../../common/arrays';
+import { MINUTE_MS } from '../../common/format/dates';
 import { ascents } from '../../hills/services/collections';
 import { analyseTrack } from './analyseTrack';
 import { TRACK_FIELDS, walks } from './collections';
@@ -14,6 +15,7 @@ import { addTrackSummits, createAscentWriter } from './walkSummits';
  */
 
 const MIN_FULLER_TRACK_RATIO = 1.1;
+const MAX_UNCOVERED_MS = 10 * MINUTE_MS;
 
 /** True if the other device stopped early, for example with a flat battery, or kept no times. */
 export function isFullerTrack(walk, other) {
@@ -21,6 +23,8 @@ export function isFullerTrack(walk, other) {
     return walk.startedAt !== null;
   }
   return (
+    walk.startedAt <= other.startedAt + MAX_UNCOVERED_MS &&
+    walk.endedAt >= other.endedAt - MAX_UNCOVERED_MS &&
     walk.durationS > other.durationS * MIN_FULLER_TRACK_RATIO &&
     walk.distanceM > other.distanceM * MIN_FULLER_TRACK_RATIO
   );
@@ -46,7 +50,9 @@ export function planMerge({ stored, walk, getStoredAscent }) {
       ...walk.offeredHillIds.filter(isNewHill),
     ]),
     // A linked service's data goes when the link does, so the walker's own track takes its place.
-    replacesTrack: stored.externalActivityId !== null || isFullerTrack(walk, stored),
+    replacesTrack:
+      (stored.externalActivityId !== null && walk.startedAt !== null) ||
+      isFullerTrack(walk, stored),
   };
 }
 
@@ -58,7 +64,7 @@ function mergeWalk(transaction, { stored, walk, ascentWriter }) {
   });
   const trackFields = replacesTrack && {
     ...Object.fromEntries(TRACK_FIELDS.map((field) => [field, walk[field]])),
-    source: walk.source,
+    source: stored.externalActivityId ? walk.source : stored.source,
     externalActivityId: null,
   };
   return transaction.update(walks, stored.id, {

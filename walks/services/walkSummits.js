@@ -53,11 +53,14 @@ export function addTrackSummits(ascentWriter, walk, summits) {
 const getSummitKey = ({ hillId, date }) => `${hillId}/${date}`;
 
 const isLocalRemoval = ({ collection, previous, next }) =>
-  collection === ascents && isLive(previous) && !isLive(next) && next?.syncState === 'queued';
+  collection === ascents &&
+  isLive(previous) &&
+  next?.syncState === 'queued' &&
+  next.date !== previous.date;
 
 /**
- * A before-commit hook. When the only ascent behind a shared summit is deleted, the walk that
- * shared it gets its own, so removing a duplicate never unbags the hill.
+ * A before-commit hook. When the only ascent behind a shared summit is deleted or redated, the walk
+ * that shared it gets its own, so removing a duplicate never unbags the hill.
  */
 export function restoreSharedSummits(transaction, { database, progress }) {
   const removals = transaction.getChanges().filter(isLocalRemoval);
@@ -65,7 +68,7 @@ export function restoreSharedSummits(transaction, { database, progress }) {
     return;
   }
   const getLiveAscents = (hillId) =>
-    progress.getHillAscents(hillId).filter((ascent) => transaction.get(ascents, ascent.id));
+    progress.getHillAscents(hillId).flatMap((ascent) => transaction.get(ascents, ascent.id) ?? []);
   const unloggedKeys = new Set(
     removals
       .filter(({ previous }) => !isLoggedOnDay(previous, getLiveAscents))

@@ -17,6 +17,7 @@ export default function ImportIntro({ read }) {
       <AppText color="muted">
         Fellmark reads them on your phone. Nothing is logged until you have checked the result.
       </AppText>
+      <Notice icon="star" message={!isAllowed && 'Importing tracks is part of Premium.'} />
       <Card isList>
         <ListRow
           icon="documents-outline"
@@ -34,7 +35,6 @@ export default function ImportIntro({ read }) {
           subtitle="Walks and summits you have already logged are recognised"
         />
       </Card>
-      <Notice icon="star" message={!isAllowed && 'Importing tracks is part of Premium.'} />
     </Screen>
   );
 }

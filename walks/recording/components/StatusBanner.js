@@ -21,7 +21,7 @@ const PAUSED_BANNER = {
   tone: 'warning',
   icon: 'pause',
   title: 'Paused',
-  message: 'Distance and summits do not count until you resume.',
+  message: 'Nothing counts until you resume.',
 };
 const WAITING_BANNER = {
   icon: 'locate',
