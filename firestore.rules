@@ -233,6 +233,33 @@ service cloud.firestore {
       allow read, write: if false;
     }
 
+    match /users/{uid}/routes/{id} {
+      function isValidSavedLine(line) {
+        return hasExactFields(line, ['positions', 'heights', 'segments'])
+          && isText(line.positions, 200000)
+          && isText(line.heights, 200000)
+          && isList(line.segments, 4000);
+      }
+      function isValidSavedRoute(data) {
+        return isText(data.name, 120)
+          && data.type in ['loop', 'outAndBack', 'oneWay', 'multiDay']
+          && data.createdAt is number
+          && isList(data.waypoints, 200)
+          && isList(data.dayBreaks, 200)
+          && data.distanceM is number
+          && isNumberOrNull(data.ascentM)
+          && data.estMinutes is number
+          && isList(data.hillIds, 5000)
+          && isValidSavedLine(data.line);
+      }
+      allow read: if isUser(uid);
+      allow create, update: if isSyncedWrite(uid, id,
+          ['name', 'type', 'createdAt', 'waypoints', 'dayBreaks', 'distanceM', 'ascentM',
+            'estMinutes', 'hillIds', 'line'])
+        && (isTombstone() || isValidSavedRoute(request.resource.data))
+        && isWithinFreeLimit(uid, 'routes', id);
+    }
+
     match /users/{uid}/walks/{id} {
       function isAmountOrNull(value) {
         return value == null || (value is number && value >= 0);
