@@ -5,6 +5,8 @@ import { assertPortIsFree, runPackageCommand, runWithCleanup } from './backend/p
 import { listServerNames, startServer } from './backend/servers.mjs';
 import { getStack } from './backend/stack.mjs';
 
+process.env.FELLMARK_BUILD_REGIONS ??= 'yes';
+
 const stack = getStack();
 const appPort = stack.getPort(BASE_PORTS.app);
 

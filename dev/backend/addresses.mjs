@@ -5,12 +5,12 @@ export const BASE_PORTS = {
   web: 8700,
   auth: 9099,
   firestore: 8080,
-  firestoreWebSocket: 9150,
+  firestoreWebSocket: 4404,
   functions: 5001,
   hub: 4400,
-  logging: 4500,
-  eventarc: 9299,
-  tasks: 9499,
+  logging: 4401,
+  eventarc: 4402,
+  tasks: 4403,
 };
 
 export function getStackAddresses({ host = '127.0.0.1', portOffset = 0 }) {

@@ -50,6 +50,13 @@ test('a refused job does not hold back the next one', async () => {
   expect([getState('a'), getState('b')]).toEqual(['failed', 'sent']);
 });
 
+test('a job whose token could not be refreshed stays queued', async () => {
+  kind.send.mockRejectedValueOnce(new CloudError('refused', { code: 'unauthenticated' }));
+  await queueReport();
+  await device.sync.syncNow();
+  expect(getState()).toBe('queued');
+});
+
 test('a failed job is sent again only on request', async () => {
   kind.send.mockRejectedValueOnce(new CloudError('refused'));
   await queueReport();

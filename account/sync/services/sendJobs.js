@@ -50,7 +50,7 @@ export async function sendJobs(session) {
   }
 }
 
-/** Keeps each job's place in the queue. */
+/** Keeps each job's position in the queue. */
 export function requeueJobs(transaction, jobs) {
   for (const job of jobs.filter((candidate) => candidate?.state === 'failed')) {
     transaction.putStored(outboxJobs, { ...job, state: 'queued', errorMessage: null });
