@@ -1,0 +1,176 @@
+import fc from 'fast-check';
+import { getDistanceM, offsetPoint } from '../../../common/geo/distance';
+import { addGpsError, SHAPES, toPoint, walkCorners } from '../../../test/support/courseWalks';
+import { createBackTrack, getTurnDeg } from './backTrack';
+
+const STRIDE_M = 2;
+const MAX_WALK_M = 20_000;
+const CORNER = [
+  [0, 0],
+  [500, 0],
+  [500, 500],
+];
+const CROSSING = [
+  [0, 0],
+  [600, 0],
+  [600, 300],
+  [300, 300],
+  [300, -200],
+];
+
+const guideAlong = (backTrack, fixes) => fixes.map((fix) => backTrack.updatePosition(fix));
+const getGuidance = (outward, back) =>
+  guideAlong(createBackTrack(walkCorners(outward)), walkCorners(back)).at(-1);
+const getBearingErrorDeg = ({ bearingDeg }, expectedDeg) =>
+  Math.abs(getTurnDeg(bearingDeg, expectedDeg));
+
+/** Walks wherever the arrow points. */
+function followArrow(track) {
+  const backTrack = createBackTrack(track);
+  let position = track.at(-1);
+  let maxOffPathM = 0;
+  for (let walkedM = 0; walkedM < MAX_WALK_M; walkedM += STRIDE_M) {
+    const { bearingDeg, offPathM, hasArrived } = backTrack.updatePosition(position);
+    maxOffPathM = Math.max(maxOffPathM, offPathM);
+    if (hasArrived) {
+      break;
+    }
+    const radians = (bearingDeg * Math.PI) / 180;
+    position = offsetPoint(position, {
+      eastM: STRIDE_M * Math.sin(radians),
+      northM: STRIDE_M * Math.cos(radians),
+    });
+  }
+  return { maxOffPathM, toStartM: getDistanceM(position, track[0]) };
+}
+
+test('the arrow points along the outward path, not at the start', () => {
+  expect(getBearingErrorDeg(getGuidance(CORNER, [[500, 500]]), 180)).toBeLessThan(1);
+});
+
+test('the distance left is measured along the path', () => {
+  expect(
+    getGuidance(CORNER, [
+      [500, 500],
+      [500, 300],
+    ]).remainingM,
+  ).toBeCloseTo(800, -1.3);
+});
+
+test('off the path, the arrow points at its nearest part', () => {
+  expect(
+    getGuidance(CORNER, [
+      [500, 500],
+      [600, 300],
+    ]),
+  ).toMatchObject({
+    isOffPath: true,
+    bearingDeg: expect.closeTo(270, 0),
+    offPathM: expect.closeTo(100, 0),
+    remainingM: expect.closeTo(900, -1.3),
+  });
+});
+
+test.each([
+  [35, false],
+  [45, true],
+])('at %d m from the path, isOffPath is %s', (offsetM, expected) => {
+  expect(getGuidance(CORNER, [[500 + offsetM, 400]]).isOffPath).toBe(expected);
+});
+
+test('the heading is the course over the ground', () => {
+  expect(
+    getGuidance(CORNER, [
+      [500, 500],
+      [470, 500],
+    ]).headingDeg,
+  ).toBeCloseTo(270, 0);
+});
+
+test('at a crossing, the arrow turns for the start instead of repeating the loop', () => {
+  const guidance = getGuidance(CROSSING, [
+    [300, -200],
+    [300, 0],
+  ]);
+  expect(getBearingErrorDeg(guidance, 270)).toBeLessThan(5);
+  expect(guidance.remainingM).toBeCloseTo(300, -1);
+});
+
+test('a walker who retraces the loop anyway is never off the path', () => {
+  const track = walkCorners(CROSSING);
+  const guidances = guideAlong(createBackTrack(track), [...track].reverse());
+  expect(Math.max(...guidances.map(({ offPathM }) => offPathM))).toBeLessThan(5);
+});
+
+test('a there-and-back spur is left out', () => {
+  const outward = [
+    [0, 0],
+    [300, 0],
+    [300, 400],
+    [300, 0],
+    [600, 0],
+  ];
+  expect(getGuidance(outward, [[600, 0]]).remainingM).toBeCloseTo(600, -1.3);
+});
+
+test('on a zigzag, the arrow keeps to its leg when GPS error puts the next leg nearer', () => {
+  const backTrack = createBackTrack(walkCorners(SHAPES.zigzag));
+  const fixes = walkCorners([
+    [0, 180],
+    [56, 167.4],
+  ]).map((fix) => offsetPoint(fix, { northM: -8 }));
+  expect(getBearingErrorDeg(guideAlong(backTrack, fixes).at(-1), 90)).toBeLessThan(45);
+});
+
+test('a gap in the track is reported as unrecorded', () => {
+  const track = [
+    ...walkCorners([
+      [0, 0],
+      [200, 0],
+    ]),
+    ...walkCorners([
+      [700, 0],
+      [900, 0],
+    ]),
+  ];
+  const guidances = guideAlong(
+    createBackTrack(track),
+    [
+      [800, 0],
+      [500, 0],
+      [100, 0],
+    ].map((corner) => toPoint(corner)),
+  );
+  expect(guidances.map(({ isUnrecorded }) => isUnrecorded)).toEqual([false, true, false]);
+});
+
+test('a track of one point has already arrived', () => {
+  expect(getGuidance([[0, 0]], [[0, 0]])).toMatchObject({ hasArrived: true, remainingM: 0 });
+});
+
+test('rebuilding half-way back, as after a restart, gives the same distance left', () => {
+  expect(getGuidance([...CORNER, [500, 200]], [[500, 200]]).remainingM).toBeCloseTo(700, -1.3);
+});
+
+test.each(Object.keys(SHAPES))(
+  'following the arrow on the shape %s reaches the start on the path',
+  (name) => {
+    const { toStartM, maxOffPathM } = followArrow(walkCorners(SHAPES[name]).slice(0, -20));
+    expect(toStartM).toBeLessThanOrEqual(15);
+    expect(maxOffPathM).toBeLessThan(8);
+  },
+);
+
+test('following the arrow reaches the start of any track', () => {
+  const coordinate = fc.integer({ min: -200, max: 200 });
+  const corners = fc.array(fc.tuple(coordinate, coordinate), { minLength: 2, maxLength: 10 });
+  fc.assert(
+    fc.property(corners, fc.nat(6), fc.nat(1000), (shape, errorM, phase) => {
+      const { toStartM, maxOffPathM } = followArrow(
+        addGpsError(walkCorners(shape), { errorM, phase }),
+      );
+      expect(toStartM).toBeLessThanOrEqual(15);
+      expect(maxOffPathM).toBeLessThan(15);
+    }),
+  );
+});
