@@ -17,6 +17,8 @@ import { getItemName } from './services/itemText';
 import { updateItems } from './services/listEdits';
 
 const DRAG_DELAY_MS = 200;
+// Scrolling claims a moving touch first, unless a row has been lifted.
+const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
@@ -37,6 +39,7 @@ export default function GearOrderScreen({ route, navigation }) {
   const storedRows = useMemo(() => buildItemRows(items ?? []), [items]);
   // Shown until the save ends, so that a dropped row does not jump back.
   const [pendingRows, setPendingRows] = useState(null);
+  const [isDragging, setIsDragging] = useState(false);
   const rows = pendingRows ?? storedRows;
 
   const saveOrder = useAsyncAction({
@@ -48,6 +51,16 @@ export default function GearOrderScreen({ route, navigation }) {
       ).finally(() => setPendingRows(null));
     },
   });
+
+  function beginDrag() {
+    drivers.haptics.signalSelection();
+    setIsDragging(true);
+  }
+
+  function endDrag({ data }) {
+    setIsDragging(false);
+    saveOrder.run(data);
+  }
 
   if (!items) {
     return <NotFoundScreen itemName="gear list" />;
@@ -76,9 +89,9 @@ export default function GearOrderScreen({ route, navigation }) {
         data={rows}
         keyExtractor={getRowId}
         renderItem={renderRow}
-        activationDistance={spacing.sm}
-        onDragBegin={() => drivers.haptics.signalSelection()}
-        onDragEnd={({ data }) => saveOrder.run(data)}
+        activationDistance={ACTIVATION_DISTANCES[isDragging ? 'dragging' : 'idle']}
+        onDragBegin={beginDrag}
+        onDragEnd={endDrag}
         ListHeaderComponent={
           <AppText color="muted">
             Hold an item, then drag it up, down or into another category.

@@ -21,7 +21,7 @@ const PRIVACY_MESSAGE =
   'Anyone with the link sees the items, their descriptions and weights, and your later edits. They need no account. Your name, walks and prices stay private.';
 const TONES_BY_STATE = { queued: 'warning', sent: 'success', failed: 'danger' };
 const SHARE_MESSAGES = {
-  queued: 'The link will work once your phone has sent it, which needs signal.',
+  queued: 'The link will show this list once your phone has sent it, which needs signal.',
   sent: 'The link is live.',
   failed: 'The link could not be set up.',
 };
@@ -31,10 +31,10 @@ const REVOCATION_MESSAGES = {
   failed: 'The old link could not be stopped.',
 };
 
-function JobNotice({ token, messages }) {
+function JobNotice({ token, messages, isListUnsent }) {
   const { state: jobState, retry } = useJobState({ kind: gearShareJobs, id: token });
   // A finished withdrawal, or a link made on another phone, has no job.
-  const state = jobState ?? 'sent';
+  const state = isListUnsent ? 'queued' : (jobState ?? 'sent');
   return (
     <Notice
       tone={TONES_BY_STATE[state]}
@@ -83,7 +83,11 @@ export default function GearShareScreen({ route }) {
   if (share) {
     return (
       <Screen>
-        <JobNotice token={share.id} messages={SHARE_MESSAGES} />
+        <JobNotice
+          token={share.id}
+          messages={SHARE_MESSAGES}
+          isListUnsent={gearList.syncState === 'queued'}
+        />
         <ShareLinkCard
           url={`${config.webUrl}/gear/${share.id}`}
           message={`My gear list, ${gearList.name}:`}

@@ -33,6 +33,9 @@ const toGrams = ({ amount, unit }) => amount * WEIGHT_UNITS[unit].grams;
 export const getExactGrams = (item) =>
   item.exactWeight ? toGrams(item.exactWeight) : item.weightG;
 
+// Rounded so that String(amount) never uses an exponent.
+const roundAmount = (amount) => amount && Number(amount.toFixed(6));
+
 function parseAmount(digits, unit) {
   if (unit === 'g' && AMBIGUOUS_GRAMS_PATTERN.test(digits)) {
     const wholeGrams = digits.replace('.', '');
@@ -41,7 +44,9 @@ function parseAmount(digits, unit) {
     );
   }
   // Only grams run to thousands, so in any other unit "1,250" has a decimal comma.
-  return parseDecimal(unit === 'g' ? digits : digits.replace(/^(\d+),(\d+)$/, '$1.$2'));
+  return roundAmount(
+    parseDecimal(unit === 'g' ? digits : digits.replace(/^(\d+),(\d+)$/, '$1.$2')),
+  );
 }
 
 function splitWeight(text, defaultUnit) {
@@ -49,7 +54,7 @@ function splitWeight(text, defaultUnit) {
   const [, pounds, ounces] = POUNDS_AND_OUNCES_PATTERN.exec(compactText) ?? [];
   if (pounds) {
     const amount = pounds * OUNCES_PER_POUND + parseAmount(ounces, 'oz');
-    return { amount: Number(amount.toFixed(6)), unit: 'oz' };
+    return { amount: roundAmount(amount), unit: 'oz' };
   }
   const [, digits = '', unitText] = WEIGHT_PATTERN.exec(compactText) ?? [];
   const unit = unitText ? findWeightUnit(unitText) : defaultUnit;
@@ -75,7 +80,7 @@ export function parseWeight(text, defaultUnit) {
 
 /** Empty text is 1. */
 export function parseQuantity(text) {
-  const quantity = text.trim() ? parseDecimal(text) : 1;
+  const quantity = text.trim() ? roundAmount(parseDecimal(text)) : 1;
   if (quantity === null || quantity > MAX_QUANTITY) {
     throw new UserFacingError(
       `Write the quantity as a number from 0 to ${formatNumber(MAX_QUANTITY)}.`,

@@ -18,6 +18,7 @@ const MAX_FILE_SIZE_MB = 2;
 const MAX_QUOTED_LENGTH = 30;
 const TRUE_PATTERN = /^(worn|consumable|yes|y|true|1|x|✓)$/i;
 const FALSE_PATTERN = /^(|no|n|false|0|-)$/i;
+const DIVIDER_PATTERN = /^[-=_*`]*$/;
 const TOTAL_PATTERN = /^(sub ?|grand )?totals?( weight)?:?$/i;
 
 const quoteCell = (text) => `“${text.slice(0, MAX_QUOTED_LENGTH)}”`;
@@ -69,17 +70,21 @@ function parseItem({ rowNumber, values }, index) {
     assertTextLengths(item);
     return item;
   } catch (error) {
+    const name = values.name && `, ${quoteCell(values.name)}`;
     throw error instanceof UserFacingError
-      ? new UserFacingError(`Row ${rowNumber}, ${quoteCell(values.name)}: ${error.message}`)
+      ? new UserFacingError(`Row ${rowNumber}${name}: ${error.message}`)
       : error;
   }
 }
 
+const isDividerRow = ({ values }) => DIVIDER_PATTERN.test(Object.values(values).join(''));
 const isTotalRow = ({ values }) => !values.category && TOTAL_PATTERN.test(values.name);
 
 /** Reads every item, or throws a UserFacingError that names the first row that cannot be read. */
 export function parseLighterPack(text) {
-  const rows = readNamedRows(parseCsv(text)).filter((row) => !isTotalRow(row));
+  const rows = readNamedRows(parseCsv(text)).filter(
+    (row) => !isDividerRow(row) && !isTotalRow(row),
+  );
   if (rows.length === 0) {
     throw new UserFacingError('This file has column headings but no items.');
   }
