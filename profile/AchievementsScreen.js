@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import AppText from '../common/components/AppText';
 import Screen from '../common/components/Screen';
 import Section from '../common/components/Section';
 import SegmentedControl from '../common/components/SegmentedControl';
+import { joinDetails } from '../common/format/text';
 import BadgeGrid from './components/badges/BadgeGrid';
 import useLogFigures from './hooks/useLogFigures';
 import { computeAchievementFigures } from './services/screenFigures';
@@ -20,11 +20,8 @@ const VIEWS = [
 function KindSection({ title, achievements }) {
   const earnedCount = achievements.filter((achievement) => achievement.badge).length;
   return (
-    <Section title={title}>
+    <Section title={joinDetails(title, `${earnedCount} of ${achievements.length}`)}>
       <BadgeGrid achievements={achievements} />
-      <AppText variant="caption" color="muted" align="center">
-        {earnedCount} of {achievements.length} earned
-      </AppText>
     </Section>
   );
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Column from '../../common/components/Column';
 import Row from '../../common/components/Row';
 import StatRow from '../../common/components/StatRow';
 import { formatNumber } from '../../common/format/text';
@@ -7,27 +8,32 @@ import { spacing } from '../../common/theme';
 
 export default function TotalsGrid({ totals }) {
   const { formatDistance, formatHeight } = useFormatters();
-  const stats = [
-    { label: 'Hills', value: formatNumber(totals.hillCount) },
-    { label: 'Ascents', value: formatNumber(totals.ascentCount) },
-    { label: 'Walks', value: formatNumber(totals.walkCount) },
-    { label: 'Distance', value: formatDistance(totals.distanceM) },
-    { label: 'Climbed', value: formatHeight(totals.ascentM) },
-    { label: 'Hill days', value: formatNumber(totals.dayCount) },
+  const columns = [
+    [
+      { label: 'Hills', value: formatNumber(totals.hillCount) },
+      { label: 'Distance', value: formatDistance(totals.distanceM) },
+    ],
+    [
+      { label: 'Ascents', value: formatNumber(totals.ascentCount) },
+      { label: 'Climbed', value: formatHeight(totals.ascentM) },
+    ],
+    [
+      { label: 'Walks', value: formatNumber(totals.walkCount) },
+      { label: 'Hill days', value: formatNumber(totals.dayCount) },
+    ],
   ];
   return (
-    <Row wrap gap={0} style={styles.grid}>
-      {stats.map((stat, index) => (
-        <View key={stat.label} style={index % 3 === 2 ? styles.narrowCell : styles.cell}>
-          <StatRow stats={[stat]} />
-        </View>
+    <Row wrap gap={spacing.gap}>
+      {columns.map(([upperStat, lowerStat]) => (
+        <Column key={upperStat.label} style={styles.column}>
+          <StatRow stats={[upperStat]} />
+          <StatRow stats={[lowerStat]} />
+        </Column>
       ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.gap },
-  cell: { minWidth: '38%' },
-  narrowCell: { minWidth: '22%' },
+  column: { flexGrow: 1 },
 });

@@ -28,7 +28,7 @@ export default function useAchievementView({ achievement: { rule, badge, value }
     target,
     status: badge
       ? formatPartialDate(badge.earnedOn)
-      : `${formatAmount(unit, value, formatters)} of ${target}`,
+      : `${formatAmount(unit, Math.max(threshold - value, 0), formatters)} to go`,
     art: {
       kind,
       percentage,

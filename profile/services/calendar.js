@@ -31,5 +31,8 @@ export function getLastDay(date) {
   return getDayAtIndex(Date.UTC(year, month, 0) / DAY_MS);
 }
 
-export const listMonths = (year) =>
-  Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
+/** The month, such as '2019-05', that is `offset` months from the one that `date` is in. */
+export function shiftMonth(date, offset) {
+  const [year, month] = date.split('-').map(Number);
+  return truncateDate(getDayAtIndex(Date.UTC(year, month - 1 + offset) / DAY_MS), 'month');
+}

@@ -63,3 +63,14 @@ export function getHistory(database) {
   cachesByDatabase.set(database, { ...records, history });
   return history;
 }
+
+/** Caches `compute(history, unit)`. Results are shared, so copy an array before sorting it. */
+export function memoizeByHistory(compute) {
+  const resultsByHistory = new WeakMap();
+  return (history, unit) => {
+    const resultsByUnit = resultsByHistory.get(history) ?? {};
+    resultsByUnit[unit] ??= compute(history, unit);
+    resultsByHistory.set(history, resultsByUnit);
+    return resultsByUnit[unit];
+  };
+}

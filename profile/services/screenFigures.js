@@ -43,7 +43,6 @@ export function computeAchievementFigures({ database, progress, today }) {
 export function computeAnalyticsFigures({ database, today }) {
   const history = getHistory(database);
   return {
-    today,
     history,
     monthTotals: listTotalsBy(history, 'month'),
     yearTotals: listTotalsBy(history, 'year'),

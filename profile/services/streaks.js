@@ -1,10 +1,7 @@
 import { DATE_LENGTHS, PERIOD_INDEX_GETTERS } from './calendar';
+import { memoizeByHistory } from './history';
 
-/**
- * One step for each day, week or month with a walk or a summit.
- * @returns {{ periodIndex: number, length: number, group: object }[]} with its first DateGroup
- */
-export function listStreakSteps({ dateGroups }, unit) {
+function buildStreakSteps({ dateGroups }, unit) {
   const steps = [];
   let previous = { periodIndex: -Infinity, length: 0 };
   for (const group of dateGroups.filter(({ date }) => date?.length >= DATE_LENGTHS[unit])) {
@@ -17,6 +14,12 @@ export function listStreakSteps({ dateGroups }, unit) {
   }
   return steps;
 }
+
+/**
+ * One step for each day, week or month with a walk or a summit.
+ * @returns {{ periodIndex: number, length: number, group: object }[]} with its first DateGroup
+ */
+export const listStreakSteps = memoizeByHistory(buildStreakSteps);
 
 /** The current streak lasts until a whole period has passed with no walk. */
 export function getStreaks(history, unit, today) {

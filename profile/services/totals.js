@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from '../../common/arrays';
 import { isFullDate } from '../../common/format/dates';
 import { getFirstDay, getLastDay, truncateDate } from './calendar';
+import { memoizeByHistory } from './history';
 
 function sumDateGroups(dateGroups) {
   const hillIds = new Set();
@@ -35,8 +36,8 @@ export function getTotals({ dateGroups }, period) {
 }
 
 /** Totals, each with its `date`, for every month or year that has an entry, oldest first. */
-export function listTotalsBy({ dateGroups }, unit) {
-  return [...groupBy(dateGroups, ({ date }) => truncateDate(date, unit))]
+export const listTotalsBy = memoizeByHistory(({ dateGroups }, unit) =>
+  [...groupBy(dateGroups, ({ date }) => truncateDate(date, unit))]
     .filter(([date]) => date !== null)
-    .map(([date, groups]) => ({ date, ...sumDateGroups(groups) }));
-}
+    .map(([date, groups]) => ({ date, ...sumDateGroups(groups) })),
+);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import AppText from '../../../common/components/AppText';
+import CalendarHeader from '../../../common/components/CalendarHeader';
 import Card from '../../../common/components/Card';
 import Column from '../../../common/components/Column';
 import ListRow from '../../../common/components/ListRow';
@@ -56,6 +57,7 @@ export default function HillDayCalendar({ initialMonth, days }) {
   return (
     <Card>
       <ThemedCalendar
+        customHeader={CalendarHeader}
         current={getFirstDay(initialMonth)}
         markedDates={Object.fromEntries(monthDays.map((day) => [day.date, getMarking(day)]))}
         onMonthChange={({ dateString }) => setMonth(truncateDate(dateString, 'month'))}

@@ -9,25 +9,30 @@ import SegmentedControl from '../../../common/components/SegmentedControl';
 import { formatPartialDate } from '../../../common/format/dates';
 import useFormatters from '../../../common/hooks/useFormatters';
 import { formatAmount } from '../../services/amounts';
-import { listMonths, truncateDate } from '../../services/calendar';
+import { shiftMonth } from '../../services/calendar';
 import HillDayCalendar from './HillDayCalendar';
 import { getDefaultMetric, getMetricUnit, METRICS } from './metrics';
 import MonthColumns from './MonthColumns';
 
-const getYear = (date) => Number(truncateDate(date, 'year'));
+const MONTH_COUNT = 12;
 
-/** The monthly chart, and a calendar that opens at the month selected in it. */
-export default function MonthSections({ figures: { monthTotals, history, today } }) {
+/** A chart of twelve months, and a calendar that opens at the month selected in it. */
+export default function MonthSections({ figures: { monthTotals, history } }) {
   const formatters = useFormatters();
   const [metric, setMetric] = useState(() => getDefaultMetric(monthTotals));
-  const [selectedMonth, setSelectedMonth] = useState(monthTotals.at(-1).date);
-  const year = getYear(selectedMonth);
-  const months = listMonths(year).map((date) => {
+  const latestMonth = monthTotals.at(-1).date;
+  const [selectedMonth, setSelectedMonth] = useState(latestMonth);
+  const [endMonth, setEndMonth] = useState(latestMonth);
+  const months = Array.from({ length: MONTH_COUNT }, (_, index) => {
+    const date = shiftMonth(endMonth, index + 1 - MONTH_COUNT);
     const value = monthTotals.find((totals) => totals.date === date)?.[metric] ?? 0;
     return { date, value, text: formatAmount(getMetricUnit(metric), value, formatters) };
   });
-  const monthIndex = months.findIndex(({ date }) => date === selectedMonth);
-  const selectYear = (nextYear) => setSelectedMonth(listMonths(nextYear)[monthIndex]);
+
+  function shiftChart(offset) {
+    setEndMonth(shiftMonth(endMonth, offset));
+    setSelectedMonth(shiftMonth(selectedMonth, offset));
+  }
 
   return (
     <>
@@ -44,12 +49,12 @@ export default function MonthSections({ figures: { monthTotals, history, today }
               icon="chevron-back"
               label="Previous year"
               color="link"
-              disabled={year <= getYear(monthTotals[0].date)}
-              onPress={() => selectYear(year - 1)}
+              disabled={months[0].date <= monthTotals[0].date}
+              onPress={() => shiftChart(-MONTH_COUNT)}
             />
             <Column fill gap={0}>
               <AppText variant="title" role={undefined} align="center">
-                {months[monthIndex].text}
+                {months.find(({ date }) => date === selectedMonth).text}
               </AppText>
               <AppText variant="caption" color="muted" align="center">
                 {formatPartialDate(selectedMonth)}
@@ -59,8 +64,8 @@ export default function MonthSections({ figures: { monthTotals, history, today }
               icon="chevron-forward"
               label="Next year"
               color="link"
-              disabled={year >= getYear(today)}
-              onPress={() => selectYear(year + 1)}
+              disabled={endMonth >= latestMonth}
+              onPress={() => shiftChart(MONTH_COUNT)}
             />
           </Row>
           <MonthColumns months={months} selectedMonth={selectedMonth} onSelect={setSelectedMonth} />

@@ -6,7 +6,7 @@ import { FRAMES_BY_KIND, LOCKED_PALETTE } from './frames';
 
 const FAR_HILLS = 'M0 72l18-13 13 9 12-6 13 8 19-15 25 18v27H0z';
 const NEAR_HILLS = 'M0 84l26-9 20 7 18-9 36 12v15H0z';
-const SNOW_CAPS = 'M75 55l8 6-5-.5-3 3-3-3-4 0zM18 59l6 4-4 0-2 2-2-2-4 .5z';
+const SNOW_CAPS = 'M75 55l11 8-5 1.5-3-2.5-4 3-3-3-6 1zM18 59l9 6.2-4 1.3-3-2-3 2.5-3-2.5-4.5 .6z';
 const DIAL = 'M12 2a10 10 0 1 0 0 20 10 10 0 0 0 0-20z';
 const SECTORS_BY_PERCENTAGE = {
   25: 'M12 12V2a10 10 0 0 1 10 10z',

@@ -17,12 +17,9 @@ function TileCaption({ text, needsPremium }) {
 /** `isCompact` fits four to a row and names a milestone by its percentage alone. */
 export default function BadgeTile({ achievement, isCompact, onPress }) {
   const { name, status, target, art, fraction, needsPremium } = useAchievementView({ achievement });
-  const label = [name, art.isEarned && 'earned', status, needsPremium && 'premium']
-    .filter(Boolean)
-    .join(', ');
   return (
     <Touchable
-      aria-label={label}
+      accessibilityHint={art.isEarned ? 'Earned' : status}
       onPress={onPress}
       style={[styles.tile, isCompact && styles.compact]}
     >

@@ -11,6 +11,8 @@ import { formatRank } from '../../services/completionRanks';
 import BadgeArt from '../badges/BadgeArt';
 import RoundMap from './RoundMap';
 
+const MAX_LARGE_NAME_LENGTH = 12;
+
 function Fact({ label, value }) {
   if (!value) {
     return null;
@@ -38,7 +40,10 @@ export default function CompletionCard({ ref, badge, timeTaken, standing }) {
           <AppText variant="label" color="warning">
             {displayName} completed the
           </AppText>
-          <AppText variant="figure" role="heading">
+          <AppText
+            variant={list.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'figure'}
+            role="heading"
+          >
             {list.name}
           </AppText>
           <AppText color="muted">All {formatNumber(list.hillCount)} hills</AppText>

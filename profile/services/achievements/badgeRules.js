@@ -34,7 +34,9 @@ const ROWS_BY_SERIES = {
   distance: [
     [50_000, 'Boots Broken In', 'boot', 'Far enough for the blisters to stop.'],
     [154_000, 'West Highland Way', 'signpost', 'As far as Milngavie to Fort William.'],
+    [285_000, 'Offa’s Dyke', 'flag', 'As far as Chepstow to Prestatyn.'],
     [431_000, 'Pennine Way', 'acorn', 'As far as Edale to Kirk Yetholm.'],
+    [864_000, 'Length of Scotland', 'range', 'As far as Kirk Yetholm to Cape Wrath.'],
     [1_014_000, 'Coast Path', 'waves', 'As far as Minehead to Poole, by the sea.'],
     [1_900_000, 'End to End', 'compass', 'As far as Land’s End to John o’ Groats on foot.'],
     [4_265_000, 'Pacific Crest', 'pine', 'As far as Mexico to Canada.'],
@@ -44,9 +46,11 @@ const ROWS_BY_SERIES = {
     [1609, 'Vertical Mile', 'cairn', 'Your climbs add up to a mile.'],
     [4806, 'Mont Blanc', 'peak', 'Your climbs add up to the top of the Alps.'],
     [8849, 'Everest', 'flag', 'Your climbs add up to the top of the world.'],
+    [11_000, 'Cruising Altitude', 'sun', 'Your climbs add up to an airliner’s height.'],
     [21_900, 'Olympus Mons', 'planet', 'Your climbs add up to the highest hill on Mars.'],
     [50_000, 'Stratosphere', 'balloon', 'Your climbs have left the weather balloons behind.'],
     [100_000, 'Edge of Space', 'star', 'Your climbs add up to the Kármán line.'],
+    [200_000, 'Northern Lights', 'waves', 'Your climbs have taken you up into the aurora.'],
     [400_000, 'In Orbit', 'rocket', 'Your climbs have reached the space station.'],
   ],
   weeks: [
@@ -83,6 +87,13 @@ const getHillId = (ascent) => ascent.hillId;
 const HIDDEN_ROWS_BY_ID = {
   firstFoot: ['First Foot', 'firework', 'A summit on New Year’s Day.', requireDay('-01-01')],
   christmas: ['Mince Pie Summit', 'pine', 'A summit on Christmas Day.', requireDay('-12-25')],
+  midsummer: ['Longest Day', 'sun', 'A summit on 21 June.', requireDay('-06-21')],
+  castleCrag: [
+    'Small but Mighty',
+    'acorn',
+    'Castle Crag, the only Wainwright under 1,000 ft.',
+    requireHills('2510'),
+  ],
   leapDay: ['Giant Leap', 'calendar', 'A summit on 29 February.', requireDay('-02-29')],
   dawn: [
     'Dawn Patrol',

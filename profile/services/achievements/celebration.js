@@ -29,7 +29,9 @@ export function describeCelebration(badgeRecords, activeListIds) {
   }
   const [rule, ...otherRules] = rules;
   if (otherRules.length === 0) {
-    return { rule, heading: HEADINGS_BY_KIND[rule.kind] ?? 'New badge', detail: rule.description };
+    const detail =
+      rule.kind === 'completion' ? 'Your completion card is on the Profile tab.' : rule.description;
+    return { rule, heading: HEADINGS_BY_KIND[rule.kind] ?? 'New badge', detail };
   }
   const otherNames = joinNames(
     otherRules.map(({ name }) => name),
