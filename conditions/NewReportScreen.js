@@ -53,8 +53,8 @@ export default function NewReportScreen({ route, navigation }) {
 
   const footer = (
     <>
-      {/* The position field may be out of sight, so its error is shown here. */}
-      <FieldError message={sendAction.errorMessage ?? errors.point} />
+      {/* An invalid field may be scrolled out of sight, so the first error is shown here. */}
+      <FieldError message={sendAction.errorMessage ?? Object.values(errors)[0]} />
       <Button
         icon="paper-plane"
         label="Send report"

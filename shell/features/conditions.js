@@ -26,6 +26,7 @@ import RouteConditionsPrefetcher from '../../explore/routeConditions/RouteCondit
 import RouteForecastSection from '../../explore/routeConditions/RouteForecastSection';
 import { WhereToGoCard, WhereToGoChip } from '../../explore/whereToGo/components/entryPoints';
 import WhereToGoScreen from '../../explore/whereToGo/WhereToGoScreen';
+import HillsLayer from '../../hills/layers/HillsLayer';
 import { findNearestHills, getHill } from '../../hills/services/hillTable';
 import { POPULAR_LIST_IDS } from '../../hills/services/nextHill';
 
@@ -76,12 +77,13 @@ export default {
     { name: 'planner.sections', order: 10, component: LineReportsSection },
     { name: 'route.layers', order: 10, component: LineReportsLayer },
     { name: 'map.layers', order: 20, component: NearbyReportsLayer },
-    { name: 'map.chips', order: 10, component: WhereToGoChip },
+    { name: 'map.chips', order: 5, component: WhereToGoChip },
     { name: 'map.chips', order: 20, component: ReportPinsChip },
     { name: 'map.controls', order: 50, component: NewReportMapButton },
     { name: 'map.pointActions', order: 50, component: NewReportAtPointButton },
     { name: 'record.layers', order: 20, component: RecordingReportsLayer },
     { name: 'record.options', order: 5, component: NewReportRow },
+    { name: 'reportPlace.layers', order: 10, component: HillsLayer },
     { name: 'lists.cards', order: 10, component: WhereToGoCard },
     { name: 'profile.links', order: 50, component: YourReportsRow },
     { name: 'app.overlays', order: 90, component: RouteConditionsPrefetcher },

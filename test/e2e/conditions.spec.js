@@ -5,6 +5,7 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
+  goBack,
   openApp,
   pressButton,
   reloadApp,
@@ -63,7 +64,9 @@ test('check 7: a report made offline is queued, sent on reconnect and seen by an
 
   await pressButton(page, 'Delete report');
   await pressButton(page, 'Delete');
-  await expect(getVisibleText(readerPage, 'That report is not here')).toBeVisible();
+  await goBack(readerPage);
+  await expect(readerPage.getByRole('button', { name: 'Add a report' })).toBeVisible();
+  await expect(getReportRow(readerPage, note)).toHaveCount(0);
 });
 
 test('a forecast is shown offline after a restart, with its age', async ({ page }) => {

@@ -7,7 +7,7 @@ import { spacing } from '../../../common/theme';
 import ForecastText from './ForecastText';
 import { usePalette } from './palette';
 
-const WIDTH = 96;
+const WIDTH = 88;
 const HEIGHT = 56;
 const SUMMIT_Y = 12;
 const HILL_PATH = `M0 ${HEIGHT}L20 33l7 4L47 ${SUMMIT_Y}l14 17 7-4L${WIDTH} ${HEIGHT}z`;
@@ -17,7 +17,7 @@ function describeLevel({ levelM, heightM, formatHeight }) {
     return 'Freezing at all heights';
   }
   const side = levelM < heightM ? 'below' : 'above';
-  return `At its lowest, ${formatHeight(Math.abs(levelM - heightM))} ${side} the summit`;
+  return `${formatHeight(Math.abs(levelM - heightM))} ${side} the summit`;
 }
 
 /** The hill to scale, white above the freezing level. */
@@ -56,10 +56,13 @@ export default function FreezingLevel({ levelM, heightM }) {
         />
       </Svg>
       <Column fill gap={0}>
-        <ForecastText variant="strong">
-          Freezing level {formatHeight(Math.max(levelM, 0))}
-        </ForecastText>
         <ForecastText variant="caption" tone="muted">
+          Lowest freezing level
+        </ForecastText>
+        <ForecastText variant="section" role={undefined}>
+          {formatHeight(Math.max(levelM, 0))}
+        </ForecastText>
+        <ForecastText variant="caption">
           {describeLevel({ levelM, heightM, formatHeight })}
         </ForecastText>
       </Column>

@@ -19,6 +19,10 @@ import CategoryIcon from './CategoryIcon';
 
 const INITIAL_ROW_COUNT = 5;
 const PAGE_ROW_COUNT = 20;
+const START_RADIUS_M = 100;
+
+const describeDistanceAlong = (alongM, formatDistance) =>
+  alongM < START_RADIUS_M ? 'Near the start' : `${formatDistance(alongM)} from the start`;
 
 function ReportRow({ report, now }) {
   const navigation = useNavigation();
@@ -27,7 +31,7 @@ function ReportRow({ report, now }) {
   const place =
     report.alongM === undefined
       ? (formatPlace(report) ?? formatGridReference(report))
-      : `${formatDistance(report.alongM)} from the start`;
+      : describeDistanceAlong(report.alongM, formatDistance);
   return (
     <Touchable
       style={styles.row}

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import AppText from '../../../common/components/AppText';
 import Column from '../../../common/components/Column';
+import Slot from '../../../common/components/Slot';
 import { joinDetails } from '../../../common/format/text';
 import { formatGridReference } from '../../../common/geo/gridReference';
 import { spacing } from '../../../common/theme';
@@ -19,7 +20,8 @@ export default function ReportPlace({ place, category, mapLabel, onPress }) {
   }, [lat, lon, category]);
   return (
     <Column gap={spacing.sm}>
-      <MapPreview label={mapLabel} center={pins[0]} zoom={13} height={150} onPress={onPress}>
+      <MapPreview label={mapLabel} center={pins[0]} zoom={12} height={150} onPress={onPress}>
+        <Slot name="reportPlace.layers" />
         <PinLayer id="reportPlace" pins={pins} />
       </MapPreview>
       <AppText>{joinDetails(formatPlace(place), formatGridReference(place))}</AppText>

@@ -2,7 +2,9 @@ import { removeDuplicates, splitIntoChunks } from '../../../common/arrays';
 import { UserFacingError } from '../../../common/errors';
 import { MAX_HILLS_PER_REQUEST, needsRefresh } from './forecast';
 
-const REQUEST_TIMEOUT_MS = 30_000;
+const BASE_TIMEOUT_MS = 25_000;
+// Each hill adds 8 kB to the reply, which a weak signal must have time to carry.
+const TIMEOUT_MS_PER_HILL = 500;
 const PROBLEM_MESSAGES = {
   busy: 'The weather service is busy.',
   timeout: 'The weather service took too long to answer.',
@@ -22,7 +24,8 @@ export function createForecastClient({ cloud, cache, getNow = Date.now }) {
     if (!cloud) {
       throw new UserFacingError('This version of Fellmark has no forecasts.');
     }
-    const reply = await cloud.call('getForecasts', { hillIds }, { timeoutMs: REQUEST_TIMEOUT_MS });
+    const timeoutMs = BASE_TIMEOUT_MS + hillIds.length * TIMEOUT_MS_PER_HILL;
+    const reply = await cloud.call('getForecasts', { hillIds }, { timeoutMs });
     // Moving fetchedAt onto the phone's clock keeps ages right when that clock is wrong.
     const clockOffsetMs = getNow() - reply.serverTime;
     await cache.store(

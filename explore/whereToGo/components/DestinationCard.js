@@ -74,7 +74,7 @@ export default function DestinationCard({ destination, rank, origin, now, showsA
                 {joinDetails(
                   formatters.formatWind(day),
                   `feels ${formatters.formatTemperature(day.feelsLikeC)}`,
-                  `${formatDuration(getRemainingDaylightMs(day, now) / 1000)} light`,
+                  `${formatDuration(getRemainingDaylightMs(day, now) / 1000)} of daylight`,
                 )}
               </AppText>
             </Column>

@@ -10,6 +10,7 @@ import useFormatters from '../../../common/hooks/useFormatters';
 import useNow from '../../../common/hooks/useNow';
 import usePreference from '../../../common/hooks/usePreference';
 import ForecastCredit from '../../../conditions/components/forecast/ForecastCredit';
+import { formatDay } from '../../../conditions/services/forecast/weatherFormatters';
 import useDestinations from '../hooks/useDestinations';
 import {
   distanceIndexPreference,
@@ -50,8 +51,9 @@ export default function DestinationList({ origin, originName, initialDate, onCha
           onChange={setDistanceIndex}
         />
         <Row>
-          <Column fill>
-            <AppText variant="strong">
+          <Column fill gap={0}>
+            <AppText variant="strong">{formatDay(date, 'EEEE d MMMM')}</AppText>
+            <AppText>
               Within {distance.label} of {originName}
             </AppText>
           </Column>
