@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import AppText from '../common/components/AppText';
 import Button from '../common/components/Button';
 import Card from '../common/components/Card';
@@ -118,7 +117,7 @@ export default function HillDetailScreen({ route, navigation }) {
         {hill.listIds.length === 0 && (
           <AppText color="muted">This top is on no current list, but you can still log it.</AppText>
         )}
-        <Row wrap style={styles.chips}>
+        <Row wrap rowGap={0}>
           {hill.listIds.map((listId) => (
             <Chip
               key={listId}
@@ -133,7 +132,3 @@ export default function HillDetailScreen({ route, navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

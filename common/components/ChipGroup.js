@@ -5,7 +5,7 @@ import Row from './Row';
 /** One choice among `options` of `{ value, label, icon }`. Chips wrap unless `isScrollable`. */
 export default function ChipGroup({ label, options, value, onChange, isScrollable }) {
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={!isScrollable} style={styles.group}>
+    <Row role="radiogroup" aria-label={label} wrap={!isScrollable} rowGap={0}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -34,6 +34,5 @@ export default function ChipGroup({ label, options, value, onChange, isScrollabl
 }
 
 const styles = StyleSheet.create({
-  group: { rowGap: 0 },
   scroller: { flexGrow: 0, flexShrink: 0 },
 });

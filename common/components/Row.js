@@ -2,10 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 
 /** Children side by side. `wrap` continues on a new line, and `spread` pushes them apart. */
-export default function Row({ gap = spacing.sm, wrap, spread, style, ...viewProps }) {
+export default function Row({ gap = spacing.sm, rowGap = gap, wrap, spread, style, ...viewProps }) {
   return (
     <View
-      style={[styles.row, { gap }, wrap && styles.wrap, spread && styles.spread, style]}
+      style={[
+        styles.row,
+        { rowGap, columnGap: gap },
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
       {...viewProps}
     />
   );
