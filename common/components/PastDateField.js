@@ -40,13 +40,15 @@ export default function PastDateField({ label = 'Date', text, onChangeText, erro
         autoCorrect={false}
       />
       <Row spread gap={0}>
-        <ChipGroup
-          isScrollable
-          label="Shortcuts"
-          options={shortcuts}
-          value={date}
-          onChange={selectDate}
-        />
+        <Column fill>
+          <ChipGroup
+            isScrollable
+            label="Shortcuts"
+            options={shortcuts}
+            value={date}
+            onChange={selectDate}
+          />
+        </Column>
         <IconButton
           icon="calendar-outline"
           label="Open the calendar"

@@ -1,6 +1,6 @@
 import { Calendar } from 'react-native-calendars';
 import { colors } from '../theme';
-import Icon from './Icon';
+import CalendarHeader from './CalendarHeader';
 
 const CALENDAR_THEME = {
   calendarBackground: 'transparent',
@@ -15,17 +15,13 @@ const CALENDAR_THEME = {
   textDayFontWeight: '400',
 };
 
-const renderArrow = (direction) => (
-  <Icon name={direction === 'left' ? 'chevron-back' : 'chevron-forward'} color="link" />
-);
-
 export default function ThemedCalendar(calendarProps) {
   return (
     <Calendar
       firstDay={1}
       hideExtraDays
       theme={CALENDAR_THEME}
-      renderArrow={renderArrow}
+      customHeader={CalendarHeader}
       {...calendarProps}
     />
   );
