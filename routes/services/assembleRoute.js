@@ -9,8 +9,10 @@ import {
 import { findRouteSummits } from './routeSummary';
 import { measureLine } from './timing';
 
+export const MAX_ROUTE_DISTANCE_M = 600_000;
+
 export function createTooLongError() {
-  return new UserFacingError('That route is too long. Split it into stages of up to 600 km.');
+  return new UserFacingError('That route is too long. Split it into shorter stages.');
 }
 
 /**

@@ -46,6 +46,18 @@ const waypointSchema = v.object({
  */
 export const routes = defineCollection({
   name: 'routes',
+  label: 'Route',
+  limitAction: 'saveRoute',
+  linkedFields: [
+    'type',
+    'waypoints',
+    'dayBreaks',
+    'distanceM',
+    'ascentM',
+    'estMinutes',
+    'hillIds',
+    'line',
+  ],
   fields: {
     name: routeNameSchema,
     type: v.picklist(Object.keys(ROUTE_TYPE_LABELS)),

@@ -82,7 +82,7 @@ export function encodeRouteLine(points) {
 }
 
 /** @returns {RoutePoint[]} */
-export function decodeRouteLine(line) {
+function decodeRouteLine(line) {
   const heights = polyline.decode(line.heights, HEIGHT_PRECISION);
   let segmentIndex = 0;
   return polyline.decode(line.positions, POSITION_PRECISION).map(([lat, lon], index) => {

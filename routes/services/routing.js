@@ -9,6 +9,7 @@ import { createNetworkLoader } from './network/networkLoader';
 import { findApproach } from './search/approach';
 import { routeLeg } from './search/routeLeg';
 import { snapWaypoint } from './search/snapping';
+import { describeTrack } from './trackLine';
 
 const MAX_LEG_DISTANCE_M = 150_000;
 const LEG_MARGIN_M = 3000;
@@ -21,6 +22,7 @@ export function createRouting({ regions, listSavedRoutes, isBagged }) {
 
   return {
     isCovered,
+    loadNetwork,
     loadNetworkAround,
 
     async snapWaypoint(point, toleranceM) {
@@ -36,6 +38,10 @@ export function createRouting({ regions, listSavedRoutes, isBagged }) {
       }
       const marginM = Math.max(LEG_MARGIN_M, distanceM / 3);
       return routeLeg(await loadNetworkAround([leg.from, leg.to], marginM), leg);
+    },
+
+    async describeTrack(points) {
+      return describeTrack(await loadNetworkAround(points, 0), points);
     },
 
     /** An unsaved out-and-back route from the best car park, or null if there is no safe one. */

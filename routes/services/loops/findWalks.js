@@ -1,34 +1,13 @@
 import { findNearestHills, getHill } from '../../../hills/services/hillTable';
 import { getPaddedBox } from '../geometry';
 import { getRoutePoints } from '../routeLine';
-import { suggestRouteName } from '../routeSummary';
+import { describeWalk } from './foundWalk';
 import { generateLoops, MIN_NEW_SUMMIT_COUNT, scoreWalk } from './generateLoops';
 
 const MAX_CANDIDATE_COUNT = 32;
 const MAX_DISTANCE_FROM_HILL_M = 10_000;
 const MAX_DISTANCE_FROM_POINT_M = 15_000;
 export const CAR_PARK_MARGIN_M = 6000;
-
-/**
- * @typedef {object} FoundWalk the fields of a Route, and:
- * @property {string} key
- * @property {?string} routeId set for a saved route
- * @property {string} startName
- * @property {string[]} newHillIds remaining hills of the chosen lists
- * @property {object[]} points
- */
-
-function describeWalk(route, isNewHill) {
-  const newHillIds = route.hillIds.filter((hillId) => isNewHill(getHill(hillId)));
-  return {
-    name: suggestRouteName(newHillIds),
-    ...route,
-    key: route.id ?? [...newHillIds].sort().join('-'),
-    routeId: route.id ?? null,
-    startName: route.waypoints[0]?.name ?? '',
-    newHillIds,
-  };
-}
 
 /** Saved routes and new loops over two or more remaining hills, over a hill or near a point. */
 export async function findWalks(
@@ -56,8 +35,14 @@ export async function findWalks(
   );
 
   const getScore = (walk) => scoreWalk(walk.newHillIds.length, walk.estMinutes);
-  return [...nearbyRoutes, ...loops]
-    .map((route) => describeWalk(route, isNewHill))
+  const isSaved = (loop) => nearbyRoutes.some(({ line }) => line.positions === loop.line.positions);
+  return [...nearbyRoutes, ...loops.filter((loop) => !isSaved(loop))]
+    .map((route) =>
+      describeWalk(
+        route,
+        route.hillIds.filter((id) => isNewHill(getHill(id))),
+      ),
+    )
     .filter((walk) => walk.newHillIds.length >= MIN_NEW_SUMMIT_COUNT)
     .sort((a, b) => getScore(b) - getScore(a))
     .filter((walk, index, walks) => walks.findIndex(({ key }) => key === walk.key) === index)

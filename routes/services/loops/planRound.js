@@ -2,9 +2,9 @@ import { createTimeSlicer } from '../../../common/async';
 import { UserFacingError } from '../../../common/errors';
 import { formatNumber } from '../../../common/format/text';
 import { needsRockClimb } from '../../../hills/services/climbingTops';
-import { suggestRouteName } from '../routeSummary';
 import { findApproach, getSummitStop } from '../search/approach';
 import { coverStops } from './coverStops';
+import { describeWalk } from './foundWalk';
 import { buildLoopRoute } from './loopRoute';
 import { buildTimeMatrix } from './timeMatrix';
 import { createTour } from './tours';
@@ -42,12 +42,13 @@ async function mapWithYields(items, timeSlicer, mapItem) {
 /**
  * Splits `hills` into as few loops of at most `maxMinutes` as it can find, from north to south.
  * @returns {Promise<{
- *   walks: { name: string, hillIds: string[], route: object }[],
+ *   walks: import('./foundWalk').FoundWalk[],
  *   unreached: { hillId: string, reason: 'rockClimb'|'tooFar'|'noSafeWay' }[],
  * }>}
  */
 export async function planRound(graph, { hills, maxMinutes, signal, onProgress }) {
   const timeSlicer = createTimeSlicer({ signal });
+  await timeSlicer.yieldToEventLoop();
   const stops = hills.flatMap((hill) => getSummitStop(graph, hill) ?? []);
   const matrix = await buildTimeMatrix(graph, {
     stops,
@@ -65,12 +66,11 @@ export async function planRound(graph, { hills, maxMinutes, signal, onProgress }
 
   const walks = await mapWithYields(tours, timeSlicer, (tour) => {
     const hillIds = tour.stops.map((stop) => stops[stop].hillId);
-    const route = buildLoopRoute(graph, { matrix, stops, tour });
-    return { name: suggestRouteName(hillIds), hillIds, route };
+    return describeWalk(buildLoopRoute(graph, { matrix, stops, tour }), hillIds);
   });
   const coveredIds = new Set(walks.flatMap((walk) => walk.hillIds));
   return {
-    walks: walks.sort((a, b) => b.route.waypoints[0].lat - a.route.waypoints[0].lat),
+    walks: walks.sort((a, b) => b.waypoints[0].lat - a.waypoints[0].lat),
     unreached: await mapWithYields(
       hills.filter((hill) => !coveredIds.has(hill.id)),
       timeSlicer,

@@ -2,13 +2,14 @@ import Flatbush from 'flatbush';
 import { decodeText } from '../../../common/format/bytes';
 import { GROUND_TYPES } from '../ground';
 import { reversePoints } from '../routeLine';
-import { toGridPosition } from './grid';
+import { toCellBounds } from './grid';
 import { decodeSections } from './sections';
 
 export const GRAPH_FILE_NAME = 'paths.bin';
 export const COORDINATE_SCALE = 1e5;
 export const HEIGHT_SCALE = 10;
 export const COST_UNITS_PER_MINUTE = 20;
+export const TIME_UNITS_PER_MINUTE = 200;
 /** The directed edge of an arc that joins the same junction in two packs. */
 export const NO_EDGE = 0xffffffff;
 
@@ -20,12 +21,12 @@ export const NO_EDGE = 0xffffffff;
  * @property {Int32Array} nodeLons
  * @property {Int16Array} nodeHeights
  * @property {Uint32Array} firstArcs a node's arcs run up to the next node's first arc
- * @property {Uint32Array} arcTargets
+ * @property {Uint16Array|Uint32Array} arcTargets
  * @property {Uint16Array} arcCosts walking time, weighted against hazards
  * @property {Uint8Array} arcIsScramble
  * @property {Uint32Array} arcEdges directed edges
- * @property {Uint32Array} edgeNodes the node at which each directed edge starts
- * @property {Float32Array} edgeMinutes the unweighted time of each directed edge
+ * @property {Uint16Array|Uint32Array} edgeNodes the node at which each directed edge starts
+ * @property {Uint16Array} edgeTimes the unweighted time of each directed edge, rounded up
  * @property {Uint32Array} firstSteps an edge's steps run up to the next edge's first step
  * @property {Int8Array} stepLats differences from the previous point
  * @property {Int8Array} stepLons
@@ -95,10 +96,8 @@ export function getEdgePoints(graph, directedEdge) {
   return directedEdge & 1 ? reversePoints(points) : points;
 }
 
-export function findEdgesInBox(graph, [west, south, east, north]) {
-  const min = toGridPosition({ lat: south, lon: west });
-  const max = toGridPosition({ lat: north, lon: east });
+export function findEdgesInBox(graph, box) {
   return graph.edgeIndexes.flatMap(({ index, firstEdge }) =>
-    index.search(min.column, min.row, max.column, max.row).map((edge) => firstEdge + edge),
+    index.search(...toCellBounds(box)).map((edge) => firstEdge + edge),
   );
 }

@@ -59,3 +59,23 @@ export function traceCells(from, to, visitCell) {
     visitCell(row, column);
   }
 }
+
+/** The rectangle of cells that covers a box. */
+export function getCellWindow([west, south, east, north]) {
+  const min = toGridPosition({ lat: south, lon: west });
+  const max = toGridPosition({ lat: north, lon: east });
+  const firstRow = Math.floor(min.row);
+  const firstColumn = Math.floor(min.column);
+  return {
+    firstRow,
+    firstColumn,
+    rowCount: Math.ceil(max.row) - firstRow,
+    columnCount: Math.ceil(max.column) - firstColumn,
+  };
+}
+
+/** A box as `[minColumn, minRow, maxColumn, maxRow]`, for the edge index. */
+export function toCellBounds(box) {
+  const { firstRow, firstColumn, rowCount, columnCount } = getCellWindow(box);
+  return [firstColumn, firstRow, firstColumn + columnCount, firstRow + rowCount];
+}

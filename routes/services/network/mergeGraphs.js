@@ -3,7 +3,7 @@ import { createTimeSlicer } from '../../../common/async';
 import { NO_EDGE } from './graph';
 
 const COPIED_ARRAY_NAMES = [
-  ...['nodeLats', 'nodeLons', 'nodeHeights', 'edgeMinutes', 'summitNumbers'],
+  ...['nodeLats', 'nodeLons', 'nodeHeights', 'edgeTimes', 'summitNumbers'],
   ...['stepLats', 'stepLons', 'stepHeights', 'stepAttributes'],
 ];
 const NODE_ARRAY_NAMES = ['edgeNodes', 'borderNodes', 'summitNodes', 'carParkNodes'];
@@ -15,11 +15,12 @@ const getOffsets = (graphs, getCount) =>
   graphs.map((graph, index) => sumBy(graphs.slice(0, index), getCount));
 
 /** Concatenates typed arrays, adding `increments[i]` to each value of `arrays[i]`. */
-function concatenateArrays(arrays, increments = []) {
-  const result = new arrays[0].constructor(sumBy(arrays, (array) => array.length));
+function concatenateArrays(arrays, increments) {
+  const ArrayType = increments ? Uint32Array : arrays[0].constructor;
+  const result = new ArrayType(sumBy(arrays, (array) => array.length));
   let start = 0;
   arrays.forEach((array, arrayIndex) => {
-    const increment = increments[arrayIndex];
+    const increment = increments?.[arrayIndex];
     const end = start + array.length;
     result.set(array, start);
     for (let index = start; increment > 0 && index < end; index += 1) {

@@ -1,7 +1,7 @@
 import { decodeText, encodeText } from '../../../common/format/bytes';
 import { UserFacingError } from '../../../common/errors';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const PREFIX_BYTE_COUNT = 8;
 const ALIGNMENT = 8;
 const ARRAY_TYPES = {

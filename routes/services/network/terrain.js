@@ -9,17 +9,27 @@ export const ROWS_PER_SAMPLE = 2;
 export const SAMPLE_COLUMN_COUNT = TILE_SIZE + 1;
 export const SAMPLE_COUNT = SAMPLE_COLUMN_COUNT * (TILE_SIZE / ROWS_PER_SAMPLE + 1);
 const CELL_COUNT = TILE_SIZE * TILE_SIZE;
+// Keeps the high byte of a small negative error zero.
+const ERROR_BIAS = 128;
 const MAX_CACHED_TILE_COUNT = 100;
 
 export const getTileKey = (row, column) =>
   Math.floor(row / TILE_SIZE) * 1024 + Math.floor(column / TILE_SIZE);
 
-/** Deflates a tile: its cells, then the low and the high bytes of the height differences. */
+/** Continues the plane through the three samples to the west and south. */
+function predictSample(samples, index) {
+  const south = index - SAMPLE_COLUMN_COUNT;
+  return south > 0
+    ? samples[index - 1] + samples[south] - samples[south - 1]
+    : (samples[index - 1] ?? 0);
+}
+
+/** Deflates a tile: its cells, then the low and the high bytes of each height's prediction error. */
 export function encodeTile({ cells, samples }) {
   const bytes = new Uint8Array(CELL_COUNT + 2 * SAMPLE_COUNT);
   bytes.set(cells);
   samples.forEach((heightM, index) => {
-    const difference = heightM - (samples[index - 1] ?? 0) + 128;
+    const difference = heightM - predictSample(samples, index) + ERROR_BIAS;
     bytes[CELL_COUNT + index] = difference;
     bytes[CELL_COUNT + SAMPLE_COUNT + index] = difference >> 8;
   });
@@ -29,11 +39,10 @@ export function encodeTile({ cells, samples }) {
 function decodeTile(compressed) {
   const bytes = inflateSync(compressed, { out: new Uint8Array(CELL_COUNT + 2 * SAMPLE_COUNT) });
   const samples = new Int16Array(SAMPLE_COUNT);
-  let heightM = 0;
   for (let index = 0; index < SAMPLE_COUNT; index += 1) {
     const offset = CELL_COUNT + index;
-    samples[index] = heightM + (bytes[offset] | (bytes[offset + SAMPLE_COUNT] << 8)) - 128;
-    heightM = samples[index];
+    const difference = bytes[offset] | (bytes[offset + SAMPLE_COUNT] << 8);
+    samples[index] = predictSample(samples, index) + difference - ERROR_BIAS;
   }
   return { cells: bytes.subarray(0, CELL_COUNT), samples, cellHeights: null };
 }

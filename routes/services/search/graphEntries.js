@@ -1,6 +1,12 @@
 import { groupBy } from '../../../common/arrays';
 import { getPaddedBox, getPointAtOffset } from '../geometry';
-import { COST_UNITS_PER_MINUTE, findEdgesInBox, getEdgeArc, getEdgePoints } from '../network/graph';
+import {
+  COST_UNITS_PER_MINUTE,
+  findEdgesInBox,
+  getEdgeArc,
+  getEdgePoints,
+  TIME_UNITS_PER_MINUTE,
+} from '../network/graph';
 import { reversePoints } from '../routeLine';
 import { getLineMinutes } from '../timing';
 import OpenHillSearch from './openHillSearch';
@@ -41,9 +47,10 @@ export function walkAlongEdge(graph, { edge, points }, { fromOffset, toOffset, a
   }
   const directedEdge = 2 * edge + Number(fromOffset > toOffset);
   const arc = getEdgeArc(graph, directedEdge);
+  const share = (minutes * TIME_UNITS_PER_MINUTE) / graph.edgeTimes[directedEdge];
   return graph.arcIsScramble[arc] && !allowsScrambles
     ? null
-    : { line, cost: Math.round((graph.arcCosts[arc] * minutes) / graph.edgeMinutes[directedEdge]) };
+    : { line, cost: Math.round(graph.arcCosts[arc] * share) };
 }
 
 export const getApproachUnits = ({ approachCost = 0 }) =>

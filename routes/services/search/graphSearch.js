@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue';
-import { NO_EDGE } from '../network/graph';
+import { NO_EDGE, TIME_UNITS_PER_MINUTE } from '../network/graph';
 
 const UNREACHED = 0x3fffffff;
 const NO_NODE = -1;
@@ -129,13 +129,16 @@ export function findPath(graph, { sources, targets, allowsScrambles = false }) {
 }
 
 function measurePath(graph, workspace, node) {
-  let outwardMinutes = 0;
-  let returnMinutes = 0;
+  let outwardTime = 0;
+  let returnTime = 0;
   for (const directedEdge of tracePath(graph, workspace, node).edges) {
-    outwardMinutes += graph.edgeMinutes[directedEdge];
-    returnMinutes += graph.edgeMinutes[directedEdge ^ 1];
+    outwardTime += graph.edgeTimes[directedEdge];
+    returnTime += graph.edgeTimes[directedEdge ^ 1];
   }
-  return { outwardMinutes, returnMinutes };
+  return {
+    outwardMinutes: outwardTime / TIME_UNITS_PER_MINUTE,
+    returnMinutes: returnTime / TIME_UNITS_PER_MINUTE,
+  };
 }
 
 /**

@@ -16,8 +16,8 @@ export const OPEN_HILL_WEIGHT = 1.25;
 export const MIN_UPLAND_HEIGHT_M = 250;
 
 // An obstacle or slope with no weight here is never entered.
-const OBSTACLE_WEIGHTS = { [OBSTACLES.none]: 1, [OBSTACLES.cliffEdge]: 2, [OBSTACLES.fields]: 3 };
-const SLOPE_WEIGHTS = { [SLOPES.gentle]: 1, [SLOPES.moderate]: 1.2, [SLOPES.steep]: 2.5 };
+const OBSTACLE_WEIGHTS = { [OBSTACLES.none]: 1, [OBSTACLES.cliffEdge]: 3, [OBSTACLES.fields]: 3 };
+const SLOPE_WEIGHTS = { [SLOPES.gentle]: 1, [SLOPES.moderate]: 1.6, [SLOPES.steep]: 4 };
 
 const createCellTable = (getValue) =>
   Float32Array.from({ length: 256 }, (_, cell) => getValue(cell));

@@ -13,7 +13,7 @@ import {
 import { STEP_FLAGS } from '../routeLine';
 
 /** Short enough to follow the terrain, and for a step's coordinates to fit in a byte each. */
-export const MAX_STEP_M = 50;
+const MAX_STEP_M = 60;
 
 const FLAGS_BY_OBSTACLE = {
   [OBSTACLES.water]: STEP_FLAGS.water,

@@ -3,6 +3,7 @@ import { getRuler } from '../../../common/geo/distance';
 import {
   COLUMNS_PER_DEGREE,
   fromGridPosition,
+  getCellWindow,
   ROWS_PER_DEGREE,
   toGridPosition,
   traceCells,
@@ -17,18 +18,13 @@ const STRAIGHTENING_TOLERANCE = 1.02;
 
 /** Dijkstra's algorithm over the terrain cells inside `box`, from the point `start`. */
 export default class OpenHillSearch {
-  constructor({ terrain, start, box: [west, south, east, north] }) {
-    const min = toGridPosition({ lat: south, lon: west });
-    const max = toGridPosition({ lat: north, lon: east });
+  constructor({ terrain, start, box }) {
     const ruler = getRuler(start.lat);
     this.terrain = terrain;
     this.start = start;
     this.cellWidthM = ruler.distance([0, 0], [1 / COLUMNS_PER_DEGREE, 0]);
     this.cellLengthM = ruler.distance([0, 0], [0, 1 / ROWS_PER_DEGREE]);
-    this.firstRow = Math.floor(min.row);
-    this.firstColumn = Math.floor(min.column);
-    this.rowCount = Math.ceil(max.row) - this.firstRow;
-    this.columnCount = Math.ceil(max.column) - this.firstColumn;
+    Object.assign(this, getCellWindow(box));
     const { cells, heights } = terrain.readWindow(this);
     this.cells = cells;
     this.heights = heights;

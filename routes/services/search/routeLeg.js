@@ -13,8 +13,9 @@ import { findEdgePositions, isMappedWay } from './snapping';
 const ON_EDGE_TOLERANCE_M = 2;
 const APPROACH_RADII_M = [600, 1800, 5000];
 const RECONNECTION_RADIUS_M = 2000;
-const MAX_DIRECT_DISTANCE_M = 3000;
-const DIRECT_MARGIN_M = 500;
+// How long a leg, and how far to each side of it, open hill alone is searched.
+const SHORT_CUT_LIMITS = { distanceM: 3000, marginM: 500 };
+const LAST_RESORT_LIMITS = { distanceM: 6000, marginM: 1500 };
 // Between two paths, open hill is taken only where the paths are this many times slower.
 const PATH_DETOUR_RATIO = 2.5;
 
@@ -85,11 +86,12 @@ function findEntries(network, point) {
 /** The open-hill line between two nearby points, if a safe one takes under `maxMinutes`. */
 function routeDirectly(terrain, from, to, maxMinutes) {
   const distanceM = getDistanceM(from, to);
+  const limits = maxMinutes === Infinity ? LAST_RESORT_LIMITS : SHORT_CUT_LIMITS;
   const minMinutes = getStepMinutes(distanceM, Math.max(to.eleM - from.eleM, 0), 'forestry');
-  if (distanceM > MAX_DIRECT_DISTANCE_M || minMinutes >= maxMinutes || !isWalkable(terrain, to)) {
+  if (distanceM > limits.distanceM || minMinutes >= maxMinutes || !isWalkable(terrain, to)) {
     return null;
   }
-  const box = getPaddedBox([from, to], DIRECT_MARGIN_M);
+  const box = getPaddedBox([from, to], limits.marginM);
   const search = new OpenHillSearch({ terrain, start: from, box });
   const targetIndex = search.getIndex(to);
   search.run((index) => index !== targetIndex);

@@ -2,15 +2,15 @@ import { doBoxesIntersect } from '../../../map/services/boxes';
 import { REGION_DEFINITIONS } from '../../../map/services/regionDefinitions';
 import { GRAPH_FILE_NAME } from '../../../routes/services/network/graph';
 import { openTerrain, TERRAIN_FILE_NAME } from '../../../routes/services/network/terrain';
-import { addWays } from './addWays.mjs';
-import { findCarParks } from './carParks.mjs';
-import { contractGraph } from './contractGraph.mjs';
-import { encodeGraphFile } from './graphFile.mjs';
-import { addOpenHillLinks } from './openHillLinks.mjs';
-import { createNearestFinder } from './pointIndex.mjs';
-import StepGraph, { findComponent } from './stepGraph.mjs';
-import { addSummits } from './summits.mjs';
-import { buildTerrainFile } from './terrainGrid.mjs';
+import { addWays } from './addWays';
+import { findCarParks } from './carParks';
+import { contractGraph } from './contractGraph';
+import { encodeGraphFile } from './graphFile';
+import { addOpenHillLinks } from './openHillLinks';
+import { createNearestFinder } from './pointIndex';
+import { findComponent, StepGraph } from './stepGraph';
+import { addSummits } from './summits';
+import { buildTerrainFile } from './terrainGrid';
 
 /** The planner's files of a region pack, by file name. `regions` are those that it may join. */
 export function buildRoutingFiles({ region, source, regions = REGION_DEFINITIONS }) {
@@ -31,7 +31,7 @@ export function buildRoutingFiles({ region, source, regions = REGION_DEFINITIONS
   for (const { vertex } of [...carParks, ...summits]) {
     vertex.isDestination = true;
   }
-  addOpenHillLinks(graph, { terrain, summits });
+  addOpenHillLinks(graph, { region, terrain, summits });
 
   return {
     [TERRAIN_FILE_NAME]: terrainFile,

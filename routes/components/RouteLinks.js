@@ -1,0 +1,122 @@
+// The buttons and chips that other features' screens show through their slots.
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../common/components/Button';
+import Chip from '../../common/components/Chip';
+import useProgress from '../../hills/hooks/useProgress';
+import MapButton from '../../map/components/MapButton';
+import { groundToggled } from '../routesSlice';
+
+// Further out, the centre of the map says nothing about where the walker wants to go.
+const MIN_LOCAL_ZOOM = 8;
+
+function ScreenLink({ Component = Button, screenName, params, ...buttonProps }) {
+  const navigation = useNavigation();
+  return <Component {...buttonProps} onPress={() => navigation.push(screenName, params)} />;
+}
+
+const ActionLink = (props) => <ScreenLink grow variant="secondary" {...props} />;
+
+export function HillRouteLinks({ hill }) {
+  const params = { hillId: hill.id };
+  return (
+    <>
+      <ActionLink
+        icon="trail-sign-outline"
+        label="Plan route here"
+        screenName="Planner"
+        params={params}
+      />
+      <ActionLink
+        icon="analytics-outline"
+        label="Find walks"
+        screenName="WalkFinder"
+        params={params}
+      />
+    </>
+  );
+}
+
+export function PointRouteLinks({ point: { lat, lon } }) {
+  const params = { point: { lat, lon } };
+  return (
+    <>
+      <ActionLink
+        icon="trail-sign-outline"
+        label="Start a route"
+        screenName="Planner"
+        params={params}
+      />
+      <ActionLink
+        icon="analytics-outline"
+        label="Find walks"
+        screenName="WalkFinder"
+        params={params}
+      />
+    </>
+  );
+}
+
+export function PlanRestLink({ list }) {
+  const { percentage } = useProgress().getListProgress(list.id);
+  return (
+    percentage < 100 && (
+      <ActionLink
+        icon="calendar-outline"
+        label="Plan the rest"
+        screenName="RoundPlanner"
+        params={{ listId: list.id }}
+      />
+    )
+  );
+}
+
+export function PlanRouteControl({ center, camera }) {
+  return (
+    <ScreenLink
+      Component={MapButton}
+      showsLabel
+      icon="trail-sign"
+      label="Plan a route"
+      screenName="Planner"
+      params={{ center, zoom: camera?.zoom }}
+    />
+  );
+}
+
+export function SavedRoutesChip({ isOverMap }) {
+  return (
+    <ScreenLink
+      Component={Chip}
+      isOverMap={isOverMap}
+      icon="trail-sign-outline"
+      label="Routes"
+      screenName="Routes"
+    />
+  );
+}
+
+export function RouteMapChips({ camera }) {
+  const dispatch = useDispatch();
+  const isGroundShown = useSelector((state) => state.routes.isGroundShown);
+  return (
+    <>
+      <SavedRoutesChip isOverMap />
+      <Chip
+        isOverMap
+        icon="layers-outline"
+        label="Ground"
+        isSelected={isGroundShown}
+        onPress={() => dispatch(groundToggled())}
+      />
+      <ScreenLink
+        Component={Chip}
+        isOverMap
+        icon="analytics-outline"
+        label="Find walks"
+        screenName="WalkFinder"
+        params={camera?.zoom >= MIN_LOCAL_ZOOM ? { point: camera.center } : undefined}
+      />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import AppText from '../../../common/components/AppText';
+import Card from '../../../common/components/Card';
+import Column from '../../../common/components/Column';
+import { getBoundingBox } from '../../../common/geo/distance';
+import MapPreview from '../../../map/components/MapPreview';
+import RouteFigures from '../../components/RouteFigures';
+import RouteOverviewLayer from '../../layers/RouteOverviewLayer';
+import { getRoutePoints } from '../../services/routeLine';
+
+/** A published route as other walkers see it. */
+export default function RouteOverview({ route, authorName, onOpenMap }) {
+  const box = getBoundingBox(getRoutePoints(route));
+  return (
+    <>
+      <MapPreview label="Open the map of this route" height={240} box={box} onPress={onOpenMap}>
+        <RouteOverviewLayer route={route} />
+      </MapPreview>
+      <Card>
+        <Column gap={2}>
+          <AppText variant="title">{route.name}</AppText>
+          <AppText color="muted">By {authorName}</AppText>
+        </Column>
+        <RouteFigures figures={route} />
+      </Card>
+    </>
+  );
+}

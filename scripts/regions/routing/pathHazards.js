@@ -1,0 +1,87 @@
+import Flatbush from 'flatbush';
+import { getBearingDeg, getBoundingBox, offsetPoint } from '../../../common/geo/distance';
+import { interpolatePoint } from '../../../routes/services/geometry';
+import {
+  getCellObstacle,
+  getCellSlope,
+  OBSTACLES,
+  SLOPES,
+  toGridPosition,
+} from '../../../routes/services/network/grid';
+
+export const toGradient = (degrees) => Math.tan((degrees * Math.PI) / 180);
+
+// Along the path, over this distance.
+const CLIMB_BASELINE_M = 80;
+const STEEP_CLIMB_GRADIENT = toGradient(30);
+const SCRAMBLE_CLIMB_GRADIENT = toGradient(42);
+// Falling away on both sides of the path, over this distance.
+const FLANK_WIDTH_M = 100;
+const CREST_GRADIENT = toGradient(15);
+const NARROW_RIDGE_GRADIENT = toGradient(26);
+const ARETE_GRADIENT = toGradient(33);
+
+const getSide = (from, to, point) =>
+  (to.lon - from.lon) * (point.lat - from.lat) - (to.lat - from.lat) * (point.lon - from.lon) > 0;
+
+/** Returns `crossesLine(from, to, minAngleDeg)`: whether a segment crosses any of the ways. */
+export function createCrossingTest(ways) {
+  const segments = ways.flatMap(({ coordinates }) => {
+    const points = coordinates.map(([lon, lat]) => ({ lat, lon }));
+    return points.slice(1).map((point, index) => [points[index], point]);
+  });
+  if (segments.length === 0) {
+    return () => false;
+  }
+  const index = new Flatbush(segments.length);
+  segments.forEach((segment) => index.add(...getBoundingBox(segment)));
+  index.finish();
+  return (from, to, minAngleDeg = 0) =>
+    index.search(...getBoundingBox([from, to])).some((segmentIndex) => {
+      const [start, end] = segments[segmentIndex];
+      const angleDeg = Math.abs(getBearingDeg(from, to) - getBearingDeg(start, end)) % 180;
+      return (
+        getSide(from, to, start) !== getSide(from, to, end) &&
+        getSide(start, end, from) !== getSide(start, end, to) &&
+        Math.min(angleDeg, 180 - angleDeg) >= minAngleDeg
+      );
+    });
+}
+
+function measureGradients(terrain, centre, bearingDeg) {
+  const east = Math.sin((bearingDeg * Math.PI) / 180);
+  const north = Math.cos((bearingDeg * Math.PI) / 180);
+  function getHeightM(aheadM, rightM) {
+    const eastM = east * aheadM + north * rightM;
+    const northM = north * aheadM - east * rightM;
+    return terrain.getHeightM(toGridPosition(offsetPoint(centre, { eastM, northM }))) ?? NaN;
+  }
+  const riseM = getHeightM(CLIMB_BASELINE_M / 2, 0) - getHeightM(-CLIMB_BASELINE_M / 2, 0);
+  const higherFlankM = Math.max(getHeightM(0, FLANK_WIDTH_M), getHeightM(0, -FLANK_WIDTH_M));
+  return {
+    climbGradient: Math.abs(riseM) / CLIMB_BASELINE_M,
+    flankGradient: (getHeightM(0, 0) - higherFlankM) / FLANK_WIDTH_M,
+  };
+}
+
+/** What the terrain alone says about a step of a path. */
+export function assessTerrain(terrain, from, to) {
+  const middle = interpolatePoint(from, to, 0.5);
+  const { row, column } = toGridPosition(middle);
+  const cell = terrain.getCell(row, column);
+  const isOnUnsafeSlope = getCellSlope(cell) === SLOPES.unsafe;
+  const { climbGradient, flankGradient } = measureGradients(
+    terrain,
+    middle,
+    getBearingDeg(from, to),
+  );
+  return {
+    isSteep:
+      isOnUnsafeSlope ||
+      climbGradient > STEEP_CLIMB_GRADIENT ||
+      flankGradient > NARROW_RIDGE_GRADIENT,
+    isOnCrest: flankGradient > CREST_GRADIENT,
+    isAmongCrags: isOnUnsafeSlope && getCellObstacle(cell) === OBSTACLES.cliff,
+    isScramble: climbGradient > SCRAMBLE_CLIMB_GRADIENT || flankGradient > ARETE_GRADIENT,
+  };
+}
