@@ -5,7 +5,7 @@ import {
   queueJob,
   queueWithdrawal,
 } from '../../account/sync/services/outbox';
-import { isLive } from '../../common/storage/transaction';
+import { listDeletedIds } from '../../common/storage/deletions';
 import { gearLists, gearShares } from './collections';
 
 const TOKEN_BYTE_COUNT = 16;
@@ -44,17 +44,6 @@ function removeShares(database, transaction, gearListId) {
 
 export const revokeShares = (database, gearListId) =>
   database.transact((transaction) => removeShares(database, transaction, gearListId));
-
-/** A purge, which only clears this phone's copy, is not a deletion. */
-function listDeletedIds(transaction, collection) {
-  return transaction
-    .getChanges()
-    .filter(
-      (change) =>
-        change.collection === collection && isLive(change.previous) && change.next?.deletedAt,
-    )
-    .map((change) => change.id);
-}
 
 /** Withdraws a link in the same commit that revokes it or deletes its list. */
 export function addShareWithdrawalHook(database) {

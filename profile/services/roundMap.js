@@ -5,6 +5,8 @@ import { getBoundingBox } from '../../common/geo/distance';
 import { latToY, lonToX } from '../../map/services/mercator';
 
 const MARGIN = 22;
+// About 6 points to a kilometre, so that a compact list is shown with its surroundings.
+const MAX_SCALE = 140_000;
 const COAST_TOLERANCE = 0.4;
 // Closer hills share a mark, which bounds the drawing of a list of thousands.
 const GRID_SIZE = 2;
@@ -13,6 +15,7 @@ function createProjection(positions, { width, height }) {
   const [west, south, east, north] = getBoundingBox(positions);
   const [left, right, top, bottom] = [lonToX(west), lonToX(east), latToY(north), latToY(south)];
   const scale = Math.min(
+    MAX_SCALE,
     (width - 2 * MARGIN) / (right - left),
     (height - 2 * MARGIN) / (bottom - top),
   );

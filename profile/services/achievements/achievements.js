@@ -44,7 +44,7 @@ function createMilestoneRule(list, percentage) {
 }
 
 /** The rule of a badge of any kind. Null for one that only a newer version of the app knows. */
-export function describeBadge(badge) {
+function findBadgeRule(badge) {
   const list = getHillList(badge.listId);
   return list ? createMilestoneRule(list, badge.threshold) : (rulesById.get(badge.id) ?? null);
 }
@@ -76,7 +76,7 @@ export function listMilestoneAchievements(database, { listId, baggedCount }) {
 /** @returns {Achievement[]} newest first */
 export function toAchievements(badgeRecords) {
   return badgeRecords
-    .map((badge) => ({ rule: describeBadge(badge), badge, value: null }))
+    .map((badge) => ({ rule: findBadgeRule(badge), badge, value: null }))
     .filter((achievement) => achievement.rule)
     .sort(
       (a, b) =>
