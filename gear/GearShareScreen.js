@@ -2,7 +2,7 @@ import { useState } from 'react';
 import SignInNotice from '../account/components/SignInNotice';
 import useSession from '../account/hooks/useSession';
 import useUpgradePrompt from '../account/hooks/useUpgradePrompt';
-import useJobState from '../account/sync/hooks/useJobState';
+import JobNotice from '../account/sync/components/JobNotice';
 import AppText from '../common/components/AppText';
 import Button from '../common/components/Button';
 import EmptyState from '../common/components/EmptyState';
@@ -19,7 +19,6 @@ import { findShare, gearShareJobs, revokeShares, shareGearList } from './service
 
 const PRIVACY_MESSAGE =
   'Anyone with the link sees the items, their descriptions and weights, and your later edits. They need no account. Your name, walks and prices stay private.';
-const TONES_BY_STATE = { queued: 'warning', sent: 'success', failed: 'danger' };
 const SHARE_MESSAGES = {
   queued: 'The link will show this list once your phone has sent it, which needs signal.',
   sent: 'The link is live.',
@@ -30,19 +29,6 @@ const REVOCATION_MESSAGES = {
   sent: 'The old link no longer works.',
   failed: 'The old link could not be stopped.',
 };
-
-function JobNotice({ token, messages, isListUnsent }) {
-  const { state: jobState, retry } = useJobState({ kind: gearShareJobs, id: token });
-  // A finished withdrawal, or a link made on another phone, has no job.
-  const state = isListUnsent ? 'queued' : (jobState ?? 'sent');
-  return (
-    <Notice
-      tone={TONES_BY_STATE[state]}
-      message={messages[state]}
-      action={state === 'failed' ? { label: 'Try again', onPress: retry } : null}
-    />
-  );
-}
 
 export default function GearShareScreen({ route }) {
   const { gearListId } = route.params;
@@ -83,11 +69,11 @@ export default function GearShareScreen({ route }) {
   if (share) {
     return (
       <Screen>
-        <JobNotice
-          token={share.id}
-          messages={SHARE_MESSAGES}
-          isListUnsent={gearList.syncState === 'queued'}
-        />
+        {gearList.syncState === 'queued' ? (
+          <Notice tone="warning" message={SHARE_MESSAGES.queued} />
+        ) : (
+          <JobNotice kind={gearShareJobs} id={share.id} messages={SHARE_MESSAGES} />
+        )}
         <ShareLinkCard
           url={`${config.webUrl}/gear/${share.id}`}
           message={`My gear list, ${gearList.name}:`}
@@ -99,7 +85,9 @@ export default function GearShareScreen({ route }) {
   }
   return (
     <Screen>
-      {revokedToken && <JobNotice token={revokedToken} messages={REVOCATION_MESSAGES} />}
+      {revokedToken && (
+        <JobNotice kind={gearShareJobs} id={revokedToken} messages={REVOCATION_MESSAGES} />
+      )}
       <EmptyState icon="link" title={`Share “${gearList.name}”`} message={PRIVACY_MESSAGE}>
         {user && <Button label="Create link" isBusy={createLink.isBusy} onPress={createLink.run} />}
       </EmptyState>
