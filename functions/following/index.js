@@ -1,1 +1,1 @@
-export {};
+export { routePage } from './routePage';

@@ -1,5 +1,6 @@
 import { releasePurchases } from '../account/billing/purchases';
 import { revokeAppleToken } from '../account/signIn/appleTokens';
+import { deleteActivityLink } from '../activityLink/unlink';
 import { deletePartyData } from '../party/membership';
 
 /**
@@ -19,6 +20,11 @@ export default {
   purchases: { deleteData: releasePurchases },
   appleTokens: { deleteData: revokeAppleToken },
   parties: { deleteData: deletePartyData },
+  activityLinks: { deleteData: deleteActivityLink },
+  activityTokens: { isKeyedByUid: true },
+  activityLinkRequests: { ownerField: 'userId' },
+  activityJobs: { retentionReason: 'Name no account, and are discarded once their link is gone.' },
+  activityLeases: { retentionReason: 'Name no account, and last minutes at most.' },
   signInCodes: { retentionReason: 'Requests name no account, and expire after ten minutes.' },
   conditionReports: { ownerField: 'userId' },
   conditionReportPhotos: { ownerField: 'userId' },
@@ -27,7 +33,10 @@ export default {
   roles: { isKeyedByUid: true },
   forecasts: { retentionReason: 'Cached by hill, and name no account.' },
   completions: { ownerField: 'userId' },
+  efforts: { ownerField: 'userId' },
+  sharedRoutes: { ownerField: 'userId' },
   sharedGearLists: { ownerField: 'userId' },
+  liveShares: { ownerField: 'userId' },
   rankings: { retentionReason: 'Holds only the time at which a list’s ranks last changed.' },
   crashReports: { retentionReason: 'Reports name no account, and expire after 90 days.' },
   deletedAccounts: { retentionReason: 'Blocks the unexpired ID tokens, and expires after a day.' },

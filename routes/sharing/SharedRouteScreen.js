@@ -11,6 +11,7 @@ import Slot from '../../common/components/Slot';
 import { useRecord } from '../../common/hooks/useRecords';
 import useRuntime from '../../common/hooks/useRuntime';
 import RouteReport from '../components/RouteReport';
+import RouteOverviewLayer from '../layers/RouteOverviewLayer';
 import { getRoutePoints } from '../services/routeLine';
 import BlockAuthorButton from './components/BlockAuthorButton';
 import RouteOverview from './components/RouteOverview';
@@ -66,13 +67,15 @@ export default function SharedRouteScreen({ route: { params }, navigation }) {
         route={route}
         authorName={route.authorName}
         onOpenMap={() => navigation.push('RouteMap', { routeId })}
-      />
+      >
+        <RouteOverviewLayer route={route} />
+      </RouteOverview>
       <Row wrap>
         <Slot name="sharedRoute.actions" route={route} />
       </Row>
       <AppText variant="caption" color="muted">
-        Kept on this phone for use with no signal, without using up a saved route. Another walker
-        drew it, and nobody has checked that it is safe.
+        Kept on this phone for use with no signal, without using up a saved route. Nobody has
+        checked that it is safe.
       </AppText>
       <RouteReport route={route} />
       <Slot name="routeDetail.sections" route={route} points={getRoutePoints(route)} />

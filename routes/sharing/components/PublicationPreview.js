@@ -2,8 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import AppText from '../../../common/components/AppText';
 import Notice from '../../../common/components/Notice';
 import { formatGridReference } from '../../../common/geo/gridReference';
+import PinLayer from '../../../map/layers/PinLayer';
+import RouteLineLayer from '../../layers/RouteLineLayer';
+import { START_COLOR } from '../../routeColors';
 import { getRoutePoints } from '../../services/routeLine';
 import RouteOverview from './RouteOverview';
+
+const START_PIN = { id: 'start', text: 'S', label: 'Start', color: START_COLOR };
 
 const describePoint = (point) =>
   formatGridReference(point) ?? `${point.lat.toFixed(4)}, ${point.lon.toFixed(4)}`;
@@ -19,7 +24,10 @@ export default function PublicationPreview({ route, authorName }) {
         route={route}
         authorName={authorName}
         onOpenMap={() => navigation.push('RouteMap', { routeId: route.id })}
-      />
+      >
+        <RouteLineLayer points={points} />
+        <PinLayer id="public-start" pins={[{ ...points[0], ...START_PIN }]} />
+      </RouteOverview>
       <Notice
         tone="warning"
         icon="eye"

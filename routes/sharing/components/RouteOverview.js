@@ -4,16 +4,15 @@ import Column from '../../../common/components/Column';
 import { getBoundingBox } from '../../../common/geo/distance';
 import MapPreview from '../../../map/components/MapPreview';
 import RouteFigures from '../../components/RouteFigures';
-import RouteOverviewLayer from '../../layers/RouteOverviewLayer';
 import { getRoutePoints } from '../../services/routeLine';
 
-/** A published route as other walkers see it. */
-export default function RouteOverview({ route, authorName, onOpenMap }) {
+/** A published route as other walkers see it. Children are the map's layers. */
+export default function RouteOverview({ route, authorName, onOpenMap, children }) {
   const box = getBoundingBox(getRoutePoints(route));
   return (
     <>
       <MapPreview label="Open the map of this route" height={240} box={box} onPress={onOpenMap}>
-        <RouteOverviewLayer route={route} />
+        {children}
       </MapPreview>
       <Card>
         <Column gap={2}>

@@ -1,31 +1,10 @@
 import { createSerialQueue } from '../../../common/async';
 import { formatClockTime, toDeviceDay } from '../../../common/format/dates';
-import { createUnitFormatters, formatCompassPoint } from '../../../common/format/units';
+import { createUnitFormatters } from '../../../common/format/units';
 import { getPreference, unitsPreference } from '../../../common/storage/preferences';
 import { describeGap } from '../../ghosts/services/gapText';
 import { spokenAlertsPreference } from '../../services/collections';
-
-const UNIT_WORDS = {
-  km: 'kilometre',
-  m: 'metre',
-  mi: 'mile',
-  yd: 'yard',
-  h: 'hour',
-  min: 'minute',
-  s: 'second',
-};
-const COMPASS_WORDS = { N: 'north', E: 'east', S: 'south', W: 'west' };
-
-/** A speech engine may read "m" as a letter, or as minutes. */
-const expandUnits = (text) =>
-  text.replace(
-    /([\d.,]+) (km|min|mi|m|yd|h|s)\b/g,
-    (phrase, amount, unit) => `${amount} ${UNIT_WORDS[unit]}${amount === '1' ? '' : 's'}`,
-  );
-
-/** "north-east". */
-export const describeDirection = (bearingDeg) =>
-  [...formatCompassPoint(bearingDeg)].map((letter) => COMPASS_WORDS[letter]).join('-');
+import { describeDirection, expandUnits } from './spokenText';
 
 const createWarning = (text) => ({ text, isWarning: true });
 const createCue = (text) => ({ text, isWarning: false });

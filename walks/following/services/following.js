@@ -32,11 +32,17 @@ class Following {
     recorder.subscribeToEnd((event) => this.endWalk(event));
   }
 
-  /** Applies to the walk in progress, or else the next one. A null `routeId` follows no route. */
-  selectRoute = ({ routeId, isReversed = false, ghost = null }) =>
+  /**
+   * Applies to the walk in progress, or else the next one. A null `routeId` follows no route. With
+   * `isReversed` or `ghost` left out, an earlier choice for the same route stands.
+   */
+  selectRoute = ({ routeId, isReversed, ghost }) =>
     this.recorder.setOptions({
       routeId,
-      metadata: { reversedRouteId: isReversed ? routeId : null, ghost },
+      metadata: {
+        ...(isReversed !== undefined && { reversedRouteId: isReversed ? routeId : null }),
+        ...(ghost !== undefined && { ghost }),
+      },
     });
 
   setBackTracking = (isBackTracking) => {

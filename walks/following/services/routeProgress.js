@@ -10,7 +10,12 @@ const DAY_END_RADIUS_M = 300;
 const TARGET_COUNT = 2;
 
 /**
- * @typedef {{ name: string, hillId: ?string, distanceM: number, ascentM: ?number }} Target
+ * @typedef {object} Target
+ * @property {string} name
+ * @property {?string} hillId
+ * @property {number} alongM from the start
+ * @property {number} distanceM from the walker
+ * @property {?number} ascentM from the walker
  *
  * @typedef {object} RouteProgress
  * @property {'approaching'|'onRoute'|'offRoute'|'wrongWay'|'finished'} status

@@ -1,3 +1,5 @@
+import { formatStopwatch } from '../../recording/services/liveStatus';
+
 /** "42 s", "3 min 12 s" or "1 h 5 s". */
 export function formatSeconds(durationS) {
   const parts = [
@@ -25,8 +27,14 @@ export function classifyGap(gapS) {
   return gapS < 0 ? AHEAD : BEHIND;
 }
 
-/** "+42 s" when behind and "−42 s" when ahead, as on a race clock. */
-export const formatGap = (gapS) => classifyGap(gapS).sign + formatSeconds(Math.abs(gapS));
+/** "+42 s" or "+3:12" when behind, and "−42 s" when ahead, as on a race clock. */
+export function formatGap(gapS) {
+  const durationS = Math.abs(gapS);
+  return (
+    classifyGap(gapS).sign +
+    (durationS < 60 ? formatSeconds(durationS) : formatStopwatch(durationS))
+  );
+}
 
 /** "42 s ahead", "42 s behind" or "level". */
 export const describeGap = (gapS) =>

@@ -1,4 +1,5 @@
 import { formatPartialDate } from '../../../common/format/dates';
+import { formatStopwatch } from '../../recording/services/liveStatus';
 import { selectLineEfforts } from './efforts';
 
 /** @returns {import('./collections').Ghost} */
@@ -30,3 +31,8 @@ export function findOpponent(effort, ownEfforts) {
   }
   return secondBest ? createGhost(secondBest, { name: 'Your next best', lineId }) : null;
 }
+
+export const formatGhostTime = ({ splits }) => formatStopwatch(splits.at(-1));
+
+/** "Your best, 5:04:12". */
+export const describeGhost = (ghost) => `${ghost.name}, ${formatGhostTime(ghost)}`;

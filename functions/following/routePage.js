@@ -1,0 +1,18 @@
+import { getSharedRoutePath, isSharedRouteId } from '../../routes/sharing/services/links';
+import { parseSharedRouteDocument } from '../../routes/sharing/services/sharedRouteDocument';
+import { firestore } from '../common/admin';
+import { defineHttpEndpoint } from '../common/endpoints';
+import { sendPage } from '../common/html';
+import { buildRoutePage, NOT_PUBLISHED_PAGE } from './pageContent';
+
+async function readSharedRoute(id) {
+  const snapshot = await firestore.doc(getSharedRoutePath(id)).get();
+  return parseSharedRouteDocument({ id, data: snapshot.data() });
+}
+
+/** Serves /route/ID, the page behind a published route's link and QR code. */
+export const routePage = defineHttpEndpoint({}, async (request, response) => {
+  const id = request.path.split('/').filter(Boolean).at(-1);
+  const route = isSharedRouteId(id) ? await readSharedRoute(id) : null;
+  sendPage(response, route ? buildRoutePage(route) : NOT_PUBLISHED_PAGE);
+});

@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../../common/components/AppText';
+import Column from '../../../common/components/Column';
+import ProgressBar from '../../../common/components/ProgressBar';
+import Row from '../../../common/components/Row';
+import { formatClockTime } from '../../../common/format/dates';
+import useFormatters from '../../../common/hooks/useFormatters';
+import LiveGap from '../../ghosts/components/LiveGap';
+import useFollowing from '../hooks/useFollowing';
+
+function Figure({ value, caption, captionColor = 'muted', align }) {
+  return (
+    <Column accessible gap={0} style={styles.figure}>
+      <AppText variant="strong" align={align}>
+        {value}
+      </AppText>
+      <AppText variant="caption" color={captionColor} align={align}>
+        {caption}
+      </AppText>
+    </Column>
+  );
+}
+
+function RouteRemainder({ progress: { alongM, end, schedule } }) {
+  const { formatDistance, formatHeight } = useFormatters();
+  return (
+    <Column gap={6}>
+      <ProgressBar label="Progress along the route" fraction={alongM / Math.max(end.alongM, 1)} />
+      <Row spread style={styles.figures}>
+        <Figure
+          value={`${formatDistance(end.distanceM)} left`}
+          caption={
+            end.ascentM === null ? 'Ascent unknown' : `${formatHeight(end.ascentM)} to climb`
+          }
+        />
+        <Figure
+          align="right"
+          value={`Finish at ${formatClockTime(schedule.finishAt)}`}
+          caption={schedule.marginText}
+          captionColor={schedule.tone}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+export default function GuidanceFigures() {
+  const { formatDistance } = useFormatters();
+  const { progress, race, ghost, backTrack } = useFollowing();
+  if (backTrack) {
+    return (
+      <Figure
+        value={`${formatDistance(backTrack.remainingM)} back to the start`}
+        caption="Along the way you came"
+      />
+    );
+  }
+  if (!progress) {
+    return null;
+  }
+  return (
+    <>
+      {progress.status !== 'finished' && <RouteRemainder progress={progress} />}
+      {ghost && <LiveGap ghost={ghost} race={race} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start' },
+  figure: { flexShrink: 1 },
+});
