@@ -292,6 +292,116 @@ service cloud.firestore {
         && (isTombstone() || isValidWalk(request.resource.data));
     }
 
+    // The activity link is written only by the functions, and its tokens are read only by them.
+    match /activityLinks/{uid} {
+      allow get: if isUser(uid);
+    }
+
+    match /activityTokens/{uid} {
+      allow read, write: if false;
+    }
+
+    match /activityLinkRequests/{id} {
+      allow read, write: if false;
+    }
+
+    match /activityJobs/{id} {
+      allow read, write: if false;
+    }
+
+    match /activityLeases/{id} {
+      allow read, write: if false;
+    }
+
+    match /users/{uid}/activityImports/{id} {
+      allow read: if isUser(uid);
+    }
+
+    match /users/{uid}/summitOffers/{id} {
+      allow read: if isUser(uid);
+      allow create, update: if isSyncedWrite(uid, id, ['reason'])
+        && (isTombstone() || request.resource.data.reason in ['activityRemoved', 'disconnected']);
+    }
+
+    match /users/{uid}/efforts/{id} {
+      function isValidEffort(data) {
+        return isId(data.walkId)
+          && isId(data.routeId)
+          && isText(data.routeName, 120)
+          && isId(data.lineId)
+          && isPartialDate(data.date)
+          && data.lengthM is int
+          && data.totalSeconds is int
+          && isList(data.splits, 10000)
+          && isList(data.heightsM, 10001)
+          && isList(data.summits, 5000)
+          && (data.ghost == null || hasExactFields(data.ghost, ['id', 'name', 'lineId', 'splits']));
+      }
+      allow read: if isUser(uid);
+      allow create, update: if isSyncedWrite(uid, id,
+          ['walkId', 'routeId', 'routeName', 'lineId', 'date', 'lengthM', 'totalSeconds', 'splits',
+           'heightsM', 'summits', 'ghost'])
+        && (isTombstone() || isValidEffort(request.resource.data));
+    }
+
+    match /users/{uid}/effortPublications/{id} {
+      allow read: if isUser(uid);
+      allow create, update: if isSyncedWrite(uid, id, ['walkId'])
+        && (isTombstone() || isId(request.resource.data.walkId));
+    }
+
+    match /users/{uid}/routePublications/{id} {
+      allow read: if isUser(uid);
+      allow create, update: if isSyncedWrite(uid, id, ['routeId', 'lineId'])
+        && (isTombstone()
+          || (isId(request.resource.data.routeId) && isId(request.resource.data.lineId)));
+    }
+
+    // A query must name one lineId, the hash of a line, so only those who have the line find it.
+    match /efforts/{id} {
+      function isValidPublicEffort(data) {
+        return hasExactFields(data, ['userId', 'displayName', 'lineId', 'totalSeconds', 'splits'])
+          && isId(id)
+          && id[0:data.userId.size() + 1] == data.userId + '_'
+          && isText(data.displayName, 40)
+          && data.lineId.matches('[0-9a-f]{32}')
+          && isList(data.splits, 10000)
+          && data.totalSeconds is int
+          && data.totalSeconds == data.splits[data.splits.size() - 1]
+          && data.totalSeconds >= data.splits.size() * 10;
+      }
+      allow get: if ownsStored();
+      allow list: if resource.data.lineId is string && request.query.limit <= 30;
+      allow create: if ownsIncoming() && isValidPublicEffort(request.resource.data);
+      allow update: if ownsStored() && ownsIncoming() && isValidPublicEffort(request.resource.data);
+      allow delete: if ownsStoredOrMissing();
+    }
+
+    // A published copy never changes. Readers decode and check its line themselves.
+    match /sharedRoutes/{id} {
+      function isValidSharedRoute(data) {
+        return hasExactFields(data, ['userId', 'authorName', 'name', 'type', 'createdAt',
+            'waypoints', 'dayBreaks', 'hillIds', 'line'])
+          && isText(data.authorName, 40)
+          && isText(data.name, 120)
+          && data.type in ['loop', 'outAndBack', 'oneWay', 'multiDay']
+          // A later date would pin the route to the top of its hills' pages.
+          && isNumberBetween(data.createdAt, 0, (request.time + duration.value(1, 'd')).toMillis())
+          && isList(data.waypoints, 200)
+          && isList(data.dayBreaks, 200)
+          && isList(data.hillIds, 5000)
+          && hasExactFields(data.line, ['positions', 'heights', 'segments'])
+          && isText(data.line.positions, 200000)
+          && isText(data.line.heights, 200000)
+          && isList(data.line.segments, 4000);
+      }
+      allow get: if true;
+      allow list: if request.query.limit <= 20;
+      allow create: if ownsIncoming()
+        && id.matches('[0-9a-f]{32}')
+        && isValidSharedRoute(request.resource.data);
+      allow delete: if ownsStoredOrMissing();
+    }
     // A report and its photo are created together, deleted together and never edited.
     match /conditionReports/{id} {
       function getPhotoPath() {
@@ -443,5 +553,10 @@ service cloud.firestore {
       allow get: if isSignedIn();
     }
 
+    // The owner writes a share through the updateLiveShare function, which applies the server's
+    // clock. Watchers read one through the liveSharePage function.
+    match /liveShares/{token} {
+      allow read, write: if false;
+    }
   }
 }
