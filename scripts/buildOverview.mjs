@@ -21,19 +21,19 @@ import { createCountyFeatures, listTowns } from './overview/settlements.mjs';
 import { buildSpriteFiles } from './overview/sprite.mjs';
 import { hashContents } from './regions/hashContents.mjs';
 import { createProgressReporter } from './regions/progress.mjs';
-import { createSummitSurface } from './regions/source/summitSurface.mjs';
-import { createTileFeature } from './regions/tiles/mapFeatures.mjs';
-import { buildBandLayer } from './regions/tiles/reliefLayers.mjs';
-import { buildShadingArchive } from './regions/tiles/shadingArchive.mjs';
-import { listTiles } from './regions/tiles/tileGrid.mjs';
-import { buildVectorArchive, createFeatureIndex } from './regions/tiles/vectorArchive.mjs';
+import { createSummitSurface } from './regions/summitSurface';
+import { createTileFeature } from './regions/tiles/mapFeatures';
+import { buildBandLayer } from './regions/tiles/reliefLayers';
+import { buildShadingArchive } from './regions/tiles/shadingArchive';
+import { listTiles } from './regions/tiles/tileGrid';
+import { buildVectorArchive, createFeatureIndex } from './regions/tiles/vectorArchive';
 
 const OUTPUT_DIRECTORY = 'assets/map';
 const HOME_BOX = [-11, 49, 2.2, 61];
 const SURROUNDINGS_BOX = [-33, 41, 28, 70];
 const MAX_SURROUNDINGS_ZOOM = 6;
 const MAX_SHADING_ZOOM = 7;
-const MAX_ZOOM = 10;
+const MAX_ZOOM = 9;
 
 const reportProgress = createProgressReporter('overview');
 const towns = listTowns();

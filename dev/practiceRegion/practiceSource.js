@@ -2,7 +2,7 @@
 import { findHillsInBox } from '../../hills/services/hillTable';
 import { toBoxRing } from '../../map/services/boxes';
 import { computeCoverage } from '../../scripts/regions/source/coverage.mjs';
-import { createSummitSurface } from '../../scripts/regions/source/summitSurface.mjs';
+import { createSummitSurface } from '../../scripts/regions/summitSurface';
 
 export const PRACTICE_REGION = {
   id: 'practice',

@@ -1,8 +1,9 @@
+import { pairs } from 'd3-array';
 import { clipPolygon } from 'lineclip';
 import polygonClipping from 'polygon-clipping';
 import simplify from 'simplify-js';
 import { getRuler } from '../../common/geo/distance';
-import { createTileFeature } from '../regions/tiles/mapFeatures.mjs';
+import { createTileFeature } from '../regions/tiles/mapFeatures';
 import { readPackageJson } from './packageFiles.mjs';
 
 const HOME_COUNTRY_CODES = ['GBR', 'IRL', 'IMN', 'JEY', 'GGY'];
@@ -25,12 +26,24 @@ function createForeignLand([outerRing], bbox) {
   return createTileFeature({ layer: 'abroad', minZoom: 0 }, 'Polygon', [[...ring, ring[0]]]);
 }
 
+/** One step of Chaikin's smoothing. The source gives a small lake only a few corners. */
+function cutCorners(ring) {
+  const points = pairs(ring).flatMap(([from, to]) =>
+    [0.25, 0.75].map((fraction) =>
+      from.map((value, axis) => value + (to[axis] - value) * fraction),
+    ),
+  );
+  return [...points, points[0]];
+}
+
 function createHomeLand([outerRing, ...holes]) {
   const lakes = holes
     .filter((ring) => getRingAreaM2(ring) >= MIN_LAKE_M2)
     .map((ring) => {
       const minZoom = getRingAreaM2(ring) >= LARGE_LAKE_M2 ? 0 : 7;
-      return createTileFeature({ layer: 'water', minZoom }, 'Polygon', [ring]);
+      return createTileFeature({ layer: 'water', minZoom }, 'Polygon', [
+        cutCorners(cutCorners(ring)),
+      ]);
     });
   return [createTileFeature({ layer: 'land', minZoom: 0 }, 'Polygon', [outerRing]), ...lakes];
 }

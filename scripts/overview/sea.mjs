@@ -1,8 +1,8 @@
 import earcut, { deviation, flatten } from 'earcut';
 import polygonClipping from 'polygon-clipping';
 import { toBoxRing } from '../../map/services/boxes';
-import { TILE_EXTENT } from '../regions/tiles/tileGrid.mjs';
-import { GEOMETRY_TYPES } from '../regions/tiles/vectorArchive.mjs';
+import { TILE_EXTENT } from '../regions/tiles/tileGrid';
+import { GEOMETRY_TYPES } from '../regions/tiles/vectorArchive';
 
 const TILE_BOX = [-32, -32, TILE_EXTENT + 32, TILE_EXTENT + 32];
 const MAX_AREA_ERROR = 0.0005;
@@ -46,10 +46,7 @@ function splitUntilDrawable(polygon, [left, top, right, bottom], depth) {
   );
 }
 
-/**
- * Turns a tile's land into a full square with the sea cut to shape above it. The style draws this
- * sea over every pack too, so packs need no coastline of their own.
- */
+/** Turns a tile's land into a full square with the sea above it, which trims the relief to shape. */
 export function invertLand(landFeatures) {
   const square = [toBoxRing(TILE_BOX)];
   const islands = landFeatures.flatMap(({ geometry }) => geometry.map((ring) => [ring]));

@@ -12,12 +12,13 @@ import { encodePlaces } from '../../map/services/places';
 import { PACK_MIN_ZOOM } from '../../map/services/style/zooms';
 import { hashContents } from './hashContents.mjs';
 import { buildRoutingFiles } from './routing/index.mjs';
-import { createGridFeatures } from './tiles/gridFeatures.mjs';
-import { createMapFeatures, listLabels, MAX_VECTOR_ZOOM } from './tiles/mapFeatures.mjs';
-import { buildReliefLayers } from './tiles/reliefLayers.mjs';
-import { buildShadingArchive } from './tiles/shadingArchive.mjs';
-import { getTileBox, listTiles } from './tiles/tileGrid.mjs';
-import { buildVectorArchive, createFeatureIndex } from './tiles/vectorArchive.mjs';
+import { generaliseLayers } from './tiles/generalise';
+import { createGridFeatures } from './tiles/gridFeatures';
+import { createMapFeatures, listLabels, MAX_VECTOR_ZOOM } from './tiles/mapFeatures';
+import { buildReliefLayers } from './tiles/reliefLayers';
+import { buildShadingArchive } from './tiles/shadingArchive';
+import { getTileBox, listTiles } from './tiles/tileGrid';
+import { buildVectorArchive, createFeatureIndex } from './tiles/vectorArchive';
 
 const MAX_SHADING_ZOOM = 11;
 
@@ -27,8 +28,7 @@ function listCoveredTiles({ coverage }, maxZoom) {
   );
 }
 
-function buildMapFiles({ source, bbox, onProgress }) {
-  const labels = listLabels(source, bbox);
+function buildVectorFile({ source, labels, bbox, onProgress }) {
   const getFeatureLayers = createFeatureIndex(
     [
       ...createMapFeatures({ source, labels, bbox }),
@@ -36,20 +36,34 @@ function buildMapFiles({ source, bbox, onProgress }) {
     ],
     { maxZoom: MAX_VECTOR_ZOOM, tolerance: 2 },
   );
+  function getLayers(tile) {
+    const layers = getFeatureLayers(tile);
+    // Only the top zoom is magnified far enough to show fine detail.
+    const isTopZoom = tile.zoom === MAX_VECTOR_ZOOM;
+    return {
+      ...buildReliefLayers({ tile, source }),
+      ...(isTopZoom ? layers : generaliseLayers(layers)),
+    };
+  }
+  return buildVectorArchive({
+    tiles: listCoveredTiles(source, MAX_VECTOR_ZOOM),
+    bbox,
+    getLayers,
+    onProgress: (fraction) => onProgress('Drawing tiles', fraction),
+  });
+}
+
+function buildMapFiles({ source, bbox, onProgress }) {
+  const labels = listLabels(source, bbox);
   return {
-    [VECTOR_FILE_NAME]: buildVectorArchive({
-      tiles: listCoveredTiles(source, MAX_VECTOR_ZOOM),
-      bbox,
-      getLayers: (tile) => ({ ...buildReliefLayers({ tile, source }), ...getFeatureLayers(tile) }),
-      onProgress: (fraction) => onProgress('Drawing tiles', fraction),
-    }),
+    [VECTOR_FILE_NAME]: buildVectorFile({ source, labels, bbox, onProgress }),
     [SHADING_FILE_NAME]: buildShadingArchive({
       tiles: listCoveredTiles(source, MAX_SHADING_ZOOM),
       bbox,
       source,
       blurRadius: 0.2,
       // Coarser samples flatten slopes.
-      getExaggeration: (zoom) => 1.25 ** (MAX_SHADING_ZOOM - zoom),
+      getExaggeration: (zoom) => 1.15 * 1.3 ** (MAX_SHADING_ZOOM - zoom),
       onProgress: (fraction) => onProgress('Shading hills', fraction),
     }),
     [PLACES_FILE_NAME]: encodeText(

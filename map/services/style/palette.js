@@ -10,11 +10,14 @@ export const BAND_COLORS = [
 ];
 export const BAND_HEIGHTS_M = BAND_COLORS.map((color, index) => index * 150);
 
+/** Height data puts the sea at 0, so a pack's shore is the contour just above that. */
+export const SHORE_HEIGHT_M = 1.5;
+
 export const mapColors = {
   land: BAND_COLORS[0],
   abroad: '#E6E8E3',
   water: '#B1D7ED',
-  stream: '#3F97D1',
+  stream: '#2B8ACB',
   shore: '#6FAED6',
   waterText: '#1B639B',
   border: '#A596AE',

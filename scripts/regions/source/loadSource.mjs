@@ -70,6 +70,9 @@ export async function loadSource({ region, directory = resolveDataPath('maps') }
     );
   }
   const features = await readOsm(location.osmPath, mergeBoxes(location.coverage));
+  if (features.ways.length === 0) {
+    throw new UserFacingError(`${location.osmPath} has no ways inside ${region.id}.`);
+  }
   return {
     ...features,
     coverage: location.coverage,

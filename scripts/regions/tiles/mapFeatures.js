@@ -6,13 +6,12 @@ import { getRuler } from '../../../common/geo/distance';
 import { getHillLabel } from '../../../hills/layers/hillFeatures';
 import { findHillsInBox, findNearestHills } from '../../../hills/services/hillTable';
 import { isPointInAnyBox } from '../../../map/services/boxes';
-import { createFeature } from '../../../map/services/geoJson';
 import { getMetresPerPixel } from '../../../map/services/mercator';
 import { toMapLabel } from '../../../map/services/style/fonts';
-import { classifyArea, classifyPoint, classifyWay } from './featureRules.mjs';
+import { classifyArea, classifyPoint, classifyWay } from './featureRules';
 
 export const MAX_VECTOR_ZOOM = 13;
-const MIN_AREA_SIDE_PX = 2;
+const MIN_AREA_SIDE_PX = 3;
 const MIN_LABELLED_LAKE_SIDE_PX = 10;
 const LABEL_PRECISION_DEGREES = 1e-4;
 const SAME_SUMMIT_RADIUS_M = 250;
@@ -20,11 +19,10 @@ const UNLISTED_SUMMIT_RANK = 100_000;
 
 export function createTileFeature({ layer, minZoom, name, ...properties }, type, coordinates) {
   const label = name && toMapLabel(name);
-  return {
-    ...createFeature(type, coordinates, { ...properties, ...(label && { name: label }) }),
-    layer,
-    minZoom,
-  };
+  if (label) {
+    properties.name = label;
+  }
+  return { type: 'Feature', properties, geometry: { type, coordinates }, layer, minZoom };
 }
 
 const getAreaM2 = (polygon) => getRuler(polygon[0][0][1]).area(polygon);

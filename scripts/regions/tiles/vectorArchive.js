@@ -3,7 +3,7 @@ import { TileType } from 'pmtiles';
 import vtPbf from 'vt-pbf';
 import { groupBy } from '../../../common/arrays';
 import { createFeatureCollection } from '../../../map/services/geoJson';
-import { encodeArchive } from './archive.mjs';
+import { encodeArchive } from './archive';
 
 export const GEOMETRY_TYPES = { line: 2, polygon: 3 };
 

@@ -1,5 +1,5 @@
 import KDBush from 'kdbush';
-import { getRuler } from '../../../common/geo/distance';
+import { getRuler } from '../../common/geo/distance';
 
 /**
  * Estimates terrain from summit heights alone, and returns `getHeightM(lat, lon)`. Each hill is a

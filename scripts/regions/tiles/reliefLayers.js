@@ -1,20 +1,20 @@
 import { extent, range } from 'd3-array';
 import { contours } from 'd3-contour';
 import simplify from 'simplify-js';
-import { BAND_HEIGHTS_M } from '../../../map/services/style/palette';
+import { BAND_HEIGHTS_M, SHORE_HEIGHT_M } from '../../../map/services/style/palette';
 import {
   getEastGradient,
   getSouthGradient,
   GRID_MARGIN,
   sampleTile,
   TILE_EXTENT,
-} from './tileGrid.mjs';
-import { GEOMETRY_TYPES } from './vectorArchive.mjs';
+} from './tileGrid';
+import { GEOMETRY_TYPES } from './vectorArchive';
 
 const CELL_COUNT = 128;
 const CELL_EXTENT = TILE_EXTENT / CELL_COUNT;
 const LINE_BUFFER_CELLS = 2;
-const SIMPLIFY_TOLERANCE = 1.5;
+const SIMPLIFY_TOLERANCE = 2;
 const STEEP_GRADIENT = Math.tan((40 * Math.PI) / 180);
 const STEEP_MIN_ZOOM = 12;
 const CONTOUR_SPACING_BY_ZOOM = {
@@ -72,19 +72,20 @@ function splitRing({ side, isCovered }, ring) {
   return lines.filter((line) => line.length > 1);
 }
 
+function traceLine(grid, heightM, tags) {
+  // Just above the height, or rounding noise would draw lines across a level lake or valley.
+  const geometry = traceRings(grid, grid.heightsM, heightM + 0.01)
+    .flatMap((ring) => splitRing(grid, ring))
+    .map(toTileLine);
+  return geometry.length > 0 ? [{ type: GEOMETRY_TYPES.line, tags, geometry }] : [];
+}
+
 function traceContours(grid, { intervalM, indexIntervalM }) {
   const [minHeightM, maxHeightM] = extent(grid.heightsM);
   const firstHeightM = (Math.floor(minHeightM / intervalM) + 1) * intervalM;
-  return range(firstHeightM, maxHeightM, intervalM)
-    .map((heightM) => ({
-      type: GEOMETRY_TYPES.line,
-      tags: { heightM, isIndex: heightM % indexIntervalM === 0 },
-      // Just above the height, or rounding noise would draw lines across a level lake or valley.
-      geometry: traceRings(grid, grid.heightsM, heightM + 0.01)
-        .flatMap((ring) => splitRing(grid, ring))
-        .map(toTileLine),
-    }))
-    .filter(({ geometry }) => geometry.length > 0);
+  return range(firstHeightM, maxHeightM, intervalM).flatMap((heightM) =>
+    traceLine(grid, heightM, { heightM, isIndex: heightM % indexIntervalM === 0 }),
+  );
 }
 
 function traceSteepGround(grid) {
@@ -94,17 +95,33 @@ function traceSteepGround(grid) {
   return traceAreas(grid, gradients, [STEEP_GRADIENT]);
 }
 
+/** Heights are capped, or smoothing would push a steep shore out to sea and close narrow lochs. */
+function sampleShore({ tile, source }) {
+  const getHeightM = (lat, lon) => Math.min(source.getHeightM(lat, lon), 2 * SHORE_HEIGHT_M);
+  return sampleTile({
+    tile,
+    source: { ...source, getHeightM },
+    cellCount: CELL_COUNT,
+    blurRadius: 0.2,
+  });
+}
+
 export function buildBandLayer({ tile, source, blurRadius }) {
   const grid = sampleTile({ tile, source, cellCount: CELL_COUNT, blurRadius });
   return traceAreas(grid, grid.heightsM, BAND_HEIGHTS_M);
 }
 
-/** A tile's height bands, contours and very steep ground. The lowest band is the coverage. */
+/** A tile's height bands, coast, contours and very steep ground. The lowest band is the sea. */
 export function buildReliefLayers({ tile, source }) {
   const grid = sampleTile({ tile, source, cellCount: CELL_COUNT, blurRadius: 0.2 });
+  const shoreGrid = sampleShore({ tile, source });
   const spacing = CONTOUR_SPACING_BY_ZOOM[tile.zoom];
   return {
-    bands: traceAreas(grid, grid.heightsM, BAND_HEIGHTS_M),
+    bands: [
+      ...traceAreas(shoreGrid, shoreGrid.heightsM, [0, SHORE_HEIGHT_M]),
+      ...traceAreas(grid, grid.heightsM, BAND_HEIGHTS_M.slice(1)),
+    ],
+    coast: traceLine(shoreGrid, SHORE_HEIGHT_M, {}),
     contours: spacing ? traceContours(grid, spacing) : [],
     steep: tile.zoom >= STEEP_MIN_ZOOM ? traceSteepGround(grid) : [],
   };

@@ -4,7 +4,7 @@ import { removeDuplicates } from '../../../common/arrays';
 import { toLonLat } from '../../../common/geo/distance';
 import { formatGridReference, parseGridReference } from '../../../common/geo/gridReference';
 import { isPointInAnyBox } from '../../../map/services/boxes';
-import { createTileFeature } from './mapFeatures.mjs';
+import { createTileFeature } from './mapFeatures';
 
 // About 450 m each way, so that every kilometre square holds a sample.
 const LAT_STEP = 0.004;

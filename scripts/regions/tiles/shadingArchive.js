@@ -4,16 +4,16 @@ import { range } from 'd3-array';
 import { encode } from 'fast-png';
 import { TileType } from 'pmtiles';
 import { TILE_SIZE_PX } from '../../../map/services/mercator';
-import { encodeArchive } from './archive.mjs';
-import { getEastGradient, getSouthGradient, GRID_MARGIN, sampleTile } from './tileGrid.mjs';
+import { encodeArchive } from './archive';
+import { getEastGradient, getSouthGradient, GRID_MARGIN, sampleTile } from './tileGrid';
 
-const SHADOW_LEVEL_COUNT = 32;
-const HIGHLIGHT_LEVEL_COUNT = 8;
+const SHADOW_LEVEL_COUNT = 26;
+const HIGHLIGHT_LEVEL_COUNT = 5;
 const TRANSPARENT_INDEX = SHADOW_LEVEL_COUNT;
 const PALETTE = [
-  ...range(SHADOW_LEVEL_COUNT, 0, -1).map((level) => [52, 62, 92, level * 3]),
+  ...range(SHADOW_LEVEL_COUNT, 0, -1).map((level) => [52, 62, 92, level * 4]),
   [0, 0, 0, 0],
-  ...range(1, HIGHLIGHT_LEVEL_COUNT + 1).map((level) => [255, 253, 240, level * 12]),
+  ...range(1, HIGHLIGHT_LEVEL_COUNT + 1).map((level) => [255, 253, 240, level * 18]),
 ];
 
 /** Brightness against level ground, from about -2 to 0.41, with the sun north-west and 45° up. */
@@ -32,15 +32,21 @@ function toPaletteIndex(brightness) {
 
 function renderTile({ tile, source, exaggeration, blurRadius }) {
   const grid = sampleTile({ tile, source, cellCount: TILE_SIZE_PX, sampleOffset: 0.5, blurRadius });
-  const data = new Uint8Array(TILE_SIZE_PX ** 2).map((_, pixel) => {
-    const row = Math.floor(pixel / TILE_SIZE_PX) + GRID_MARGIN;
-    const index = row * grid.side + (pixel % TILE_SIZE_PX) + GRID_MARGIN;
-    const brightness = getRelativeBrightness(
-      getEastGradient(grid, index) * exaggeration,
-      getSouthGradient(grid, index) * exaggeration,
+  const shadeSample = (index) =>
+    toPaletteIndex(
+      getRelativeBrightness(
+        getEastGradient(grid, index) * exaggeration,
+        getSouthGradient(grid, index) * exaggeration,
+      ),
     );
-    return grid.isCovered[index] ? toPaletteIndex(brightness) : TRANSPARENT_INDEX;
-  });
+  const data = new Uint8Array(TILE_SIZE_PX ** 2);
+  for (let row = 0; row < TILE_SIZE_PX; row += 1) {
+    const rowStart = (row + GRID_MARGIN) * grid.side + GRID_MARGIN;
+    const pixels = grid.isCovered
+      .subarray(rowStart, rowStart + TILE_SIZE_PX)
+      .map((isCovered, column) => (isCovered ? shadeSample(rowStart + column) : TRANSPARENT_INDEX));
+    data.set(pixels, row * TILE_SIZE_PX);
+  }
   return encode(
     { width: TILE_SIZE_PX, height: TILE_SIZE_PX, data, channels: 1, palette: PALETTE },
     { zlib: { level: 6 } },

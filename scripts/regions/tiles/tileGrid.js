@@ -1,4 +1,5 @@
 import { blur2, cross, range } from 'd3-array';
+import { mergeBoxes } from '../../../map/services/boxes';
 import {
   getMetresPerPixel,
   latToY,
@@ -34,6 +35,14 @@ export function getTileBox({ zoom, x, y }) {
   ];
 }
 
+/** The indexes of the positions from `min` to `max`, and of a margin on each side. */
+function listIndexesNear(positions, min, max) {
+  const margin = Math.abs(positions[GRID_MARGIN] - positions[0]);
+  return range(positions.length).filter(
+    (index) => positions[index] >= min - margin && positions[index] <= max + margin,
+  );
+}
+
 function computeMask(lons, lats, coverage) {
   const mask = new Uint8Array(lons.length * lats.length);
   for (const [west, south, east, north] of coverage) {
@@ -62,11 +71,13 @@ export function sampleTile({ tile, source, cellCount, sampleOffset = 0, blurRadi
   const lats = listPositions(tile.y).map(yToLat);
 
   const heightsM = new Float32Array(side * side);
-  lats.forEach((lat, row) =>
-    lons.forEach((lon, column) => {
-      heightsM[row * side + column] = source.getHeightM(lat, lon) || 0;
-    }),
-  );
+  const [west, south, east, north] = mergeBoxes(source.coverage);
+  const columns = listIndexesNear(lons, west, east);
+  for (const row of listIndexesNear(lats, south, north)) {
+    for (const column of columns) {
+      heightsM[row * side + column] = source.getHeightM(lats[row], lons[column]) || 0;
+    }
+  }
   blur2({ data: heightsM, width: side }, blurRadius);
   return {
     side,
