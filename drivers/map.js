@@ -16,6 +16,9 @@ const toPress = ({ nativeEvent }) => ({
   pixel: nativeEvent.point,
 });
 
+// Android counts some of the app's own animations as user interaction.
+const isGesture = ({ userInteraction, animated }) => userInteraction && !animated;
+
 function Renderer({
   ref,
   label,
@@ -32,18 +35,22 @@ function Renderer({
   const mapRef = useRef(null);
   const cameraRef = useRef(null);
   const isLoadedRef = useRef(false);
+  const reportedZoomRef = useRef(null);
   const pendingCameraRef = useRef(initialCamera);
   const [initialViewState] = useState(() => toViewState(initialCamera));
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 
   useImperativeHandle(ref, () => ({
     moveCamera(camera, durationMs) {
+      // iOS turns a zoom into an altitude and back, which would drift while following a position.
+      const { center, zoom } = toViewState(camera);
+      const stop = zoom === reportedZoomRef.current ? { center } : { center, zoom };
       if (!isLoadedRef.current) {
         pendingCameraRef.current = camera;
       } else if (durationMs > 0) {
-        cameraRef.current.easeTo({ ...toViewState(camera), duration: durationMs });
+        cameraRef.current.easeTo({ ...stop, duration: durationMs });
       } else {
-        cameraRef.current.jumpTo(toViewState(camera));
+        cameraRef.current.jumpTo(stop);
       }
     },
     queryFeatures: (pixelBox, layerIds) =>
@@ -60,6 +67,7 @@ function Renderer({
 
   function handleRegionChange({ nativeEvent }) {
     if (isLoadedRef.current) {
+      reportedZoomRef.current = nativeEvent.zoom;
       onCameraChange({ center: toPoint(nativeEvent.center), zoom: nativeEvent.zoom });
     }
   }
@@ -82,7 +90,7 @@ function Renderer({
       logo={false}
       onPress={(event) => onPress(toPress(event))}
       onLongPress={(event) => onLongPress?.(toPress(event).point)}
-      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onPan()}
+      onRegionWillChange={({ nativeEvent }) => isGesture(nativeEvent) && onPan()}
       onRegionDidChange={handleRegionChange}
       onDidFinishLoadingStyle={handleStyleLoaded}
       onDidFinishLoadingMap={handleStyleLoaded}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenRequest } from '../bridges/useScreenRequest';
 import Slot from '../common/components/Slot';
+import useRuntime from '../common/hooks/useRuntime';
 import useWatchedPosition from '../common/hooks/useWatchedPosition';
 import { spacing } from '../common/theme';
 import MapControls from '../map/components/MapControls';
@@ -16,11 +17,12 @@ import SelectableLayers from './components/map/SelectableLayers';
 import SelectionSheet from './components/map/SelectionSheet';
 import useHillFilter from './hooks/useHillFilter';
 import useMapTarget from './hooks/useMapTarget';
-import { SELECTION_ZOOM } from './services/mapTarget';
+import { getSelectionZoom } from './services/mapTarget';
 
 const CONTROLS_BOTTOM = 30;
 
 function MapContent({ params }) {
+  const { regions } = useRuntime().services;
   const mapRef = useRef(null);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -35,9 +37,11 @@ function MapContent({ params }) {
 
   useEffect(() => {
     if (selection) {
-      mapRef.current.centerOn(selection.point, { zoom: selection.zoom ?? SELECTION_ZOOM });
+      mapRef.current.centerOn(selection.point, {
+        zoom: selection.zoom ?? getSelectionZoom(regions, selection.point),
+      });
     }
-  }, [selection, sheetHeight]);
+  }, [regions, selection, sheetHeight]);
 
   function select(nextSelection) {
     if (nextSelection) {
@@ -64,7 +68,7 @@ function MapContent({ params }) {
           selection={selection}
           onPressHill={(hill) => select({ hill, point: hill, zoom: camera.zoom })}
         />
-        {camera && <Slot name="map.layers" center={camera.center} />}
+        {camera && <Slot name="map.layers" camera={camera} center={camera.center} />}
         <PositionLayer position={location.position} />
       </MapView>
 
@@ -82,7 +86,7 @@ function MapContent({ params }) {
             style={styles.position}
           />
           <MapControls style={{ bottom: CONTROLS_BOTTOM }}>
-            <Slot name="map.controls" center={camera.center} />
+            <Slot name="map.controls" camera={camera} center={camera.center} />
           </MapControls>
         </View>
       )}

@@ -43,16 +43,14 @@ export default {
   async start(context) {
     // Outside the Hosting directory, so that it cannot be deployed or bundled.
     const practiceDirectory = `build/practice/${context.mode}`;
-    writePack(
-      await buildPack({ region: PRACTICE_REGION, source: createPracticeSource() }),
-      practiceDirectory,
-    );
-    if (context.mode === 'dev' && process.env.FELLMARK_BUILD_REGIONS === 'yes') {
-      buildMissingPacks();
-    }
-    return listen(
+    await listen(
       http.createServer(createRequestHandler([PACK_DIRECTORY, practiceDirectory])),
       context,
     );
+    const pack = await buildPack({ region: PRACTICE_REGION, source: createPracticeSource() });
+    writePack(pack, practiceDirectory);
+    if (context.mode === 'dev' && process.env.FELLMARK_BUILD_REGIONS === 'yes') {
+      buildMissingPacks();
+    }
   },
 };

@@ -7,7 +7,7 @@ import { getAllHills, HILL_LISTS } from '../../hills/services/hillTable';
 export const SCOPE_OPTIONS = [
   { value: 'active', label: 'Your lists' },
   { value: 'all', label: 'Every hill' },
-  ...HILL_LISTS.map(({ id, name }) => ({ value: id, label: name })),
+  ...HILL_LISTS.map(({ id, name, group }) => ({ value: id, label: name, group })),
 ];
 
 /** The hills on the map. `scope` is one of SCOPE_OPTIONS, and `status` is all, remaining or bagged. */

@@ -8,10 +8,11 @@ const SAVE_DELAY_MS = 2000;
 
 /** Where the map opens. It also remembers `camera`, to open there next time. */
 export default function useMapTarget({ params = {}, camera }) {
-  const { database, reportError } = useRuntime();
+  const { database, services, reportError } = useRuntime();
   const activeListIds = useActiveListIds();
   const [target] = useState(() =>
     resolveMapTarget(params, {
+      regions: services.regions,
       lastCamera: getPreference(database, lastCameraPreference),
       activeListIds,
     }),

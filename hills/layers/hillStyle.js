@@ -33,7 +33,6 @@ function createLabelLayout(heightUnit) {
     'text-size': interpolateByZoom({ [MIN_LABEL_ZOOM]: 10.5, 14: 13.5 }),
     'text-max-width': 9,
     'text-line-height': 1.15,
-    'text-anchor': 'top',
   };
 }
 
@@ -50,7 +49,11 @@ export const createHillStyleLayers = (heightUnit) => [
   {
     type: 'symbol',
     filter: HAS_SYMBOL,
-    layout: { ...ICON_LAYOUT, 'icon-size': interpolateByZoom({ 4: 0.3, 8: 0.55, 13: 0.95 }) },
+    layout: {
+      ...ICON_LAYOUT, // Far out, symbols are small enough to lie over the names of cities.
+      'icon-ignore-placement': ['step', ['zoom'], true, 6, false],
+      'icon-size': interpolateByZoom({ 4: 0.3, 8: 0.55, 13: 0.95 }),
+    },
   },
   {
     type: 'symbol',
@@ -58,7 +61,8 @@ export const createHillStyleLayers = (heightUnit) => [
     filter: HAS_SYMBOL,
     layout: {
       ...createLabelLayout(heightUnit),
-      'text-offset': [0, 0.8],
+      'text-variable-anchor': ['top', 'bottom'],
+      'text-radial-offset': 1,
       'text-padding': interpolateByZoom({ [MIN_LABEL_ZOOM]: 14, 12: 2 }),
       'symbol-sort-key': ['get', 'rank'],
     },
@@ -82,6 +86,7 @@ export const createSelectionStyleLayers = (heightUnit) => [
       ...ICON_LAYOUT,
       ...createLabelLayout(heightUnit),
       'text-size': 13.5,
+      'text-anchor': 'top',
       'text-offset': [0, 1.6],
       'text-padding': 6,
     },

@@ -5,7 +5,7 @@ import { colors, floatingShadow, radii, spacing } from '../../common/theme';
 import { mapColors } from '../services/style/palette';
 import MapView from './MapView';
 
-/** A map card that takes no gestures, so the screen around it can scroll. */
+/** A map card that takes no gestures, so the screen around it can scroll. `isWaiting` leaves it blank. */
 export default function MapPreview({
   label = 'Map',
   height = 200,
@@ -14,19 +14,20 @@ export default function MapPreview({
   style,
   ...mapProps
 }) {
-  const Container = onPress ? Touchable : View;
-  const containerProps = onPress ? { onPress } : { accessible: true, role: 'img' };
+  const imageProps = onPress ? null : { accessible: true, role: 'img', 'aria-label': label };
   return (
-    <Container aria-label={label} style={[styles.card, { height }, style]} {...containerProps}>
+    <View style={[styles.card, { height }, style]} {...imageProps}>
       <View aria-hidden style={styles.map}>
         {!isWaiting && <MapView isInteractive={false} {...mapProps} />}
       </View>
       {onPress && (
-        <View style={styles.expand}>
-          <Icon name="expand" size={18} color="overlayText" />
-        </View>
+        <Touchable aria-label={label} onPress={onPress} style={StyleSheet.absoluteFill}>
+          <View style={styles.expand}>
+            <Icon name="expand" size={18} color="overlayText" />
+          </View>
+        </Touchable>
       )}
-    </Container>
+    </View>
   );
 }
 

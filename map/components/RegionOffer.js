@@ -15,15 +15,16 @@ function OfferCard({ point, style }) {
   const region = findRegionToOffer(regions, point);
   const canDownload =
     region && !region.isUnpublished && (isOnline || region.availablePack?.isBundled);
+  const { title, message } = describeOffer(region, { canDownload });
   return (
     <Column gap={spacing.sm} style={[styles.card, style]}>
       <Row>
         <Column fill gap={0}>
           <AppText variant="label" color="overlayText">
-            No detailed map here
+            {title}
           </AppText>
           <AppText variant="caption" color="overlayMuted">
-            {describeOffer(region, { canDownload })}
+            {message}
           </AppText>
         </Column>
         {canDownload && <RegionActionButton isOverMap region={region} />}

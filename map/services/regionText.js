@@ -33,13 +33,17 @@ export function describeStorage(packs) {
 }
 
 export function describeOffer(region, { canDownload }) {
+  const title = 'No detailed map here';
   if (!region) {
-    return 'Fellmark’s detailed maps cover the main hill areas.';
+    return { title, message: 'Fellmark’s detailed maps cover the main hill areas.' };
   }
-  if (canDownload) {
-    return region.errorMessage ?? joinDetails(region.name, describeStatus(region));
+  if (region.isUnpublished) {
+    return { title, message: `The ${region.name} map has not been published yet.` };
   }
-  return region.isUnpublished
-    ? `The ${region.name} map has not been published yet.`
-    : `Download the ${region.name} map when you have a signal.`;
+  if (!canDownload) {
+    return { title, message: `Download the ${region.name} map when you have a signal.` };
+  }
+  return region.status === 'none'
+    ? { title, message: joinDetails(region.name, describeStatus(region)) }
+    : { title: region.name, message: region.errorMessage ?? describeStatus(region) };
 }

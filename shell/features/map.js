@@ -4,7 +4,7 @@ export default {
   createServices: ({ drivers, config, reportError }) =>
     createMapServices({
       drivers,
-      regionsUrl: config.regionsUrl ?? (config.webUrl && `${config.webUrl}/regions`),
+      regionsUrl: config.regionsUrl || (config.webUrl && `${config.webUrl}/regions`),
       onError: reportError,
     }),
 

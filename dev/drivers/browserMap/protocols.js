@@ -9,7 +9,11 @@ const archiveProtocol = new Protocol();
 export const getFileUrl = (path) => `${FILE_URL_PREFIX}${path}`;
 const toPath = (url) => url.slice(FILE_URL_PREFIX.length);
 
-addProtocol('pmtiles', archiveProtocol.tile);
+addProtocol('pmtiles', async (request, abortController) => {
+  const { data } = await archiveProtocol.tilev4(request, abortController);
+  // maplibre-gl would wait for ever on a raster tile with no data.
+  return { data: data ?? new ArrayBuffer(0) };
+});
 addProtocol('opfs', async ({ url, type }) => {
   const bytes = await browserFiles.readBytes(toPath(url));
   if (!bytes) {

@@ -1,6 +1,10 @@
+import { groupBy } from '../../../common/arrays';
+import AppText from '../../../common/components/AppText';
 import ChipGroup from '../../../common/components/ChipGroup';
+import Column from '../../../common/components/Column';
 import SegmentedControl from '../../../common/components/SegmentedControl';
 import Sheet from '../../../common/components/Sheet';
+import useActiveListIds from '../../../hills/hooks/useActiveListIds';
 import { SCOPE_OPTIONS } from '../../hooks/useHillFilter';
 
 const STATUS_OPTIONS = [
@@ -10,6 +14,11 @@ const STATUS_OPTIONS = [
 ];
 
 export default function HillFilterSheet({ filter, onClose }) {
+  const activeListIds = useActiveListIds();
+  const optionsByHeading = groupBy(SCOPE_OPTIONS, ({ value, group }) =>
+    !group || activeListIds.includes(value) ? 'Lists' : group,
+  );
+
   function selectScope(scope) {
     filter.setScope(scope);
     onClose();
@@ -22,7 +31,19 @@ export default function HillFilterSheet({ filter, onClose }) {
         value={filter.status}
         onChange={filter.setStatus}
       />
-      <ChipGroup label="List" options={SCOPE_OPTIONS} value={filter.scope} onChange={selectScope} />
+      {[...optionsByHeading].map(([heading, options]) => (
+        <Column key={heading} gap={0}>
+          <AppText variant="label" color="muted">
+            {heading}
+          </AppText>
+          <ChipGroup
+            label={heading}
+            options={options}
+            value={filter.scope}
+            onChange={selectScope}
+          />
+        </Column>
+      ))}
     </Sheet>
   );
 }

@@ -6,13 +6,12 @@ import Slot from '../../../common/components/Slot';
 import { spacing } from '../../../common/theme';
 import OfflineBadge from '../../../map/components/OfflineBadge';
 import RegionOffer from '../../../map/components/RegionOffer';
-import { OVERVIEW_RELIEF_END_ZOOM } from '../../../map/services/style/zooms';
+import { PLACEHOLDER_MIN_ZOOM } from '../../../map/services/style/zooms';
 import { SCOPE_OPTIONS } from '../../hooks/useHillFilter';
 import HillFilterSheet from './HillFilterSheet';
 import MapSearchBar from './MapSearchBar';
 
 export const TOP_BAR_HEIGHT = 112;
-const COVERAGE_MIN_ZOOM = OVERVIEW_RELIEF_END_ZOOM - 0.5;
 
 /** Search, the row of chips, and whether the middle of the map is downloaded. */
 export default function MapTopBar({ camera, filter, onSearch }) {
@@ -40,14 +39,17 @@ export default function MapTopBar({ camera, filter, onSearch }) {
           isSelected={filter.status !== 'all'}
           onPress={() => filter.setStatus(filter.status === 'all' ? 'remaining' : 'all')}
         />
-        <Slot name="map.chips" />
+        <Slot name="map.chips" camera={camera} />
       </ScrollView>
-      {camera?.zoom >= COVERAGE_MIN_ZOOM && (
-        <>
-          <OfflineBadge point={camera.center} style={styles.inset} />
-          <RegionOffer point={camera.center} style={styles.inset} />
-        </>
-      )}
+      <View style={[styles.inset, styles.notices]}>
+        {camera?.zoom >= PLACEHOLDER_MIN_ZOOM && (
+          <>
+            <OfflineBadge point={camera.center} />
+            <RegionOffer point={camera.center} />
+          </>
+        )}
+        <Slot name="map.legends" camera={camera} />
+      </View>
       {isFilterOpen && <HillFilterSheet filter={filter} onClose={() => setIsFilterOpen(false)} />}
     </View>
   );
@@ -56,6 +58,7 @@ export default function MapTopBar({ camera, filter, onSearch }) {
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   inset: { marginHorizontal: spacing.gap },
+  notices: { gap: spacing.sm, pointerEvents: 'box-none' },
   chips: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gap,

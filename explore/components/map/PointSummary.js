@@ -25,7 +25,8 @@ export default function PointSummary({ point, place, direction, onClose }) {
       title={place?.name ?? reference}
       lines={[
         place && joinDetails(PLACE_KIND_LABELS[place.kind], reference),
-        joinDetails(formatCoordinates(point), direction),
+        formatCoordinates(point),
+        direction,
       ]}
       otherActions={<Slot name="map.pointActions" point={point} />}
       onClose={onClose}

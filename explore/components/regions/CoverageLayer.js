@@ -7,7 +7,7 @@ import { createFeature } from '../../../map/services/geoJson';
 const LAYERS = [
   {
     type: 'fill',
-    paint: { 'fill-color': colors.primary, 'fill-opacity': 0.18, 'fill-antialias': false },
+    paint: { 'fill-color': colors.primary, 'fill-opacity': 0.14, 'fill-antialias': false },
   },
 ];
 

@@ -5,7 +5,7 @@ import Icon from '../../../common/components/Icon';
 import ListRow from '../../../common/components/ListRow';
 import Notice from '../../../common/components/Notice';
 import Row from '../../../common/components/Row';
-import { formatCount, joinDetails } from '../../../common/format/text';
+import { formatCount } from '../../../common/format/text';
 import { spacing } from '../../../common/theme';
 import RegionActionButton from '../../../map/components/RegionActionButton';
 import RegionProgress from '../../../map/components/RegionProgress';
@@ -25,10 +25,9 @@ export default function RegionRow({ region, coveredLists }) {
       <Row gap={0}>
         <ListRow
           title={region.name}
-          subtitle={joinDetails(
-            describeStatus(region),
-            !isUnfinished(region) && describeHills(coveredLists),
-          )}
+          subtitle={[describeHills(coveredLists), describeStatus(region)]
+            .filter(Boolean)
+            .join('\n')}
           leading={
             region.installedPack && <Icon name="checkmark-circle" size={22} color="success" />
           }

@@ -1,7 +1,7 @@
 import { SHADING_FILE_NAME, VECTOR_FILE_NAME } from '../packManifest';
 import { GROUND_LAYERS } from './groundLayers';
 import { LABEL_LAYERS } from './labelLayers';
-import { createOverviewLabelLayers, OVERVIEW_LAYERS, SEA_LAYERS } from './overviewLayers';
+import { createOverviewLabelLayers, OVERVIEW_LAYERS } from './overviewLayers';
 import { mapColors } from './palette';
 import { WAY_LAYERS } from './wayLayers';
 
@@ -46,7 +46,6 @@ export function createStyle({ overviewUrl, packs }) {
       { id: 'background', type: 'background', paint: { 'background-color': mapColors.water } },
       ...bindLayers(OVERVIEW_LAYERS, [overview]),
       ...bindLayers(GROUND_LAYERS, packs),
-      ...bindLayers(SEA_LAYERS, [overview]),
       areasAnchor,
       ...bindLayers(WAY_LAYERS, packs),
       linesAnchor,

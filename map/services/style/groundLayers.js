@@ -1,5 +1,5 @@
 import { BAND_COLOR, interpolateByZoom, isKind, matchKind, matchKindColor } from './expressions';
-import { mapColors } from './palette';
+import { mapColors, SHORE_HEIGHT_M } from './palette';
 
 const GROUND_KINDS = [
   'wood',
@@ -12,6 +12,10 @@ const GROUND_KINDS = [
   'sand',
   'settlement',
 ];
+const SHORE_PAINT = {
+  'line-color': mapColors.stream,
+  'line-width': interpolateByZoom({ 8: 0.3, 14: 0.9 }),
+};
 const chooseByIndexContour = (indexValue, otherValue) => [
   'case',
   ['get', 'isIndex'],
@@ -25,7 +29,15 @@ export const GROUND_LAYERS = [
     id: 'bands',
     type: 'fill',
     'source-layer': 'bands',
-    paint: { 'fill-color': BAND_COLOR, 'fill-antialias': false },
+    paint: {
+      'fill-color': [
+        'case',
+        ['<', ['get', 'threshold'], SHORE_HEIGHT_M],
+        mapColors.water,
+        BAND_COLOR,
+      ],
+      'fill-antialias': false,
+    },
   },
   {
     id: 'ground',
@@ -75,6 +87,12 @@ export const GROUND_LAYERS = [
     },
   },
   {
+    id: 'coast',
+    type: 'line',
+    'source-layer': 'coast',
+    paint: SHORE_PAINT,
+  },
+  {
     id: 'waterways',
     type: 'line',
     'source-layer': 'waterways',
@@ -99,7 +117,7 @@ export const GROUND_LAYERS = [
     id: 'shores',
     type: 'line',
     'source-layer': 'water',
-    paint: { 'line-color': mapColors.stream, 'line-width': interpolateByZoom({ 8: 0.3, 14: 0.9 }) },
+    paint: SHORE_PAINT,
   },
   {
     id: 'buildings',

@@ -65,6 +65,7 @@ export const KEY_SECTIONS = [
       ['Forestry', drawArea('forestry') + drawPattern('forestry')],
       ['Stream', drawLine(mapColors.stream, 1.6)],
       ['Wall or fence', drawLine(mapColors.wall, 0.9)],
+      ['Not downloaded', drawPattern('unmapped', [0, 16])],
     ],
   },
   {

@@ -2,7 +2,7 @@ import { toBoxRing } from '../boxes';
 import { BAND_COLOR, interpolateByZoom } from './expressions';
 import { createLabelLayer, SETTLEMENT_LAYERS } from './labelLayers';
 import { mapColors } from './palette';
-import { OVERVIEW_RELIEF_END_ZOOM, PACK_MIN_ZOOM } from './zooms';
+import { OVERVIEW_RELIEF_END_ZOOM, PACK_MIN_ZOOM, PLACEHOLDER_MIN_ZOOM } from './zooms';
 
 const RELIEF_OPACITY = interpolateByZoom({
   [OVERVIEW_RELIEF_END_ZOOM - 1]: 1,
@@ -37,6 +37,13 @@ export const OVERVIEW_LAYERS = [
       'raster-fade-duration': 0,
     },
   },
+  {
+    id: 'placeholder',
+    type: 'fill',
+    'source-layer': 'land',
+    minzoom: PLACEHOLDER_MIN_ZOOM,
+    paint: { 'fill-pattern': 'pattern-unmapped', 'fill-antialias': false },
+  },
   createFillLayer('water', mapColors.water),
   {
     id: 'borders',
@@ -44,6 +51,15 @@ export const OVERVIEW_LAYERS = [
     'source-layer': 'borders',
     maxzoom: 11,
     paint: { 'line-color': mapColors.border, 'line-width': 0.8, 'line-dasharray': [5, 2, 1, 2] },
+  },
+  createFillLayer('sea', mapColors.water),
+  createFillLayer('abroad', mapColors.abroad),
+  {
+    id: 'coast',
+    type: 'line',
+    'source-layer': 'coast',
+    layout: { 'line-join': 'round' },
+    paint: { 'line-color': mapColors.shore, 'line-width': interpolateByZoom({ 4: 0.5, 12: 1.1 }) },
   },
 ];
 
@@ -71,16 +87,3 @@ export function createOverviewLabelLayers(coverage) {
     filter: ['all', layer.filter ?? true, isUnmapped],
   }));
 }
-
-/** Drawn over the packs' ground, and under their roads and bridges. */
-export const SEA_LAYERS = [
-  createFillLayer('sea', mapColors.water),
-  createFillLayer('abroad', mapColors.abroad),
-  {
-    id: 'coast',
-    type: 'line',
-    'source-layer': 'coast',
-    layout: { 'line-join': 'round' },
-    paint: { 'line-color': mapColors.shore, 'line-width': interpolateByZoom({ 4: 0.5, 12: 1.1 }) },
-  },
-];

@@ -71,6 +71,7 @@ export const SYMBOLS = {
   shelter: createBadge(PICTOGRAMS.shelter, mapColors.track),
   pub: createBadge(PICTOGRAMS.pub, mapColors.contourText),
 
+  'pattern-unmapped': createSymbol(drawLine('M-1 9l10-10M7 17L17 7', '#D5DDC2', 1)),
   'pattern-bog': createSymbol(drawTuft(3, 11) + drawTuft(19, 27), 32),
   'pattern-forestry': createSymbol(drawConifer(8, 12) + drawConifer(24, 28), 32),
   'pattern-heath': createSymbol(
