@@ -75,13 +75,13 @@ export function assessTerrain(terrain, from, to) {
     middle,
     getBearingDeg(from, to),
   );
+  const isAmongCrags = isOnUnsafeSlope && getCellObstacle(cell) === OBSTACLES.cliff;
+  const isNarrowRidge = flankGradient > NARROW_RIDGE_GRADIENT;
+  const isArete = flankGradient > ARETE_GRADIENT || (isNarrowRidge && isAmongCrags);
   return {
-    isSteep:
-      isOnUnsafeSlope ||
-      climbGradient > STEEP_CLIMB_GRADIENT ||
-      flankGradient > NARROW_RIDGE_GRADIENT,
+    isAmongCrags,
+    isSteep: isOnUnsafeSlope || isNarrowRidge || climbGradient > STEEP_CLIMB_GRADIENT,
     isOnCrest: flankGradient > CREST_GRADIENT,
-    isAmongCrags: isOnUnsafeSlope && getCellObstacle(cell) === OBSTACLES.cliff,
-    isScramble: climbGradient > SCRAMBLE_CLIMB_GRADIENT || flankGradient > ARETE_GRADIENT,
+    isScramble: isArete || climbGradient > SCRAMBLE_CLIMB_GRADIENT,
   };
 }
