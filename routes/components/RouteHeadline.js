@@ -14,7 +14,7 @@ export default function RouteHeadline({ route, ...textProps }) {
     <AppText color="muted" {...textProps}>
       {joinDetails(
         dayCount > 1 ? `${dayCount} days` : ROUTE_TYPE_LABELS[route.type],
-        summits.length > 0 && `${formatCount(summits.length, 'summit')}, ${newCount} new`,
+        summits.length > 0 && `${formatCount(summits.length, 'summit')}, ${newCount}\u00a0new`,
         paceFactor && `${formatDuration(route.estMinutes * paceFactor * 60)} at your pace`,
       )}
     </AppText>

@@ -17,13 +17,12 @@ function ScreenLink({ Component = Button, screenName, params, ...buttonProps }) 
 
 const ActionLink = (props) => <ScreenLink grow variant="secondary" {...props} />;
 
-export function HillRouteLinks({ hill }) {
-  const params = { hillId: hill.id };
+function PlanningLinks({ plannerLabel, params }) {
   return (
     <>
       <ActionLink
         icon="trail-sign-outline"
-        label="Plan route here"
+        label={plannerLabel}
         screenName="Planner"
         params={params}
       />
@@ -37,24 +36,12 @@ export function HillRouteLinks({ hill }) {
   );
 }
 
+export function HillRouteLinks({ hill }) {
+  return <PlanningLinks plannerLabel="Plan route here" params={{ hillId: hill.id }} />;
+}
+
 export function PointRouteLinks({ point: { lat, lon } }) {
-  const params = { point: { lat, lon } };
-  return (
-    <>
-      <ActionLink
-        icon="trail-sign-outline"
-        label="Start a route"
-        screenName="Planner"
-        params={params}
-      />
-      <ActionLink
-        icon="analytics-outline"
-        label="Find walks"
-        screenName="WalkFinder"
-        params={params}
-      />
-    </>
-  );
+  return <PlanningLinks plannerLabel="Start a route" params={{ point: { lat, lon } }} />;
 }
 
 export function PlanRestLink({ list }) {

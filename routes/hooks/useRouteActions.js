@@ -42,7 +42,8 @@ export default function useRouteActions({ route }) {
     async action() {
       const isConfirmed = await confirm({
         title: 'Delete this route?',
-        message: 'Walks that you recorded along it stay in your logbook.',
+        message:
+          'Walks that you recorded along it stay in your logbook. If you published it, it is withdrawn.',
         confirmLabel: 'Delete',
         isDestructive: true,
       });

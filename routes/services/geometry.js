@@ -12,11 +12,7 @@ export const getPaddedBox = (points, paddingM) =>
 
 /** The points that keep the line within `toleranceM` of its course. */
 export function simplifyLine(points, toleranceM) {
-  const ruler = getRuler(points[0].lat);
-  const [metresPerLon, metresPerLat] = [
-    ruler.distance([0, 0], [1, 0]),
-    ruler.distance([0, 0], [0, 1]),
-  ];
+  const { kx: metresPerLon, ky: metresPerLat } = getRuler(points[0].lat);
   const projected = points.map((point) => ({
     x: point.lon * metresPerLon,
     y: point.lat * metresPerLat,

@@ -35,7 +35,7 @@ export const STEP_FLAGS = {
 
 /** @typedef {{ fromIdx: number, toIdx: number, ground: string, flags: number }} GroundSegment */
 
-const encodedSchema = v.pipe(v.string(), v.maxLength(MAX_ENCODED_LENGTH));
+const encodedSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_ENCODED_LENGTH));
 export const indexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 export const routeLineSchema = v.object({

@@ -57,6 +57,7 @@ export default function PlannerSheet({
     <BottomSheet
       {...sheetAppearance}
       ref={sheetRef}
+      backgroundStyle={styles.background}
       snapPoints={[collapsedHeight, '80%']}
       animateOnMount={false}
       enableDynamicSizing={false}
@@ -84,13 +85,7 @@ export default function PlannerSheet({
             style={styles.toggle}
             onPress={() => sheetRef.current.snapToIndex(isExpanded ? 0 : 1)}
           />
-          <Button
-            label="Save"
-            icon="checkmark"
-            disabled={!route}
-            isBusy={isRouting}
-            onPress={onSave}
-          />
+          <Button label="Save" disabled={!route} isBusy={isRouting} onPress={onSave} />
         </Row>
       </Column>
       <Column style={styles.inset}>
@@ -108,6 +103,8 @@ export default function PlannerSheet({
 }
 
 const styles = StyleSheet.create({
+  // A percentage height can leave a fraction of a pixel uncovered.
+  background: { bottom: -1 },
   inset: { paddingHorizontal: spacing.page, paddingBottom: spacing.gap },
   details: { gap: spacing.gap },
   toggle: { borderRadius: radii.button, backgroundColor: colors.raised },

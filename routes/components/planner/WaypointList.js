@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import AppText from '../../../common/components/AppText';
@@ -13,6 +13,10 @@ import { colors, spacing, TOUCH_TARGET_SIZE } from '../../../common/theme';
 import { getCumulativeFigures } from '../../services/timing';
 import { getWaypointColor, getWaypointTitle } from './waypointLabels';
 
+const DRAG_DELAY_MS = 200;
+// Until a row is lifted, the list must scroll before the drag gesture claims the touch.
+const IDLE_ACTIVATION_DISTANCE = 20;
+
 const getWaypointKey = (waypoint) => String(waypoint.id);
 
 const EMPTY_MESSAGE = (
@@ -25,6 +29,12 @@ export default function WaypointList({ planner, onSelect }) {
   const { draft, route, points, dispatch } = planner;
   const { formatDistance } = useFormatters();
   const { distancesM, minutes } = useMemo(() => getCumulativeFigures(points), [points]);
+  const [isDragging, setIsDragging] = useState(false);
+
+  function endDrag({ from, to }) {
+    setIsDragging(false);
+    dispatch({ type: 'reorderWaypoint', fromIndex: from, toIndex: to });
+  }
 
   function describeArrival(index) {
     const pointIndex = route?.waypoints[index]?.pointIndex;
@@ -38,6 +48,7 @@ export default function WaypointList({ planner, onSelect }) {
 
   function renderWaypoint({ item: waypoint, drag, isActive }) {
     const index = draft.waypoints.indexOf(waypoint);
+    const dragProps = { onLongPress: drag, delayLongPress: DRAG_DELAY_MS };
     const badgeStyle = [styles.badge, { backgroundColor: getWaypointColor(index, route) }];
     return (
       <Row gap={0} style={[styles.row, isActive && styles.draggedRow]}>
@@ -51,6 +62,7 @@ export default function WaypointList({ planner, onSelect }) {
             </AppText>
           }
           trailing={false}
+          {...dragProps}
           onPress={() => onSelect(waypoint.id)}
         />
         <IconButton
@@ -64,7 +76,7 @@ export default function WaypointList({ planner, onSelect }) {
           tabIndex={-1}
           testID={`waypoint-handle-${index + 1}`}
           style={styles.handle}
-          onPressIn={drag}
+          {...dragProps}
         >
           <Icon name="reorder-three" size={26} color="muted" />
         </Pressable>
@@ -80,9 +92,9 @@ export default function WaypointList({ planner, onSelect }) {
       renderItem={renderWaypoint}
       containerStyle={styles.fill}
       ListEmptyComponent={EMPTY_MESSAGE}
-      onDragEnd={({ from, to }) =>
-        dispatch({ type: 'reorderWaypoint', fromIndex: from, toIndex: to })
-      }
+      activationDistance={isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
+      onDragBegin={() => setIsDragging(true)}
+      onDragEnd={endDrag}
     />
   );
 }

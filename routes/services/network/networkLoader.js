@@ -4,12 +4,13 @@ import { GRAPH_FILE_NAME, openGraph } from './graph';
 import { mergeGraphs } from './mergeGraphs';
 import { openTerrain, TERRAIN_FILE_NAME } from './terrain';
 
-const MAX_CACHED_NETWORK_COUNT = 2;
+// A route over a border uses each of two packs alone, and both together.
+const MAX_CACHED_NETWORK_COUNT = 3;
 
 /** @typedef {{ graph: import('./graph').Graph, terrain: object }} Network */
 
 /** One network from the routing files, by name, of each of one or more packs. */
-export async function openNetwork(packFiles) {
+async function openNetwork(packFiles) {
   return {
     graph: await mergeGraphs(packFiles.map((files) => openGraph(files[GRAPH_FILE_NAME]))),
     terrain: openTerrain(packFiles.map((files) => files[TERRAIN_FILE_NAME])),

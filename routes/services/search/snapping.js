@@ -1,7 +1,13 @@
 import { getDistanceM } from '../../../common/geo/distance';
 import { findNearestHills } from '../../../hills/services/hillTable';
 import { getPaddedBox, projectOntoLine } from '../geometry';
-import { findEdgesInBox, getEdgePoints, getNodePoint, getSummitNode } from '../network/graph';
+import {
+  COORDINATE_SCALE,
+  findEdgesInBox,
+  getEdgePoints,
+  getNodePoint,
+  getSummitNode,
+} from '../network/graph';
 import { STEP_FLAGS } from '../routeLine';
 import { findWalkableNeighbours, isWalkable } from './openHillCost';
 
@@ -43,10 +49,21 @@ export function getCarPark(graph, carParkIndex) {
   return { ...getNodePoint(graph, node), node, name: graph.carParkNames[carParkIndex] };
 }
 
-export const findCarParks = (graph, point, maxDistanceM) =>
-  graph.carParkNames
-    .map((name, index) => getCarPark(graph, index))
-    .filter((carPark) => getDistanceM(carPark, point) <= maxDistanceM);
+/** Nearest first. */
+export function findCarParks(graph, point, maxDistanceM) {
+  const [, south, , north] = getPaddedBox([point], maxDistanceM);
+  const carParks = [];
+  graph.carParkNodes.forEach((node, index) => {
+    const lat = graph.nodeLats[node] / COORDINATE_SCALE;
+    if (lat >= south && lat <= north) {
+      const carPark = getCarPark(graph, index);
+      carParks.push({ ...carPark, distanceM: getDistanceM(carPark, point) });
+    }
+  });
+  return carParks
+    .filter(({ distanceM }) => distanceM <= maxDistanceM)
+    .sort((a, b) => a.distanceM - b.distanceM);
+}
 
 function findGroundPosition({ graph, terrain }, point, toleranceM) {
   return (
