@@ -18,14 +18,23 @@ import PositionLayer from '../map/layers/PositionLayer';
 import { formatPosition } from './services/positionText';
 
 const PIN_SIZE = 44;
+const MIN_AIMING_ZOOM = 11;
+const ZOOM_STEP = 2.5;
 
 export default function PointPickerScreen() {
   const { params, respond } = useScreenResponse();
   const requestSearch = useScreenRequest({ screenName: 'MapSearch' });
   const { position } = useWatchedPosition({ isEnabled: useIsFocused() });
   const mapRef = useRef(null);
-  const [point, setPoint] = useState(null);
+  const [camera, setCamera] = useState(null);
+  const point = camera?.center;
   const movePin = (target) => target && mapRef.current.centerOn(target);
+
+  // From far out a tap is only a rough aim, so each one closes in by a step.
+  function zoomTowards(target) {
+    const zoom = camera.zoom < MIN_AIMING_ZOOM ? camera.zoom + ZOOM_STEP : camera.zoom;
+    mapRef.current.centerOn(target, { zoom });
+  }
 
   const footer = (
     <>
@@ -50,12 +59,7 @@ export default function PointPickerScreen() {
           onPress={async () => movePin((await requestSearch())?.point)}
         />
       </ScreenHeader>
-      <MapView
-        ref={mapRef}
-        center={params.point}
-        onPress={movePin}
-        onCameraChange={({ center }) => setPoint(center)}
-      >
+      <MapView ref={mapRef} center={params.point} onPress={zoomTowards} onCameraChange={setCamera}>
         <HillsLayer />
         <PositionLayer position={position} />
       </MapView>

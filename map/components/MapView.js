@@ -12,7 +12,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '../services/style/zooms';
 import MapContext from './MapContext';
 import MapFooter from './MapFooter';
 
-const CAMERA_LIMITS = { minZoom: MIN_ZOOM, maxZoom: MAX_ZOOM, maxBounds: [-24, 41, 16, 67] };
+const CAMERA_LIMITS = { minZoom: MIN_ZOOM, maxZoom: MAX_ZOOM, maxBounds: [-30, 41, 24, 69] };
 
 /**
  * The map. Its children are layers, and its `ref` has `fitBox(box)` and `centerOn(point, { zoom })`.

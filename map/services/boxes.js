@@ -1,7 +1,7 @@
 // A box is `[west, south, east, north]` in degrees.
 
-export function isPointInBox({ lat, lon }, [west, south, east, north]) {
-  return lon >= west && lon <= east && lat >= south && lat <= north;
+export function isPointInBox({ lat, lon }, box) {
+  return lon >= box[0] && lon <= box[2] && lat >= box[1] && lat <= box[3];
 }
 
 export const isPointInAnyBox = (point, boxes) => boxes.some((box) => isPointInBox(point, box));

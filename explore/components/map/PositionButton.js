@@ -50,6 +50,7 @@ export default function PositionButton({
       } else {
         showToast({
           message: 'Location is off for Fellmark.',
+          isError: true,
           action: { label: 'Settings', onPress: location.openSettings },
         });
       }

@@ -1,4 +1,4 @@
-export const MIN_ZOOM = 3.5;
+export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 17;
 
 /** Packs take over from the overview here. */
