@@ -26,11 +26,7 @@ export default function RouteLinkScreen({ navigation }) {
         autoCapitalize="none"
         autoCorrect={false}
         value={text}
-        error={
-          hasSubmitted && !routeId
-            ? 'That is not a link to a Fellmark route. Paste all of it.'
-            : null
-        }
+        error={hasSubmitted && !routeId ? 'Paste the whole link to a Fellmark route.' : null}
         onChangeText={setText}
         onSubmitEditing={openRoute}
       />

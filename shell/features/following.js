@@ -6,7 +6,6 @@ import { cachedSharedRoutes, routePublications } from '../../routes/sharing/serv
 import { addRouteWithdrawalHook, sharedRouteJobs } from '../../routes/sharing/services/publishing';
 import { createSharedRoutes } from '../../routes/sharing/services/sharedRoutes';
 import SharedRouteScreen from '../../routes/sharing/SharedRouteScreen';
-import BackTrackButton from '../../walks/following/components/BackTrackButton';
 import GuidanceBanner from '../../walks/following/components/GuidanceBanner';
 import GuidanceFigures from '../../walks/following/components/GuidanceFigures';
 import GuidanceLayer from '../../walks/following/components/GuidanceLayer';
@@ -78,7 +77,6 @@ export default {
     { name: 'record.banner', order: 10, component: GuidanceBanner },
     { name: 'record.layers', order: 10, component: GuidanceLayer },
     { name: 'record.stats', order: 10, component: GuidanceFigures },
-    { name: 'record.controls', order: 50, component: BackTrackButton },
     { name: 'record.options', order: 1, component: GuidanceOptionRows },
     { name: 'routeDetail.actions', order: 10, component: RouteActionButtons },
     { name: 'sharedRoute.actions', order: 10, component: RouteActionButtons },

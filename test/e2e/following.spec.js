@@ -103,7 +103,8 @@ test('a walker who strays is warned, and back-track leads to the start', async (
     '193 m west',
   );
 
-  await pressButton(page, 'Back-track');
+  await pressButton(page, 'Walk options');
+  await page.getByRole('button', { name: /^Back-track/ }).click();
   await expect(getVisibleText(page, 'Turn round, to the west')).toBeVisible();
   await callTestApi(page, 'emitFixes', [...onRoute, ...astray].reverse());
   await expect(getVisibleText(page, 'Back at the start')).toBeVisible();

@@ -8,7 +8,7 @@ import { START_COLOR } from '../../routeColors';
 import { getRoutePoints } from '../../services/routeLine';
 import RouteOverview from './RouteOverview';
 
-const START_PIN = { id: 'start', text: 'S', label: 'Start', color: START_COLOR };
+const START_PIN = { id: 'start', text: 'S', color: START_COLOR };
 
 const describePoint = (point) =>
   formatGridReference(point) ?? `${point.lat.toFixed(4)}, ${point.lon.toFixed(4)}`;
@@ -20,14 +20,6 @@ export default function PublicationPreview({ route, authorName }) {
   const [start, finish] = [points[0], points.at(-1)].map(describePoint);
   return (
     <>
-      <RouteOverview
-        route={route}
-        authorName={authorName}
-        onOpenMap={() => navigation.push('RouteMap', { routeId: route.id })}
-      >
-        <RouteLineLayer points={points} />
-        <PinLayer id="public-start" pins={[{ ...points[0], ...START_PIN }]} />
-      </RouteOverview>
       <Notice
         tone="warning"
         icon="eye"
@@ -36,6 +28,14 @@ export default function PublicationPreview({ route, authorName }) {
         }
         message="Anyone will be able to see this exact line and your name. Check that it does not show where you live."
       />
+      <RouteOverview
+        route={route}
+        authorName={authorName}
+        onOpenMap={() => navigation.push('RouteMap', { routeId: route.id })}
+      >
+        <RouteLineLayer points={points} />
+        <PinLayer id="public-start" pins={[{ ...points[0], ...START_PIN }]} />
+      </RouteOverview>
       <AppText color="muted">
         It gets a link and a QR code, and is listed on the pages of its hills. Later edits do not
         change the published copy. Your walks and times stay private.

@@ -1,9 +1,7 @@
 import useFormatters from '../../../common/hooks/useFormatters';
 import RecordBanner from '../../recording/components/RecordBanner';
-import useBackTrackSwitch from '../hooks/useBackTrackSwitch';
 import { getTurnDeg } from '../services/backTrack';
 import { describeDirection } from '../services/spokenText';
-import BannerButton from './BannerButton';
 
 const TURNS = [
   { maxDeg: -135, icon: 'arrow-down', text: 'Turn round' },
@@ -37,13 +35,8 @@ function describePath({ isOffPath, isUnrecorded, offPathM }, formatDistance) {
 
 export default function BackTrackBanner({ guidance }) {
   const { formatDistance } = useFormatters();
-  const { setIsOn } = useBackTrackSwitch();
   if (guidance.hasArrived) {
-    return (
-      <RecordBanner tone="success" icon="checkmark" title="Back at the start">
-        <BannerButton label="Stop back-track" onPress={() => setIsOn(false)} />
-      </RecordBanner>
-    );
+    return <RecordBanner tone="success" icon="checkmark" title="Back at the start" />;
   }
   return <RecordBanner {...describeTurn(guidance)} {...describePath(guidance, formatDistance)} />;
 }

@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../../common/components/AppText';
+import Button from '../../../common/components/Button';
 import Column from '../../../common/components/Column';
 import ProgressBar from '../../../common/components/ProgressBar';
 import Row from '../../../common/components/Row';
 import { formatClockTime } from '../../../common/format/dates';
 import useFormatters from '../../../common/hooks/useFormatters';
 import LiveGap from '../../ghosts/components/LiveGap';
+import useSetBackTracking from '../hooks/useSetBackTracking';
 import useFollowing from '../hooks/useFollowing';
 
 function Figure({ value, caption, captionColor = 'muted', align }) {
@@ -44,23 +46,29 @@ function RouteRemainder({ progress: { alongM, end, schedule } }) {
   );
 }
 
-export default function GuidanceFigures() {
+function BackTrackRemainder({ remainingM }) {
   const { formatDistance } = useFormatters();
+  const setBackTracking = useSetBackTracking();
+  return (
+    <Row spread>
+      <Figure value={`${formatDistance(remainingM)} left`} caption="Back to the start" />
+      <Button variant="link" label="Stop back-track" onPress={() => setBackTracking(false)} />
+    </Row>
+  );
+}
+
+export default function GuidanceFigures() {
   const { progress, race, ghost, backTrack } = useFollowing();
   if (backTrack) {
-    return (
-      <Figure
-        value={`${formatDistance(backTrack.remainingM)} back to the start`}
-        caption="Along the way you came"
-      />
-    );
+    return <BackTrackRemainder remainingM={backTrack.remainingM} />;
   }
   if (!progress) {
     return null;
   }
+  const isHeadingForFinish = progress.status !== 'finished' && progress.status !== 'wrongWay';
   return (
     <>
-      {progress.status !== 'finished' && <RouteRemainder progress={progress} />}
+      {isHeadingForFinish && <RouteRemainder progress={progress} />}
       {ghost && <LiveGap ghost={ghost} race={race} />}
     </>
   );

@@ -4,8 +4,9 @@ import SwitchRow from '../../../common/components/SwitchRow';
 import useAsyncAction from '../../../common/hooks/useAsyncAction';
 import useRuntime from '../../../common/hooks/useRuntime';
 import { describeGhost } from '../../ghosts/services/ghosts';
-import useBackTrackSwitch from '../hooks/useBackTrackSwitch';
+import useRecording from '../../recording/hooks/useRecording';
 import useFollowing from '../hooks/useFollowing';
+import useSetBackTracking from '../hooks/useSetBackTracking';
 
 function CourseRows({ route, course, ghost }) {
   const navigation = useNavigation();
@@ -37,8 +38,9 @@ function CourseRows({ route, course, ghost }) {
 
 export default function GuidanceOptionRows() {
   const navigation = useNavigation();
-  const { route, course, ghost } = useFollowing();
-  const backTrack = useBackTrackSwitch();
+  const { route, course, ghost, backTrack } = useFollowing();
+  const { pointCount } = useRecording();
+  const setBackTracking = useSetBackTracking();
   return (
     <>
       <ListRow
@@ -48,13 +50,12 @@ export default function GuidanceOptionRows() {
         onPress={() => navigation.push('RoutePicker')}
       />
       {route && <CourseRows route={route} course={course} ghost={ghost} />}
-      {backTrack.isAvailable && (
-        <SwitchRow
+      {pointCount > 1 && (
+        <ListRow
           icon="arrow-undo-outline"
-          title="Back-track"
-          subtitle="Return to the start the way you came"
-          value={backTrack.isOn}
-          onChange={backTrack.setIsOn}
+          title={backTrack ? 'Stop back-track' : 'Back-track'}
+          subtitle={!backTrack && 'Return to the start the way you came'}
+          onPress={() => setBackTracking(!backTrack)}
         />
       )}
     </>

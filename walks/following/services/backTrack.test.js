@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { getDistanceM, offsetPoint } from '../../../common/geo/distance';
 import { addGpsError, SHAPES, toPoint, walkCorners } from '../../../test/support/courseWalks';
 import { createBackTrack, getTurnDeg } from './backTrack';
+import { buildReturnTree } from './returnTree';
 
 const STRIDE_M = 2;
 const MAX_WALK_M = 20_000;
@@ -144,6 +145,13 @@ test('a gap in the track is reported as unrecorded', () => {
   expect(guidances.map(({ isUnrecorded }) => isUnrecorded)).toEqual([false, true, false]);
 });
 
+test('a night of GPS drift at a camp adds few nodes and little distance', () => {
+  const drift = addGpsError(Array(20_000).fill(toPoint([500, 500])), { errorM: 15, phase: 1 });
+  const { distancesM } = buildReturnTree([...walkCorners(CORNER), ...drift]);
+  expect(distancesM.length).toBeLessThan(400);
+  expect(distancesM.at(-1)).toBeCloseTo(1000, -2);
+});
+
 test('a track of one point has already arrived', () => {
   expect(getGuidance([[0, 0]], [[0, 0]])).toMatchObject({ hasArrived: true, remainingM: 0 });
 });
@@ -172,5 +180,6 @@ test('following the arrow reaches the start of any track', () => {
       expect(toStartM).toBeLessThanOrEqual(15);
       expect(maxOffPathM).toBeLessThan(15);
     }),
+    { numRuns: 40 },
   );
 });

@@ -17,6 +17,20 @@ import GapChart from './GapChart';
 
 const MAX_CHART_ROW_COUNT = 300;
 
+/** One span for each unbroken run of gains or of losses. */
+function buildSpans(rows) {
+  const spans = [];
+  for (const { fromM, toM, differenceS } of rows) {
+    const color = colors[classifyGap(differenceS).color];
+    if (spans.at(-1)?.color === color) {
+      spans.at(-1).toM = toM;
+    } else {
+      spans.push({ fromM, toM, color });
+    }
+  }
+  return spans;
+}
+
 function EffortProfile({ effort: { heightsM, lengthM, summits }, rows }) {
   const { isBagged } = useProgress();
   const hills = useRouteSummits({ hillIds: summits.map((summit) => summit.hillId) }).summits;
@@ -24,14 +38,13 @@ function EffortProfile({ effort: { heightsM, lengthM, summits }, rows }) {
     eleM,
     distanceM: getSplitEndM(lengthM, index),
   }));
-  const spans = rows.map((row) => ({ ...row, color: colors[classifyGap(row.differenceS).color] }));
   const marks = hills.map(({ id, name }) => ({
     id,
     label: name,
     distanceM: summits.find(({ hillId }) => hillId === id).alongM,
     isBagged: isBagged(id),
   }));
-  return <ElevationProfile profile={profile} spans={spans} marks={marks} height={100} />;
+  return <ElevationProfile profile={profile} spans={buildSpans(rows)} marks={marks} height={100} />;
 }
 
 function Comparison({ effort, opponent }) {

@@ -10,6 +10,3 @@ export const selectLineEfforts = (records, lineId) =>
 /** The walker's fastest effort on the route's present line, or null. */
 export const getBestEffort = (database, route) =>
   selectLineEfforts(database.list(efforts), getLineId(route.line))[0] ?? null;
-
-export const findWalkEffort = (database, walkId) =>
-  database.list(efforts).find((effort) => effort.walkId === walkId) ?? null;
