@@ -1,3 +1,4 @@
+import { requestUnlink } from '../activityLink/unlink';
 import { auth, firestore } from '../common/admin';
 import { createRefusal } from '../common/refusal';
 import { createRandomToken } from './tokens';
@@ -13,6 +14,8 @@ export async function claimAccount({ uid, providerData }) {
   await getClaimReference(uid).set({ claimedAt: new Date() });
   const passkeys = await firestore.collection('passkeys').where('userId', '==', uid).get();
   await Promise.all(passkeys.docs.map((passkey) => passkey.ref.delete()));
+  // The registrant's activity service would otherwise keep receiving this walker's progress.
+  await requestUnlink(uid);
   await auth.updateUser(uid, {
     emailVerified: true,
     password: createRandomToken(),

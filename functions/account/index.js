@@ -1,5 +1,5 @@
-import * as v from 'valibot';
-import { defineCallable, defineHttpEndpoint } from '../common/endpoints';
+import { defineHttpEndpoint } from '../common/endpoints';
+import { defineOperations } from '../common/operations';
 import { createNotificationHandler, redeemReceipt } from './billing/receipts';
 import { sendCode, verifyCode } from './signIn/codes';
 import {
@@ -17,19 +17,6 @@ import {
 } from './signIn/providers';
 
 export { legalPage } from './legalPage';
-
-/**
- * One function for several operations, so that a second step finds a warm instance. An operation
- * is `{ input?, handle }`, where `input` holds valibot schemas by field name.
- */
-function defineOperations({ requiresAuth }, operations) {
-  const schemas = Object.entries(operations).map(([name, { input }]) =>
-    v.object({ operation: v.literal(name), ...input }),
-  );
-  return defineCallable({ schema: v.variant('operation', schemas), requiresAuth }, (call) =>
-    operations[call.data.operation].handle(call),
-  );
-}
 
 export const signIn = defineOperations(
   { requiresAuth: false },

@@ -1,0 +1,71 @@
+import { splitIntoChunks } from '../../common/arrays';
+import { isLive } from '../../common/storage/transaction';
+import { ascents } from '../../hills/services/collections';
+import { activityImports, summitOffers } from '../../walks/activityLink/services/collections';
+import { hasOwnContent } from '../../walks/activityLink/services/ownContent';
+import { TRACK_FIELDS, walks } from '../../walks/services/collections';
+import { transactRecords } from '../common/syncedRecords';
+
+const IMPORTS_PER_TRANSACTION = 20;
+// An undefined field takes the collection's default.
+const CLEARED_FIELDS = Object.fromEntries(
+  [...TRACK_FIELDS, 'externalActivityId', 'offeredHillIds'].map((name) => [name, undefined]),
+);
+
+const clearSummitTime = (summit) => ({ ...summit, reachedAt: null });
+
+/** Reduces an imported walk to its date, its summits and whatever the walker added. */
+async function stageServiceDataRemoval(transaction, walk, reason) {
+  const walkAscents = await transaction.list(ascents, [['walkId', '==', walk.id]]);
+  const isKeptUnasked = walk.name !== '' || hasOwnContent(walk, walkAscents);
+  if (!isKeptUnasked && walkAscents.length + walk.sharedSummits.length === 0) {
+    transaction.remove(walks, walk.id);
+    return;
+  }
+  transaction.put(walks, {
+    ...walk,
+    ...CLEARED_FIELDS,
+    source: 'manual',
+    sharedSummits: walk.sharedSummits.map(clearSummitTime),
+  });
+  walkAscents.forEach((ascent) =>
+    transaction.put(ascents, { ...clearSummitTime(ascent), source: 'manual' }),
+  );
+  if (!isKeptUnasked) {
+    transaction.put(summitOffers, { id: walk.id, reason });
+  }
+}
+
+async function stageImportRemoval(transaction, importRecord, reason) {
+  const { id, activityId, walkId, name, isDuplicate } = importRecord;
+  const walk = walkId && (await transaction.getStored(walks, walkId));
+  if (walk && !isLive(walk)) {
+    // The walker deleted this walk, and it must not return after they connect again.
+    transaction.put(activityImports, { id, walkId });
+    return;
+  }
+  transaction.remove(activityImports, id);
+  if (!walk || isDuplicate) {
+    return;
+  }
+  const ownName = walk.name === name ? '' : walk.name;
+  if (walk.externalActivityId === activityId) {
+    await stageServiceDataRemoval(transaction, { ...walk, name: ownName }, reason);
+  } else if (ownName !== walk.name) {
+    // The walker's own track has replaced the service's, so only the name came from there.
+    transaction.put(walks, { ...walk, name: ownName });
+  }
+}
+
+/** Removes the service's data for each ActivityImport. No ascent is deleted. */
+export async function removeImports(uid, records, reason) {
+  // Duplicates go first: afterwards, a walk removed here would look as if the walker deleted it.
+  const orderedRecords = records
+    .filter((record) => record.activityId !== null)
+    .sort((first, second) => Number(second.isDuplicate) - Number(first.isDuplicate));
+  for (const chunk of splitIntoChunks(orderedRecords, IMPORTS_PER_TRANSACTION)) {
+    await transactRecords(uid, (transaction) =>
+      Promise.all(chunk.map((record) => stageImportRemoval(transaction, record, reason))),
+    );
+  }
+}

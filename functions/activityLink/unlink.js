@@ -1,0 +1,50 @@
+import * as logger from 'firebase-functions/logger';
+import { activityImports } from '../../walks/activityLink/services/collections';
+import { firestore } from '../common/admin';
+import { listRecords } from '../common/syncedRecords';
+import { enqueueJob, stageJob } from './jobs';
+import { runWithLease } from './leases';
+import { getLink, getLinkReference, getTokensReference, toLink } from './links';
+import { removeImports } from './removeImports';
+import { stopScan } from './scanState';
+import { revokeAccess } from './strava/oauth';
+
+/** An outage at the service must not prevent the removal, so a failed revocation becomes a job. */
+async function revokeAndDeleteLink({ uid, athleteId }) {
+  const refreshToken = (await getTokensReference(uid).get()).get('refreshToken');
+  if (refreshToken) {
+    await revokeAccess(refreshToken).catch((error) => {
+      logger.warn(`Revocation failed and is queued: ${error.message}`);
+      return enqueueJob({ athleteId, kind: 'revokeAccess', input: { refreshToken } });
+    });
+  }
+  await getTokensReference(uid).delete();
+  await firestore.recursiveDelete(getLinkReference(uid));
+}
+
+/** Once this resolves no further job uses the link, if any, and the worker removes it. */
+export async function requestUnlink(uid) {
+  await firestore.runTransaction(async (transaction) => {
+    const link = toLink(await transaction.get(getLinkReference(uid)));
+    if (link) {
+      transaction.update(getLinkReference(uid), { isDisconnecting: true });
+      stageJob(transaction, { athleteId: link.athleteId, kind: 'startWorker' });
+    }
+  });
+}
+
+/** Idempotent. The link goes last, so that an interrupted removal resumes. Needs the lease. */
+export async function completeUnlink(link) {
+  const records = await listRecords(link.uid, activityImports);
+  await removeImports(link.uid, records, 'disconnected');
+  await revokeAndDeleteLink(link);
+}
+
+/** For account deletion, which erases the imported walks itself. */
+export async function deleteActivityLink(uid) {
+  const link = await getLink(uid);
+  if (link) {
+    await stopScan(uid);
+    await runWithLease(link.athleteId, () => revokeAndDeleteLink(link));
+  }
+}

@@ -1,0 +1,5 @@
+/** True if the walker has added something to the walk that the activity service does not hold. */
+export const hasOwnContent = (walk, walkAscents) =>
+  walk.notes !== '' ||
+  walk.photoBlobIds.length > 0 ||
+  walkAscents.some((ascent) => ascent.notes !== '');
