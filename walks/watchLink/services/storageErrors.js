@@ -1,0 +1,2 @@
+/** True for an error from `createStorageError`. */
+export const isStorageError = (error) => ['disk-full', 'write-failed'].includes(error.code);
