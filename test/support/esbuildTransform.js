@@ -12,7 +12,8 @@ module.exports = {
       format: 'cjs',
       loader: 'jsx',
       jsx: 'automatic',
-      sourcefile: filename,
+      // A .mjs name would select Node's interop, under which default imports break in Jest.
+      sourcefile: filename.replace(/\.mjs$/, '.js'),
       sourcemap: true,
       supported: { 'dynamic-import': false },
     });
