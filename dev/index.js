@@ -1,27 +1,10 @@
-import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
-import App from '../shell/App';
-import createRuntime from '../shell/createRuntime';
-import features from './features';
-import DevFrame from './panel/DevFrame';
+import 'expo';
+import { IS_BROWSER } from './host';
+import { WATCH_PATH } from './watch/watchPath';
 
-const config = Object.assign(
-  {},
-  Constants.expoConfig.extra,
-  ...features.map((feature) => feature.config),
-);
-const drivers = {};
-features.forEach((feature) => Object.assign(drivers, feature.createDrivers?.(drivers)));
-
-const runtime = createRuntime({ config, drivers });
-
-globalThis.fellmark = Object.assign(
-  { runtime },
-  ...features.map((feature) => feature.createTestApi?.(runtime)),
-);
-
-registerRootComponent(() => (
-  <DevFrame runtime={runtime} sections={features.flatMap((feature) => feature.PanelSection ?? [])}>
-    <App runtime={runtime} />
-  </DevFrame>
-));
+// One bundle serves both apps, and only the selected entry is evaluated.
+if (IS_BROWSER && window.location.pathname === WATCH_PATH) {
+  require('./watch/watchEntry');
+} else {
+  require('./phoneEntry');
+}
