@@ -402,6 +402,7 @@ service cloud.firestore {
         && isValidSharedRoute(request.resource.data);
       allow delete: if ownsStoredOrMissing();
     }
+
     // A report and its photo are created together, deleted together and never edited.
     match /conditionReports/{id} {
       function getPhotoPath() {
@@ -423,12 +424,18 @@ service cloud.firestore {
           && data.createdAt <= request.time + duration.value(5, 'm')
           && data.expiresAt == data.createdAt + duration.value(7, 'd');
       }
+      // The approveReport function applies the rate limit and screens the text.
+      function isApproved(data) {
+        return get(/databases/$(database)/documents/users/$(data.userId)/slotGrants/conditionReports).data
+          == { 'reportId': id, 'authorName': data.authorName, 'note': data.note };
+      }
       allow get: if true;
       allow list: if request.query.limit <= 300;
       allow create: if ownsIncoming()
         && isId(id)
         && id.size() <= 64
         && isValidReport(request.resource.data)
+        && isApproved(request.resource.data)
         && getAfter(getPhotoPath()).data.userId == request.auth.uid
         && !exists(/databases/$(database)/documents/hiddenReports/$(id));
       allow delete: if ownsStoredOrMissing() && !existsAfter(getPhotoPath());
