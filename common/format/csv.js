@@ -1,11 +1,28 @@
 import Papa from 'papaparse';
-import { UserFacingError } from '../errors';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const DELIMITER_SAMPLE_ROW_COUNT = 50;
-// A spreadsheet runs a cell that starts like a formula. A leading apostrophe keeps it text.
-const NEEDS_ESCAPE_PATTERN = /^'*[=+\-@\t\r]/;
-const ESCAPED_PATTERN = /^'+[=+\-@\t\r]/;
+// A spreadsheet runs a cell that starts like a formula, and a quoted cell that starts with a
+// separator can look like a ditto mark. A leading apostrophe keeps either as text.
+const NEEDS_ESCAPE_PATTERN = /^'*[=+\-@\t\r\n,]/;
+const ESCAPED_PATTERN = /^'+[=+\-@\t\r\n,]/;
+
+/**
+ * Typed and pasted tables do not escape quotation marks. A cell that starts with one, but is not a
+ * valid quoted cell, is quoted here so that it reads as it was typed.
+ */
+function escapeStrayQuotes(text, delimiter) {
+  const separator = `[${delimiter}\\n]`;
+  // A lone mark in each of two rows is a pair of ditto marks, and not one long cell.
+  const dittoPair = `(?=${separator})[^"\\n]*\\n[^"]*[${delimiter}]"`;
+  const quotedCell = `(?!${dittoPair})([^"]*(?:""[^"]*)*)" *(?=${separator}|$)`;
+  const strayCell = `([^${delimiter}\\n]*)`;
+  return text.replace(
+    new RegExp(`(^|${separator}) *"(?:${quotedCell}|${strayCell})`, 'g'),
+    (match, prefix, quotedText, strayText) =>
+      `${prefix}"${quotedText ?? `"${strayText}`.replaceAll('"', '""')}"`,
+  );
+}
 
 // Papa Parse's own guess is thrown by a title above the header. Here, a delimiter scores by the
 // largest group of rows that it splits into the same number of cells.
@@ -20,7 +37,11 @@ function scoreDelimiter(text, delimiter) {
 
 function detectDelimiter(text) {
   const scores = DELIMITERS.map((delimiter) => scoreDelimiter(text, delimiter));
-  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+  const bestScore = Math.max(...scores);
+  // A stray quotation mark at the very start hides every delimiter after it.
+  return bestScore === 0 && /^"[^"]/.test(text)
+    ? detectDelimiter(text.slice(1))
+    : DELIMITERS[scores.indexOf(bestScore)];
 }
 
 const unescapeCell = (cell) =>
@@ -32,16 +53,8 @@ const unescapeCell = (cell) =>
  */
 export function parseCsv(text) {
   const unixText = text.replace(/\r\n?/g, '\n');
-  const { data, errors } = Papa.parse(unixText, {
-    delimiter: detectDelimiter(unixText),
-    newline: '\n',
-  });
-  const quoteError = errors.find((error) => error.type === 'Quotes');
-  if (quoteError) {
-    throw new UserFacingError(
-      `Row ${quoteError.row + 1} has a quotation mark that is not closed. Remove it and try again.`,
-    );
-  }
+  const delimiter = detectDelimiter(unixText);
+  const { data } = Papa.parse(escapeStrayQuotes(unixText, delimiter), { delimiter, newline: '\n' });
   return data
     .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(unescapeCell) }))
     .filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));

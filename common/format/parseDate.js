@@ -12,6 +12,10 @@ const SPREADSHEET_EPOCH = new Date(1899, 11, 30);
 const ZONED_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
 const CLOCK_TIME_PATTERN = /(?:t|,?\s+)\d{1,2}:\d\d.*$/;
 const WEEKDAY_PATTERN = /^(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b/;
+const APPROXIMATION_PATTERN =
+  /^(?:c|ca|circa|about|approx|~|spring|summer|autumn|winter|easter|early|mid|late)[. -]*(?=\d{4}\b)|\?$/g;
+// Peakbagger orders a day's ascents with a letter. Databases write an unknown day or month as 00.
+const ISO_DATE_SUFFIX_PATTERN = /^(\d{4}(?:-\d\d)*?)(?:-00)*(?: [a-z])?$/;
 const ORDINAL_PATTERN = /(\d)(?:st|nd|rd|th)\b(?: of)?/;
 
 // Each layout names its capture groups in order: d(ay), m(onth), y(ear).
@@ -27,7 +31,7 @@ const LAYOUTS = [
   [/^(\d{4})$/, 'y'],
 ];
 // Spreadsheets show a month as "May-19". With a space, the number could be a day.
-const SPREADSHEET_MONTH_PATTERN = /^([a-z]{3})-(\d\d)$/;
+const SPREADSHEET_MONTH_PATTERN = /^([a-z]{3,})(?:-| ?['’])(\d\d)$/;
 
 const padTwoDigits = (value) => String(value).padStart(2, '0');
 
@@ -63,7 +67,10 @@ function readDate(text, { today, isMonthFirst }) {
   if (/^[1-9]\d{4}(\.\d+)?$/.test(text)) {
     return toDeviceDay(addDays(SPREADSHEET_EPOCH, Math.floor(text)));
   }
-  const lowerCaseText = text.toLowerCase();
+  const lowerCaseText = text
+    .toLowerCase()
+    .replace(APPROXIMATION_PATTERN, '')
+    .replace(ISO_DATE_SUFFIX_PATTERN, '$1');
   if (SPREADSHEET_MONTH_PATTERN.test(lowerCaseText)) {
     return buildDate(SPREADSHEET_MONTH_PATTERN.exec(lowerCaseText), 'my', today);
   }

@@ -7,7 +7,7 @@ import Notice from '../../../common/components/Notice';
 import Sheet from '../../../common/components/Sheet';
 import SwitchRow from '../../../common/components/SwitchRow';
 import WizardStep from '../../../common/components/WizardStep';
-import { COLUMN_ROLES } from '../../services/logImport/columns';
+import { COLUMN_ROLES } from '../../services/logImport/headers';
 import { canIdentifyHills } from '../../services/logImport/matchRows';
 
 const MAX_EXAMPLE_LENGTH = 40;

@@ -2,15 +2,20 @@ import { parsePastDate } from '../../../common/format/parseDate';
 import { parseDecimal } from '../../../common/format/parseNumber';
 import { METRES_PER_FOOT } from '../../../common/format/units';
 
-const YES_PATTERN =
-  /^(y|yes|x|true|[1-9]\d?|done|climbed|bagged|completed?|tick(ed)?|[✓✔✅☑√]\ufe0f?)$/i;
+const YES_PATTERN = /^(y|yes|x|true|[1-9]\d?|done|climbed|bagged|completed?|tick(ed)?)$/i;
+const TICK_SYMBOL_PATTERN = /^([✓✔✅☑☒√]\ufe0f?|\[[x✓]\])$/i;
 const NO_PATTERN =
-  /^(n|no|false|0|not yet|not done|not climbed|to ?do|planned|n\/?a|none|null|[-–—✗✘❌☐])$/i;
+  /^(n|no|false|0|not yet|not done|not climbed|to ?do|planned|n\/?a|none|null|[-–—✗✘❌☐⬜]|\[ ?\])$/i;
+const UNCLIMBED_NAME_PATTERN =
+  /[✗✘❌☐⬜]|\[ ?\]|\((not (yet|done|climbed)|to ?do|planned|failed|abandoned|turned back)/i;
 const UNKNOWN_DATE_PATTERN = /^(\?+|unknown|undated|no date|not known|0000-00-00)$/i;
 const HEIGHT_PATTERN = /^([\d\s.,'’]+?)\s*(m|metres|meters|ft|feet|')?$/i;
 
+export const isTickSymbol = (text) => TICK_SYMBOL_PATTERN.test(text);
+const isTick = (text) => YES_PATTERN.test(text) || isTickSymbol(text);
+
 function readDateCell(text, dateOptions) {
-  if (UNKNOWN_DATE_PATTERN.test(text) || YES_PATTERN.test(text)) {
+  if (UNKNOWN_DATE_PATTERN.test(text) || isTick(text)) {
     return { date: null };
   }
   return parsePastDate(text, dateOptions);
@@ -20,8 +25,8 @@ function readDateCell(text, dateOptions) {
  * Reads a row's "climbed" and date cells. Each is undefined when the log has no such column.
  * @returns {{ isSkipped: true } | { date: ?string } | { error: string }}
  */
-export function readAscentCells({ climbed, date }, { countsUndatedRows, ...dateOptions }) {
-  if (NO_PATTERN.test(climbed ?? date ?? '')) {
+export function readAscentCells({ name, climbed, date }, { countsUndatedRows, ...dateOptions }) {
+  if (NO_PATTERN.test(climbed ?? date ?? '') || UNCLIMBED_NAME_PATTERN.test(name)) {
     return { isSkipped: true };
   }
   if (climbed === undefined) {
@@ -57,7 +62,6 @@ export function readHeightsM(text = '', unit) {
   return [/^m/i.test(knownUnit) ? value : value * METRES_PER_FOOT];
 }
 
-export const isTickOrCross = (text) =>
-  !/\d/.test(text) && (YES_PATTERN.test(text) || NO_PATTERN.test(text));
+export const isTickOrCross = (text) => !/\d/.test(text) && (isTick(text) || NO_PATTERN.test(text));
 
 export const isDate = (text) => Boolean(parsePastDate(text, { today: '2100' }).date);

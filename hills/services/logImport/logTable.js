@@ -2,8 +2,9 @@ import { UserFacingError } from '../../../common/errors';
 import { decodeText, MEGABYTE } from '../../../common/format/bytes';
 import { parseCsv } from '../../../common/format/csv';
 import { formatNumber } from '../../../common/format/text';
-import { getRoleForHeader, isHillName, isNumberHeader } from './columns';
 import { tabulateFreeText } from './freeText';
+import { getRoleForHeader, isNumberHeader } from './headers';
+import { isHillName } from './names';
 
 const MAX_FILE_MEGABYTES = 30;
 const MAX_ROW_COUNT = 100_000;
@@ -18,11 +19,18 @@ const MAX_TITLE_ROW_COUNT = 20;
 
 const isHeaderCell = (cell) => Boolean(getRoleForHeader(cell)) || isNumberHeader(cell);
 
+const isHillCell = (cell = '') => !isHeaderCell(cell) && isHillName(cell);
+
+/** Other headers, such as "Cairn", can be the names of hills. */
+const hasNameHeader = (cells, nextCells = []) =>
+  cells.some((cell, index) => getRoleForHeader(cell) === 'name' && isHillCell(nextCells[index]));
+
 function findHeaderIndex(rows) {
   let best = { index: -1, score: 1 };
   for (const [index, { cells }] of rows.slice(0, MAX_TITLE_ROW_COUNT).entries()) {
     const score = cells.filter(isHeaderCell).length;
-    const isDataRow = score < 2 && cells.some((cell) => !isHeaderCell(cell) && isHillName(cell));
+    const isDataRow =
+      score < 2 && cells.some(isHillCell) && !hasNameHeader(cells, rows[index + 1]?.cells);
     if (isDataRow) {
       break;
     }
@@ -31,6 +39,16 @@ function findHeaderIndex(rows) {
     }
   }
   return best.index;
+}
+
+/** Sheets repeat their header above each section or printed page. */
+function removeRepeatedHeaders(rows, headerCells) {
+  const toKey = (cell = '') => cell.trim().toLowerCase();
+  const headerKeys = headerCells.map(toKey);
+  const headerIndexes = [...headerCells.keys()].filter((index) => isHeaderCell(headerCells[index]));
+  const countHeaderCells = ({ cells }) =>
+    headerIndexes.filter((index) => toKey(cells[index]) === headerKeys[index]).length;
+  return rows.filter((row) => countHeaderCells(row) <= headerIndexes.length / 2);
 }
 
 function assertReadableText(text) {
@@ -63,7 +81,10 @@ export function parseLogTable(text) {
   const allRows = parseCsv(text);
   const headerIndex = findHeaderIndex(allRows);
   const headerCells = allRows[headerIndex]?.cells ?? [];
-  const rows = headerIndex < 0 ? tabulateFreeText(allRows) : allRows.slice(headerIndex + 1);
+  const rows =
+    headerIndex < 0
+      ? tabulateFreeText(allRows)
+      : removeRepeatedHeaders(allRows.slice(headerIndex + 1), headerCells);
   const columnCount = rows.reduce(
     (max, row) => Math.max(max, row.cells.length),
     headerCells.length,

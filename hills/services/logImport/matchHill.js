@@ -1,45 +1,19 @@
-import { removeDuplicates } from '../../../common/arrays';
 import { normalizeText } from '../../../common/format/text';
 import { getDistanceM } from '../../../common/geo/distance';
 import { parseGridReference } from '../../../common/geo/gridReference';
-import { removeQualifiers, splitAlternativeNames, toNameKey } from '../hillNames';
-import { findHillsByName, searchHills } from '../hillSearch';
+import { toNameKey } from '../hillNames';
 import { findNearestHills, getHill } from '../hillTable';
 import { readHeightsM } from './cells';
+import { doesNameFitHill, findNamesakes, findSimilarlyNamedHills } from './names';
 
 // Resurveys move heights by a few metres, and sometimes move a summit along its ridge.
 const HEIGHT_LIMITS = { maxError: 15, tieMargin: 1.5 };
 const POSITION_LIMITS = { maxError: 1500, tieMargin: 150 };
+const MAX_MISSPELT_HEIGHT_ERROR_M = 4;
 const SAME_SUMMIT_DISTANCE_M = 150;
 const SAME_HILL_DISTANCE_M = 1500;
 
-/** Hills of this name, trying the whole name before looser parts of it. */
-export function findNamesakes(fullName) {
-  const { name, alternativeNames } = splitAlternativeNames(fullName);
-  const bareName = removeQualifiers(name);
-  for (const candidateName of removeDuplicates([name, bareName, ...alternativeNames])) {
-    const hills = findHillsByName(candidateName);
-    if (hills.length > 0) {
-      return hills;
-    }
-  }
-  const parts = bareName.split(/ [-–] |\//);
-  return parts.length > 1
-    ? parts
-        .map(findHillsByName)
-        .reduce((common, hills) => common.filter((hill) => hills.includes(hill)))
-    : [];
-}
-
 export const getHillByNumber = (text = '') => (/^\d+(\.0+)?$/.test(text) ? getHill(text) : null);
-
-/** A misspelt name still agrees, unless it is exactly another hill's name. */
-export function doesNameFitHill(name, hill) {
-  const namesakes = findNamesakes(name);
-  return (
-    namesakes.length > 0 ? namesakes : searchHills(name, { filter: (other) => other === hill })
-  ).includes(hill);
-}
 
 function keepClosest(hills, getError, { maxError, tieMargin }) {
   const errors = hills.map(getError);
@@ -52,22 +26,22 @@ function preferHills(hills, isPreferred) {
   return preferred.length > 0 ? preferred : hills;
 }
 
+const listHeightsM = ({ metres, feet, height }) =>
+  [readHeightsM(metres, 'm'), readHeightsM(feet, 'ft'), readHeightsM(height)].flat();
+
+const getHeightErrorM = (hill, heightsM) =>
+  Math.min(...heightsM.map((heightM) => Math.abs(heightM - hill.heightM)));
+
 function filterByMeasurements(hills, cells) {
   const position = parseGridReference(cells.gridRef ?? '');
   const nearHills = position
     ? keepClosest(hills, (hill) => getDistanceM(position, hill), POSITION_LIMITS)
     : hills;
-  const heightsM = [
-    readHeightsM(cells.metres, 'm'),
-    readHeightsM(cells.feet, 'ft'),
-    readHeightsM(cells.height),
-  ].flat();
+  const heightsM = listHeightsM(cells);
   if (heightsM.length === 0 || (position && nearHills.length === 1)) {
     return nearHills;
   }
-  const getHeightErrorM = (hill) =>
-    Math.min(...heightsM.map((heightM) => Math.abs(heightM - hill.heightM)));
-  return keepClosest(nearHills, getHeightErrorM, HEIGHT_LIMITS);
+  return keepClosest(nearHills, (hill) => getHeightErrorM(hill, heightsM), HEIGHT_LIMITS);
 }
 
 function isDescribedBy(hill, hint) {
@@ -90,13 +64,26 @@ function narrowNamesakes(hills, { name, area = '' }, listId) {
     : described;
 }
 
+/** A misspelt name counts only if the row's position or height confirms one hill. */
+function matchUnknownName(cells) {
+  const { hill } = matchByPosition(cells);
+  if (hill && doesNameFitHill(cells.name, hill)) {
+    return { hill };
+  }
+  const heightsM = listHeightsM(cells);
+  const similarHills = heightsM.length > 0 ? findSimilarlyNamedHills(cells.name) : [];
+  const confirmedHills = filterByMeasurements(similarHills, cells).filter(
+    (similarHill) => getHeightErrorM(similarHill, heightsM) <= MAX_MISSPELT_HEIGHT_ERROR_M,
+  );
+  return confirmedHills.length === 1
+    ? { hill: confirmedHills[0] }
+    : { error: `No hill is called “${cells.name}”.` };
+}
+
 function matchByName(cells, listId) {
   const namesakes = findNamesakes(cells.name);
   if (namesakes.length === 0) {
-    const { hill } = matchByPosition(cells);
-    return hill && doesNameFitHill(cells.name, hill)
-      ? { hill }
-      : { error: `No hill is called “${cells.name}”.` };
+    return matchUnknownName(cells);
   }
   const fitting = filterByMeasurements(namesakes, cells);
   if (fitting.length === 0) {
@@ -126,17 +113,26 @@ function matchByPosition({ gridRef = '', number }) {
   };
 }
 
+function matchByNumberAlone(hill, cells) {
+  if (filterByMeasurements([hill], cells).length > 0) {
+    return { hill };
+  }
+  return {
+    error: `Hill number ${cells.number} is ${hill.name}, which has another height or grid reference.`,
+    candidates: [matchByPosition(cells).hill, hill].filter(Boolean),
+  };
+}
+
 /** @returns {{ hill: object } | { error: string, candidates?: object[] }} never a guess */
 export function matchHill(cells, { listId }) {
   const numberedHill = getHillByNumber(cells.number);
   if (!numberedHill) {
     return cells.name ? matchByName(cells, listId) : matchByPosition(cells);
   }
-  if (
-    !cells.name ||
-    cells.name === numberedHill.name ||
-    doesNameFitHill(cells.name, numberedHill)
-  ) {
+  if (!cells.name) {
+    return matchByNumberAlone(numberedHill, cells);
+  }
+  if (cells.name === numberedHill.name || doesNameFitHill(cells.name, numberedHill)) {
     return { hill: numberedHill };
   }
   return {

@@ -1,4 +1,3 @@
-import { removeDuplicates } from '../../../common/arrays';
 import { createTimeSlicer } from '../../../common/async';
 import { UserFacingError } from '../../../common/errors';
 import { getToday } from '../../../common/format/dates';
@@ -7,9 +6,10 @@ import { MAX_NOTES_LENGTH } from '../collections';
 import { POPULAR_LIST_IDS } from '../nextHill';
 import { readAscentCells } from './cells';
 import { guessColumnRoles, guessIsMonthFirst } from './columns';
-import { findNamesakes, matchHill } from './matchHill';
+import { matchHill } from './matchHill';
+import { findNamesakes } from './names';
+import { createEntryReader } from './rowEntries';
 
-const MAX_CELL_LENGTH = 200;
 const LIST_GUESS = { sampleCount: 100, minCount: 10, minShare: 0.95 };
 
 /**
@@ -73,31 +73,17 @@ function matchRow(cells, options) {
   return { name, date, notes: cells.notes ?? '', hillId: hill?.id, error, candidates };
 }
 
-/** A row's cells by role: one set, and another for each further date in the row. */
-function listCellSets(row, columns) {
-  const cells = {};
-  const dates = [];
-  columns.forEach(({ role, index }) => {
-    const text = (row.cells[index] ?? '').trim();
-    cells[role] = role === 'notes' ? text : text.slice(0, MAX_CELL_LENGTH);
-    if (role === 'date' && text !== '') {
-      dates.push(cells.date);
-    }
-  });
-  return dates.length > 0 ? removeDuplicates(dates).map((date) => ({ ...cells, date })) : [cells];
-}
-
 /** @returns {Promise<MatchedRow[]>} every row except those marked as not climbed */
 export async function matchRows(table, importOptions, { signal, onProgress } = {}) {
   if (!canIdentifyHills(importOptions.roles)) {
     throw new UserFacingError('No column holds hill names, DoBIH numbers or grid references.');
   }
   const options = { ...importOptions, today: getToday() };
-  const columns = options.roles.map((role, index) => ({ role, index })).filter(({ role }) => role);
+  const readEntries = createEntryReader(options.roles);
   const timeSlicer = createTimeSlicer({ signal });
   const matchedRows = [];
   for (const [index, row] of table.rows.entries()) {
-    for (const cells of listCellSets(row, columns)) {
+    for (const cells of readEntries(row)) {
       const match = matchRow(cells, options);
       if (match) {
         matchedRows.push({ index: matchedRows.length, rowNumber: row.rowNumber, ...match });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { UserFacingError } from '../../../common/errors';
 import { createPickedFile } from '../../../test/support/hillLog';
-import { getListHills } from '../hillTable';
+import { getHill, getListHills } from '../hillTable';
 import { parseLogTable, readLogFile } from './logTable';
 import { guessImportOptions, matchRows, suggestListId } from './matchRows';
 
@@ -37,6 +37,13 @@ test.each([
   ['a date after the name with no separator', 'Ben Nevis - 3 May 2019'],
   ['a numbered list', '1. Ben Nevis 3/5/2019'],
   ['only a grid reference', 'Grid ref,Date\nNN 1667 7128,2019-05-03'],
+  ['a repeated header', 'Fell,Height,Done\nBen Nevis,1345,3/5/19\nFell,Height,Done'],
+  ['stray quotation marks', 'Name,Date,Notes\n"Ben Nevis" (the Ben),3/5/19,"wet'],
+  ['hints in the headers', 'Hill,Done (Y/N),Date (dd/mm/yy)\nBen Nevis,Y,3/5/19\nSkiddaw,N,4/5/19'],
+  ['a planned date before the real one', 'Name,Target,Actual\nBen Nevis,1/1/2019,3/5/2019'],
+  ['a date in three columns', 'Name,Day,Month,Year\nBen Nevis,3,May,2019'],
+  ['a date before the name', '3 May 2019 - Ben Nevis (1345 m)'],
+  ['a misspelt name whose height agrees', 'Name,Feet,Date\nBen Neviss,4406,3/5/19'],
   ['UTF-16', Buffer.from('\ufeffName\tDate\nBen Nevis\t3/5/2019', 'utf16le')],
 ])('reads %s', async (description, content) => {
   expect(await matchLog(content)).toMatchObject([BEN_NEVIS]);
@@ -75,6 +82,9 @@ test.each([
   ['a number that disagrees with the name', 'hillnumber,hillname\n1,Ben Nevis', 'is Ben Chonzie'],
   ['a number whose hill has a longer name', 'hillnumber,hillname\n2359,Scafell', 'is Scafell Pike'],
   ['a height that fits no hill of that name', 'Name,Metres\nSchiehallion,300', 'that height'],
+  ['a number that disagrees with the grid reference', 'Number,GR\n1,NN166712', 'is Ben Chonzie'],
+  ['a misspelt name whose height disagrees', 'Name,Metres\nBen Neviss,1335', 'No hill is called'],
+  ['a shared name with a second hill', 'Date,Hill\n2019,"Carn Dearg, Schiehallion"', 'No hill'],
   ['a foreign hill', 'Name\nMont Blanc', 'No hill is called'],
   ['a future date', 'Name,Date\nBen Nevis,1/1/2099', 'in the future'],
   ['an impossible date', 'Name,Date\nBen Nevis,31/2/2019', 'not a date'],
@@ -84,6 +94,57 @@ test.each([
   const [row] = await matchLog(content);
   expect(row.hillId).toBeUndefined();
   expect(row.error).toContain(expectedReason);
+});
+
+test.each([
+  ['ones and zeros', 'Name,Me\nBen Nevis,1\nSchiehallion,0'],
+  ['ones and blanks', 'Name,Me\nBen Nevis,1\nSchiehallion,'],
+  ['counts', 'Name,Times up\nBen Nevis,3\nSchiehallion,0'],
+  ['a tick for a header', '✓,Name,Date\n✓,Ben Nevis,\n,Schiehallion,'],
+  ['a "Conquered" column', 'Name,Conquered,Date\nBen Nevis,yes,2019\nSchiehallion,no,2019'],
+  ['ticks after a "Trig point" column', 'Name,Trig point,Me\nBen Nevis,no,x\nSchiehallion,yes,'],
+  ['check boxes', '- [x] Ben Nevis\n- [ ] Schiehallion'],
+  ['a tick after the name', 'Ben Nevis ✓\nSchiehallion'],
+  ['a cross after the name', 'Ben Nevis\nSchiehallion ✗'],
+  ['a remark after the name', 'Ben Nevis\nSchiehallion (not yet)'],
+])('bags only the climbed hill in a log with %s', async (description, content) => {
+  expect(await matchLog(content)).toMatchObject([{ hillId: BEN_NEVIS.hillId }]);
+});
+
+test.each([
+  ['a ditto mark', 'Name,Date\nBen Nevis,3/5/19\nSchiehallion,"'],
+  ['two hills in one cell', 'Date,Hills\n3/5/19,Ben Nevis & Schiehallion'],
+])('gives one date to both hills for %s', async (description, content) => {
+  expect(await matchLog(content)).toMatchObject([
+    BEN_NEVIS,
+    { ...BEN_NEVIS, hillId: SCHIEHALLION_ID },
+  ]);
+});
+
+test('reads two dates in one cell as two ascents', async () => {
+  expect(await matchLog('Name,Climbed\nBen Nevis,"3/5/19, 2021"')).toMatchObject([
+    BEN_NEVIS,
+    { date: '2021' },
+  ]);
+});
+
+test('does not read a height in feet as a year', async () => {
+  expect(await matchLog('Black Combe,1970\nIllgill Head,1998')).toMatchObject([
+    { date: null },
+    { date: null },
+  ]);
+});
+
+test('ignores a "Hill No" column that only counts the rows', async () => {
+  expect(await matchLog('Hill No,Name\n1,Ben Nevis\n2,Schiehallion')).toMatchObject([
+    { hillId: BEN_NEVIS.hillId },
+    { hillId: SCHIEHALLION_ID },
+  ]);
+});
+
+test.each(['"Keen, Mount"', 'Mt Keen'])('reads %s as Mount Keen', async (name) => {
+  const [{ hillId }] = await matchLog(`Name,Metres\n${name},939`);
+  expect(getHill(hillId).name).toBe('Mount Keen');
 });
 
 test('a chosen list does not decide between its own namesakes', async () => {
@@ -129,7 +190,6 @@ test.each([
   ['an empty file', '\n\n', 'no rows'],
   ['a spreadsheet', 'PK\u0003\u0004\u0014', 'CSV UTF-8'],
   ['a GPX file', '<?xml version="1.0"?><gpx/>', 'not a table'],
-  ['an unclosed quotation mark', 'Name,Notes\nBen Nevis,"wet\nSchiehallion,dry', 'Row 2'],
   ['a table of something else', 'Price,Colour\n3,magenta', 'No column'],
 ])('refuses %s', async (description, content, expectedMessage) => {
   await expect(matchLog(content)).rejects.toThrow(expectedMessage);
