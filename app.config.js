@@ -33,6 +33,8 @@ module.exports = {
       ? [`webcredentials:${env.FELLMARK_PASSKEY_DOMAIN}`]
       : undefined,
     infoPlist: {
+      // Spoken warnings are the only ones that a locked iPhone can give.
+      UIBackgroundModes: ['audio'],
       // The share sheet's "Save Image" needs this.
       NSPhotoLibraryAddUsageDescription:
         'Fellmark saves your completion card to your photos when you ask it to.',
@@ -49,6 +51,8 @@ module.exports = {
   },
   plugins: [
     '@maplibre/maplibre-react-native',
+    './plugins/withWatchLink',
+    'expo-notifications',
     'expo-web-browser',
     [
       'expo-splash-screen',

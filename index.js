@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import createAuthDriver, { initializePhoneAuth } from './drivers/auth';
+import battery from './drivers/battery';
 import bundledMapContext from './drivers/bundledMapContext';
 import createBundledMaps from './drivers/bundledMaps';
 import clipboard from './drivers/clipboard';
@@ -13,13 +14,16 @@ import haptics from './drivers/haptics';
 import createLocationDriver from './drivers/location';
 import map from './drivers/map';
 import createNetworkDriver from './drivers/network';
+import createNotificationsDriver from './drivers/notifications';
 import passkeys from './drivers/passkeys';
 import photos from './drivers/photos';
 import radio from './drivers/radio';
 import random from './drivers/random';
 import speech from './drivers/speech';
+import telephony from './drivers/telephony';
 import uncaughtErrors from './drivers/uncaughtErrors';
 import viewCapture from './drivers/viewCapture';
+import createWatchLinkDriver from './drivers/watchLink';
 import App from './shell/App';
 import createRuntime from './shell/createRuntime';
 
@@ -32,6 +36,7 @@ const runtime = createRuntime({
   config,
   drivers: {
     auth: firebaseApp && createAuthDriver(initializePhoneAuth(firebaseApp, files)),
+    battery,
     // A store adapter goes here: see BillingDriver in account/services/billing.js.
     billing: null,
     bundledMaps: createBundledMaps({ context: bundledMapContext }),
@@ -44,13 +49,16 @@ const runtime = createRuntime({
     location: createLocationDriver(),
     map,
     network,
+    notifications: createNotificationsDriver(),
     passkeys,
     photos,
     radio,
     random,
     speech,
+    telephony,
     uncaughtErrors,
     viewCapture,
+    watchLink: createWatchLinkDriver(),
   },
 });
 
