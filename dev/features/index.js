@@ -8,6 +8,7 @@ import hills from './hills';
 import routes from './routes';
 import walks from './walks';
 import following from './following';
+import liveShare from './liveShare';
 import activityLink from './activityLink';
 import watchLink from './watchLink';
 import profile from './profile';
@@ -30,6 +31,7 @@ export default [
   routes,
   walks,
   following,
+  liveShare,
   activityLink,
   watchLink,
   profile,

@@ -1,1 +1,2 @@
-export {};
+export { liveSharePage } from './liveSharePage';
+export { updateLiveShare } from './updateLiveShare';

@@ -1,1 +1,47 @@
-export default {};
+import EmergencyControl from '../../walks/emergency/components/EmergencyControl';
+import EmergencyScreen from '../../walks/emergency/EmergencyScreen';
+import LiveShareBar from '../../walks/liveShare/components/LiveShareBar';
+import LiveShareCaption from '../../walks/liveShare/components/LiveShareCaption';
+import LiveShareChip from '../../walks/liveShare/components/LiveShareChip';
+import LiveShareOptionRow from '../../walks/liveShare/components/LiveShareOptionRow';
+import LiveShareScreen from '../../walks/liveShare/LiveShareScreen';
+import { liveShares } from '../../walks/liveShare/services/collections';
+import { createLiveShare } from '../../walks/liveShare/services/liveShare';
+
+export default {
+  collections: [liveShares],
+
+  createServices({ database, drivers, services, reportError }) {
+    const { battery, cloud, network, notifications, random } = drivers;
+    const { recorder, session } = services;
+    return {
+      liveShare: createLiveShare({
+        battery,
+        cloud,
+        database,
+        network,
+        notifications,
+        random,
+        recorder,
+        session,
+        onError: reportError,
+      }),
+    };
+  },
+
+  start: ({ services }) => services.liveShare.start(),
+
+  screens: [
+    { name: 'Emergency', component: EmergencyScreen, title: 'Emergency', path: 'emergency' },
+    { name: 'LiveShare', component: LiveShareScreen, title: 'Live share', path: 'live-share' },
+  ].map((screen) => ({ ...screen, tab: 'WalksTab' })),
+
+  slots: [
+    { name: 'map.controls', order: 0, component: EmergencyControl },
+    { name: 'record.controls', order: 0, component: EmergencyControl },
+    { name: 'record.options', order: 30, component: LiveShareOptionRow },
+    { name: 'record.stats', order: 90, component: LiveShareCaption },
+    { name: 'logbook.actions', order: 30, component: LiveShareChip },
+    { name: 'app.aboveTabs', order: 90, component: LiveShareBar },
+  ],
+};

@@ -1,0 +1,3 @@
+import { describeServerOnlyCollection } from './support/ruleTable';
+
+describeServerOnlyCollection('liveShares', ({ id }) => `liveShares/${id.replaceAll('-', '')}`);
