@@ -6,8 +6,8 @@ import { createRandomToken } from './tokens';
 const getClaimReference = (uid) => firestore.doc(`claimedAccounts/${uid}`);
 
 /**
- * Hands an account with an unproved address to the person who has just proved it. Whoever
- * registered it may be someone else, so every earlier way in is removed.
+ * Transfers an account with an unverified address to the person who has just verified it. Whoever
+ * registered it may be someone else, so every earlier credential is revoked.
  */
 export async function claimAccount({ uid, providerData }) {
   // An ID token outlives revocation by up to an hour. The rules and callables refuse it by this mark.

@@ -1,7 +1,7 @@
 import { defineHttpEndpoint } from '../common/endpoints';
 import { defineOperations } from '../common/operations';
 import { createNotificationHandler, redeemReceipt } from './billing/receipts';
-import { sendCode, verifyCode } from './signIn/codes';
+import { resetPassword, sendCode, verifyCode } from './signIn/codes';
 import {
   finishPasskeyRegistration,
   finishPasskeySignIn,
@@ -23,6 +23,7 @@ export const signIn = defineOperations(
   {
     sendCode,
     verifyCode,
+    resetPassword,
     startProviderSignIn,
     finishProviderSignIn,
     startPasskeySignIn,

@@ -59,11 +59,7 @@ async function stageImportRemoval(transaction, importRecord, reason) {
 
 /** Removes the service's data for each ActivityImport. No ascent is deleted. */
 export async function removeImports(uid, records, reason) {
-  // Duplicates go first: afterwards, a walk removed here would look as if the walker deleted it.
-  const orderedRecords = records
-    .filter((record) => record.activityId !== null)
-    .sort((first, second) => Number(second.isDuplicate) - Number(first.isDuplicate));
-  for (const chunk of splitIntoChunks(orderedRecords, IMPORTS_PER_TRANSACTION)) {
+  for (const chunk of splitIntoChunks(records, IMPORTS_PER_TRANSACTION)) {
     await transactRecords(uid, (transaction) =>
       Promise.all(chunk.map((record) => stageImportRemoval(transaction, record, reason))),
     );

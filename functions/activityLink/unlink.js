@@ -9,6 +9,9 @@ import { removeImports } from './removeImports';
 import { stopScan } from './scanState';
 import { revokeAccess } from './strava/oauth';
 
+// Keeps a step well within the lease's duration.
+const IMPORTS_PER_STEP = 500;
+
 /** An outage at the service must not prevent the removal, so a failed revocation becomes a job. */
 async function revokeAndDeleteLink({ uid, athleteId }) {
   const refreshToken = (await getTokensReference(uid).get()).get('refreshToken');
@@ -33,11 +36,21 @@ export async function requestUnlink(uid) {
   });
 }
 
-/** Idempotent. The link goes last, so that an interrupted removal resumes. Needs the lease. */
-export async function completeUnlink(link) {
-  const records = await listRecords(link.uid, activityImports);
-  await removeImports(link.uid, records, 'disconnected');
+/**
+ * Runs one step of the removal under the lease, and resolves to `{ runAt }` if more steps remain.
+ * The link goes last, so that an interrupted removal resumes.
+ */
+export async function advanceUnlink(link) {
+  // Duplicates go first: afterwards, a walk removed here would look as if the walker deleted it.
+  const records = (await listRecords(link.uid, activityImports))
+    .filter((record) => record.activityId !== null)
+    .sort((first, second) => Number(second.isDuplicate) - Number(first.isDuplicate));
+  await removeImports(link.uid, records.slice(0, IMPORTS_PER_STEP), 'disconnected');
+  if (records.length > IMPORTS_PER_STEP) {
+    return { runAt: Date.now() };
+  }
   await revokeAndDeleteLink(link);
+  return null;
 }
 
 /** For account deletion, which erases the imported walks itself. */

@@ -9,7 +9,7 @@ import { createApiClient } from './strava/apiClient';
 import { AccessRevokedError, RateLimitError } from './strava/errors';
 import { revokeAccess } from './strava/oauth';
 import { syncActivity } from './syncActivity';
-import { completeUnlink, requestUnlink } from './unlink';
+import { advanceUnlink, requestUnlink } from './unlink';
 
 // Below the function's timeout. The schedule resumes any jobs that remain.
 const MAX_RUN_DURATION_MS = 5 * MINUTE_MS;
@@ -41,7 +41,7 @@ async function runJob({ athleteId, kind, input }) {
     return kind === 'revokeAccess' ? revokeAccess(input.refreshToken) : null;
   }
   if (link.isDisconnecting) {
-    return completeUnlink(link);
+    return advanceUnlink(link);
   }
   try {
     return await HANDLERS_BY_KIND[kind](await createContext(link), input);

@@ -19,9 +19,15 @@ describeCollection({
   allowed: { get: ['owner'], list: ['owner'] },
 });
 
+// Seeding a job triggers the worker, which needs an athleteId.
+describeCollection({
+  name: 'activityJobs',
+  createData: ({ id }) => ({ athleteId: id }),
+  allowed: {},
+});
+
 describeServerOnlyCollection('activityTokens');
 describeServerOnlyCollection('activityLinkRequests');
-describeServerOnlyCollection('activityJobs');
 describeServerOnlyCollection('activityLeases');
 describeServerOnlyCollection(
   'pendingActivities',
