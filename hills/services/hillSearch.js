@@ -84,7 +84,7 @@ function getWordsOfLength(length) {
 const sortLetters = (word) => [...word].sort().join('');
 
 /** Levenshtein distance, except that two swapped letters count as one edit. */
-function countEdits(typedWord, word) {
+export function countEdits(typedWord, word) {
   const editCount = getEditDistance(typedWord, word);
   return editCount === 2 && sortLetters(typedWord) === sortLetters(word) ? 1 : editCount;
 }

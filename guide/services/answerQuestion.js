@@ -1,0 +1,146 @@
+import { removeDuplicates } from '../../common/arrays';
+import { toDeviceDay } from '../../common/format/dates';
+import { createUnitFormatters } from '../../common/format/units';
+import { getPreference, unitsPreference } from '../../common/storage/preferences';
+import { HANDLERS_BY_INTENT } from './answers';
+import { askWhichHill } from './answers/conversation';
+import { joinReplies } from './answers/replies';
+import { createFixedReading } from './language/calendarRules';
+import { toPeriod } from './periods';
+import { selectTokens } from './query/conditions';
+import { EMPTY_CONTEXT, removeLinks } from './query/followUps';
+import { interpretQuestion } from './query/interpret';
+import { resolveHills } from './query/resolveHills';
+
+/**
+ * Everything that the guide may read. None of it uses the network.
+ * @typedef {object} GuideSources
+ * @property {object} database
+ * @property {object} progress
+ * @property {number} now
+ * @property {(options?: { isUrgent: boolean }) => Promise<?object>} getPosition
+ * @property {() => Promise<Map<string, object>>} loadForecasts saved forecasts by hill id
+ * @property {(query: object) => Promise<{ walks: object[], isCovered: boolean }>} findWalks
+ */
+
+const MAX_CITATION_COUNT = 40;
+const MAX_CHOICE_COUNT = 8;
+const DECLINING_INTENTS = ['notUnderstood', 'unsupportedTopic', 'possibleEmergency', 'tooLong'];
+const MAX_PART_COUNT = 3;
+const QUESTION_BREAK_PATTERN = /\?|(?= and (?:how|what|when|where|which|is|are|have|did|will))/i;
+
+const createHillToken = (hills) => ({ type: 'hill', value: { hills, isResolved: true } });
+
+/** The context of a chat that opens on a hill, so that "it" is that hill. */
+export const createHillContext = (hill) => ({
+  ...EMPTY_CONTEXT,
+  focusTokens: [createHillToken([hill])],
+});
+
+function listFocusTokens(query, { hills = query.hills, routes = query.routes, date, subset } = {}) {
+  return [
+    ...(routes.length > 0
+      ? routes.map((route) => ({ type: 'namedRoute', value: [route] }))
+      : hills.map((hill) => createHillToken([hill]))),
+    ...(date ? [{ type: 'period', value: createFixedReading(toPeriod(date)) }] : []),
+    ...(subset
+      ? [
+          {
+            type: 'area',
+            value: { label: 'just named', contains: (hill) => subset.includes(hill) },
+          },
+        ]
+      : []),
+    ...selectTokens(query.tokens, ['gearList']),
+  ];
+}
+
+function getNextContext(query, reply, context) {
+  if (query.intent === 'pleasantry') {
+    return context;
+  }
+  return reply.kind === 'decline'
+    ? EMPTY_CONTEXT
+    : {
+        tokens: removeLinks(query.tokens),
+        focusTokens: listFocusTokens(query, reply.focus),
+        choices: reply.choices ?? [],
+      };
+}
+
+function describeAssumption({ token, hills: [hill], hasNamesakes, isAmbiguous }) {
+  const isAssumed = !isAmbiguous && (token.value.isApproximate || hasNamesakes);
+  return isAssumed && `I took “${token.text}” to be ${hill.name} (${hill.area}).`;
+}
+
+function createMessage({ kind, text, notes = [], citations, choices = [], isEmergency = false }) {
+  const citationsByKey = new Map(
+    citations.map((citation) => [citation.type + citation.id, citation]),
+  );
+  return {
+    kind,
+    isEmergency,
+    answer: text,
+    notes: removeDuplicates(notes).filter(Boolean),
+    citations: [...citationsByKey.values()].slice(0, MAX_CITATION_COUNT),
+    choices: choices.slice(0, MAX_CHOICE_COUNT).map(({ label }) => label),
+  };
+}
+
+async function answerOneQuestion(question, sources, context) {
+  const { database, now } = sources;
+  const today = toDeviceDay(now);
+  const parsed = interpretQuestion(question, context, { database, today });
+  const names = resolveHills(parsed);
+  const query = { ...parsed, hills: removeDuplicates(names.flatMap(({ hills }) => hills)) };
+  const formatters = createUnitFormatters({
+    ...getPreference(database, unitsPreference),
+    ...query.units,
+  });
+  const answerSources = { ...sources, today, formatters };
+  const usedNames = DECLINING_INTENTS.includes(query.intent) ? [] : names;
+  const ambiguousName = usedNames.find(({ isAmbiguous }) => isAmbiguous);
+  const reply = ambiguousName
+    ? askWhichHill(ambiguousName, query, answerSources)
+    : await HANDLERS_BY_INTENT[query.intent](query, answerSources);
+  return {
+    reply: { ...reply, notes: [...usedNames.map(describeAssumption), ...(reply.notes ?? [])] },
+    intent: query.intent,
+    hillIds: query.hills.map((hill) => hill.id),
+    period: reply.period ?? query.period,
+    context: getNextContext(query, reply, context),
+  };
+}
+
+/** "How high is it and when did I climb it?" Null unless there are several parts, all understood. */
+async function answerEachPart(question, sources, context) {
+  const parts = question.split(QUESTION_BREAK_PATTERN).filter((part) => part.trim());
+  if (parts.length < 2 || parts.length > MAX_PART_COUNT) {
+    return null;
+  }
+  const results = [];
+  for (const part of parts) {
+    results.push(await answerOneQuestion(part, sources, results.at(-1)?.context ?? context));
+  }
+  const replies = results.map(({ reply }) => reply);
+  const isUnderstood = replies.every(({ kind }) => kind === 'answer' || kind === 'missing');
+  const hillIds = removeDuplicates(results.flatMap((result) => result.hillIds));
+  return isUnderstood ? { ...results.at(-1), reply: joinReplies(replies), hillIds } : null;
+}
+
+/**
+ * Turns a question into a query, runs it on `sources` and words the result.
+ * @returns {Promise<{ message: object, intent: string, hillIds: string[], period: ?object, context: object }>}
+ * `message` has a GuideMessage's reply fields. Pass `context` back with the next question.
+ */
+export async function answerQuestion(question, sources, context = EMPTY_CONTEXT) {
+  const whole = await answerOneQuestion(question, sources, context);
+  const inParts =
+    whole.intent === 'notUnderstood' ? await answerEachPart(question, sources, context) : null;
+  const { reply, ...result } = inParts ?? whole;
+  return { ...result, message: createMessage(reply) };
+}
+
+/** A reply as plain text. */
+export const formatMessageText = ({ answer, choices, notes }) =>
+  [answer, ...choices, ...notes].join('\n');

@@ -1,0 +1,64 @@
+import { joinNames } from '../../../common/format/text';
+import { MAX_QUESTION_LENGTH } from '../collections';
+import { chooseHills } from '../query/choices';
+import { selectTokens } from '../query/conditions';
+import { UNSUPPORTED_TOPICS } from '../vocabulary/unsupportedTopics';
+import { createAnswer, createClarification, createDecline } from './replies';
+import { formatHillWithArea } from './wording';
+
+const MAX_QUOTED_WORD_COUNT = 4;
+const EMERGENCY_NOTE = 'In an emergency, call 999 or 112.';
+const TOPICS_NEAR_EMERGENCIES = ['avalanche', 'riverLevel', 'judgement', 'otherPerson'];
+const SCOPE_TEXT =
+  'Ask me about British and Irish hills, your progress and past walks, what to climb next, your saved routes, forecasts and reports, daylight or gear.';
+
+export const answerCapabilities = () =>
+  createAnswer(['I answer from what is on this phone.', SCOPE_TEXT]);
+
+export const answerPleasantry = (query) =>
+  createAnswer(query.has('thanks') ? 'You’re welcome.' : ['Hello.', SCOPE_TEXT]);
+
+export const answerPrivacy = () =>
+  createAnswer([
+    'I work with no signal.',
+    'Your questions and my answers stay on this phone. They are never uploaded, backed up or used for training.',
+  ]);
+
+export const askForHill = () => createClarification('Which hill do you mean?');
+
+export const declineLongQuestion = () =>
+  createDecline(`That is too long for me. Keep a question to ${MAX_QUESTION_LENGTH} characters.`);
+
+export function declineTopic(query) {
+  const topics = selectTokens(query.tokens, ['topic']).map(({ value }) => value);
+  const topic = Object.keys(UNSUPPORTED_TOPICS).find((name) => topics.includes(name));
+  return createDecline(UNSUPPORTED_TOPICS[topic].reply, {
+    notes: [TOPICS_NEAR_EMERGENCIES.includes(topic) && EMERGENCY_NOTE],
+  });
+}
+
+export function declineQuestion(query) {
+  const unknownWords = selectTokens(query.tokens, ['unknown']).map(({ text }) => `“${text}”`);
+  return createDecline(
+    [
+      unknownWords.length > 0
+        ? `I don’t know ${joinNames(unknownWords, MAX_QUOTED_WORD_COUNT)}, and I would rather not guess.`
+        : 'I didn’t understand that, and I would rather not guess.',
+      `Try it another way, one question at a time. ${SCOPE_TEXT}`,
+    ],
+    { notes: [EMERGENCY_NOTE] },
+  );
+}
+
+export function askWhichHill({ token, hills }, query, { formatters }) {
+  const choices = hills.map((hill) => ({
+    hill,
+    hillToken: token,
+    label: formatHillWithArea(hill, formatters),
+    tokens: chooseHills(query.tokens, token, [hill]),
+  }));
+  return createClarification(
+    [`${hills.length} hills could be meant. Which one?`, 'Choose one, or give its area or height.'],
+    { choices },
+  );
+}

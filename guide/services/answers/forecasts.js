@@ -1,0 +1,226 @@
+import { formatNumber, joinNames } from '../../../common/format/text';
+import { getDistanceM } from '../../../common/geo/distance';
+import { rateDay } from '../../../explore/whereToGo/services/rating';
+import { getHill } from '../../../hills/services/hillTable';
+import { addDaysTo, countDays, describePeriod, toPeriod } from '../periods';
+import { describeHills, selectHills, withDefaultLists } from './hillFilters';
+import { findOrigin, withoutOriginArea } from './origin';
+import { selectGreatest } from './ranking';
+import {
+  citeRecord,
+  citeScreen,
+  createAnswer,
+  createClarification,
+  createMissing,
+  createNoPositionReply,
+} from './replies';
+import { createNoRouteReply } from './routeSelection';
+import {
+  describeForecastAge,
+  describeForecastDay,
+  listAskedFields,
+  selectForecastDays,
+  WIND_NOTE,
+} from './weatherFields';
+import { formatLines, formatSentence, numberLines } from './wording';
+
+const LOCAL_FORECAST_RADIUS_M = 15_000;
+const NEAR_RADIUS_M = 50_000;
+const RANKED_COUNT = 3;
+const WHERE_TO_GO_CITATION = citeScreen('whereToGo', 'Where to go');
+
+const citeForecast = (hill) => citeRecord('forecast', hill);
+
+function withDefaultPeriod(query, period) {
+  return query.period ? query : { ...query, period, periods: [period] };
+}
+
+/** One entry for each hill and day that has a saved forecast. */
+async function listEntries(hills, query, sources) {
+  const forecasts = await sources.loadForecasts();
+  return hills
+    .filter((hill) => forecasts.has(hill.id))
+    .flatMap((hill) => {
+      const forecast = forecasts.get(hill.id);
+      return selectForecastDays(forecast, query, sources.now).map((day) => ({
+        hill,
+        forecast,
+        day,
+      }));
+    });
+}
+
+function createNoForecastReply(subject, query, today) {
+  const advice =
+    query.period.to < today
+      ? 'I keep no past weather.'
+      : 'Open a hill while you have signal, and its next 14 days are saved for me.';
+  return createMissing(
+    [formatSentence('I have no saved forecast for', subject, describePeriod(query.period)), advice],
+    {
+      period: query.period,
+      citations: query.hills.length > 0 ? query.hills.map(citeForecast) : [WHERE_TO_GO_CITATION],
+    },
+  );
+}
+
+function createForecastReply(lines, entries, query, { now }) {
+  const showsWind = query.has('wind') || listAskedFields(query).length === 0;
+  const forecasts = [...new Set(entries.map(({ forecast }) => forecast))];
+  return createAnswer([...lines, describeForecastAge(forecasts, now)], {
+    period: query.period,
+    citations: entries.map(({ hill }) => citeForecast(hill)),
+    notes: [
+      showsWind && WIND_NOTE,
+      entries.some(({ day }) => day.isOutlook) && 'More than five days ahead is only an outlook.',
+    ],
+    focus: { hills: query.hills.length > 0 ? query.hills : [entries[0].hill] },
+  });
+}
+
+async function findLocalHills(query, sources) {
+  const hills = [...(await sources.loadForecasts()).keys()].map(getHill).filter(Boolean);
+  const origin = hills.length > 0 && (await findOrigin(query, sources));
+  const nearby = origin
+    ? hills.filter((hill) => getDistanceM(origin.point, hill) <= LOCAL_FORECAST_RADIUS_M)
+    : [];
+  return {
+    hasForecasts: hills.length > 0,
+    hills: selectGreatest(nearby, (hill) => -getDistanceM(origin.point, hill), 1),
+  };
+}
+
+async function describeForecasts(hills, query, sources) {
+  const entries = await listEntries(hills, query, sources);
+  const lackingNames = joinNames(
+    hills.filter((hill) => !entries.some((entry) => entry.hill === hill)).map((hill) => hill.name),
+  );
+  if (entries.length === 0) {
+    return createNoForecastReply(lackingNames || 'any hill there', query, sources.today);
+  }
+  const formatEntry = ({ hill, day }) =>
+    `${hill.name}, ${day.label}: ${describeForecastDay(day, query, sources.formatters)}`;
+  return createForecastReply(
+    [...formatLines(entries, formatEntry), lackingNames && `I have none for ${lackingNames}.`],
+    entries,
+    query,
+    sources,
+  );
+}
+
+export async function answerForecast(typedQuery, sources) {
+  const query = withDefaultPeriod(typedQuery, toPeriod(sources.today));
+  if (query.has('namedRoute')) {
+    const routeHills = query.routes
+      .flatMap((route) => route.hillIds)
+      .map(getHill)
+      .filter(Boolean);
+    return query.routes.length > 0
+      ? describeForecasts(routeHills, query, sources)
+      : createNoRouteReply(query);
+  }
+  if (query.hills.length > 0) {
+    return describeForecasts(query.hills, query, sources);
+  }
+  const { hasForecasts, hills } = await findLocalHills(query, sources);
+  return hasForecasts && hills.length === 0 && !query.has('here', 'near', 'area')
+    ? createClarification('Which hill do you want the forecast for?')
+    : describeForecasts(hills, query, sources);
+}
+
+/** By the figure that was asked for, or else by the rating that Where to go uses. */
+function rankEntries(entries, query, now) {
+  const [field] = listAskedFields(query);
+  const isDescending = field ? query.has('most', 'more', 'worst') : !query.has('worst');
+  const getValue = ({ day }) => (field ? day[field.figure] : (rateDay(day, now)?.score ?? null));
+  const rated = entries
+    .map((entry) => ({ ...entry, value: getValue(entry) }))
+    .filter(({ value }) => value !== null);
+  const words = field
+    ? [`lowest ${field.name}`, `highest ${field.name}`]
+    : ['worst forecast', 'best forecast'];
+  return {
+    criterion: words[Number(isDescending)],
+    ranked: selectGreatest(rated, ({ value }) => (isDescending ? value : -value), RANKED_COUNT),
+  };
+}
+
+export async function answerForecastBestDay(typedQuery, sources) {
+  if (typedQuery.periods.length === 1 && countDays(typedQuery.period) === 1) {
+    return answerForecast(typedQuery, sources);
+  }
+  const query = withDefaultPeriod(typedQuery, {
+    from: sources.today,
+    to: addDaysTo(sources.today, 6),
+  });
+  const { criterion, ranked } = rankEntries(
+    await listEntries(query.hills, query, sources),
+    query,
+    sources.now,
+  );
+  if (ranked.length === 0) {
+    return createNoForecastReply(query.hills[0].name, query, sources.today);
+  }
+  const lines = ranked.map(
+    ({ day }) => `${day.label}: ${describeForecastDay(day, query, sources.formatters)}`,
+  );
+  return createForecastReply(
+    [
+      `${ranked[0].day.label} has the ${criterion} for ${ranked[0].hill.name}, of the days I looked at.`,
+      ...numberLines(lines),
+    ],
+    ranked,
+    query,
+    sources,
+  );
+}
+
+async function selectCandidates(query, sources) {
+  if (query.hills.length > 0) {
+    return query.hills;
+  }
+  const isNear = query.has('near', 'here', 'distanceBound');
+  const origin = isNear ? await findOrigin(query, sources) : null;
+  if (isNear && !origin) {
+    return null;
+  }
+  const radiusM = query.bounds.distance?.max ?? NEAR_RADIUS_M;
+  const hills = selectHills(
+    withoutOriginArea(query.has('remaining') ? withDefaultLists(query, sources) : query, origin),
+  );
+  const withStatus = query.has('remaining', 'done')
+    ? hills.filter((hill) => sources.progress.isBagged(hill.id) === query.has('done'))
+    : hills;
+  return origin
+    ? withStatus.filter((hill) => getDistanceM(origin.point, hill) <= radiusM)
+    : withStatus;
+}
+
+export async function answerForecastBestHill(typedQuery, sources) {
+  const query = withDefaultPeriod(typedQuery, toPeriod(sources.today));
+  const hills = await selectCandidates(query, sources);
+  if (!hills) {
+    return createNoPositionReply();
+  }
+  const entries = await listEntries(hills, query, sources);
+  const { criterion, ranked } = rankEntries(entries, query, sources.now);
+  const subject = `${query.has('remaining') ? 'your' : 'the'} ${formatNumber(hills.length)} ${query.has('remaining') ? 'remaining ' : ''}${describeHills(query, hills.length)}`;
+  if (ranked.length === 0) {
+    return createNoForecastReply(`any of ${subject}`, query, sources.today);
+  }
+  const lines = ranked.map(
+    ({ hill, day }) =>
+      `${hill.name}, ${day.label}: ${describeForecastDay(day, query, sources.formatters)}`,
+  );
+  const coverage = `I have a forecast for ${new Set(entries.map(({ hill }) => hill)).size} of ${subject}.`;
+  return createForecastReply(
+    [
+      `${ranked[0].hill.name} has the ${criterion} of those I have saved.`,
+      ...numberLines(lines),
+      coverage,
+    ],
+    ranked,
+    query,
+    sources,
+  );
+}

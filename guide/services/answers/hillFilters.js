@@ -1,0 +1,98 @@
+import { removeDuplicates } from '../../../common/arrays';
+import { formatNumber, joinNames } from '../../../common/format/text';
+import { getAllHills, getHillList, getListHills } from '../../../hills/services/hillTable';
+import { getActiveListIds } from '../../../hills/services/nextHill';
+import { isWithinBound } from '../query/buildQuery';
+import { joinWords } from './wording';
+
+const MAX_NAMED_LIST_COUNT = 4;
+
+let allHills;
+
+const isOnList = (listId) => (hill) => hill.listIds.includes(listId);
+const matchAny = (tests) => (hill) => tests.some((test) => test(hill));
+const negateTest = (test) => (hill) => !test(hill);
+const combineTests = (tests, isUnion) => (isUnion && tests.length > 1 ? [matchAny(tests)] : tests);
+
+/** One predicate for each of the query's lists, areas and bounds. A hill must pass them all. */
+export function listHillTests(query) {
+  const { height, drop } = query.bounds;
+  return [
+    height && ((hill) => isWithinBound(hill.heightM, height)),
+    drop && ((hill) => isWithinBound(hill.dropM, drop)),
+    ...combineTests(query.listIds.map(isOnList), query.isListUnion),
+    ...combineTests(
+      query.areas.map((area) => area.contains),
+      query.isAreaUnion,
+    ),
+    ...query.excludedListIds.map(isOnList).map(negateTest),
+    ...query.excludedAreas.map((area) => negateTest(area.contains)),
+  ].filter(Boolean);
+}
+
+export const filterHills = (query, hills) =>
+  listHillTests(query).reduce((passed, test) => passed.filter(test), hills);
+
+/** The hills that the query's lists, areas and bounds describe, climbed or not. */
+export function selectHills(query) {
+  allHills ??= getAllHills();
+  return filterHills(
+    query,
+    query.listIds.length > 0 ? removeDuplicates(query.listIds.flatMap(getListHills)) : allHills,
+  );
+}
+
+export function matchesStatus(query, progress, hill) {
+  return query.has('remaining')
+    ? !progress.isBagged(hill.id)
+    : !query.has('logged') || progress.isBagged(hill.id);
+}
+
+export const withListIds = (query, listIds) => ({ ...query, listIds, isListUnion: true });
+
+/** With no list named, "remaining" means on the lists that the walker is working through. */
+export function withDefaultLists(query, sources) {
+  return query.listIds.length > 0 ? query : withListIds(query, getActiveListIds(sources));
+}
+
+function describeLists({ listIds, isListUnion }, count) {
+  const names = listIds.map(getHillList).map((list) => (count === 1 ? list.memberName : list.name));
+  if (names.length === 0) {
+    return count === 1 ? 'hill' : 'hills';
+  }
+  if (names.length > MAX_NAMED_LIST_COUNT) {
+    return `${count === 1 ? 'hill' : 'hills'} on your lists`;
+  }
+  if (!isListUnion) {
+    return names.join(count === 1 ? ' that is also a ' : ' that are also ');
+  }
+  return count === 1 ? names.join(' or ') : joinNames(names);
+}
+
+/** "Munros over 1000 m on Skye", in the number that suits `count`. */
+export function describeHills(query, count = 0) {
+  const { height, drop } = query.bounds;
+  const exclusions = [
+    ...query.excludedListIds.map((listId) => `the ${getHillList(listId).name}`),
+    ...query.excludedAreas.map((area) => `those ${area.label}`),
+  ];
+  return joinWords(
+    describeLists(query, count),
+    height?.label,
+    drop && `with a drop ${drop.label}`,
+    query.areas.map((area) => area.label).join(query.isAreaUnion ? ' and ' : ' '),
+    exclusions.length > 0 && `(leaving out ${joinNames(exclusions)})`,
+  );
+}
+
+export const formatHillCount = (query, count) =>
+  `${formatNumber(count)} ${describeHills(query, count)}`;
+
+/** Says how an area was drawn, where a walker might draw it differently. */
+export function listAreaNotes(query, { formatDistance }) {
+  return query.areas.map(({ countyKey, center, radiusM }) =>
+    countyKey
+      ? 'Counties follow today’s council boundaries.'
+      : radiusM && `I counted hills within ${formatDistance(radiusM)} of ${center.name}.`,
+  );
+}

@@ -1,0 +1,192 @@
+import { formatPartialDate } from '../../../common/format/dates';
+import { formatNumber, joinNames } from '../../../common/format/text';
+import { getHill, getHillList } from '../../../hills/services/hillTable';
+import { answerHillFacts } from './hillFacts';
+import {
+  describeHills,
+  formatHillCount,
+  listAreaNotes,
+  selectHills,
+  withDefaultLists,
+} from './hillFilters';
+import { describeHillHistory } from './hillHistory';
+import { describeWhen, isLogEmpty, listAscentHills, listAscents, selectLog } from './logSelection';
+import { getResultCount, selectGreatest, selectRanked } from './ranking';
+import { citeHill, citeRecord, createAnswer, createEmptyLogReply } from './replies';
+import {
+  formatLines,
+  formatOrdinal,
+  formatSentence,
+  joinWords,
+  MAX_NAME_COUNT,
+  numberLines,
+} from './wording';
+
+// Below this, a top in a ranking would be a bump on the side of the hill above it.
+const MIN_RANKED_DROP_M = 30;
+
+const ORDERS = {
+  highest: { adjective: 'highest', getValue: (hill) => hill.heightM },
+  lowest: { adjective: 'lowest', getValue: (hill) => -hill.heightM },
+  mostProminent: { adjective: 'most prominent', getValue: (hill) => hill.dropM },
+  leastProminent: { adjective: 'least prominent', getValue: (hill) => -hill.dropM },
+  northmost: { adjective: 'most northerly', getValue: (hill) => hill.lat },
+  southmost: { adjective: 'most southerly', getValue: (hill) => -hill.lat },
+  eastmost: { adjective: 'most easterly', getValue: (hill) => hill.lon },
+  westmost: { adjective: 'most westerly', getValue: (hill) => -hill.lon },
+};
+
+export const listOrders = (query) =>
+  Object.keys(ORDERS)
+    .filter((name) => query.has(name))
+    .map((name) => ORDERS[name]);
+
+export function describeStatus(query) {
+  if (query.has('remaining')) {
+    return 'that you have left';
+  }
+  return (
+    query.has('logged') &&
+    joinWords(
+      query.period ? 'that you climbed' : 'that you have climbed',
+      query.has('new') && 'for the first time',
+      describeWhen(query),
+    )
+  );
+}
+
+function describeRanking(hills, adjective, query, sources) {
+  const { formatHeight } = sources.formatters;
+  const formatHill = (hill) =>
+    `${hill.name}, ${formatHeight(hill.heightM)}${query.has('drop') ? `, drop ${formatHeight(hill.dropM)}` : ''}`;
+  const subject = joinWords(
+    query.ordinal && formatOrdinal(query.ordinal),
+    adjective,
+    describeHills(query, hills.length || 1),
+    describeStatus(query),
+  );
+  if (hills.length === 0) {
+    return [`There is no ${subject}.`];
+  }
+  if (hills.length > 1) {
+    return [`The ${hills.length} ${subject}:`, ...numberLines(hills.map(formatHill))];
+  }
+  const asksFacts = query.has('gridRef', 'coordinates', 'mapSheet', 'feature', 'location', 'lists');
+  return [
+    `The ${subject} is ${formatHill(hills[0])}.`,
+    asksFacts && answerHillFacts({ ...query, hills, listIds: [], bounds: {} }, sources).text,
+    query.has('when') && describeHillHistory(hills[0], query, sources),
+  ];
+}
+
+function rankHills(hills, query, sources) {
+  const needsSeparation =
+    query.listIds.length === 0 &&
+    !query.has('logged') &&
+    (query.ordinal > 1 || getResultCount(query) > 1);
+  const candidates = needsSeparation
+    ? hills.filter((hill) => hill.dropM >= MIN_RANKED_DROP_M)
+    : hills;
+  const rankings = listOrders(query).map(({ adjective, getValue }) => ({
+    adjective,
+    ranked: selectRanked(query, candidates, getValue),
+  }));
+  const shownHills = rankings.flatMap(({ ranked }) => ranked);
+  return {
+    lines: rankings.flatMap(({ adjective, ranked }) =>
+      describeRanking(ranked, adjective, query, sources),
+    ),
+    shownHills,
+    subset: shownHills.length > 1 ? shownHills : null,
+    note:
+      needsSeparation &&
+      `I counted tops with at least ${sources.formatters.formatHeight(MIN_RANKED_DROP_M)} of drop.`,
+  };
+}
+
+function describeCount(query, count) {
+  const hillCount = count > 0 ? formatHillCount(query, count) : `no ${describeHills(query)}`;
+  if (query.has('remaining')) {
+    return `You have ${hillCount} left.`;
+  }
+  return query.has('logged')
+    ? formatSentence(
+        query.period ? 'You logged' : 'You have logged',
+        hillCount,
+        query.has('new') && 'for the first time',
+        describeWhen(query),
+      )
+    : `There ${count === 1 ? 'is' : 'are'} ${hillCount}${query.listIds.length > 0 ? '' : ' in my table'}.`;
+}
+
+function nameHills({ hills, ascents }, query) {
+  const shownHills = ascents
+    ? hills.slice(0, MAX_NAME_COUNT)
+    : selectGreatest(hills, ORDERS.highest.getValue, MAX_NAME_COUNT);
+  const headline = describeCount(query, hills.length);
+  if (query.has('count') && hills.length > MAX_NAME_COUNT / 2) {
+    return { lines: [headline], shownHills: [] };
+  }
+  if (ascents && query.has('when')) {
+    const formatAscent = ({ date, hillId }) =>
+      `${formatPartialDate(date)}: ${getHill(hillId)?.name}`;
+    return { lines: [headline, ...formatLines(ascents, formatAscent)], shownHills };
+  }
+  const hiddenCount = hills.length - shownHills.length;
+  const names = [
+    ...shownHills.map((hill) => hill.name),
+    ...(hiddenCount > 0 ? [`${formatNumber(hiddenCount)} more`] : []),
+  ];
+  return { lines: [headline, names.length > 0 && `${joinNames(names)}.`], shownHills };
+}
+
+/** Turns "higher than Snowdon" into a bound. */
+function withReferenceHeight(query) {
+  const [hill] = query.hills;
+  if (!hill) {
+    return query;
+  }
+  const height = query.has('higher')
+    ? { min: hill.heightM + 0.01, max: Infinity, label: `higher than ${hill.name}` }
+    : { min: -Infinity, max: hill.heightM - 0.01, label: `lower than ${hill.name}` };
+  return { ...query, bounds: { ...query.bounds, height } };
+}
+
+function selectByStatus(query, sources) {
+  if (query.has('logged')) {
+    const { dateGroups, uncertaintyNote } = selectLog(query, sources);
+    const ascents = listAscents(dateGroups);
+    return { hills: listAscentHills(ascents), ascents, uncertaintyNote };
+  }
+  const hills = selectHills(query);
+  return {
+    hills: query.has('remaining')
+      ? hills.filter((hill) => !sources.progress.isBagged(hill.id))
+      : hills,
+  };
+}
+
+export function answerHillSearch(typedQuery, sources) {
+  if (typedQuery.has('logged') && isLogEmpty(sources)) {
+    return createEmptyLogReply();
+  }
+  const query = withReferenceHeight(
+    typedQuery.has('remaining') ? withDefaultLists(typedQuery, sources) : typedQuery,
+  );
+  const selection = selectByStatus(query, sources);
+  if (selection.hills.length === 0 && selectHills(query).length === 0) {
+    return createAnswer(`There are no ${describeHills(query)}.`, {
+      notes: listAreaNotes(query, sources.formatters),
+    });
+  }
+  const isRanked = listOrders(query).length > 0 && selection.hills.length > 0;
+  const { lines, shownHills, subset, note } = isRanked
+    ? rankHills(selection.hills, query, sources)
+    : nameHills(selection, query);
+  const lists = typedQuery.listIds.map(getHillList);
+  return createAnswer(lines, {
+    citations: [...shownHills.map(citeHill), ...lists.map((list) => citeRecord('list', list))],
+    notes: [note, selection.uncertaintyNote, ...listAreaNotes(query, sources.formatters)],
+    focus: { hills: shownHills.length === 1 ? shownHills : [], subset },
+  });
+}

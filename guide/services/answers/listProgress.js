@@ -1,0 +1,207 @@
+import { formatCount, formatNumber, joinNames } from '../../../common/format/text';
+import { badges } from '../../../hills/services/collections';
+import { getHill, getHillList, HILL_LISTS } from '../../../hills/services/hillTable';
+import {
+  COMPLETION_THRESHOLD,
+  getNextMilestone,
+  getRequiredHillCount,
+} from '../../../hills/services/milestones';
+import { getPercentage } from '../../../hills/services/progress';
+import { toAchievements } from '../../../profile/services/achievements/achievements';
+import { listCompletionBadges } from '../../../profile/services/completions';
+import { getListTrend } from '../../../profile/services/listTrend';
+import { describeDate } from '../periods';
+import {
+  describeHills,
+  formatHillCount,
+  listAreaNotes,
+  selectHills,
+  withDefaultLists,
+  withListIds,
+} from './hillFilters';
+import { citeHill, citeRecord, citeScreen, createAnswer, createMissing } from './replies';
+import { formatLines } from './wording';
+
+const MAX_NAMED_REMAINING_COUNT = 6;
+
+const citeList = (list) => citeRecord('list', list);
+const selectLists = (query, sources) => withDefaultLists(query, sources).listIds.map(getHillList);
+
+function describeTarget(query, baggedCount, hillCount) {
+  const targetCount = query.percentage
+    ? getRequiredHillCount(hillCount, query.percentage)
+    : query.number;
+  if (!targetCount || targetCount > hillCount) {
+    return null;
+  }
+  const target = query.percentage ? `${query.percentage}%` : formatNumber(targetCount);
+  return baggedCount >= targetCount
+    ? `You have reached ${target}.`
+    : `You need ${formatNumber(targetCount - baggedCount)} more to reach ${target}.`;
+}
+
+function describeProgress(query, { progress }) {
+  const hills = selectHills(query);
+  if (hills.length === 0) {
+    return [`There are no ${describeHills(query)}.`];
+  }
+  const remaining = hills.filter((hill) => !progress.isBagged(hill.id));
+  const baggedCount = hills.length - remaining.length;
+  const [done, left, total] = [baggedCount, remaining.length, hills.length].map((count) =>
+    formatNumber(count),
+  );
+  if (query.listIds.length === 0) {
+    return [
+      `You have climbed ${formatHillCount(query, baggedCount)}, of the ${total} in my table.`,
+    ];
+  }
+  const percentage = getPercentage(baggedCount, hills.length);
+  const isNearlyDone = remaining.length > 0 && remaining.length <= MAX_NAMED_REMAINING_COUNT;
+  return [
+    describeTarget(query, baggedCount, hills.length),
+    query.has('remaining')
+      ? `You have ${formatHillCount(query, remaining.length)} left, with ${done} of ${total} done (${percentage}%).`
+      : `You have climbed ${done} of the ${formatHillCount(query, hills.length)} (${percentage}%), with ${remaining.length > 0 ? left : 'none'} to go.`,
+    isNearlyDone && `Still to climb: ${joinNames(remaining.map((hill) => hill.name))}.`,
+  ];
+}
+
+export function answerProgress(query, sources) {
+  const countsAnyHill = !query.has('list', 'remaining', 'progress', 'percent', 'percentage');
+  const lists = countsAnyHill ? [] : selectLists(query, sources);
+  const listScopes = lists
+    .map((list) => withListIds(query, [list.id]))
+    .filter((scope) => query.has('list') || selectHills(scope).length > 0);
+  const scopes = listScopes.length > 0 && query.isListUnion ? listScopes : [query];
+  return createAnswer(
+    scopes.flatMap((scope) => describeProgress(scope, sources)),
+    {
+      citations: scopes
+        .flatMap((scope) => scope.listIds)
+        .map(getHillList)
+        .map(citeList),
+      notes: listAreaNotes(query, sources.formatters),
+    },
+  );
+}
+
+export function answerListOverview(query, { database, progress }) {
+  if (!query.has('me', 'complete', 'progress', 'done')) {
+    return createAnswer([
+      `I hold ${HILL_LISTS.length} lists.`,
+      `${joinNames(HILL_LISTS.map((list) => list.name))}.`,
+    ]);
+  }
+  const completedNames = listCompletionBadges(database).map(
+    (badge) => getHillList(badge.listId).name,
+  );
+  const started = HILL_LISTS.map((list) => ({ list, ...progress.getListProgress(list.id) }))
+    .filter(({ baggedCount, hillCount }) => baggedCount > 0 && baggedCount < hillCount)
+    .sort((a, b) => b.baggedCount / b.hillCount - a.baggedCount / a.hillCount);
+  const formatEntry = ({ list, baggedCount, hillCount, percentage }) =>
+    `${list.name}: ${formatNumber(baggedCount)} of ${formatNumber(hillCount)} (${percentage}%)`;
+  return createAnswer(
+    [
+      completedNames.length > 0
+        ? `You have completed the ${joinNames(completedNames)}.`
+        : (query.has('complete', 'done') || started.length === 0) &&
+          'You have not completed a list yet.',
+      started.length > 0 &&
+        `You have ${formatCount(started.length, 'list')} under way. Closest to complete:`,
+      ...formatLines(started, formatEntry, 8),
+    ],
+    { citations: started.slice(0, 8).map(({ list }) => citeList(list)) },
+  );
+}
+
+export function answerListDefinition(query) {
+  const lists = query.listIds.map(getHillList);
+  return createAnswer(
+    lists.map(
+      (list) => `${list.name}: ${list.definition} There are ${formatNumber(list.hillCount)}.`,
+    ),
+    { citations: lists.map(citeList) },
+  );
+}
+
+export function answerMilestone(query, sources) {
+  const milestones = selectLists(query, sources)
+    .map((list) => ({
+      list,
+      ...getNextMilestone(sources.database, sources.progress.getListProgress(list.id)),
+    }))
+    .filter(({ threshold }) => threshold)
+    .sort((a, b) => a.remainingCount - b.remainingCount);
+  const lines = milestones.map(
+    ({ list, threshold, remainingCount }) =>
+      `${formatCount(remainingCount, `more ${list.memberName}`, `more ${list.name}`)} to reach ${threshold}%.`,
+  );
+  return createAnswer(lines.length > 0 ? lines : 'You have reached every milestone there.', {
+    citations: milestones.map(({ list }) => citeList(list)),
+  });
+}
+
+export function answerMilestoneDate(query, { progress }) {
+  const list = getHillList(query.listIds[0]);
+  const threshold = query.percentage ?? COMPLETION_THRESHOLD;
+  const firstAscents = progress.getFirstAscents(list.id);
+  const ascent = firstAscents[getRequiredHillCount(list.hillCount, threshold) - 1];
+  const event =
+    threshold === COMPLETION_THRESHOLD
+      ? `completed the ${list.name}`
+      : `reached ${threshold}% of the ${list.name}`;
+  if (!ascent) {
+    return createAnswer(
+      `You have not ${event} yet: ${formatNumber(firstAscents.length)} of ${formatNumber(list.hillCount)} are done.`,
+      { citations: [citeList(list)] },
+    );
+  }
+  const hill = getHill(ascent.hillId);
+  return createAnswer(`You ${event} on ${hill.name}, ${describeDate(ascent.date)}.`, {
+    citations: [citeHill(hill), citeList(list)],
+    notes: [!firstAscents[0].date && 'I counted your undated ascents first.'],
+    focus: { hills: [hill] },
+  });
+}
+
+export function answerListProjection(query, sources) {
+  const trends = selectLists(query, sources).map((list) => ({
+    list,
+    ...getListTrend({
+      firstAscents: sources.progress.getFirstAscents(list.id),
+      hillCount: list.hillCount,
+      today: sources.today,
+    }),
+  }));
+  const lines = trends.map(({ list, remainingCount, finishDate, hillsPerYear }) => {
+    if (remainingCount === 0) {
+      return `You have finished the ${list.name}.`;
+    }
+    const left = formatCount(remainingCount, list.memberName, list.name);
+    return finishDate
+      ? `With ${left} left, at about ${formatNumber(hillsPerYear)} a year you would finish ${describeDate(finishDate)}.`
+      : `You have ${left} left, and too few new ones in the last two years to project a finish.`;
+  });
+  const createReply = trends.some((trend) => trend.finishDate || trend.remainingCount === 0)
+    ? createAnswer
+    : createMissing;
+  return createReply(lines, { citations: trends.map(({ list }) => citeList(list)) });
+}
+
+export function answerBadges(query, { database }) {
+  const isAskedFor = (badge) =>
+    query.has('list')
+      ? query.listIds.includes(badge.listId)
+      : !query.has('milestone') || badge.listId;
+  const achievements = toAchievements(database.list(badges).filter(isAskedFor));
+  const formatAchievement = ({ rule, badge }) => `${rule.name}, ${describeDate(badge.earnedOn)}`;
+  return createAnswer(
+    achievements.length > 0
+      ? [
+          `You have earned ${formatCount(achievements.length, 'badge')}. Newest first:`,
+          ...formatLines(achievements, formatAchievement, 8),
+        ]
+      : 'You have not earned one yet.',
+    { citations: [citeScreen('achievements', 'Achievements')] },
+  );
+}

@@ -1,0 +1,103 @@
+import { removeDuplicates } from '../../../common/arrays';
+import { formatCount } from '../../../common/format/text';
+import { getHill } from '../../../hills/services/hillTable';
+import { DATE_LENGTHS } from '../../../profile/services/calendar';
+import { getHistory } from '../../../profile/services/history';
+import { getWalkTitle } from '../../../walks/services/walkTitle';
+import { describePeriod, locateDate } from '../periods';
+import { filterHills, listHillTests } from './hillFilters';
+import { joinWords } from './wording';
+
+function locateGroup({ date }, { period, season }) {
+  const location = period ? locateDate(date, period) : 'inside';
+  if (!season || location === 'outside') {
+    return location;
+  }
+  if (!date || date.length < DATE_LENGTHS.month) {
+    return 'uncertain';
+  }
+  return season.months.includes(Number(date.slice(5, 7))) ? location : 'outside';
+}
+
+/** Each hill's first ascent, from ascents in date order. */
+export function selectFirstAscents(ascents) {
+  const seenHillIds = new Set();
+  return ascents.filter(({ hillId }) => !seenHillIds.has(hillId) && seenHillIds.add(hillId));
+}
+
+function listAscentTests(query, { progress }, history) {
+  const tests = [];
+  if (listHillTests(query).length > 0) {
+    const baggedHills = progress.getBaggedHillIds().map(getHill).filter(Boolean);
+    const hillIds = new Set(filterHills(query, baggedHills).map((hill) => hill.id));
+    tests.push((ascent) => hillIds.has(ascent.hillId));
+  }
+  if (query.has('new') || (query.has('repeat') && query.intent !== 'repeatedHills')) {
+    const firstAscents = new Set(selectFirstAscents(history.ascents));
+    const isFirstExpected = query.has('new');
+    tests.push((ascent) => firstAscents.has(ascent) === isFirstExpected);
+  }
+  return tests;
+}
+
+function filterGroups(dateGroups, isIncluded) {
+  return dateGroups
+    .filter((group) => group.ascents.some(isIncluded))
+    .map((group) => ({ ...group, ascents: group.ascents.filter(isIncluded) }));
+}
+
+function describeUncertain(dateGroups) {
+  const ascentCount = dateGroups.flatMap((group) => group.ascents).length;
+  const walkCount = dateGroups.flatMap((group) => group.walks).length;
+  const entries =
+    ascentCount > 0 ? formatCount(ascentCount, 'ascent') : formatCount(walkCount, 'walk');
+  const reason = dateGroups.some(({ date }) => date)
+    ? 'undated, or dated too vaguely to place'
+    : 'undated';
+  return dateGroups.length > 0 && `Not counted: ${entries} (${reason}).`;
+}
+
+/**
+ * The part of the log that the query's period and hill filters describe.
+ * @returns {{ dateGroups: object[], uncertaintyNote: string|false }} oldest first
+ */
+export function selectLog(query, sources) {
+  const history = getHistory(sources.database);
+  const tests = listAscentTests(query, sources, history);
+  const locations = history.dateGroups.map((group) => locateGroup(group, query));
+  const selectGroups = (location) =>
+    tests.reduce(
+      filterGroups,
+      history.dateGroups.filter((group, index) => locations[index] === location),
+    );
+  // An ascent has no distance or time, so it cannot change an answer about those.
+  const isAboutFigures =
+    query.has('distance', 'ascent', 'duration') && !query.has('hillNoun', 'list', 'hill');
+  const uncertainGroups = selectGroups('uncertain').filter(
+    (group) => !isAboutFigures || group.walks.length > 0,
+  );
+  return {
+    dateGroups: selectGroups('inside'),
+    uncertaintyNote: describeUncertain(uncertainGroups),
+  };
+}
+
+/** For answers that need a date at least as precise as `unit`. */
+export const describeImprecise = (dateGroups, unit) =>
+  describeUncertain(dateGroups.filter(({ date }) => !date || date.length < DATE_LENGTHS[unit]));
+
+export const isLogEmpty = ({ database }) => getHistory(database).dateGroups.length === 0;
+export const listAscents = (dateGroups) => dateGroups.flatMap((group) => group.ascents);
+export const listAscentHills = (ascents) =>
+  removeDuplicates(ascents.map(({ hillId }) => hillId))
+    .map(getHill)
+    .filter(Boolean);
+
+export const describeWhen = ({ period, season }) =>
+  joinWords(season && `in ${season.name} months`, describePeriod(period));
+
+export const citeWalk = (walk, { progress }) => ({
+  type: 'walk',
+  id: walk.id,
+  label: getWalkTitle(walk, progress.getWalkAscents(walk.id)),
+});

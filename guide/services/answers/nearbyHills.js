@@ -1,0 +1,186 @@
+import { joinNames } from '../../../common/format/text';
+import { formatCompassPoint } from '../../../common/format/units';
+import { getBearingDeg, getDistanceM } from '../../../common/geo/distance';
+import { getHillList } from '../../../hills/services/hillTable';
+import { POPULAR_LIST_IDS, suggestNextHills } from '../../../hills/services/nextHill';
+import { isWithinBound } from '../query/buildQuery';
+import {
+  describeHills,
+  listHillTests,
+  matchesStatus,
+  selectHills,
+  withDefaultLists,
+  withListIds,
+} from './hillFilters';
+import { describeStatus, listOrders } from './hillSearch';
+import { findNamedOrigin, findOrigin, findPlace, findWalker, withoutOriginArea } from './origin';
+import { selectGreatest, selectRanked } from './ranking';
+import { citeHill, citeScreen, createAnswer, createNoPositionReply } from './replies';
+import {
+  formatHillWithArea,
+  formatLines,
+  formatOrdinal,
+  formatSentence,
+  joinWords,
+  MAX_LINE_COUNT,
+  numberLines,
+} from './wording';
+
+const NEAR_RADIUS_M = 15_000;
+const NEAR_LINE_COUNT = 8;
+const SUGGESTION_COUNT = 3;
+
+function formatNearbyHill(hill, { point }, { formatDistance, formatHeight }) {
+  const offset = `${formatDistance(getDistanceM(point, hill))} ${formatCompassPoint(getBearingDeg(point, hill))}`;
+  return `${hill.name} (${formatHeight(hill.heightM)}), ${offset}`;
+}
+
+/** With no list named, hills on the well-known lists, so that the answer is not a row of knolls. */
+function selectCandidates(query, origin, sources) {
+  const defaultScope = query.has('remaining')
+    ? withDefaultLists(query, sources)
+    : withListIds(query, POPULAR_LIST_IDS);
+  return selectHills(query.has('list') ? query : defaultScope).filter(
+    (hill) => hill !== origin.point && matchesStatus(query, sources.progress, hill),
+  );
+}
+
+function rankByDistance(candidates, query, origin) {
+  const [adjective, sign, preposition] = query.has('furthest')
+    ? ['furthest', 1, 'from']
+    : ['nearest', -1, 'to'];
+  const hills = selectRanked(query, candidates, (hill) => sign * getDistanceM(origin.point, hill));
+  const subject = joinWords(
+    query.ordinal && formatOrdinal(query.ordinal),
+    adjective,
+    describeHills(query, hills.length),
+  );
+  return {
+    hills,
+    headline: formatSentence('The', subject, preposition, origin.name, describeStatus(query), ':'),
+  };
+}
+
+function selectWithinRadius(candidates, query, origin, { formatDistance }) {
+  const bound = query.bounds.distance ?? { min: 0, max: NEAR_RADIUS_M };
+  const getOffsetM = (hill) => getDistanceM(origin.point, hill);
+  const inside = candidates.filter((hill) => isWithinBound(getOffsetM(hill), bound));
+  const range =
+    bound.min > 0 ? `at a distance ${bound.label} from` : `within ${formatDistance(bound.max)} of`;
+  const describeSet = (count) =>
+    joinWords(describeHills(query, count), range, origin.name, describeStatus(query));
+  const [order] = listOrders(query);
+  if (inside.length === 0) {
+    return {
+      hills: selectGreatest(candidates, (hill) => -getOffsetM(hill), SUGGESTION_COUNT),
+      headline: `There are no ${describeSet(0)}. The nearest:`,
+    };
+  }
+  if (order) {
+    const hills = selectRanked(query, inside, order.getValue);
+    return { hills, headline: `The ${order.adjective} ${describeSet(hills.length)}:` };
+  }
+  return {
+    hills: selectGreatest(
+      inside,
+      (hill) => -getOffsetM(hill),
+      Math.min(query.number ?? NEAR_LINE_COUNT, MAX_LINE_COUNT),
+    ),
+    headline: `There ${inside.length === 1 ? 'is' : 'are'} ${inside.length} ${describeSet(inside.length)}. Nearest first:`,
+  };
+}
+
+/** In "the nearest Munro on Skye", the island is a filter and the walker is the origin. */
+async function findSearchOrigin(query, sources) {
+  const isFromWalker =
+    query.has('here') || (query.has('nearest') && !query.has('hill') && !findPlace(query));
+  return isFromWalker
+    ? ((await findWalker(sources)) ?? findNamedOrigin(query))
+    : findOrigin(query, sources);
+}
+
+const getFocus = (hills, query) =>
+  hills.length === 1 ? { hills } : { subset: query.has('nearest', 'number') ? hills : null };
+
+export async function answerHillsNear(typedQuery, sources) {
+  const origin = await findSearchOrigin(typedQuery, sources);
+  if (!origin) {
+    return createNoPositionReply();
+  }
+  const query = withoutOriginArea(typedQuery, origin);
+  const candidates = selectCandidates(query, origin, sources);
+  if (candidates.length === 0) {
+    return createAnswer(
+      formatSentence('There are no', describeHills(query), describeStatus(query)),
+    );
+  }
+  const { hills, headline } = query.has('nearest', 'furthest')
+    ? rankByDistance(candidates, query, origin)
+    : selectWithinRadius(candidates, query, origin, sources.formatters);
+  const scopeNote = query.has('remaining')
+    ? 'I looked at the lists that you are working on.'
+    : 'I looked at the well-known lists.';
+  return createAnswer(
+    [headline, ...formatLines(hills, (hill) => formatNearbyHill(hill, origin, sources.formatters))],
+    {
+      citations: hills.map(citeHill),
+      notes: [joinWords('Distances are straight lines.', !query.has('list') && scopeNote)],
+      focus: getFocus(hills, query),
+    },
+  );
+}
+
+const SUGGESTION_BASES = {
+  history: () => 'nearest to your last ten summits',
+  position: (origin) => `nearest to ${origin.name}`,
+  starter: () => 'hills that walkers often start with',
+};
+
+function listSuggestions(query, origin, { database, progress }) {
+  const count = Math.min(query.number ?? SUGGESTION_COUNT, MAX_LINE_COUNT);
+  const isFiltered = listHillTests(withListIds(query, [])).length > 0;
+  const { basis, suggestions } = suggestNextHills({
+    database,
+    progress,
+    origin: origin?.point,
+    listIds: query.listIds,
+    maxCount: isFiltered ? 1 : count,
+  });
+  if (!isFiltered || suggestions.length === 0) {
+    return { basis, hills: suggestions.map(({ hill }) => hill) };
+  }
+  const centre = origin?.point ?? suggestions[0].hill;
+  const remaining = selectHills(query).filter((hill) => !progress.isBagged(hill.id));
+  return { basis, hills: selectGreatest(remaining, (hill) => -getDistanceM(centre, hill), count) };
+}
+
+export async function answerNextHill(typedQuery, sources) {
+  const isNear = typedQuery.has('near', 'here');
+  const origin = isNear ? await findOrigin(typedQuery, sources) : findNamedOrigin(typedQuery);
+  if (isNear && !origin) {
+    return createNoPositionReply();
+  }
+  const query = withDefaultLists(
+    isNear ? withoutOriginArea(typedQuery, origin) : typedQuery,
+    sources,
+  );
+  const { basis, hills } = listSuggestions(query, origin, sources);
+  if (hills.length === 0) {
+    return createAnswer([
+      `You have no ${describeHills(query)} left.`,
+      'Name another list and I will look there.',
+    ]);
+  }
+  const listNames = joinNames(query.listIds.map((listId) => getHillList(listId).name));
+  const formatHill = (hill) => formatHillWithArea(hill, sources.formatters);
+  return createAnswer([`Try ${hills[0].name} next.`, ...numberLines(hills.map(formatHill))], {
+    citations: [
+      ...hills.map(citeHill),
+      ...(query.period ? [citeScreen('whereToGo', 'Where to go')] : []),
+    ],
+    notes: [
+      `From your remaining ${listNames}: ${SUGGESTION_BASES[basis](origin)}. This takes no account of weather or difficulty.`,
+    ],
+    focus: { hills: hills.slice(0, 1), subset: hills },
+  });
+}

@@ -1,0 +1,31 @@
+import { MAX_LINE_COUNT } from './wording';
+
+const DEFAULT_PLURAL_COUNT = 5;
+
+/** The `count` items with the greatest values, greatest first. Ties keep their order. */
+export function selectGreatest(items, getValue, count) {
+  // A native numeric sort finds the cut-off. A comparator is too slow for 20,000 hills with no JIT.
+  const values = items.map(getValue);
+  const cutOff = new Float64Array(values).sort().at(-Math.min(count, items.length));
+  return items
+    .filter((item, index) => values[index] >= cutOff)
+    .sort((a, b) => getValue(b) - getValue(a))
+    .slice(0, count);
+}
+
+/** How many results the question asks for. */
+export function getResultCount(query) {
+  // "Which of my Munros is highest" has a plural noun, and asks for one hill.
+  const asksForOne = query.tokens.some(({ clause }) =>
+    /\b(which (one )?of|of (them|those|these))\b/.test(clause?.typedWords.join(' ')),
+  );
+  const defaultCount = query.has('plural') && !asksForOne ? DEFAULT_PLURAL_COUNT : 1;
+  return Math.min(query.number ?? defaultCount, MAX_LINE_COUNT);
+}
+
+/** The items that "the third highest", "the top 5" or "the highest" picks. */
+export function selectRanked(query, items, getValue) {
+  return query.ordinal
+    ? selectGreatest(items, getValue, query.ordinal).slice(query.ordinal - 1)
+    : selectGreatest(items, getValue, getResultCount(query));
+}

@@ -1,0 +1,269 @@
+import { formatCount, formatNumber, joinNames } from '../../../common/format/text';
+import { getFirstDay } from '../../../profile/services/calendar';
+import { getTotals, listTotalsBy } from '../../../profile/services/totals';
+import { formatPartialDate } from '../../../common/format/dates';
+import { sumBy } from '../../../common/arrays';
+import { countDays, getCalendarPeriod, isWholeUnit } from '../periods';
+import { listAreaNotes } from './hillFilters';
+import {
+  citeWalk,
+  describeImprecise,
+  describeWhen,
+  isLogEmpty,
+  listAscentHills,
+  listAscents,
+  selectLog,
+} from './logSelection';
+import {
+  describeDayFilter,
+  describeMissingFigures,
+  hasFigure,
+  listAskedMeasures,
+  MEASURES,
+} from './measures';
+import {
+  citeHill,
+  citeScreen,
+  createAnswer,
+  createClarification,
+  createEmptyLogReply,
+  createMissing,
+} from './replies';
+import { formatLines, formatSentence, joinWords, MAX_LINE_COUNT } from './wording';
+
+const DAYS_PER_UNIT = { week: 7, month: 365.25 / 12, year: 365.25 };
+const COMPARABLE_UNITS = ['year', 'month', 'week', 'weekend', 'day'];
+const LOGBOOK_CITATION = citeScreen('logbook', 'Your logbook');
+
+export const createNoFigureReply = (measure, query) =>
+  createMissing([
+    formatSentence(`Your log has no ${measure.figureName}`, describeWhen(query)),
+    'A summit logged by itself has none. Record or import a walk, or add its figures by hand.',
+  ]);
+
+const lacksFigure = (dateGroups, measure) =>
+  measure.figureName &&
+  dateGroups.length > 0 &&
+  !dateGroups.some((group) => hasFigure(group, measure));
+
+function selectMeasures(query, totals) {
+  const asked = query.has('howLong') ? [MEASURES.duration] : listAskedMeasures(query);
+  // An imported log has hill days but no walks.
+  const withDays =
+    asked.includes(MEASURES.walks) && totals.dayCount > totals.walkCount
+      ? [MEASURES.days, MEASURES.walks]
+      : asked;
+  const summary = [MEASURES.hills, MEASURES.days, MEASURES.distance, MEASURES.ascent];
+  const measures = asked.length > 0 ? withDays : summary;
+  return measures.filter((measure, index) => index === 0 || totals[measure.field] > 0);
+}
+
+function citeLog(dateGroups, [measure], sources) {
+  const recentGroups = dateGroups.slice(-MAX_LINE_COUNT).reverse();
+  const walkCitations = recentGroups
+    .flatMap((group) => group.walks)
+    .map((walk) => citeWalk(walk, sources));
+  const citesHills =
+    [MEASURES.hills, MEASURES.ascents].includes(measure) || walkCitations.length === 0;
+  return citesHills ? listAscentHills(listAscents(recentGroups)).map(citeHill) : walkCitations;
+}
+
+function describeTotals(totals, measures, query, { formatters }) {
+  const amounts = measures.map((measure) =>
+    measure.format(totals[measure.field], query, formatters),
+  );
+  return joinWords(joinNames(amounts), describeDayFilter(query, measures), describeWhen(query));
+}
+
+export function answerTotals(query, sources) {
+  if (isLogEmpty(sources)) {
+    return createEmptyLogReply();
+  }
+  const { dateGroups, uncertaintyNote } = selectLog(query, sources);
+  const totals = getTotals({ dateGroups });
+  const measures = selectMeasures(query, totals);
+  if (lacksFigure(dateGroups, measures[0])) {
+    return createNoFigureReply(measures[0], query);
+  }
+  const hasRepeats = measures.includes(MEASURES.hills) && totals.ascentCount > totals.hillCount;
+  return createAnswer(
+    [
+      formatSentence(
+        query.period ? 'You logged' : 'You have logged',
+        describeTotals(totals, measures, query, sources),
+      ),
+      hasRepeats && `That is ${formatCount(totals.ascentCount, 'ascent')}, counting repeats.`,
+    ],
+    {
+      citations: citeLog(dateGroups, measures, sources),
+      notes: [
+        uncertaintyNote,
+        describeMissingFigures(dateGroups, measures.at(-1)),
+        measures[0] === MEASURES.days && describeImprecise(dateGroups, 'day'),
+        ...listAreaNotes(query, sources.formatters),
+      ],
+    },
+  );
+}
+
+/** "Am I ahead of last year" compares it with this one. */
+function getCurrentCounterpart(period, today) {
+  const unit = COMPARABLE_UNITS.find((candidate) => isWholeUnit(period, candidate));
+  if (!unit) {
+    return period.from.endsWith('-01-01') && period.to < today
+      ? { ...getCalendarPeriod(today, 'year'), to: today }
+      : null;
+  }
+  const current = getCalendarPeriod(today, unit);
+  return current.from === period.from ? getCalendarPeriod(today, unit, -1) : current;
+}
+
+export function answerPeriodCompare(query, sources) {
+  if (isLogEmpty(sources)) {
+    return createEmptyLogReply();
+  }
+  const periods =
+    query.periods.length > 1
+      ? query.periods
+      : [getCurrentCounterpart(query.period, sources.today), query.period];
+  if (periods.includes(null)) {
+    return createClarification('Which two periods shall I compare?');
+  }
+  const sides = periods.map((period) => {
+    const log = selectLog({ ...query, period }, sources);
+    return { ...log, query: { ...query, period }, totals: getTotals(log) };
+  });
+  const dateGroups = sides.flatMap((side) => side.dateGroups);
+  const [measure] = query.has('nearer')
+    ? [MEASURES.distance]
+    : selectMeasures(query, getTotals({ dateGroups }));
+  if (lacksFigure(dateGroups, measure)) {
+    return createNoFigureReply(measure, query);
+  }
+  const getValue = (side) => side.totals[measure.field];
+  const [leader, runnerUp] = [...sides].sort((a, b) => getValue(b) - getValue(a));
+  const margin = getValue(leader) - getValue(runnerUp);
+  return createAnswer(
+    [
+      margin > 0
+        ? `You logged more ${describeWhen(leader.query)}, by ${measure.format(margin, query, sources.formatters)}.`
+        : 'They are level.',
+      ...sides.map((side) =>
+        formatSentence(describeTotals(side.totals, [measure], side.query, sources)),
+      ),
+    ],
+    {
+      citations: [LOGBOOK_CITATION],
+      notes: [
+        ...sides.map((side) => side.uncertaintyNote),
+        describeMissingFigures(dateGroups, measure),
+      ],
+    },
+  );
+}
+
+export function answerBreakdown(query, sources) {
+  const unit = query.has('month') ? 'month' : 'year';
+  const { dateGroups, uncertaintyNote } = selectLog(query, sources);
+  const [measure] = selectMeasures(query, getTotals({ dateGroups }));
+  const rows = listTotalsBy({ dateGroups }, unit)
+    .filter((row) => row[measure.field] > 0)
+    .reverse();
+  if (rows.length === 0) {
+    return createMissing(formatSentence('Your log has nothing of that kind', describeWhen(query)));
+  }
+  const formatRow = (row) =>
+    `${formatPartialDate(row.date)}: ${measure.format(row[measure.field], query, sources.formatters)}`;
+  return createAnswer(
+    [
+      formatSentence(
+        `${unit} by ${unit}`,
+        describeDayFilter(query, [measure]),
+        describeWhen(query),
+        ':',
+      ),
+      ...formatLines(rows, formatRow),
+    ],
+    {
+      citations: [LOGBOOK_CITATION],
+      notes: [uncertaintyNote, describeImprecise(dateGroups, unit)],
+    },
+  );
+}
+
+function answerAverageSpeed(dateGroups, query, { formatDistance }) {
+  const timedWalks = dateGroups
+    .flatMap((group) => group.walks)
+    .filter((walk) => walk.distanceM && walk.durationS);
+  if (timedWalks.length === 0) {
+    return createNoFigureReply(MEASURES.duration, query);
+  }
+  const metresPerHour =
+    (sumBy(timedWalks, (walk) => walk.distanceM) / sumBy(timedWalks, (walk) => walk.durationS)) *
+    3600;
+  const headline = formatSentence(
+    `You average ${formatDistance(metresPerHour)} an hour over ${formatCount(timedWalks.length, 'walk')}`,
+    describeDayFilter(query, []),
+    describeWhen(query),
+  );
+  return createAnswer(headline, { citations: [LOGBOOK_CITATION] });
+}
+
+/** Calendar units run from the period's start, or the first entry, to its end or today. */
+function countUnits(dateGroups, measure, query, today) {
+  const unit = Object.keys(DAYS_PER_UNIT).find((name) => query.has(name));
+  if (unit) {
+    const { from = getFirstDay(dateGroups[0].date), to = today } = query.period ?? {};
+    return {
+      unit,
+      count: Math.max(
+        1,
+        Math.round((10 * countDays({ from, to: to < today ? to : today })) / DAYS_PER_UNIT[unit]) /
+          10,
+      ),
+    };
+  }
+  return measure.figureName
+    ? {
+        unit: 'walk',
+        count: dateGroups
+          .flatMap((group) => group.walks)
+          .filter((walk) => walk[measure.field] !== null).length,
+      }
+    : { unit: 'hill day', count: dateGroups.length };
+}
+
+export function answerAverage(query, sources) {
+  const log = selectLog(query, sources);
+  const dateGroups = log.dateGroups.filter(({ date }) => date);
+  if (query.has('speed')) {
+    return answerAverageSpeed(dateGroups, query, sources.formatters);
+  }
+  const [asked = MEASURES.distance] = query.has('howLong')
+    ? [MEASURES.duration]
+    : listAskedMeasures(query);
+  const measure = asked === MEASURES.hills ? MEASURES.ascents : asked;
+  const total = getTotals({ dateGroups })[measure.field];
+  if (total === 0) {
+    return createMissing(
+      formatSentence('Your log has nothing of that kind to average', describeWhen(query)),
+    );
+  }
+  const { unit, count } = countUnits(dateGroups, measure, query, sources.today);
+  const amount = measure.format(total / count, query, sources.formatters);
+  return createAnswer(
+    formatSentence(
+      `You average ${amount} a ${unit}`,
+      describeDayFilter(query, [measure]),
+      describeWhen(query),
+    ),
+    {
+      citations: [LOGBOOK_CITATION],
+      notes: [
+        `From ${measure.format(total, query, sources.formatters)}, divided by ${formatNumber(count, Number.isInteger(count) ? 0 : 1)}.`,
+        log.uncertaintyNote,
+        describeImprecise(log.dateGroups, 'year'),
+      ],
+    },
+  );
+}

@@ -1,0 +1,133 @@
+import { removeDuplicates } from '../../../common/arrays';
+import { listNameKeys, toNameKey } from '../../../hills/services/hillNames';
+import { countEdits, findHillsByName } from '../../../hills/services/hillSearch';
+import { getHillByRank } from '../../../hills/services/hillTable';
+import { getLexicon, isCommonWord } from '../vocabulary/lexicon';
+import { isNameWord } from './savedNames';
+
+const FAMOUS_RANK = 150;
+const WELL_KNOWN_RANK = 2000;
+/** Only this many of the best-known hills are matched approximately. */
+export const APPROXIMATE_HILL_COUNT = 8000;
+const GENERIC_WORD_PATTERN = /^(mount|slieve) | (fell|hill|mountain|pike|crag|crags)$/;
+// Folds spellings that sound alike, so that a name typed by ear lands close to the Gaelic or Welsh.
+const SOUND_REPLACEMENTS = [
+  [/\b(bh?einn?|binn)\b/g, 'ben'],
+  [/\bs[gck][uo]rr?\b/g, 'sgur'],
+  [/\bsliabh\b/g, 'slieve'],
+  [/\bmh?o+r+e?\b/g, 'mor'],
+  [/sch/g, 's'],
+  [/[h ]/g, ''],
+  [/y/g, 'i'],
+  [/k/g, 'c'],
+  [/(.)\1+/g, '$1'],
+];
+
+const entriesByBucket = new Map();
+let indexedHillCount = 0;
+
+const toSoundKey = (name) =>
+  SOUND_REPLACEMENTS.reduce(
+    (key, [pattern, replacement]) => key.replace(pattern, replacement),
+    name,
+  );
+
+const isEverydayWord = (word) => getLexicon().tokensByPhrase.has(word) || isCommonWord(word);
+
+/** Indexes the best-known `hillCount` hills by sound. Call it in steps to spread the cost. */
+export function extendSoundIndex(hillCount) {
+  for (; indexedHillCount < hillCount; indexedHillCount += 1) {
+    const hill = getHillByRank(indexedHillCount);
+    for (const name of listNameKeys(hill)) {
+      const shortName = hill.rank < WELL_KNOWN_RANK ? name.replace(GENERIC_WORD_PATTERN, '') : name;
+      for (const variant of removeDuplicates([name, shortName])) {
+        const key = toSoundKey(variant);
+        const bucket = key[0] + key.length;
+        const entries = entriesByBucket.get(bucket) ?? [];
+        entries.push({ key, name, rank: hill.rank, isShortened: variant !== name });
+        entriesByBucket.set(bucket, entries);
+      }
+    }
+  }
+}
+
+/** "Ben Vane" is the Munro, whose name has the space, and not also Benvane. */
+function findHillsAsSpaced(name) {
+  const hills = findHillsByName(name);
+  const sameSpacing = hills.filter((hill) => listNameKeys(hill).includes(toNameKey(name)));
+  return sameSpacing[0] === hills[0] ? sameSpacing : hills;
+}
+
+/** `cost` makes an obscure hill with an everyday name, such as Long Hill, the last reading tried. */
+export function matchExactHill(typedWords) {
+  const hills = findHillsAsSpaced(typedWords.join(' '));
+  if (hills.length === 0) {
+    return null;
+  }
+  const tokens = [{ type: 'hill', value: { hills } }];
+  const nameWords = typedWords[0] === 'the' ? typedWords.slice(1) : typedWords;
+  const articleCost = typedWords.length - nameWords.length;
+  if (hills[0].rank < WELL_KNOWN_RANK) {
+    return { tokens, cost: 1.1 + articleCost };
+  }
+  if (!nameWords.every(isEverydayWord)) {
+    return { tokens, cost: 1.3 + articleCost };
+  }
+  return nameWords.length > 1 ? { tokens, cost: typedWords.length + 1 } : null;
+}
+
+/** "Scafell Pike's height", whose apostrophe has been dropped. */
+export function matchPossessiveHill(typedWords) {
+  const lastWord = typedWords.at(-1);
+  const isPossessive = lastWord.endsWith('s') && !getLexicon().words.has(lastWord);
+  const match = isPossessive && matchExactHill([...typedWords.slice(0, -1), lastWord.slice(0, -1)]);
+  return match && { ...match, cost: match.cost + 0.25 };
+}
+
+function getMaxEdits(keyLength, { rank, isShortened }, isPlainEnglish) {
+  // Real words pass only as a keyboard's correction of a famous name, such as "Ben Lawyers".
+  if (isPlainEnglish) {
+    return Number(rank < FAMOUS_RANK && keyLength >= 9 && !isShortened);
+  }
+  const maxEdits = [5, 9, 14].filter((length) => keyLength >= length).length;
+  return rank < WELL_KNOWN_RANK && !isShortened
+    ? maxEdits
+    : Math.min(Number(keyLength >= 8), maxEdits);
+}
+
+/** A whole name with typos, typed by ear, or without its "Fell" or "Hill". */
+export function matchApproximateHill(typedWords) {
+  extendSoundIndex(APPROXIMATE_HILL_COUNT);
+  const typedKey = toSoundKey(typedWords.join(' '));
+  const isPlainEnglish = typedWords.every(isCommonWord);
+  if (typedKey.length < 4 || (isPlainEnglish && typedWords.length === 1)) {
+    return null;
+  }
+  // A word with a meaning of its own must really be in the name: "which hilll" is not Win Hill.
+  const fixedKeys = typedWords.filter((word) => !isNameWord(word)).map(toSoundKey);
+  const matches = [-2, -1, 0, 1, 2]
+    .flatMap((offset) => entriesByBucket.get(typedKey[0] + (typedKey.length + offset)) ?? [])
+    .filter((entry) => fixedKeys.every((key) => entry.key.includes(key)))
+    .flatMap((entry) => {
+      const maxEdits = getMaxEdits(
+        Math.min(typedKey.length, entry.key.length + 1),
+        entry,
+        isPlainEnglish,
+      );
+      const isInReach = Math.abs(entry.key.length - typedKey.length) <= maxEdits;
+      const editCount = isInReach ? countEdits(typedKey, entry.key) : Infinity;
+      const score = editCount + (entry.rank < WELL_KNOWN_RANK ? 0 : 1.1);
+      return editCount <= maxEdits ? [{ name: entry.name, score }] : [];
+    });
+  if (matches.length === 0) {
+    return null;
+  }
+  const bestScore = Math.min(...matches.map(({ score }) => score));
+  const hills = removeDuplicates(
+    matches.filter(({ score }) => score === bestScore).flatMap(({ name }) => findHillsByName(name)),
+  ).sort((a, b) => a.rank - b.rank);
+  return {
+    tokens: [{ type: 'hill', value: { hills, isApproximate: true } }],
+    cost: 1.4 + bestScore * 0.3,
+  };
+}

@@ -1,0 +1,142 @@
+import { addDaysTo, EARLIEST_DAY, toPeriod } from '../periods';
+import { CALENDAR_RULES, createFixedReading, SEASON_RULES } from './calendarRules';
+import { createDayPart } from './quantities';
+import { applyRules, compileRules } from './words';
+
+const SHIFT_UNIT = '(day|weekend|week|month|year|one)';
+const DAY_RANGE_PATTERN =
+  /^((?:between |from )?(?:the )?)(\d\d?(?:th)?|first) (?:and|to) (?:the )?\d\d?(?:th)? (?:of )?[a-z]+/;
+
+const createPeriodToken = (value) => ({ type: 'period', value });
+const createShift = (unit, offset) => [{ type: 'periodShift', value: { unit, offset } }];
+const dropWords = (text, wordCount) => text.split(' ').slice(wordCount).join(' ');
+
+// Each reads into a function from the period that follows the words to the period that is meant.
+const OPEN_RANGE_RULES = compileRules([
+  [
+    'since(?: the (?:start|beginning)(?: of)?| the)?',
+    () =>
+      ({ from }, today) => ({ from, to: today }),
+  ],
+  [
+    'after|since the end of',
+    () =>
+      ({ to }, today) => ({ from: addDaysTo(to, 1), to: today }),
+  ],
+  [
+    'before|prior to|pre|(?:at|by) the start of',
+    () =>
+      ({ from }) => ({ from: EARLIEST_DAY, to: addDaysTo(from, -1) }),
+  ],
+  [
+    '(?:up to|up until|until|till|by|as of)(?: the end(?: of)?| end of)?|at the end of',
+    () =>
+      ({ to }) => ({ from: EARLIEST_DAY, to }),
+  ],
+]);
+
+const RELATIVE_RULES = compileRules([
+  [
+    `(?:the )?${SHIFT_UNIT} (before|after|earlier|later)(?: that| it)?`,
+    ([unit, side]) => createShift(unit, ['before', 'earlier'].includes(side) ? -1 : 1),
+  ],
+  [
+    `(?:the )?(previous|preceding|following) ${SHIFT_UNIT}`,
+    ([side, unit]) => createShift(unit, side === 'following' ? 1 : -1),
+  ],
+  [
+    '(?:than|with|to|versus|against|or|and) last$',
+    (groups, { hasThisPeriod }) => hasThisPeriod && createShift('one', -1),
+  ],
+  ['(?:the )?next day', () => createShift('day', 1)],
+  ['(before|after) that', ([side]) => createShift('one', side === 'before' ? -1 : 1)],
+  [
+    'this (morning|afternoon|evening)|tonight',
+    ([name = 'evening'], { today }) => [
+      createPeriodToken(createFixedReading(toPeriod(today))),
+      createDayPart(name),
+    ],
+  ],
+]);
+
+function matchOpenRanges(text, today) {
+  return applyRules(OPEN_RANGE_RULES, text).flatMap((prefix) =>
+    applyRules(CALENDAR_RULES, dropWords(text, prefix.wordCount), today).map(
+      ({ wordCount, value }) => ({
+        wordCount: prefix.wordCount + wordCount,
+        value: { past: prefix.value(value.past, today), future: prefix.value(value.future, today) },
+      }),
+    ),
+  );
+}
+
+/** In "March to June 2025", the start takes its year from the end. */
+function joinReadings(start, end) {
+  function joinTense(tense) {
+    const { to } = end[tense];
+    const year = Number(to.slice(0, 4));
+    const starts = start.getPeriodInYear
+      ? [year, year - 1].map(start.getPeriodInYear)
+      : [start[tense], start.past];
+    const first = starts.find((period) => period?.from <= to);
+    return first && { from: first.from, to };
+  }
+  const future = joinTense('future');
+  return future && { past: joinTense('past') ?? future, future };
+}
+
+function matchClosedRanges(text, today) {
+  const prefixCount = Number(/^(between|from) /.test(text));
+  const joinPattern = text.startsWith('between ') ? /^(and|to) / : /^(to|until|till|through) /;
+  return applyRules(CALENDAR_RULES, dropWords(text, prefixCount), today).flatMap((start) => {
+    const rest = dropWords(text, prefixCount + start.wordCount);
+    const ends = joinPattern.test(rest)
+      ? applyRules(CALENDAR_RULES, dropWords(rest, 1), today)
+      : [];
+    return ends.map((end) => ({
+      wordCount: prefixCount + start.wordCount + 1 + end.wordCount,
+      value: joinReadings(start.value, end.value),
+    }));
+  });
+}
+
+/** "1 to 5 June 2026". */
+function matchDayRanges(text, today) {
+  const [, prefix, firstDay] = DAY_RANGE_PATTERN.exec(text) ?? [];
+  if (!firstDay) {
+    return [];
+  }
+  const skippedCount = prefix.split(' ').length + 1;
+  const dayText = String(parseInt(firstDay, 10) || 1).padStart(2, '0');
+  const extendPeriod = ({ to }) => ({ from: to.slice(0, 8) + dayText, to });
+  return applyRules(CALENDAR_RULES, dropWords(text, skippedCount), today)
+    .filter(({ value }) => value.past.to.slice(8) >= dayText)
+    .map(({ wordCount, value }) => ({
+      wordCount: skippedCount + wordCount,
+      value: { past: extendPeriod(value.past), future: extendPeriod(value.future) },
+    }));
+}
+
+/** Periods at the start of `text`. Each `value` is its tokens. */
+export function matchPeriods(text, { today, isComparison, hasThisPeriod }) {
+  if (/^may (i|we|be|have)\b/.test(text)) {
+    return [];
+  }
+  const readings = [
+    ...applyRules(CALENDAR_RULES, text, today),
+    ...matchOpenRanges(text, today),
+    ...matchDayRanges(text, today),
+    // "Compare 2025 to 2026" names two periods.
+    ...(isComparison ? [] : matchClosedRanges(text, today)),
+  ];
+  return [
+    ...applyRules(SEASON_RULES, text).map(({ wordCount, value }) => ({
+      wordCount,
+      value: [{ type: 'season', value }],
+    })),
+    ...readings
+      .filter(({ value }) => value)
+      .map(({ wordCount, value }) => ({ wordCount, value: [createPeriodToken(value)] })),
+    ...applyRules(RELATIVE_RULES, text, { today, hasThisPeriod }),
+  ];
+}

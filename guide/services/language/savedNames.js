@@ -1,0 +1,113 @@
+import { normalizeText } from '../../../common/format/text';
+import { GEAR_CATEGORIES } from '../../../gear/services/categories';
+import { gearLists } from '../../../gear/services/collections';
+import { countEdits } from '../../../hills/services/hillSearch';
+import { routes } from '../../../routes/services/collections';
+import { getLexicon } from '../vocabulary/lexicon';
+
+const NAMED_ROUTE_PATTERN =
+  /^(?:ring of (\w+)|(.+) (?:loop|horseshoe|round|circuit|circular|traverse|ridge|edge|way|skyline|arete|track))$/;
+const ROUTE_NOUNS = ['route', 'walk', 'loop', 'round', 'circuit'];
+const GEAR_NOUNS = ['kit', 'gear', 'pack', 'list', 'bag', 'rucksack', 'setup'];
+const GEAR_QUESTION_PATTERN =
+  /\b(weigh|wieg|heav|light(er|est)|kit|gear|pack|rucksack|backpack|carry|\w+ list\b)/;
+const NAME_TYPES = ['hill', 'area', 'topic'];
+
+const wordsByRecord = new WeakMap();
+
+function getNameWords(record) {
+  if (!wordsByRecord.has(record)) {
+    wordsByRecord.set(record, normalizeText(record.name).split(' '));
+  }
+  return wordsByRecord.get(record);
+}
+
+/** False for a word that has a meaning of its own in questions. */
+export function isNameWord(word) {
+  const tokens = getLexicon().tokensByPhrase.get(word);
+  return tokens ? NAME_TYPES.includes(tokens[0]?.type) : !/^\d/.test(word);
+}
+
+const isSameWord = (typedWord, word) =>
+  typedWord === word ||
+  (word.length > 4 && typedWord[0] === word[0] && countEdits(typedWord, word) <= 1);
+
+/** Records whose name has every typed word. Whole names beat partial ones. */
+function findByName(records, typedWords) {
+  // A single misspelt word is more likely the hill that a route is named after.
+  const allowsTypos = typedWords.length > 1;
+  const matches = records.filter((record) =>
+    typedWords.every((typedWord) =>
+      getNameWords(record).some((word) =>
+        allowsTypos ? isSameWord(typedWord, word) : typedWord === word,
+      ),
+    ),
+  );
+  const wholeMatches = matches.filter(
+    (record) => getNameWords(record).length === typedWords.length,
+  );
+  return {
+    records: wholeMatches.length > 0 ? wholeMatches : matches,
+    isWhole: wholeMatches.length > 0,
+  };
+}
+
+function findNamedRecords(records, { typedWords, words }, nouns) {
+  const hasNoun = words.length > 1 && nouns.includes(words.at(-1));
+  const isDistinctive = isNameWord(words[0]) && (hasNoun || words.every(isNameWord));
+  const match = findByName(records, typedWords);
+  if (match.records.length > 0) {
+    return isDistinctive || (match.isWhole && words.length > 1) ? match.records : [];
+  }
+  return hasNoun && isDistinctive ? findByName(records, typedWords.slice(0, -1)).records : [];
+}
+
+/** A saved route, or with no `routes` a phrase that can only be the name of an unsaved one. */
+export function matchRoute(span, database) {
+  // A route's default name is its hills joined by "and". Those words are read as the hills.
+  const isHillList = span.words.includes('and') && !ROUTE_NOUNS.includes(span.words.at(-1));
+  const matches = isHillList ? [] : findNamedRecords(database.list(routes), span, ROUTE_NOUNS);
+  const tokens = [{ type: 'namedRoute', value: matches }];
+  if (matches.length > 0) {
+    return { tokens, cost: 1.9 };
+  }
+  const [, ringName, name = ringName] = NAMED_ROUTE_PATTERN.exec(span.words.join(' ')) ?? [];
+  return name?.split(' ').every(isNameWord) ? { tokens, cost: 1.95 } : null;
+}
+
+/** A gear list, category or item. Their names are everyday words, so the question must be on gear. */
+export function matchGear(span, database, sentenceText) {
+  if (!GEAR_QUESTION_PATTERN.test(sentenceText)) {
+    return null;
+  }
+  const lists = database.list(gearLists);
+  const text = span.words.join(' ');
+  const readings = [
+    ['gearList', findNamedRecords(lists, span, GEAR_NOUNS)],
+    [
+      'gearCategory',
+      GEAR_CATEGORIES.filter(({ id }) =>
+        [id, `${id} system`].includes(text.replace('clothes', 'clothing')),
+      ),
+    ],
+    [
+      'gearItem',
+      findNamedRecords(
+        lists.flatMap((list) => list.items),
+        span,
+        [],
+      ),
+    ],
+  ];
+  const [type, value] = readings.find(([, records]) => records.length > 0) ?? [];
+  if (type) {
+    return { tokens: [{ type, value }], cost: 0.95 };
+  }
+  const isUnsavedName =
+    span.words.length > 1 &&
+    GEAR_NOUNS.includes(span.words.at(-1)) &&
+    span.words.slice(0, -1).every(isNameWord);
+  return isUnsavedName && span.previousWord === 'my'
+    ? { tokens: [{ type: 'gearList', value: [] }], cost: 1.95 }
+    : null;
+}

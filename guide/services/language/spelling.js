@@ -1,0 +1,84 @@
+import { countEdits } from '../../../hills/services/hillSearch';
+import { getLexicon, getWordRank, isCommonWord } from '../vocabulary/lexicon';
+import { listVariantWords, toStandardWord } from '../vocabulary/standardWords';
+import { CALENDAR_WORDS } from './calendarRules';
+
+const MIN_WORD_LENGTH = 3;
+const MIN_LENGTH_FOR_TWO_EDITS = 7;
+const MAX_SHORT_NAME_LENGTH = 5;
+const MIN_VARIANT_LENGTH = 5;
+// About the 6,000th word.
+const MAX_EVERYDAY_WORD_RANK = 44_000;
+const WORDS_BEFORE_NAMES = ['in', 'near', 'around', 'at', 'up', 'has'];
+
+const isPhrase = (word) => getLexicon().tokensByPhrase.has(word);
+const isFiller = (word) => getLexicon().tokensByPhrase.get(word)?.length === 0;
+const hasEveryLetter = (word, otherWord) => [...otherWord].every((letter) => word.includes(letter));
+
+/** Likeliest first: swapped or doubled letters, then a dropped letter, then a wrong one. */
+function compareCorrections(a, b) {
+  return (
+    a.editCount - b.editCount ||
+    b.keepsInitial - a.keepsInitial ||
+    b.hasSameLetters - a.hasSameLetters ||
+    b.keepsLetters - a.keepsLetters ||
+    isPhrase(b.word) - isPhrase(a.word) ||
+    getWordRank(a.word) - getWordRank(b.word)
+  );
+}
+
+function listCorrections(typedWord) {
+  const maxEdits = typedWord.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  const ending = typedWord.slice(-3);
+  return [-2, -1, 0, 1, 2]
+    .flatMap((offset) => getLexicon().wordsByLength.get(typedWord.length + offset) ?? [])
+    .concat(
+      CALENDAR_WORDS,
+      listVariantWords().filter((word) => word.length >= MIN_VARIANT_LENGTH),
+    )
+    .filter((word) => word[0] === typedWord[0] || word[0] === typedWord[1] || word.endsWith(ending))
+    .map((word) => ({
+      word,
+      editCount: countEdits(typedWord, word),
+      keepsInitial: word[0] === typedWord[0],
+    }))
+    .filter(({ editCount, keepsInitial }) => editCount <= (keepsInitial ? maxEdits : 1))
+    .map((correction) => {
+      const keepsLetters = hasEveryLetter(correction.word, typedWord);
+      return {
+        ...correction,
+        keepsLetters,
+        hasSameLetters: keepsLetters && hasEveryLetter(typedWord, correction.word),
+      };
+    })
+    .sort(compareCorrections);
+}
+
+/**
+ * The lexicon word that `words[index]` is a typo of, or the word itself. An everyday word is never
+ * changed, and what may be an unknown name is never turned into a filler.
+ */
+export function correctWord(words, index) {
+  const word = words[index];
+  if (
+    word.length < MIN_WORD_LENGTH ||
+    /\d/.test(word) ||
+    getWordRank(word) <= MAX_EVERYDAY_WORD_RANK
+  ) {
+    return word;
+  }
+  const isLast = index === words.length - 1;
+  const mayBeName =
+    word.length > MIN_WORD_LENGTH && (isLast || WORDS_BEFORE_NAMES.includes(words[index - 1]));
+  // One changed letter turns a short word into too many others.
+  const allowsSubstitution = word.length > (mayBeName ? MAX_SHORT_NAME_LENGTH : MIN_WORD_LENGTH);
+  const isRealWord = isCommonWord(word);
+  const [best] = listCorrections(word)
+    .filter((correction) => !(mayBeName && isFiller(correction.word)))
+    .filter(({ keepsLetters }) => allowsSubstitution || keepsLetters)
+    .filter(
+      ({ hasSameLetters, keepsInitial, editCount }) =>
+        !isRealWord || (hasSameLetters && keepsInitial && editCount === 1),
+    );
+  return best ? toStandardWord(best.word) : word;
+}

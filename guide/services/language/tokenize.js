@@ -1,0 +1,171 @@
+import { findTown } from '../vocabulary/areas';
+import { getLexicon, isCommonWord } from '../vocabulary/lexicon';
+import { matchApproximateHill, matchExactHill, matchPossessiveHill } from './hillMatcher';
+import { matchPeriods } from './periodMatcher';
+import { matchQuantities } from './quantities';
+import { isNameWord, matchGear, matchRoute } from './savedNames';
+import { correctWord } from './spelling';
+import { splitSentence } from './words';
+
+/**
+ * @typedef {object} Token
+ * @property {string} type a term of the vocabulary, a kind of value such as 'hill', or 'unknown'
+ * @property {*} [value]
+ * @property {string} [text] the typed words
+ * @property {number} [start] index of the first word
+ * @property {number} [end] index after the last word
+ * @property {object} [clause]
+ */
+
+const MAX_PHRASE_WORD_COUNT = 8;
+const MAX_NAME_WORD_COUNT = 5;
+const UNKNOWN_WORD_COST = 10;
+const CORRECTION_COST = 0.5;
+const WORDS_BEFORE_TOWNS = ['near', 'around', 'round', 'from', 'in', 'to', 'of', 'at', 'by', 'for'];
+const NON_NAME_EDGE_PATTERN =
+  /^(is|of|on|in|up|to|for|the|and|or|i|at|it|my|me|do|did|was|are|than|near|from|high|done|have|vs)$/;
+
+function matchPhrase({ words, isInOneClause }) {
+  const tokens = isInOneClause && getLexicon().tokensByPhrase.get(words.join(' '));
+  // On a tie, words are read as part of a meaningful phrase and not as fillers.
+  return tokens && { tokens, cost: tokens.length > 0 ? 1 - words.length ** 2 / 1000 : 1 };
+}
+
+function matchTown({ typedWords, words, previousWord }) {
+  const isPlausible =
+    words.some(isNameWord) &&
+    (WORDS_BEFORE_TOWNS.includes(previousWord) || words.length > 1 || !isCommonWord(words[0]));
+  const town = isPlausible && findTown(typedWords.join(' '));
+  return town && { tokens: [{ type: 'area', value: town }], cost: 1.2 };
+}
+
+function getSpan({ words, typedWords, clauses }, start, end) {
+  return {
+    words: words.slice(start, end),
+    typedWords: typedWords.slice(start, end),
+    previousWord: words[start - 1],
+    isInOneClause: clauses[start] === clauses[end - 1],
+  };
+}
+
+/** Calls `matchSpan` on each run of up to `maxWordCount` words, and adds the run to its result. */
+function matchSpans(sentence, maxWordCount, matchSpan) {
+  const matches = [];
+  const wordCount = sentence.words.length;
+  for (let start = 0; start < wordCount; start += 1) {
+    for (let end = start + 1; end <= Math.min(start + maxWordCount, wordCount); end += 1) {
+      const match = matchSpan(getSpan(sentence, start, end), start, end);
+      if (match) {
+        matches.push({ ...match, start, end });
+      }
+    }
+  }
+  return matches;
+}
+
+function matchVocabulary(sentence, today) {
+  const { words, clauses } = sentence;
+  const isComparison = words.some((word) => /^(compar|difference)/.test(word));
+  const hasThisPeriod = /\bthis (week|month|year)/.test(words.join(' '));
+  const valueMatches = words.flatMap((word, start) => {
+    const text = words.slice(start).join(' ');
+    // "Morning, how high is…" opens with a greeting.
+    const isGreeting =
+      start === 0 && clauses[0] !== clauses[1] && /^(morning|afternoon|evening) /.test(text);
+    const results = isGreeting
+      ? [{ wordCount: 1, value: [] }]
+      : [...matchPeriods(text, { today, isComparison, hasThisPeriod }), ...matchQuantities(text)];
+    return results.map(({ wordCount, value }) => ({
+      tokens: value,
+      cost: 0.98 - wordCount / 100,
+      start,
+      end: start + wordCount,
+    }));
+  });
+  return [...valueMatches, ...matchSpans(sentence, MAX_PHRASE_WORD_COUNT, matchPhrase)];
+}
+
+function matchNames(sentence, database) {
+  const sentenceText = sentence.words.join(' ');
+  return [
+    ...matchSpans(sentence, MAX_PHRASE_WORD_COUNT, (span) => matchExactHill(span.typedWords)),
+    ...matchSpans(sentence, MAX_PHRASE_WORD_COUNT, (span) => matchRoute(span, database)),
+    ...matchSpans(sentence, MAX_NAME_WORD_COUNT, (span) => matchGear(span, database, sentenceText)),
+    ...matchSpans(sentence, MAX_NAME_WORD_COUNT, (span) => matchPossessiveHill(span.typedWords)),
+    ...matchSpans(sentence, 3, matchTown),
+  ];
+}
+
+function matchMisspellings(sentence, unknownIndexes, today) {
+  const countUnknownWords = (start, end) =>
+    unknownIndexes.filter((index) => index >= start && index < end).length;
+  const words = sentence.words.map((word, index) =>
+    unknownIndexes.includes(index) ? correctWord(sentence.words, index) : word,
+  );
+  const correctedMatches = matchVocabulary({ ...sentence, words }, today).map((match) => ({
+    ...match,
+    cost: match.cost + CORRECTION_COST * countUnknownWords(match.start, match.end),
+  }));
+  const hillMatches = matchSpans(sentence, MAX_NAME_WORD_COUNT, ({ typedWords }, start, end) => {
+    const hasNameEdges = ![typedWords[0], typedWords.at(-1)].some((word) =>
+      NON_NAME_EDGE_PATTERN.test(word),
+    );
+    return (
+      hasNameEdges &&
+      typedWords.at(-1).length > 1 &&
+      !/\d/.test(typedWords.join('')) &&
+      countUnknownWords(start, end) > 0 &&
+      matchApproximateHill(typedWords)
+    );
+  });
+  return [...correctedMatches, ...hillMatches];
+}
+
+/** The cheapest run of matches that covers every word. A word with no match is 'unknown'. */
+function selectMatches(matches, wordCount) {
+  const paths = [{ cost: 0, matches: [] }];
+  for (let end = 1; end <= wordCount; end += 1) {
+    const getPathCost = (match) => paths[match.start].cost + match.cost;
+    const unknown = { tokens: [{ type: 'unknown' }], cost: UNKNOWN_WORD_COST, start: end - 1, end };
+    const best = matches
+      .filter((match) => match.end === end)
+      .reduce(
+        (cheapest, match) => (getPathCost(match) < getPathCost(cheapest) ? match : cheapest),
+        unknown,
+      );
+    paths.push({ cost: getPathCost(best), matches: [...paths[best.start].matches, best] });
+  }
+  return paths[wordCount].matches;
+}
+
+const MAX_CORRECTED_WORD_COUNT = 6;
+
+/** Rare words first, since those are the likely typos. */
+function listUnknownIndexes(matches, words) {
+  return matches
+    .filter(({ tokens }) => tokens[0]?.type === 'unknown')
+    .map(({ start }) => ({ start, isCommon: isCommonWord(words[start]) }))
+    .sort((a, b) => a.isCommon - b.isCommon)
+    .slice(0, MAX_CORRECTED_WORD_COUNT)
+    .map(({ start }) => start);
+}
+
+/** @returns {Token[]} every word of `text` but the fillers */
+export function tokenize(text, { database, today }) {
+  const sentence = splitSentence(text);
+  const { words, typedWords, clauses } = sentence;
+  const matches = [...matchVocabulary(sentence, today), ...matchNames(sentence, database)];
+  const unknownIndexes = listUnknownIndexes(selectMatches(matches, words.length), words);
+  if (unknownIndexes.length > 0) {
+    matches.push(...matchMisspellings(sentence, unknownIndexes, today));
+  }
+  return selectMatches(matches, words.length).flatMap(({ tokens, start, end }) =>
+    tokens.map((token) => ({
+      ...token,
+      start,
+      end,
+      text: typedWords.slice(start, end).join(' '),
+      clause: clauses[start],
+    })),
+  );
+}

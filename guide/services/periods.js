@@ -1,0 +1,77 @@
+import { add } from 'date-fns/add';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { formatPartialDate, toDeviceDay } from '../../common/format/dates';
+import { formatDay } from '../../conditions/services/forecast/weatherFormatters';
+import {
+  getDayAtIndex,
+  getDayIndex,
+  getFirstDay,
+  getLastDay,
+  truncateDate,
+} from '../../profile/services/calendar';
+
+/** @typedef {{ from: string, to: string }} Period inclusive calendar days */
+
+export const EARLIEST_DAY = '1900-01-01';
+
+export const addDaysTo = (day, dayCount) => getDayAtIndex(getDayIndex(day) + dayCount);
+
+/** `unit` is day, week, month or year. */
+export const shiftDay = (day, unit, count) =>
+  toDeviceDay(add(parseISO(day), { [`${unit}s`]: count }));
+
+/** The days that a day, a month such as '2019-05', or a year covers. */
+export const toPeriod = (date) => ({ from: getFirstDay(date), to: getLastDay(date) });
+
+export const countDays = ({ from, to }) => getDayIndex(to) - getDayIndex(from) + 1;
+
+/** The calendar day, week, weekend, month or year that is `offset` of them from `day`. */
+export function getCalendarPeriod(day, unit, offset = 0) {
+  if (unit === 'week' || unit === 'weekend') {
+    const monday = addDaysTo(toDeviceDay(startOfISOWeek(parseISO(day))), offset * 7);
+    return { from: addDaysTo(monday, unit === 'week' ? 0 : 5), to: addDaysTo(monday, 6) };
+  }
+  return toPeriod(truncateDate(shiftDay(day, unit, offset), unit));
+}
+
+export function isWholeUnit(period, unit) {
+  const { from, to } = getCalendarPeriod(period.from, unit);
+  return from === period.from && to === period.to;
+}
+
+/** @returns {'inside'|'outside'|'uncertain'} uncertain if `date` is too vague to tell */
+export function locateDate(date, period) {
+  if (date === null) {
+    return 'uncertain';
+  }
+  const { from, to } = toPeriod(date);
+  if (to < period.from || from > period.to) {
+    return 'outside';
+  }
+  return from >= period.from && to <= period.to ? 'inside' : 'uncertain';
+}
+
+/** "in 2026", "in December 2026", "on Sat 26 Dec 2026" or "from 1 Jun 2026 to 5 Jun 2026". */
+export function describePeriod(period) {
+  if (!period) {
+    return '';
+  }
+  const { from, to } = period;
+  if (from === to) {
+    return `on ${formatDay(from, 'EEE d MMM yyyy')}`;
+  }
+  if (isWholeUnit(period, 'year')) {
+    return `in ${truncateDate(from, 'year')}`;
+  }
+  if (isWholeUnit(period, 'month')) {
+    return `in ${formatDay(from, 'MMMM yyyy')}`;
+  }
+  const start = from === EARLIEST_DAY ? 'up' : `from ${formatPartialDate(from)}`;
+  return `${start} to ${formatPartialDate(to)}`;
+}
+
+export const describeDate = (date) => (date ? describePeriod(toPeriod(date)) : 'with no date');
+
+export const listDays = (period) =>
+  Array.from({ length: countDays(period) }, (_, index) => addDaysTo(period.from, index));

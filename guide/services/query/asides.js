@@ -1,0 +1,93 @@
+import { groupBy } from '../../../common/arrays';
+import { buildQuery } from './buildQuery';
+import { hasToken, omitTokens, selectTokens } from './conditions';
+import { isOptionalTerm } from './impliedTerms';
+
+const RESTRICTION_PATTERN =
+  /^(in|on|at|with|without|by|for|from|since|before|after|during|not|only|except|excluding|ignoring|including|counting|using|leaving|setting|starting|if|when|while)$/;
+const PLACE_TYPES = ['hill', 'namedRoute', 'area', 'here'];
+const WHERE_AND_WHEN = ['hill', 'namedRoute', 'area', 'period', 'clock', 'dayPart'];
+
+/** What an aside may add to each intent. "Next week" changes a forecast, but not a height. */
+const BORROWED_TYPES_BY_INTENT = {
+  forecast: WHERE_AND_WHEN,
+  forecastBestDay: ['period'],
+  forecastBestHill: ['area', 'period'],
+  daylight: ['hill', 'area', 'period'],
+  routeSchedule: WHERE_AND_WHEN,
+  reports: ['hill', 'namedRoute', 'area'],
+  hillSearch: ['area', 'list'],
+  hillsNear: ['hill', 'area', 'list'],
+  nextHill: ['durationBound', 'area', 'list'],
+  findWalks: ['durationBound', 'hill', 'area', 'list'],
+  progress: ['list'],
+  totals: ['list'],
+  nthAscent: ['list'],
+  listProjection: ['list'],
+  milestone: ['list'],
+};
+
+const hasMeaning = (tokens) => tokens.some(({ type }) => !isOptionalTerm(type));
+
+function isAside(clauseTokens, questionStart) {
+  const { clause, start } = clauseTokens[0];
+  const isRestriction =
+    RESTRICTION_PATTERN.test(clause.typedWords[0]) ||
+    hasToken(clauseTokens, ['exclude', 'followUp']);
+  // In "I've done how many?", the statement is the question's own verb.
+  const isOnlyVerb = !hasMeaning(omitTokens(clauseTokens, ['done', 'remaining']));
+  if (
+    clause.kind === 'question' ||
+    isRestriction ||
+    (isOnlyVerb && hasToken(clauseTokens, ['done', 'remaining', 'haveI']))
+  ) {
+    return false;
+  }
+  return (
+    clause.kind === 'statement' ||
+    (start < questionStart && hasToken(clauseTokens, ['unknown', 'topic']))
+  );
+}
+
+/** Separates the question from the chat around it, such as "I am off to Mayo next week". */
+export function splitAsides(tokens) {
+  const questionStart = tokens.find(({ clause }) => clause.kind === 'question')?.start ?? 0;
+  const asides = [...groupBy(tokens, ({ clause }) => clause).values()]
+    .filter((group) => isAside(group, questionStart))
+    .flat();
+  const main = tokens.filter((token) => !asides.includes(token));
+  const hasQuestion = hasMeaning(main) || hasToken(main, ['haveI', 'it']);
+  return hasQuestion ? { main, asides } : { main: tokens, asides: [] };
+}
+
+function listRivalTypes(type) {
+  if (type === 'list') {
+    return ['list', 'hillNoun', 'walk', 'distance', 'ascent', 'distanceUnit', 'days'];
+  }
+  return PLACE_TYPES.includes(type) ? PLACE_TYPES : [type];
+}
+
+function listReferencedTypes(main, today) {
+  const isIncomplete = !buildQuery(main, today).intent;
+  return [
+    ...(isIncomplete || hasToken(main, ['it', 'them']) ? ['hill', 'namedRoute', 'gearList'] : []),
+    ...(hasToken(main, ['there']) ? ['area'] : []),
+    ...(isIncomplete || hasToken(main, ['them']) ? ['list'] : []),
+    ...(hasToken(main, ['then']) ? ['period'] : []),
+  ];
+}
+
+/** Adds what the question leaves to its asides: the hill behind "it", or the day of a forecast. */
+export function borrowFromAsides({ main, asides }, today) {
+  function borrowType(tokens, type) {
+    const extended = [...tokens, ...selectTokens(asides, [type])];
+    const isNeeded = extended.length > tokens.length && !hasToken(tokens, listRivalTypes(type));
+    return isNeeded && buildQuery(extended, today).intent ? extended : tokens;
+  }
+  if (asides.length === 0) {
+    return main;
+  }
+  const referenced = listReferencedTypes(main, today).reduce(borrowType, main);
+  const { intent } = buildQuery(referenced, today);
+  return (BORROWED_TYPES_BY_INTENT[intent] ?? []).reduce(borrowType, referenced);
+}

@@ -1,0 +1,18 @@
+import { splitOnSpaces } from '../vocabulary/phrases';
+
+/** Parses 'hill height|drop !logged': a hill, and a height or a drop, and not logged. */
+export function parseCondition(text) {
+  const parts = splitOnSpaces(text);
+  return {
+    required: parts.filter((part) => !part.startsWith('!')).map((part) => part.split('|')),
+    forbidden: parts.filter((part) => part.startsWith('!')).map((part) => part.slice(1)),
+  };
+}
+
+export const meetsCondition = (terms, { required, forbidden }) =>
+  required.every((choices) => choices.some((term) => terms.has(term))) &&
+  !forbidden.some((term) => terms.has(term));
+
+export const selectTokens = (tokens, types) => tokens.filter(({ type }) => types.includes(type));
+export const omitTokens = (tokens, types) => tokens.filter(({ type }) => !types.includes(type));
+export const hasToken = (tokens, types) => tokens.some(({ type }) => types.includes(type));

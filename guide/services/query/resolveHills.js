@@ -1,0 +1,61 @@
+import { selectTokens } from './conditions';
+
+// A namesake is a real candidate unless it is both obscure and far less known than the first.
+const MAX_FAMILIAR_RANK = 1500;
+const MAX_RANK_RATIO = 6;
+const HEIGHT_TOLERANCE_M = 2;
+// In these, a list or area filters other hills and says nothing about the named one.
+const FILTERING_INTENTS = ['hillSearch', 'hillsNear', 'nextHill', 'findWalks'];
+
+const getMassifName = (hill) => hill.name.includes(' - ') && hill.name.split(' - ')[0];
+
+/** True for the summits of one mountain, such as Liathach's two Munros. */
+const isOneMassif = (hills) =>
+  hills.every((hill) => getMassifName(hill) && getMassifName(hill) === getMassifName(hills[0]));
+
+function narrowHills(hills, isWanted) {
+  const narrowed = hills.filter(isWanted);
+  return narrowed.length > 0 ? narrowed : hills;
+}
+
+function listQualifiers(query, token) {
+  const isFiltering = FILTERING_INTENTS.includes(query.intent);
+  // "Is Ben Vane a Corbett" asks about the list, so the list must not choose the hill.
+  const asksMembership =
+    query.intent === 'hillFacts' && !query.has('height', 'drop', 'gridRef', 'location', 'mapSheet');
+  const { chosenHills = [] } = token.value;
+  return [
+    (hill) => query.areas.some((area) => area.contains(hill)),
+    (hill) => chosenHills.includes(hill),
+    (hill) =>
+      !isFiltering &&
+      !asksMembership &&
+      query.listIds.some((listId) => hill.listIds.includes(listId)),
+    (hill) => Math.abs(hill.heightM - query.heightHint?.min) <= HEIGHT_TOLERANCE_M,
+  ];
+}
+
+function resolveToken(query, token) {
+  if (token.value.isResolved || query.intent === 'namesakes') {
+    return { token, hills: token.value.hills };
+  }
+  const qualified = listQualifiers(query, token).reduce(narrowHills, token.value.hills);
+  const maxRank = Math.max(MAX_FAMILIAR_RANK, qualified[0].rank * MAX_RANK_RATIO);
+  const hills = qualified
+    .filter((hill) => hill.rank <= maxRank)
+    .sort((a, b) => b.heightM - a.heightM);
+  if (hills.length > 1 && !isOneMassif(hills)) {
+    return { token, hills, isAmbiguous: true };
+  }
+  const usesEverySummit =
+    query.intent === 'hillHistory' ||
+    (query.intent === 'hillFacts' && query.has('list', 'both', 'plural'));
+  const hasNamesakes = token.value.hills.some(
+    (hill) => hill.sectionCode !== hills[0].sectionCode && hill.rank <= maxRank * MAX_RANK_RATIO,
+  );
+  return { token, hills: usesEverySummit ? hills : hills.slice(0, 1), hasNamesakes };
+}
+
+/** @returns {{ token: object, hills: object[], isAmbiguous?: boolean, hasNamesakes?: boolean }[]} for each name */
+export const resolveHills = (query) =>
+  selectTokens(query.tokens, ['hill']).map((token) => resolveToken(query, token));

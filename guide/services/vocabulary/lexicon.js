@@ -1,0 +1,85 @@
+import guideWords from '../../../assets/guideWords.json';
+import { groupBy } from '../../../common/arrays';
+import { normalizeText } from '../../../common/format/text';
+import { findHillsByName } from '../../../hills/services/hillSearch';
+import { getHill, HILL_LISTS } from '../../../hills/services/hillTable';
+import { listAreaEntries } from './areas';
+import { FILLER_PHRASES, QUESTION_TERMS, UNIT_PHRASES, WEAK_TERMS } from './grammarTerms';
+import { HILL_GROUPS, HILL_NICKNAMES, LIST_NICKNAMES } from './nicknames';
+import { expandPhrases } from './phrases';
+import { toStandardWord } from './standardWords';
+import { GUIDE_TERMS, HILL_TERMS, LOG_TERMS, PLAN_TERMS, WEATHER_TERMS } from './subjectTerms';
+import { UNSUPPORTED_TOPICS } from './unsupportedTopics';
+
+const TERM_TABLES = [
+  WEAK_TERMS,
+  QUESTION_TERMS,
+  HILL_TERMS,
+  LOG_TERMS,
+  PLAN_TERMS,
+  WEATHER_TERMS,
+  GUIDE_TERMS,
+];
+
+let lexicon;
+
+function createListEntries({ id, name, memberName }) {
+  const token = { type: 'list', value: id };
+  return [
+    [normalizeText(memberName.replace('&', 'and')), [token]],
+    [LIST_NICKNAMES[id] ?? '', [token]],
+    [normalizeText(name.replace('&', 'and')), [token, { type: 'plural' }]],
+  ];
+}
+
+/** Each entry is phrase patterns with their tokens. A later entry overrides an earlier one. */
+function listEntries() {
+  return [
+    ...listAreaEntries().map(([phrases, value]) => [phrases, [{ type: 'area', value }]]),
+    ...HILL_LISTS.flatMap(createListEntries),
+    [FILLER_PHRASES, []],
+    ...Object.entries(UNSUPPORTED_TOPICS).map(([value, { phrases }]) => [
+      phrases,
+      [{ type: 'topic', value }],
+    ]),
+    ...TERM_TABLES.flatMap(Object.entries).map(([terms, phrases]) => [
+      phrases,
+      terms.split(' ').map((type) => ({ type })),
+    ]),
+    ...UNIT_PHRASES.map(([type, value, phrases]) => [phrases, [{ type, value }]]),
+    ...Object.entries(HILL_NICKNAMES).map(([name, phrases]) => [
+      phrases,
+      [{ type: 'hill', value: { hills: findHillsByName(name) } }],
+    ]),
+    ...HILL_GROUPS.map(({ phrases, hillIds }) => [
+      phrases,
+      [{ type: 'hill', value: { hills: hillIds.map(getHill), isResolved: true } }],
+    ]),
+  ];
+}
+
+function buildLexicon() {
+  const tokensByPhrase = new Map();
+  const words = new Set();
+  for (const [patterns, tokens] of listEntries()) {
+    for (const phrase of expandPhrases(patterns)) {
+      const phraseWords = phrase.split(' ').map(toStandardWord);
+      phraseWords.forEach((word) => words.add(word));
+      tokensByPhrase.set(phraseWords.join(' '), tokens);
+    }
+  }
+  return { tokensByPhrase, words, wordsByLength: groupBy(words, (word) => word.length) };
+}
+
+export function getLexicon() {
+  lexicon ??= buildLexicon();
+  return lexicon;
+}
+
+/** Lower for a more frequent English word, and Infinity for a word that is not in the list. */
+export function getWordRank(word) {
+  const offset = guideWords.commonWords.indexOf(` ${word} `);
+  return offset < 0 ? Infinity : offset;
+}
+
+export const isCommonWord = (word) => getWordRank(word) < Infinity;

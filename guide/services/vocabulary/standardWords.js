@@ -1,0 +1,55 @@
+import { splitOnSpaces } from './phrases';
+
+// Abbreviations, dialect, and misspellings that are too short or too like a real word to correct.
+const VARIANTS = `
+  highest:highet,highset week:wk weeks:wks weekend:wkend,wknd,wkd year:yr years:yrs month:mth,mnth months:mths hour:hr
+  hours:hrs,h minutes:mins,min tomorrow:tmrw,tmr,tomoz,tomoro,tmoro,2moro,2morrow,morra,amarach
+  today:2day,tday yesterday:yday,yest tonight:tonite monday:mon,mondays tuesday:tue,tues,tuesdays
+  wednesday:wed,weds,wednesdays thursday:thu,thur,thurs,thursdays friday:fri,fridays saturday:sat
+  january:jan february:feb march:mar april:apr june:jun july:jul august:aug september:sep,sept
+  october:oct november:nov december:dec christmas:xmas,crimbo today:todays tomorrow:tomorrows
+  yesterday:yesterdays km:kms,kilometres,kilometers,kilometre,kilometer,k miles:mi,mile
+  metres:m,meters,metre,meter,mtrs feet:ft,foot kg:kgs,kilos,kilograms,grams,grammes lb:lbs,pounds,oz,ounces
+  percent:pct,percentage,pc what:wat,wot,whit,wht,wut whats:wats,wots,whits which:wich,witch,whch
+  where:whaur,wher,whr wheres:whaurs when:wen,whn how:hoo,hw many:mony,manny,mny,meny much:mch
+  have:ave,hiv,huv,hae,hav,hv,av havent:havnae,havenae,hivnae,huvnae,havnt,hvnt,aint didnt:didnae dont:dinnae
+  cant:cannae,cannot,canny isnt:isnae was:wis,wiz i:ah ive:ahve,iv im:ahm my:ma,mah you:u,ye,ya,yous
+  your:ur,yer are:r to:tae do:dae done:dun,dne from:fae,frae,frm of:o with:wi,w out:oot about:aboot,abt,bout
+  down:doon more:mair most:maist,mst one:yin,wan ones:yins now:noo and:n,nd for:fer,fur the:da,th,de
+  please:pls,plz,pleese thanks:thx,ty,thanx,thnx height:hight,hite,ht,hgt,heigth high:heich long:lang
+  weather:wx,wether distance:dist elevation:elev,alt average:avg temperature:temp,temps
+  reference:ref,refs number:num versus:vs,v mountain:mtn,mt mountains:mtns visibility:vis,viz
+  previous:prev next:nxt last:lst favourite:favorite,fave,fav through:thru off:aff going:gaun,goin
+  first:1st north:northern south:southern east:eastern west:western glen:gleann ben:beinn
+`;
+const CARDINALS = `two three four five six seven eight nine ten eleven twelve thirteen fourteen
+  fifteen sixteen seventeen eighteen nineteen`;
+const ORDINALS = `second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
+  thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth`;
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety hundred';
+
+function listVariants(entry) {
+  const [standardWord, variants] = entry.split(':');
+  return variants.split(',').map((variant) => [variant, standardWord]);
+}
+
+let standardWordsByVariant;
+
+function getStandardWords() {
+  standardWordsByVariant ??= new Map([
+    ...splitOnSpaces(VARIANTS).flatMap(listVariants),
+    ...splitOnSpaces(CARDINALS).map((name, index) => [name, `${index + 2}`]),
+    ...splitOnSpaces(ORDINALS).map((name, index) => [name, `${index + 2}th`]),
+    ...splitOnSpaces(TENS).flatMap((name, index) => [
+      [name, `${(index + 2) * 10}`],
+      [`${name.replace(/y$/, 'ie')}th`, `${(index + 2) * 10}th`],
+    ]),
+  ]);
+  return standardWordsByVariant;
+}
+
+export const listVariantWords = () => [...getStandardWords().keys()];
+
+/** One word for one word, so that a hill's name can still be read from the typed words. */
+export const toStandardWord = (word) =>
+  getStandardWords().get(word) ?? word.replace(/^(\d+)(st|nd|rd)$/, '$1th');

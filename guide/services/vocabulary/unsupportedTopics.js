@@ -1,0 +1,70 @@
+/** Subjects on which the phone holds no data. The first topic that a question names is declined. */
+export const UNSUPPORTED_TOPICS = {
+  avalanche: {
+    phrases: 'avalanche, avalanches, sais, snowpack',
+    reply:
+      'I hold no avalanche forecasts. In Scotland, read the Scottish Avalanche Information Service before you go.',
+  },
+  riverLevel: {
+    phrases:
+      'river, rivers, burn, stream, spate, wade, ford, crossable, fordable, water level, stepping stones, tide, tides',
+    reply:
+      'I hold no river levels or tides, so I can’t tell you whether you can cross. Water rises fast after rain or a thaw: if in doubt, stay on your side.',
+  },
+  judgement: {
+    phrases: `safe, safely, safest, safer, unsafe, dangerous, danger, risky, advisable, wise, suitable, doable, crampons, microspikes, spikes,
+      need (an|my|) (ice|) axe, (ok|okay|alright|fine) (to|for|in), be (ok|okay|alright), trainers`,
+    reply:
+      'I can’t make that call: it depends on the day, the party and your experience. I can give you a saved forecast, walkers’ reports and the daylight to help you decide.',
+  },
+  abroad: {
+    phrases: `(mont|mount|monte) blanc, mont, everest, k2, kilimanjaro, matterhorn, eiger, denali, elbrus, aconcagua, fuji, toubkal, etna, teide, olympus,
+      vesuvius, annapurna, zugspitze, kosciuszko, alps, pyrenees, himalayas, himalaya, dolomites, andes, rockies, world, earth, europe, africa, asia, america,
+      usa, canada, australia, new zealand, france, spain, italy, germany, switzerland, austria, norway, iceland, nepal, japan, abroad, overseas, moon, mars`,
+    reply: 'I only know the hills of Britain, Ireland, the Isle of Man and the Channel Islands.',
+  },
+  travel: {
+    phrases: `park, parking, parked, car, car park, carpark, layby, lay by, bus, buses, train, trains, railway, station, ferry, taxi, drive, driving, road, roads,
+      traffic, public transport, petrol, fuel, gondola, chairlift, funicular`,
+    reply:
+      'I hold nothing on parking, roads or public transport. A downloaded map region shows where the car parks are.',
+  },
+  amenities: {
+    phrases: `pub, pubs, pint, beer, cafe, cafes, coffee, restaurant, eat, chippy, hotel, hotels, hostel, hostels, bunkhouse, accommodation, b and b, campsite,
+      campsites, camp, camping, bothy, bothies, toilet, toilets, loo, shop, shops, dog, dogs, phone signal, cost, price, stalking, midges, midge, midgies`,
+    reply:
+      'I hold nothing on places to eat or stay, facilities or access. I know hills, your log, your routes and saved forecasts.',
+  },
+  otherPerson: {
+    phrases: `brother, brothers, sister, sisters, wife, wifes, husband, husbands, partner, partners, girlfriend, boyfriend, friend, friends, (my|our) (mate|mates|pal|pals|buddy),
+      dad, dads, father, mum, mums, mam, mother, son, sons, daughter, daughters, uncle, aunt, cousin, grandad, granny, missus, other half, neighbour, boss, family,
+      been climbed, someones, somebody, he, hes, she, shes, his, her, him, who, whos, whose, people, person, anyone, anybody, someone, everyone, everybody, other (walkers|users), fkt,
+      (world|course) record, fastest known`,
+    reply:
+      'I only know your own log, and it doesn’t record who you were with. I can’t answer for anyone else.',
+  },
+  unrecordedMetric: {
+    phrases:
+      '(top|max|maximum) speed, heart rate, heartrate, pulse, bpm, calories, calorie, kcal, steps, step count, cadence, vo2, blood pressure',
+    reply:
+      'Fellmark doesn’t record heart rate, steps, calories or top speed. A walk has its distance, ascent and time.',
+  },
+  difficulty: {
+    phrases: `easy, easiest, easier, hard, hardest, harder, difficult, difficulty, tough, toughest, beginner, beginners, kids, children, scary, steepest, grade,
+      (see|seen) from, visible, prettiest, scenic, beautiful, view, views, popular, busy, crowded, boring, remote, remotest`,
+    reply:
+      'I hold no grades or opinions of hills. I can compare heights and distances, and give the time, ascent and ground of a route that you have saved.',
+  },
+  background: {
+    phrases: `pronounce, pronounced, pronunciation, how do (you|i) say, translate, translation, named after, its name, geology, rock, volcano, wildlife, birds,
+      flowers, history of, why, died, deaths`,
+    reply:
+      'I hold a hill’s names, height, position and lists, but not its story, its geology or how its name is said or translated.',
+  },
+  command: {
+    phrases: `delete, remove, undo, rename, edit, export, import, log, add, mark, untick, cancel, subscription, premium, password, settings, download, navigate,
+      (start|stop) recording, (set|create) (a|an), remind me to, text, email, play`,
+    reply:
+      'I only answer questions, and can’t change anything. Log a summit from its hill page, record from the Walks tab, and find settings under Profile.',
+  },
+};
