@@ -1,4 +1,4 @@
-const DEFAULT_THRESHOLD_M = 8;
+export const DEFAULT_THRESHOLD_M = 8;
 
 /**
  * Totals ascent and descent with hysteresis: a reversal smaller than `thresholdM` is noise, and a
@@ -29,6 +29,9 @@ export function createAscentFilter({ thresholdM = DEFAULT_THRESHOLD_M } = {}) {
         lowM = Math.min(lowM, heightM);
         highM = Math.max(highM, heightM);
       }
+    },
+    setThreshold(newThresholdM) {
+      thresholdM = newThresholdM;
     },
     /** The step from the last height to the next one adds nothing. */
     startSegment() {

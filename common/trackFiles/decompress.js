@@ -15,7 +15,7 @@ export function assertChecksum(bytes, checksum) {
 }
 
 /** Stops at the declared `size`, so a false declaration cannot exhaust memory. */
-async function decompress(Decompressor, bytes, { size, checksum, timeSlicer }) {
+async function decompressBytes(Decompressor, bytes, { size, checksum, timeSlicer }) {
   assertUnpackedSize({ size, compressedSize: bytes.length });
   const output = new Uint8Array(size);
   let outputLength = 0;
@@ -43,7 +43,7 @@ async function decompress(Decompressor, bytes, { size, checksum, timeSlicer }) {
 
 export const isGzip = (bytes) => bytes[0] === 0x1f && bytes[1] === 0x8b;
 
-export const inflateBytes = (bytes, options) => decompress(Inflate, bytes, options);
+export const inflateBytes = (bytes, options) => decompressBytes(Inflate, bytes, options);
 
 export async function gunzipBytes(bytes, { timeSlicer }) {
   if (bytes.length < GZIP_TRAILER_BYTES) {
@@ -54,5 +54,5 @@ export async function gunzipBytes(bytes, { timeSlicer }) {
   if (size > bytes.length * MAX_DEFLATE_RATIO) {
     throw createDamageError();
   }
-  return decompress(Gunzip, bytes, { size, checksum: trailer.getUint32(0, true), timeSlicer });
+  return decompressBytes(Gunzip, bytes, { size, checksum: trailer.getUint32(0, true), timeSlicer });
 }

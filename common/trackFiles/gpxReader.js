@@ -50,6 +50,7 @@ export function createGpxReader() {
       name: createLabelHandler('name'),
       desc: createLabelHandler('desc'),
       type: createLabelHandler('type'),
+      keywords: createLabelHandler('keywords'),
     },
     getContent() {
       const isRoute = track.getPointCount() === 0;
@@ -60,6 +61,7 @@ export function createGpxReader() {
         name: getLabel('name'),
         notes: getLabel('desc'),
         sport: getLabel('type'),
+        keywords: getLabel('keywords'),
       };
     },
   };

@@ -3,48 +3,66 @@ import { MEGABYTE } from '../format/bytes';
 import { createDamageError } from './errors';
 import { assertFileSize } from './limits';
 import { createSegmentBuilder } from './segmentBuilder';
+import { listFitFiles, splitFitFile } from './splitFit';
 
-// The library decodes a whole file in one step. A day at one record a second is about 4 MB.
+// A day at one record a second is about 4 MB.
 const MAX_FIT_BYTES = 16 * MEGABYTE;
-
-export const isFit = (bytes) => String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
 
 // An automatic pause ends as soon as the walker moves, so only a manual one breaks the line.
 const isManualPause = ({ event, event_type: eventType, data, timer_trigger: trigger }) =>
   event === 'timer' && String(eventType).startsWith('stop') && trigger !== 'auto' && data !== 1;
 
-function addRecords(builder, { records = [], events = [] }) {
-  const pauseTimes = events.filter(isManualPause).map((event) => Number(event.timestamp));
+const toPoint = (record) => ({
+  lat: record.position_lat,
+  lon: record.position_long,
+  eleM: record.enhanced_altitude ?? record.altitude,
+  t: Number(record.timestamp),
+});
+
+function collectTrack({ points, pauseTimes }, { records = [], events = [] }) {
+  records
+    .filter((record) => 'position_lat' in record)
+    .forEach((record) => points.push(toPoint(record)));
+  events.filter(isManualPause).forEach((event) => pauseTimes.push(Number(event.timestamp)));
+}
+
+function collectLabels(labels, { file_ids: fileIds, sessions, course }) {
+  labels.fileType ??= fileIds?.[0]?.type;
+  labels.name ??= course?.name;
+  labels.sport ??= sessions?.[0]?.sport;
+}
+
+function addTrack(builder, { points, pauseTimes }) {
   let pauseIndex = 0;
-  for (const record of records.filter((candidate) => 'position_lat' in candidate)) {
-    const t = Number(record.timestamp);
-    while (t > pauseTimes[pauseIndex]) {
+  for (const point of points) {
+    while (point.t > pauseTimes[pauseIndex]) {
       pauseIndex += 1;
       builder.endSegment();
     }
-    builder.addPoint({
-      lat: record.position_lat,
-      lon: record.position_long,
-      eleM: record.enhanced_altitude ?? record.altitude,
-      t,
-    });
+    builder.addPoint(point);
   }
   builder.endSegment();
 }
 
 /** Garmin FIT activities and courses, including several chained in one file. */
-export async function parseFit(bytes) {
+export async function parseFit(bytes, { timeSlicer }) {
   assertFileSize(bytes.length, MAX_FIT_BYTES);
-  const parts = await new FitParser().parseFilesAsync(bytes).catch((error) => {
-    throw createDamageError(error);
-  });
+  const parser = new FitParser({ force: true });
   const builder = createSegmentBuilder();
-  parts.forEach((part) => addRecords(builder, part));
-  const [{ file_ids: fileIds, sessions, course }] = parts;
-  return {
-    builder,
-    isRoute: fileIds?.[0]?.type === 'course',
-    name: course?.name,
-    sport: sessions?.[0]?.sport,
-  };
+  const labels = {};
+  for (const fitFile of listFitFiles(bytes)) {
+    const track = { points: [], pauseTimes: [] };
+    for (const chunk of splitFitFile(fitFile)) {
+      const messages = await parser.parseAsync(chunk.buffer).catch((error) => {
+        throw createDamageError(error);
+      });
+      collectTrack(track, messages);
+      collectLabels(labels, messages);
+      if (timeSlicer.isYieldDue()) {
+        await timeSlicer.yieldToEventLoop();
+      }
+    }
+    addTrack(builder, track);
+  }
+  return { builder, isRoute: labels.fileType === 'course', name: labels.name, sport: labels.sport };
 }

@@ -3,13 +3,15 @@ import { UserFacingError } from '../errors';
 import { decodeText } from '../format/bytes';
 import { gunzipBytes, isGzip } from './decompress';
 import { assertFileSize } from './limits';
-import { isFit, parseFit } from './parseFit';
+import { parseFit } from './parseFit';
 import { parseXml } from './parseXml';
+import { isFit } from './splitFit';
 
 /**
  * @typedef {object} TrackFile
  * @property {string} name
  * @property {string} notes
+ * @property {string} keywords
  * @property {string} sport in the exporter's own words; may be empty
  * @property {boolean} isRoute a planned line, whose points have no times
  * @property {import('../geo/distance').Point[][]} segments none is empty
@@ -32,7 +34,7 @@ async function parseContent(bytes, { timeSlicer }) {
     throw new UserFacingError('This file is empty.');
   }
   return isFit(plainBytes)
-    ? parseFit(plainBytes)
+    ? parseFit(plainBytes, { timeSlicer })
     : parseXml(decodeText(plainBytes), { timeSlicer });
 }
 
@@ -46,10 +48,10 @@ export async function readTrackFile(
 ) {
   assertFileSize(file.size);
   const content = await parseContent(await file.readBytes(), { timeSlicer });
-  const { builder, isRoute, name = '', notes = '', sport = '' } = content;
+  const { builder, isRoute, name = '', notes = '', keywords = '', sport = '' } = content;
   if (builder.segments.length === 0) {
     throw new UserFacingError(describeMissingTrack(content));
   }
   const segments = isRoute ? builder.segments.map(removeTimes) : builder.segments;
-  return { name, notes, sport: String(sport), isRoute, segments };
+  return { name, notes, keywords, sport: String(sport), isRoute, segments };
 }

@@ -121,6 +121,10 @@ describe('TCX', () => {
 
 describe('FIT', () => {
   const SEGMENTS = POINTS.map((point) => [point]);
+  const LONG_TRACK = Array.from({ length: 1000 }, (_, index) => ({
+    ...POINTS[0],
+    t: TIME + index * 1000,
+  }));
 
   test('reads the points and the sport', async () => {
     const { segments, sport } = await readContent(gzipSync(encodeFit([POINTS])));
@@ -138,6 +142,24 @@ describe('FIT', () => {
 
   test('continues the line through an automatic pause', async () => {
     expect((await readContent(encodeFit(SEGMENTS, { timerTrigger: 1 }))).segments).toHaveLength(1);
+  });
+
+  test('reads every record of a file that is decoded in many steps', async () => {
+    const { segments } = await readContent(encodeFit([LONG_TRACK]));
+    expect(segments.map((points) => points.map(({ t }) => t))).toEqual([
+      LONG_TRACK.map(({ t }) => t),
+    ]);
+  });
+
+  test('yields between those steps', async () => {
+    const timeSlicer = { isYieldDue: () => true, yieldToEventLoop: jest.fn() };
+    await readTrackFile(createPickedFile(encodeFit([LONG_TRACK])), { timeSlicer });
+    expect(timeSlicer.yieldToEventLoop.mock.calls.length).toBeGreaterThan(2);
+  });
+
+  test('reads chained files', async () => {
+    const bytes = Buffer.concat([encodeFit([POINTS]), encodeFit([POINTS])]);
+    expect((await readContent(bytes)).segments).toHaveLength(2);
   });
 
   test('reads a course as a route', async () => {

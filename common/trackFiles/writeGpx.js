@@ -27,10 +27,11 @@ const writeSegment = (points) =>
   `<trkseg>\n${points.map((point) => writePoint('trkpt', point)).join('\n')}\n</trkseg>`;
 
 /** A GPX 1.1 document with one track. `waypoints` are points with a `name`. */
-export function writeGpx({ name, notes, segments, waypoints = [] }) {
+export function writeGpx({ name, notes, keywords, segments, waypoints = [] }) {
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Fellmark" xmlns="http://www.topografix.com/GPX/1/1">',
+    ...(keywords ? [`<metadata>${writeTextElement('keywords', keywords)}</metadata>`] : []),
     ...waypoints.map(writeWaypoint),
     `<trk>${writeTextElement('name', name)}${writeTextElement('desc', notes)}`,
     ...segments.map(writeSegment),

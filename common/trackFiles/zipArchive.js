@@ -6,7 +6,7 @@ import { createDamageError } from './errors';
 import { assertUnpackedSize } from './limits';
 
 // An account archive can hold gigabytes of photos. fflate's zip readers need every byte, so the
-// central directory is read here and only the wanted entries are fetched.
+// central directory is read here and only the requested entries are fetched.
 const END_SIGNATURE = 0x06054b50;
 const END_LENGTH = 22;
 const MAX_COMMENT_LENGTH = 0xffff;

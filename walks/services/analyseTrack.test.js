@@ -11,7 +11,7 @@ import { analyseTrack } from './analyseTrack';
 
 const SUMMIT = getSummitPoint(FAIRFIELD_ID);
 
-const summarise = async (...segments) => (await analyseTrack(segments)).summary;
+const summariseTrack = async (...segments) => (await analyseTrack(segments)).summary;
 
 /** A kilometre eastwards, with a fix every 10 m and 8 s. */
 const walkKilometre = (getFields = () => ({})) =>
@@ -21,7 +21,7 @@ const walkKilometre = (getFields = () => ({})) =>
   );
 
 async function getOutcome(segments, hillId = FAIRFIELD_ID) {
-  const { summits, offeredHillIds } = await summarise(...segments);
+  const { summits, offeredHillIds } = await summariseTrack(...segments);
   if (summits.some((summit) => summit.hillId === hillId)) {
     return 'bagged';
   }
@@ -36,7 +36,7 @@ describe('distance', () => {
     ['a fix at 0, 0', (index) => (index === 50 ? { lat: 0, lon: 0 } : {})],
     ['one time a year late', (index) => (index === 50 ? { t: Date.UTC(2021, 5) } : {})],
   ])('is 1 km with %s', async (kind, getFields) => {
-    expect(await summarise(walkKilometre(getFields))).toMatchObject({
+    expect(await summariseTrack(walkKilometre(getFields))).toMatchObject({
       distanceM: 1000,
       durationS: 800,
     });
@@ -44,18 +44,18 @@ describe('distance', () => {
 
   test('leaves out a wild first fix', async () => {
     const points = walkKilometre((index) => ({ northM: index === 0 ? 2000 : 0 }));
-    expect((await summarise(points)).distanceM).toBe(990);
+    expect((await summariseTrack(points)).distanceM).toBe(990);
   });
 
   test('leaves out repeated and out-of-order fixes', async () => {
     const points = walkKilometre();
     const repeated = [...points.slice(0, 60), ...points.slice(30)];
-    expect((await summarise(repeated)).distanceM).toBe(1000);
+    expect((await summariseTrack(repeated)).distanceM).toBe(1000);
   });
 
   test('leaves out the ground and time between segments', async () => {
     const points = walkKilometre();
-    expect(await summarise(points.slice(0, 31), points.slice(70))).toMatchObject({
+    expect(await summariseTrack(points.slice(0, 31), points.slice(70))).toMatchObject({
       distanceM: 600,
       durationS: 480,
     });
@@ -63,7 +63,7 @@ describe('distance', () => {
 
   test('keeps sustained fast travel', async () => {
     const steps = Array.from({ length: 21 }, (_, index) => [index * 200, index * 10]);
-    expect((await summarise(placePoints(FLAT_GROUND, steps))).distanceM).toBe(4000);
+    expect((await summariseTrack(placePoints(FLAT_GROUND, steps))).distanceM).toBe(4000);
   });
 
   test('is zero, with no ascent, for a walker standing still', async () => {
@@ -80,7 +80,7 @@ describe('distance', () => {
           index,
           { northM, eleM: 50 + eleM },
         ]);
-        expect(await summarise(placePoints(FLAT_GROUND, steps))).toMatchObject({
+        expect(await summariseTrack(placePoints(FLAT_GROUND, steps))).toMatchObject({
           distanceM: 0,
           ascentM: 0,
         });
@@ -92,7 +92,7 @@ describe('distance', () => {
 describe('ascent', () => {
   test('is zero on a flat kilometre with heights alternating by 2 m', async () => {
     const points = walkKilometre((index) => ({ eleM: 100 + (index % 2) * 2 }));
-    expect((await summarise(points)).ascentM).toBe(0);
+    expect((await summariseTrack(points)).ascentM).toBe(0);
   });
 
   test.each([10, 100, 250, 2000])(
@@ -103,23 +103,23 @@ describe('ascent', () => {
         index * 3000,
         { eleM },
       ]);
-      expect((await summarise(placePoints(FLAT_GROUND, steps))).ascentM).toBe(900);
+      expect((await summariseTrack(placePoints(FLAT_GROUND, steps))).ascentM).toBe(900);
     },
   );
 
   test('leaves out an altimeter dropout', async () => {
     const heightsByIndex = { 40: 420, 41: 300, 42: 360, 43: 440 };
     const points = walkKilometre((index) => ({ eleM: heightsByIndex[index] ?? 500 }));
-    expect((await summarise(points)).ascentM).toBe(0);
+    expect((await summariseTrack(points)).ascentM).toBe(0);
   });
 
   test('leaves out height gained between segments', async () => {
     const points = walkKilometre((index) => ({ eleM: index < 50 ? 100 : 600 }));
-    expect((await summarise(points.slice(0, 50), points.slice(50))).ascentM).toBe(0);
+    expect((await summariseTrack(points.slice(0, 50), points.slice(50))).ascentM).toBe(0);
   });
 
   test('is unknown when every height is 0', async () => {
-    expect((await summarise(walkKilometre(() => ({ eleM: 0 })))).ascentM).toBeNull();
+    expect((await summariseTrack(walkKilometre(() => ({ eleM: 0 })))).ascentM).toBeNull();
   });
 });
 
@@ -190,7 +190,7 @@ describe('summit rule', () => {
 
   test('dates a summit by the British day on which it was reached', async () => {
     const points = crossHill(FAIRFIELD_ID, { startTime: Date.UTC(2020, 5, 1, 22, 59) });
-    expect(await summarise(points)).toMatchObject({
+    expect(await summariseTrack(points)).toMatchObject({
       date: '2020-06-01',
       summits: [{ date: '2020-06-02' }],
     });

@@ -1,58 +1,52 @@
-import { DAY_MS } from '../../common/format/dates';
-import { getDistanceM } from '../../common/geo/distance';
 import { isValidPosition } from '../../common/trackFiles/segmentBuilder';
+import { isWalkableStep } from './climbTotals';
 import { createFixFilter } from './fixFilter';
 import { forEachPoint } from './forEachPoint';
+import { removeDrives } from './removeDrives';
 import { quantisePoint } from './trackCodec';
+import { clearInvalidTimes, hasCredibleTimes } from './trackTimes';
 
-const EARLIEST_TIME = Date.UTC(1995, 0, 1);
-const MAX_CREDIBLE_SPEED_MPS = 70;
-const DECISIVE_STEP_COUNT = 100;
-
-/** Clears times that no receiver could have written, or that are later than both neighbours'. */
-function clearInvalidTimes(points) {
-  const latestTime = Date.now() + DAY_MS;
-  points.forEach((point, index) => {
-    const nextTime = points[index + 1]?.t ?? Infinity;
-    const isSpike = point.t > nextTime && nextTime > (points[index - 1]?.t ?? EARLIEST_TIME);
-    if (point.t < EARLIEST_TIME || point.t > latestTime || isSpike) {
-      point.t = null;
-    }
+function clearField(points, key) {
+  points.forEach((point) => {
+    point[key] = null;
   });
 }
 
-/** False when most points have no time, or the times only say when a planner drew the points. */
-function hasCredibleTimes(points) {
-  const timedPoints = points.filter((point) => point.t !== null);
-  let credibleBalance = 0;
-  let [from] = timedPoints;
-  for (const to of timedPoints) {
-    if (credibleBalance === DECISIVE_STEP_COUNT) {
-      break;
-    }
-    if (to.t > from.t) {
-      const speedMps = (getDistanceM(from, to) * 1000) / (to.t - from.t);
-      credibleBalance += speedMps <= MAX_CREDIBLE_SPEED_MPS ? 1 : -1;
-      from = to;
-    }
-  }
-  return timedPoints.length * 2 >= points.length && credibleBalance > 0;
+/** Devices write 0 for a missing height. A real 0 is reached by a slope from the other heights. */
+function areZeroHeightsMissing(points) {
+  const heightPoints = points.filter((point) => point.eleM !== null);
+  const isJump = (from, to) => (from.eleM === 0) !== (to.eleM === 0) && !isWalkableStep(from, to);
+  return (
+    heightPoints.every((point) => point.eleM === 0) ||
+    heightPoints.some((point, index) => index > 0 && isJump(heightPoints[index - 1], point))
+  );
 }
 
-function normaliseSegment(rawPoints) {
-  const points = rawPoints.filter(isValidPosition).map(quantisePoint);
+function clearInvalidValues(points) {
   clearInvalidTimes(points);
-  const isTimed = hasCredibleTimes(points);
-  // Exporters with no heights often write 0 for every point.
-  const hasHeights = points.some((point) => point.eleM);
-  if (isTimed && hasHeights) {
-    return points;
+  if (!hasCredibleTimes(points)) {
+    clearField(points, 't');
   }
-  return points.map((point) => ({
-    ...point,
-    eleM: hasHeights ? point.eleM : null,
-    t: isTimed ? point.t : null,
-  }));
+  const zeroHeightPoints = points.filter((point) => point.eleM === 0);
+  if (zeroHeightPoints.length > 0 && areZeroHeightsMissing(points)) {
+    clearField(zeroHeightPoints, 'eleM');
+  }
+}
+
+/** Copies the points that have a position, at the stored precision. */
+async function normaliseSegments(rawSegments, { timeSlicer }) {
+  const segments = [];
+  let points = [];
+  const collector = {
+    addPoint: (point) => isValidPosition(point) && points.push(quantisePoint(point)),
+    endSegment() {
+      clearInvalidValues(points);
+      segments.push(points);
+      points = [];
+    },
+  };
+  await forEachPoint(rawSegments, collector, { timeSlicer });
+  return segments;
 }
 
 export const getStartTime = (points) => points.find((point) => point.t !== null)?.t ?? null;
@@ -60,8 +54,7 @@ export const getEndTime = (points) => points.findLast((point) => point.t !== nul
 
 /** The usable points, in segments of two or more, with the timed segments in time order. */
 export async function cleanTrack(rawSegments, { timeSlicer }) {
-  const orderedSegments = rawSegments
-    .map(normaliseSegment)
+  const orderedSegments = (await normaliseSegments(rawSegments, { timeSlicer }))
     .map((points) => ({ points, startTime: getStartTime(points) }))
     .sort((a, b) => a.startTime - b.startTime)
     .map(({ points }) => points);
@@ -75,5 +68,5 @@ export async function cleanTrack(rawSegments, { timeSlicer }) {
     },
   });
   await forEachPoint(orderedSegments, filter, { timeSlicer });
-  return segments.filter((points) => points.length > 1);
+  return removeDrives(segments).filter((points) => points.length > 1);
 }

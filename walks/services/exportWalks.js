@@ -5,6 +5,7 @@ import { encodeText } from '../../common/format/bytes';
 import { normalizeText } from '../../common/format/text';
 import { writeGpx } from '../../common/trackFiles/writeGpx';
 import { getHill } from '../../hills/services/hillTable';
+import { formatLogKeywords } from './logKeywords';
 import { getWalkSummits } from './walkSummits';
 import { getWalkTitle } from './walkTitle';
 
@@ -17,9 +18,11 @@ export function buildWalkGpx({ progress, walk, segments }) {
   const waypoints = summits
     .map((summit) => getHill(summit.hillId))
     .map((hill) => ({ lat: hill.lat, lon: hill.lon, eleM: hill.heightM, name: hill.name }));
+  const hillIds = summits.map((summit) => summit.hillId);
+  const keywords = formatLogKeywords({ date: walk.date, hillIds });
   return {
     baseName: normalizeText(`${walk.date ?? 'undated'} ${name}`).replace(/ /g, '-'),
-    gpx: writeGpx({ name, notes: walk.notes, segments, waypoints }),
+    gpx: writeGpx({ name, notes: walk.notes, keywords, segments, waypoints }),
   };
 }
 

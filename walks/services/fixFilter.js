@@ -1,4 +1,5 @@
 import { getDistanceM } from '../../common/geo/distance';
+import { createClockCorrector } from './clockCorrector';
 import { getMedian } from './median';
 
 const POSITION_ERROR_M = 20;
@@ -19,6 +20,7 @@ const getMinSpeedMps = (from, to) =>
  * jump starts a new segment; confirmed fast travel continues the line.
  */
 export function createFixFilter({ onAccept }) {
+  const correctTime = createClockCorrector();
   let lastFix = null;
   let lastSpeedMps = 0;
   let latestTime = -Infinity;
@@ -66,7 +68,8 @@ export function createFixFilter({ onAccept }) {
 
   return {
     /** A point with no time cannot be judged, and passes. */
-    addPoint(fix) {
+    addPoint(point) {
+      const fix = point.t === null ? point : correctTime(point);
       if (fix.t === null) {
         emitFix(fix);
       } else if (fix.t > latestTime) {

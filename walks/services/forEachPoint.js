@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '../../common/arrays';
 
-const POINTS_PER_CHUNK = 2000;
+const POINTS_PER_CHUNK = 500;
 
 /** Feeds a track to a consumer's `addPoint` and `endSegment`, yielding to the screen on the way. */
 export async function forEachPoint(segments, consumer, { timeSlicer }) {

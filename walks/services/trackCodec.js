@@ -1,12 +1,15 @@
-import { unzlibSync, zlibSync } from 'fflate';
+import { unzlibSync, Zlib } from 'fflate';
+import { splitIntoChunks } from '../../common/arrays';
+import { createTimeSlicer } from '../../common/async';
 import { UserFacingError } from '../../common/errors';
-import { decodeText, encodeText } from '../../common/format/bytes';
+import { concatenateBytes, decodeText, encodeText } from '../../common/format/bytes';
 
 // A stored track is zlib-compressed JSON. Each segment has one column of integer deltas for each
 // key; null is a missing value.
 const FORMAT_VERSION = 1;
 const COORDINATE_SCALE = 1e6;
 const HEIGHT_SCALE = 10;
+const POINTS_PER_CHUNK = 2000;
 const COLUMNS = [
   { key: 'lat', scale: COORDINATE_SCALE },
   { key: 'lon', scale: COORDINATE_SCALE },
@@ -26,16 +29,46 @@ export const quantisePoint = ({ lat, lon, eleM, t }) => ({
   t: roundToScale(t, 1),
 });
 
-function encodeColumn(points, { key, scale }) {
+function* generateColumnJson(points, { key, scale }) {
   let total = 0;
-  return points.map((point) => {
+  function getDelta(point) {
     if (!Number.isFinite(point[key])) {
-      return null;
+      return 'null';
     }
     const delta = Math.round(point[key] * scale) - total;
     total += delta;
     return delta;
-  });
+  }
+  for (const [index, chunk] of splitIntoChunks(points, POINTS_PER_CHUNK).entries()) {
+    yield `${index > 0 ? ',' : ''}${chunk.map(getDelta).join(',')}`;
+  }
+}
+
+/** Yields the JSON of `{ version, segments }` in pieces that are each quick to compress. */
+function* generateTrackJson(segments) {
+  yield `{"version":${FORMAT_VERSION},"segments":[`;
+  for (const [segmentIndex, points] of segments.entries()) {
+    yield segmentIndex > 0 ? ',[' : '[';
+    for (const [columnIndex, column] of COLUMNS.entries()) {
+      yield columnIndex > 0 ? ',[' : '[';
+      yield* generateColumnJson(points, column);
+      yield ']';
+    }
+    yield ']';
+  }
+  yield ']}';
+}
+
+function createCompressor() {
+  const chunks = [];
+  const stream = new Zlib({ level: 1 }, (chunk) => chunks.push(chunk));
+  return {
+    writeText: (text) => stream.push(encodeText(text)),
+    finishStream() {
+      stream.push(new Uint8Array(0), true);
+      return concatenateBytes(chunks);
+    },
+  };
 }
 
 function decodeColumn(deltas, { scale }) {
@@ -58,12 +91,26 @@ function decodeSegment(columns) {
   }));
 }
 
+/** For the server and for background work, where there is no screen and timers may not run. */
 export function encodeTrack(segments) {
-  const json = JSON.stringify({
-    version: FORMAT_VERSION,
-    segments: segments.map((points) => COLUMNS.map((column) => encodeColumn(points, column))),
-  });
-  return zlibSync(encodeText(json), { level: 1 });
+  const compressor = createCompressor();
+  for (const text of generateTrackJson(segments)) {
+    compressor.writeText(text);
+  }
+  return compressor.finishStream();
+}
+
+/** The same bytes as `encodeTrack`, yielding to the screen on the way. */
+export async function encodeTrackAsync(segments, { signal } = {}) {
+  const timeSlicer = createTimeSlicer({ signal });
+  const compressor = createCompressor();
+  for (const text of generateTrackJson(segments)) {
+    compressor.writeText(text);
+    if (timeSlicer.isYieldDue()) {
+      await timeSlicer.yieldToEventLoop();
+    }
+  }
+  return compressor.finishStream();
 }
 
 export function decodeTrack(bytes) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { deflateSync } from 'node:zlib';
-import { decodeTrack, encodeTrack, quantisePoint } from './trackCodec';
+import { decodeTrack, encodeTrack, encodeTrackAsync, quantisePoint } from './trackCodec';
 
 test('decodes what it encoded', () => {
   const createNumbers = (min, max) => fc.double({ min, max, noNaN: true });
@@ -27,6 +27,12 @@ test('stores 24 hours of noisy fixes at 1 Hz in under 1 MB', () => {
     t: 1.6e12 + index * 1000 + Math.cos(index ** 3) * 40,
   }));
   expect(encodeTrack([points]).length).toBeLessThan(1_000_000);
+});
+
+test('encodes a long track to the same bytes with and without yielding', async () => {
+  const points = Array.from({ length: 9000 }, (_, t) => ({ lat: 54, lon: -3, eleM: t % 97, t }));
+  const bytes = await encodeTrackAsync([points]);
+  expect([bytes, decodeTrack(bytes)]).toEqual([encodeTrack([points]), [points]]);
 });
 
 test('explains a damaged track', () => {

@@ -2,11 +2,13 @@ import { getDistanceM } from '../../common/geo/distance';
 import { createClimbTotals } from './climbTotals';
 import { forEachPoint } from './forEachPoint';
 import { getMedian } from './median';
+import { createPositionNoiseMeter } from './trackNoise';
 
 // Movement counts in legs. A leg ends once the walker is MIN_LEG_M from its start, which the drift
-// of a stationary receiver does not reach.
+// of a stationary receiver does not reach. Legs and steps are longer where the fixes are noisy.
 const MIN_LEG_M = 20;
 const MIN_STEP_M = 8;
+const STEP_TO_NOISE_RATIO = 7;
 const MAX_DETOUR_RATIO = 1.5;
 const MIN_MOVING_SPEED_MPS = 0.2;
 const MAX_UNSMOOTHED_HEIGHT_COUNT = 4;
@@ -15,7 +17,10 @@ const MAX_UNSMOOTHED_HEIGHT_COUNT = 4;
 export function createTrackTotals() {
   const climb = createClimbTotals();
   const totals = { distanceM: 0, durationS: 0, movingS: 0 };
+  const noiseMeter = createPositionNoiseMeter();
+  let minStepM = MIN_STEP_M;
   let leg = null;
+  let secondLastPoint = null;
   let lastPoint = null;
   let lastTime = null;
   let hasMoved = false;
@@ -24,12 +29,13 @@ export function createTrackTotals() {
     leg = { start: point, stepEnd: point, pathM: 0, heightPoints: [] };
   }
 
-  function addLegHeights(end) {
+  function addLegHeights() {
     const { heightPoints } = leg;
     if (heightPoints.length <= MAX_UNSMOOTHED_HEIGHT_COUNT) {
       heightPoints.forEach(climb.addPoint);
     } else {
-      climb.addPoint({ ...end, eleM: getMedian(heightPoints.map((point) => point.eleM)) });
+      const middlePoint = heightPoints[heightPoints.length >> 1];
+      climb.addPoint({ ...middlePoint, eleM: getMedian(heightPoints.map((point) => point.eleM)) });
     }
   }
 
@@ -40,7 +46,7 @@ export function createTrackTotals() {
     const pathM = leg.pathM + getDistanceM(leg.stepEnd, end);
     totals.distanceM += isMoving ? Math.min(pathM, straightM * MAX_DETOUR_RATIO) : straightM;
     totals.movingS += isMoving ? durationS : 0;
-    addLegHeights(end);
+    addLegHeights();
     startLeg(end);
   }
 
@@ -51,26 +57,33 @@ export function createTrackTotals() {
     }
   }
 
+  function addMovement(point) {
+    const stepM = getDistanceM(leg.stepEnd, point);
+    if (stepM >= minStepM) {
+      noiseMeter.addFixes(secondLastPoint, lastPoint, point);
+      minStepM = Math.max(MIN_STEP_M, noiseMeter.getNoiseM() * STEP_TO_NOISE_RATIO);
+    }
+    if (getDistanceM(leg.start, point) >= Math.max(MIN_LEG_M, minStepM)) {
+      hasMoved = true;
+      endLeg(point);
+    } else if (stepM >= minStepM) {
+      leg.pathM += stepM;
+      leg.stepEnd = point;
+    }
+  }
+
   return {
     addPoint(point) {
       addTime(point);
-      lastPoint = point;
       if (!leg) {
         startLeg(point);
       }
       if (point.eleM !== null) {
         leg.heightPoints.push(point);
       }
-      if (getDistanceM(leg.start, point) >= MIN_LEG_M) {
-        hasMoved = true;
-        endLeg(point);
-        return;
-      }
-      const stepM = getDistanceM(leg.stepEnd, point);
-      if (stepM >= MIN_STEP_M) {
-        leg.pathM += stepM;
-        leg.stepEnd = point;
-      }
+      addMovement(point);
+      secondLastPoint = lastPoint;
+      lastPoint = point;
     },
     endSegment() {
       if (hasMoved) {
@@ -78,6 +91,7 @@ export function createTrackTotals() {
       }
       climb.endSegment();
       leg = null;
+      lastPoint = null;
       lastTime = null;
       hasMoved = false;
     },

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../common/format/dates';
 import { ascents } from '../../hills/services/collections';
 import { analyseTrack } from './analyseTrack';
 import { TRACK_FIELDS, walks } from './collections';
-import { encodeTrack } from './trackCodec';
+import { encodeTrackAsync } from './trackCodec';
 import { buildWalkRecords, getWalkAscentId, isSameWalk } from './walkRecords';
 import { addTrackSummits, createAscentWriter } from './walkSummits';
 
@@ -16,6 +16,10 @@ import { addTrackSummits, createAscentWriter } from './walkSummits';
 
 const MIN_FULLER_TRACK_RATIO = 1.1;
 const MAX_UNCOVERED_MS = 10 * MINUTE_MS;
+
+/** Computed from the content, so that two devices derive the same blob. */
+export const getWalkBlobId = (walkId, bytes) =>
+  `${walkId}.${(CRC32.buf(bytes) >>> 0).toString(16)}`;
 
 /** True if the other device stopped early, for example with a flat battery, or kept no times. */
 export function isFullerTrack(walk, other) {
@@ -107,7 +111,7 @@ export async function saveTrackedWalks({ database, progress, entries }) {
   const trackedWalks = [];
   try {
     for (const { walk, trackBytes } of entries) {
-      const trackBlobId = `${walk.id}.${(CRC32.buf(trackBytes) >>> 0).toString(16)}`;
+      const trackBlobId = getWalkBlobId(walk.id, trackBytes);
       trackedWalks.push({ ...walk, trackBlobId });
       if (!(await database.blobs.has(trackBlobId))) {
         await database.blobs.write(trackBlobId, trackBytes);
@@ -131,7 +135,7 @@ export async function saveTrack({ database, progress, segments, ...walkFields })
   }
   const entry = {
     walk: { ...walkFields, ...analysis.summary },
-    trackBytes: encodeTrack(analysis.segments),
+    trackBytes: await encodeTrackAsync(analysis.segments),
   };
   const [walk] = await saveTrackedWalks({ database, progress, entries: [entry] });
   return walk;

@@ -6,6 +6,7 @@ import { MAX_NOTES_LENGTH } from '../../../hills/services/collections';
 import { analyseCleanTrack } from '../../services/analyseTrack';
 import { cleanTrack } from '../../services/cleanTrack';
 import { MAX_WALK_NAME_LENGTH } from '../../services/collections';
+import { applyLogEntry, parseLogKeywords } from '../../services/logKeywords';
 import { listTrackSources } from './importSources';
 import { findImportWarning } from './importWarnings';
 import { splitIntoOutings } from './outings';
@@ -38,6 +39,23 @@ function describeSource({ name: fileName, labels }, trackFile) {
   };
 }
 
+async function analyseExportedWalk(cleanSegments, logEntry, options) {
+  const { segments, summary } = await analyseCleanTrack(cleanSegments, {
+    ...options,
+    isSeaLevel: true,
+  });
+  return { segments, summary: applyLogEntry(summary, logEntry), warning: null };
+}
+
+async function analyseOutings(cleanSegments, sport, options) {
+  const analyses = [];
+  for (const outing of splitIntoOutings(cleanSegments)) {
+    const analysis = await analyseCleanTrack(outing, options);
+    analyses.push({ ...analysis, warning: findImportWarning({ ...analysis, sport }) });
+  }
+  return analyses;
+}
+
 async function analyseSource(source, options) {
   const trackFile = await readTrackFile(source, options);
   const cleanSegments = await cleanTrack(trackFile.segments, options);
@@ -45,14 +63,14 @@ async function analyseSource(source, options) {
     throw new UserFacingError('This file has too few GPS points to make a track.');
   }
   const { sport, ...description } = describeSource(source, trackFile);
-  const results = [];
-  for (const outing of splitIntoOutings(cleanSegments)) {
-    const { segments, summary } = await analyseCleanTrack(outing, options);
-    const warning = findImportWarning({ summary, segments, sport });
-    const candidate = { ...description, ...summary, id: getImportedWalkId(summary), warning };
-    results.push({ candidate, segments });
-  }
-  return results;
+  const logEntry = parseLogKeywords(trackFile.keywords);
+  const analyses = logEntry
+    ? [await analyseExportedWalk(cleanSegments, logEntry, options)]
+    : await analyseOutings(cleanSegments, sport, options);
+  return analyses.map(({ segments, summary, warning }) => ({
+    candidate: { ...description, ...summary, id: getImportedWalkId(summary), warning },
+    segments,
+  }));
 }
 
 /**

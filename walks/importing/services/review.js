@@ -1,4 +1,5 @@
 import { sumBy } from '../../../common/arrays';
+import { formatPartialDate } from '../../../common/format/dates';
 import { parsePastDate } from '../../../common/format/parseDate';
 import { formatCount } from '../../../common/format/text';
 
@@ -13,7 +14,7 @@ import { formatCount } from '../../../common/format/text';
 export const getAnswer = (answers, candidate) => ({
   isIncluded: candidate.warning === null,
   tickedHillIds: [],
-  dateText: '',
+  dateText: candidate.startedAt === null && candidate.date ? formatPartialDate(candidate.date) : '',
   ...answers[candidate.id],
 });
 
@@ -21,6 +22,7 @@ function applyAnswer(candidate, { tickedHillIds, dateText }) {
   const isUntimed = candidate.startedAt === null;
   const { date, error } = isUntimed ? parsePastDate(dateText) : candidate;
   const isTicked = (hillId) => tickedHillIds.includes(hillId);
+  const summits = candidate.summits.map((summit) => (isUntimed ? { ...summit, date } : summit));
   const tickedSummits = candidate.offeredHillIds
     .filter(isTicked)
     .map((hillId) => ({ hillId, date, reachedAt: null }));
@@ -30,7 +32,7 @@ function applyAnswer(candidate, { tickedHillIds, dateText }) {
     id: isUntimed ? `${candidate.id}.${date ?? 'undated'}` : candidate.id,
     date,
     dateError: error,
-    summits: [...candidate.summits, ...tickedSummits],
+    summits: [...summits, ...tickedSummits],
     offeredHillIds: candidate.offeredHillIds.filter((hillId) => !isTicked(hillId)),
   };
 }

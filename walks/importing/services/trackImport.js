@@ -3,7 +3,7 @@ import { createTimeSlicer } from '../../../common/async';
 import { createStorageError } from '../../../common/errors';
 import { ascents } from '../../../hills/services/collections';
 import { walks } from '../../services/collections';
-import { encodeTrack } from '../../services/trackCodec';
+import { encodeTrackAsync } from '../../services/trackCodec';
 import {
   findSameWalk,
   isFullerTrack,
@@ -71,7 +71,8 @@ export async function prepareImport({ database, files, importId, ...readOptions 
   async function stageCandidate(readCandidate, segments) {
     readCount += 1;
     const stagedPath = `${STAGING_DIRECTORY}/${importId}/${readCount}`;
-    await files.write(stagedPath, encodeTrack(segments)).catch((error) => {
+    const trackBytes = await encodeTrackAsync(segments, { signal: readOptions.signal });
+    await files.write(stagedPath, trackBytes).catch((error) => {
       throw createStorageError(error);
     });
     const candidate = { ...readCandidate, stagedPath };

@@ -13,8 +13,9 @@ import {
   START_TIME,
 } from '../../../test/support/walkTracks';
 import { walks } from '../../services/collections';
-import { writeWalksZip } from '../../services/exportWalks';
+import { buildWalkGpx, writeWalksZip } from '../../services/exportWalks';
 import { readWalkTrack } from '../../services/trackCodec';
+import { saveWalk } from '../../services/walkEdits';
 import { applyAnswers, describeCandidates } from './review';
 import { commitImport, prepareImport } from './trackImport';
 
@@ -152,3 +153,25 @@ test('an exported zip imports back the same', async () => {
   // trackBlobId holds the track's checksum.
   expect(await importFiles([createPickedFile(Buffer.concat(chunks))])).toMatchObject([original]);
 });
+
+test.each([
+  ['a ticked near miss', crossHill(FAIRFIELD_ID, { northM: 100 }), {}],
+  ['unticked summits', TRACK, {}],
+  ['a corrected date', TRACK, { date: '2019-05-03' }],
+  ['no times and a month', UNTIMED_TRACK, { date: '2019-05' }],
+  ['no times and no date', UNTIMED_TRACK, {}],
+])(
+  'an exported walk with %s imports back with its date and ascents',
+  async (description, points, fields) => {
+    const [{ id: walkId }] = await importFiles([createGpxFile([points])], { isIncluded: true });
+    const walk = await saveWalk({ ...log, walkId, fields, hillIds: [FAIRFIELD_ID] });
+    const { gpx } = buildWalkGpx({
+      ...log,
+      walk,
+      segments: await readWalkTrack(log.database, walk),
+    });
+    log = await openHillLog();
+    expect(await importFiles([createPickedFile(gpx)])).toMatchObject([{ date: walk.date }]);
+    expect(log.database.list(ascents)).toMatchObject([{ hillId: FAIRFIELD_ID, date: walk.date }]);
+  },
+);

@@ -1,3 +1,5 @@
+import { splitIntoChunks } from '../../../common/arrays';
+import { createTimeSlicer } from '../../../common/async';
 import { createStorageError } from '../../../common/errors';
 import { decodeText } from '../../../common/format/bytes';
 
@@ -5,6 +7,7 @@ import { decodeText } from '../../../common/format/bytes';
 // not parse and does not damage the next one.
 const DIRECTORY = 'recordings';
 const EXTENSION = '.v1.jsonl';
+const LINES_PER_BATCH = 250;
 
 function parseEntry(line) {
   try {
@@ -35,9 +38,19 @@ export function openJournal(files, walkId) {
         throw createStorageError(error);
       }
     },
-    async readEntries() {
-      const text = decodeText(await files.readBytes(path));
-      return text.split('\n').map(parseEntry).filter(Array.isArray);
+    /**
+     * Passes the stored entries to `onEntries` in batches, yielding to the screen between them.
+     * Android suspends timers in the background, but runs them during the location task.
+     */
+    async replayEntries(onEntries) {
+      const lines = decodeText(await files.readBytes(path)).split('\n');
+      const timeSlicer = createTimeSlicer();
+      for (const batch of splitIntoChunks(lines, LINES_PER_BATCH)) {
+        if (timeSlicer.isYieldDue()) {
+          await timeSlicer.yieldToEventLoop();
+        }
+        onEntries(batch.map(parseEntry).filter(Array.isArray));
+      }
     },
     remove: () => files.remove(path),
   };

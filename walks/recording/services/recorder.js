@@ -30,6 +30,10 @@ const isUsableFix = (fix) =>
   Number.isFinite(fix.t) &&
   !(fix.accuracyM < 0 || fix.accuracyM > MAX_POSITION_ERROR_M);
 
+/** The fix as the driver gave it, which also states its accuracy. */
+const findSourceFix = (fixes, acceptedFix) =>
+  fixes.find((fix) => Math.round(fix.t) === acceptedFix?.t) ?? acceptedFix;
+
 /** An emitter whose `emit` resolves once every listener has, and never rejects. */
 function createAwaitedEmitter(onError) {
   const emitter = createEmitter();
@@ -119,7 +123,7 @@ class Recorder {
       }
       const journal = openJournal(this.files, walkId);
       const recording = createRecording();
-      recording.applyEntries(await journal.readEntries());
+      await journal.replayEntries((entries) => recording.applyEntries(entries));
       Object.assign(this, { journal, recording });
       const position = recording.lastPoint;
       const positionReceivedAt = position && Math.min(position.t, Date.now());
@@ -211,9 +215,7 @@ class Recorder {
     const { problem, acceptedFixes } = isRecording
       ? await this.recordEntries(fixes.map(toFixEntry))
       : { problem: this.state.problem, acceptedFixes: [] };
-    const position = isRecording
-      ? fixes.find((fix) => Math.round(fix.t) === acceptedFixes.at(-1)?.t)
-      : fixes.at(-1);
+    const position = isRecording ? findSourceFix(fixes, acceptedFixes.at(-1)) : fixes.at(-1);
     this.publishState({ problem, ...(position && { position, positionReceivedAt: Date.now() }) });
     const { state } = this;
     const newSummits = state.summits.slice(summitCount);

@@ -196,3 +196,14 @@ describe.each([
     expect(files.listAllPaths()).toEqual([]);
   });
 });
+
+test('lets a timer run while it replays a slow journal', async () => {
+  const { files } = await startRecording(getSampleTrack());
+  let now = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 50));
+  const onTimeout = jest.fn();
+  setTimeout(onTimeout, 0);
+  await openRecorder({ files });
+  clock.mockRestore();
+  expect(onTimeout).toHaveBeenCalled();
+});
