@@ -13,15 +13,16 @@ import { clearStagedTracks } from '../../walks/importing/services/trackImport';
 import { createRecorder } from '../../walks/recording/services/recorder';
 import { createSummitAnnouncer } from '../../walks/recording/services/summitAlerts';
 import { walks } from '../../walks/services/collections';
+import { watchSyncedDuplicates } from '../../walks/services/syncedDuplicates';
 import { saveTrack } from '../../walks/services/trackedWalks';
 import { restoreSharedSummits } from '../../walks/services/walkSummits';
 
 export default {
   collections: [walks],
 
-  createServices({ database, drivers, services, ready, reportError }) {
+  createServices({ database, collections, drivers, services, ready, reportError }) {
     const { files, haptics, location, random, speech } = drivers;
-    const { progress } = services;
+    const { progress, sync } = services;
     const recorder = createRecorder({
       files,
       location,
@@ -35,6 +36,7 @@ export default {
     database.addBeforeCommitHook((transaction) =>
       restoreSharedSummits(transaction, { database, progress }),
     );
+    watchSyncedDuplicates({ database, progress, collections, sync, onError: reportError });
     return { recorder };
   },
 

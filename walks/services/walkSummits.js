@@ -1,3 +1,4 @@
+import { groupBy } from '../../common/arrays';
 import { isLive } from '../../common/storage/transaction';
 import { ascents } from '../../hills/services/collections';
 import { getHill } from '../../hills/services/hillTable';
@@ -67,8 +68,14 @@ export function restoreSharedSummits(transaction, { database, progress }) {
   if (removals.length === 0) {
     return;
   }
+  const stagedChangesByHillId = groupBy(
+    transaction.getChanges().filter(({ collection }) => collection === ascents),
+    ({ next }) => next?.hillId,
+  );
   const getLiveAscents = (hillId) =>
-    progress.getHillAscents(hillId).flatMap((ascent) => transaction.get(ascents, ascent.id) ?? []);
+    [...progress.getHillAscents(hillId), ...(stagedChangesByHillId.get(hillId) ?? [])].flatMap(
+      ({ id }) => transaction.get(ascents, id) ?? [],
+    );
   const unloggedKeys = new Set(
     removals
       .filter(({ previous }) => !isLoggedOnDay(previous, getLiveAscents))
