@@ -34,7 +34,7 @@ export default function NewReportScreen({ route, navigation }) {
   const [hasTriedToSend, setHasTriedToSend] = useState(false);
   const { allowLeaving } = useDiscardGuard({ hasChanges: Boolean(photo || note) });
 
-  const draft = { photo, category, note, point: position.place };
+  const draft = { photo, category, note, point: position.location };
   const draftErrors = getDraftErrors(draft);
   const errors = hasTriedToSend ? draftErrors : { note: draftErrors.note };
 
@@ -44,7 +44,7 @@ export default function NewReportScreen({ route, navigation }) {
       setHasTriedToSend(true);
       if (Object.keys(draftErrors).length === 0) {
         const id = drivers.random.createUuid();
-        await submitReport(database, { ...draft, id, hillId: position.place.hillId });
+        await submitReport(database, { ...draft, id, hillId: position.location.hillId });
         allowLeaving();
         navigation.replace('ReportDetail', { reportId: id });
       }
@@ -86,7 +86,7 @@ export default function NewReportScreen({ route, navigation }) {
         value={note}
         onChangeText={setNote}
         hint={`${note.length} of ${MAX_NOTE_LENGTH}`}
-        error={errors.note && `${errors.note} You have ${note.length}.`}
+        error={errors.note}
       />
       <PositionField position={position} category={category} />
       <AppText variant="caption" color="muted">

@@ -13,7 +13,7 @@ import CategoryIcon from './components/reports/CategoryIcon';
 import DeleteReportButton from './components/reports/DeleteReportButton';
 import ReaderActions from './components/reports/ReaderActions';
 import ReportPhoto from './components/reports/ReportPhoto';
-import ReportPlace from './components/reports/ReportPlace';
+import ReportLocation from './components/reports/ReportLocation';
 import SyncStateNotice from './components/reports/SyncStateNotice';
 import useReports from './hooks/useReports';
 import { CATEGORY_LABELS } from './services/reports/collections';
@@ -48,8 +48,8 @@ export default function ReportDetailScreen({ route, navigation }) {
       {Boolean(report.note) && <AppText selectable>{report.note}</AppText>}
       {isOwn && <SyncStateNotice report={report} />}
       <ReportPhoto reportId={report.id} />
-      <ReportPlace
-        place={report}
+      <ReportLocation
+        location={report}
         category={report.category}
         mapLabel="Map of the report"
         onPress={() => navigation.push('Map', { point: { lat: report.lat, lon: report.lon } })}

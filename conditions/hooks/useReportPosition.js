@@ -32,7 +32,7 @@ export default function useReportPosition({ hillId, point: initialPoint }) {
 
   const nearestHill = source === 'summit' ? hill : point && hillLookup.findNearestHill(point);
   return {
-    place: point && { lat: point.lat, lon: point.lon, hillId: nearestHill?.id ?? null },
+    location: point && { lat: point.lat, lon: point.lon, hillId: nearestHill?.id ?? null },
     source,
     locationErrorMessage: errorMessage,
     async movePin() {

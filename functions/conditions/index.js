@@ -1,2 +1,3 @@
+export { approveReport } from './approveReport';
 export { getForecasts } from './forecasts';
 export { dismissReportFlags, hideReport, listFlaggedReports } from './moderation';

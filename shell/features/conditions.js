@@ -83,7 +83,7 @@ export default {
     { name: 'map.pointActions', order: 50, component: NewReportAtPointButton },
     { name: 'record.layers', order: 20, component: RecordingReportsLayer },
     { name: 'record.options', order: 5, component: NewReportRow },
-    { name: 'reportPlace.layers', order: 10, component: HillsLayer },
+    { name: 'reportLocation.layers', order: 10, component: HillsLayer },
     { name: 'lists.cards', order: 10, component: WhereToGoCard },
     { name: 'profile.links', order: 50, component: YourReportsRow },
     { name: 'app.overlays', order: 90, component: RouteConditionsPrefetcher },

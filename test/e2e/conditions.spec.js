@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { CONDITIONS_PORT, postControl } from '../../dev/servers/conditions/control';
+import { firestore, getServerUrl } from '../support/backend';
 import { signInFreshAccount } from './support/account';
 import {
   callTestApi,
@@ -67,6 +69,57 @@ test('check 7: a report made offline is queued, sent on reconnect and seen by an
   await goBack(readerPage);
   await expect(readerPage.getByRole('button', { name: 'Add a report' })).toBeVisible();
   await expect(getReportRow(readerPage, note)).toHaveCount(0);
+});
+
+test('a refused report says why, and is sent by a retry', async ({ page }) => {
+  await openApp(page, { path: '/reports' });
+  await signInFreshAccount(page, { displayName: 'Wanker' });
+  await callTestApi(page, 'setPosition', RED_BURN);
+  await submitFloodingReport(page, 'The burn is high.');
+  await expect(getVisibleText(page, 'Your display name may offend.')).toBeVisible();
+
+  await callTestApi(page, 'putRecords', 'preferences', [{ id: 'displayName', value: 'Walker A' }]);
+  await pressButton(page, 'Try again');
+
+  await expect(getExactText(page, 'Sent')).toBeVisible();
+});
+
+test.describe('another walker’s report', () => {
+  let note;
+  let reportReference;
+
+  test.beforeEach(async ({ page }) => {
+    note = randomUUID();
+    await openApp(page, { path: BEN_NEVIS_PATH });
+    await signInFreshAccount(page);
+    const { id } = await postControl(getServerUrl(CONDITIONS_PORT), 'sample-report', {
+      ...RED_BURN,
+      hillId: null,
+    });
+    reportReference = firestore.doc(`conditionReports/${id}`);
+    await reportReference.update({ note, createdAt: new Date() });
+  });
+
+  test('is hidden by Block, which can be undone', async ({ page }) => {
+    await getReportRow(page, note).click();
+    await pressButton(page, 'Block author');
+    await pressButton(page, 'Block');
+    await expect(page.getByRole('button', { name: 'Add a report' })).toBeVisible();
+    await expect(getReportRow(page, note)).toHaveCount(0);
+
+    await openApp(page, { path: '/reports' });
+    await pressButton(page, 'Unblock Walker B');
+    await expect(getVisibleText(page, 'Blocked walkers')).toHaveCount(0);
+  });
+
+  test('is unpublished by a moderator', async ({ page }) => {
+    await callTestApi(page, 'makeModerator');
+    await getReportRow(page, note).click();
+    await pressButton(page, 'Hide from everyone');
+    await pressButton(page, 'Hide');
+    await expect(getVisibleText(page, 'Report hidden')).toBeVisible();
+    expect((await reportReference.get()).exists).toBe(false);
+  });
 });
 
 test('a forecast is shown offline after a restart, with its age', async ({ page }) => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '../../common/format/dates';
 import { getCell } from '../../conditions/services/reports/cells';
 import {
+  getApprovalPath,
   getPhotoPath,
   getReportPath,
   REPORT_LIFETIME_MS,
@@ -45,14 +46,21 @@ const createPhoto = ({ ownerId, id }, fields) => ({
   data: { userId: ownerId, bytes: new Uint8Array(10), expiresAt: DATES.expiresAt, ...fields },
 });
 
+const createApproval = ({ ownerId, id }, fields) => ({
+  path: getApprovalPath(ownerId),
+  data: { reportId: id, authorName: 'Walker A', note: '', ...fields },
+});
+
 describeCollection({
   name: 'conditionReports',
+  getSeeds: (ids) => [createApproval(ids)],
   createData: (ids) => createReport(ids).data,
   getCompanions: (ids) => [createPhoto(ids)],
   constrainList: () => ({ limit: 1 }),
   allowed: { get: EVERYONE, list: EVERYONE, create: ['owner'], delete: ['owner'] },
   invalidFields: {
-    'a 281-character note': { note: 'x'.repeat(281) },
+    'a note that was not approved': { note: 'Another note' },
+    'a name that was not approved': { authorName: 'Walker B' },
     'a future date': createDates(Date.now() + HOUR_MS),
     'a longer life': { expiresAt: new Date(DATES.expiresAt.getTime() + 1) },
     'an unknown category': { category: 'advert' },
@@ -63,6 +71,7 @@ describeCollection({
 
 describeCollection({
   name: 'conditionReportPhotos',
+  getSeeds: (ids) => [createApproval(ids)],
   createData: (ids) => createPhoto(ids).data,
   getCompanions: (ids) => [createReport(ids)],
   allowed: { get: EVERYONE, create: ['owner'], delete: ['owner'] },
@@ -98,8 +107,9 @@ describeServerOnlyCollection('forecasts');
 
 describe('a report and its photo', () => {
   let ids;
-  beforeEach(() => {
+  beforeEach(async () => {
     ids = { ownerId: randomUUID(), id: randomUUID() };
+    await adminClient.commit([createApproval(ids)]);
   });
   const tryCommit = (writes) => isAllowed(createClientAs(ids.ownerId).commit(writes));
 
@@ -111,13 +121,23 @@ describe('a report and its photo', () => {
     expect(await tryCommit([createPhoto(ids)])).toBe(false);
   });
 
-  test('280 accented characters and 1,000,000 bytes are accepted', async () => {
-    expect(
-      await tryCommit([
-        createReport(ids, { note: 'ù'.repeat(280) }),
-        createPhoto(ids, { bytes: new Uint8Array(1_000_000) }),
-      ]),
-    ).toBe(true);
+  test('a report is refused with the approval of another', async () => {
+    await adminClient.commit([createApproval(ids, { reportId: 'another' })]);
+    expect(await tryCommit([createReport(ids), createPhoto(ids)])).toBe(false);
+  });
+
+  test.each([
+    [280, true],
+    [281, false],
+  ])('a note of %i accented characters is accepted: %s', async (length, expected) => {
+    const note = 'ù'.repeat(length);
+    await adminClient.commit([createApproval(ids, { note })]);
+    expect(await tryCommit([createReport(ids, { note }), createPhoto(ids)])).toBe(expected);
+  });
+
+  test('a photo of 1,000,000 bytes is accepted', async () => {
+    const photo = createPhoto(ids, { bytes: new Uint8Array(1_000_000) });
+    expect(await tryCommit([createReport(ids), photo])).toBe(true);
   });
 
   test('whole-degree coordinates, which are stored as integers, are accepted', async () => {

@@ -7,10 +7,12 @@ import { getJob } from '../services/outbox';
 export default function useJobState({ kind, id }) {
   const { services, reportError } = useRuntime();
   const { sync } = services;
-  const state = useDatabaseValue((database) => getJob(database, kind, id)?.state ?? null);
+  const job = useDatabaseValue((database) => getJob(database, kind, id));
+  const state = job?.state ?? null;
   const uid = useSyncExternalStore(sync.subscribe, sync.getUid);
   return {
     state,
+    errorMessage: job?.errorMessage ?? null,
     isWaitingForSignIn: state === 'queued' && uid === null,
     retry: () => sync.retryJob(kind, id).catch(reportError),
   };

@@ -13,7 +13,7 @@ import { joinDetails } from '../../../common/format/text';
 import { formatGridReference } from '../../../common/geo/gridReference';
 import useFormatters from '../../../common/hooks/useFormatters';
 import { spacing } from '../../../common/theme';
-import usePlaceFormatter from '../../hooks/usePlaceFormatter';
+import useLocationFormatter from '../../hooks/useLocationFormatter';
 import { CATEGORY_LABELS } from '../../services/reports/collections';
 import CategoryIcon from './CategoryIcon';
 
@@ -27,10 +27,10 @@ const describeDistanceAlong = (alongM, formatDistance) =>
 function ReportRow({ report, now }) {
   const navigation = useNavigation();
   const { formatDistance } = useFormatters();
-  const formatPlace = usePlaceFormatter();
-  const place =
+  const formatLocation = useLocationFormatter();
+  const location =
     report.alongM === undefined
-      ? (formatPlace(report) ?? formatGridReference(report))
+      ? (formatLocation(report) ?? formatGridReference(report))
       : describeDistanceAlong(report.alongM, formatDistance);
   return (
     <Touchable
@@ -53,7 +53,7 @@ function ReportRow({ report, now }) {
           )}
         </Row>
         <AppText variant="caption" color="muted">
-          {joinDetails(formatAge(now - report.createdAt), place)}
+          {joinDetails(formatAge(now - report.createdAt), location)}
         </AppText>
         {Boolean(report.note) && <AppText numberOfLines={2}>{report.note}</AppText>}
       </Column>

@@ -15,7 +15,10 @@ function getQueuedMessage({ isWaitingForSignIn, isOnline }) {
 
 export default function SyncStateNotice({ report }) {
   const isOnline = useIsOnline();
-  const { state, isWaitingForSignIn, retry } = useJobState({ kind: reportJobs, id: report.id });
+  const { state, errorMessage, isWaitingForSignIn, retry } = useJobState({
+    kind: reportJobs,
+    id: report.id,
+  });
 
   if (state === 'failed') {
     // Deleting removes this phone's own copy at once, so a job with no copy is a deletion.
@@ -26,7 +29,7 @@ export default function SyncStateNotice({ report }) {
       <Notice
         tone="danger"
         title="Failed"
-        message={message}
+        message={`${message} ${errorMessage}`}
         action={{ label: 'Try again', onPress: retry }}
       />
     );

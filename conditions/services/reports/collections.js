@@ -83,3 +83,4 @@ export const isReportExpired = (report, now) => now - report.createdAt >= REPORT
 
 export const getReportPath = (reportId) => `conditionReports/${reportId}`;
 export const getPhotoPath = (reportId) => `conditionReportPhotos/${reportId}`;
+export const getApprovalPath = (uid) => `users/${uid}/slotGrants/conditionReports`;

@@ -42,6 +42,7 @@ describe('drafts', () => {
   test.each([
     ['a 280-character note', { note: 'x'.repeat(280) }, []],
     ['a 281-character note', { note: 'x'.repeat(281) }, ['note']],
+    ['an abusive note', { note: 'Fuck off' }, ['note']],
     ['a 1,000,000-byte photo', { photo: new Uint8Array(1_000_000) }, []],
     ['a 1,000,001-byte photo', { photo: new Uint8Array(1_000_001) }, ['photo']],
     ['a point in the Alps', { point: { lat: 46, lon: 7 } }, ['point']],

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isAbusiveText } from './abusiveText';
 import { CATEGORY_LABELS, MAX_NOTE_LENGTH } from './collections';
 
 const MAX_PHOTO_BYTES = 1_000_000;
@@ -14,7 +15,11 @@ const draftSchema = v.object({
   category: v.picklist(Object.keys(CATEGORY_LABELS), 'Choose what you found.'),
   note: v.pipe(
     v.string(),
-    v.maxLength(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`),
+    v.maxLength(
+      MAX_NOTE_LENGTH,
+      ({ input }) => `Use at most ${MAX_NOTE_LENGTH} characters. You have ${input.length}.`,
+    ),
+    v.check((note) => !isAbusiveText(note), 'Reword your note without language that may offend.'),
   ),
   point: v.pipe(
     v.object({ lat: v.number(), lon: v.number() }, 'Put the pin where you found it.'),

@@ -41,6 +41,7 @@ async function sendReport({ id, uid, cloud, database }) {
     { path: getReportPath(id), data },
     { path: getPhotoPath(id), data: { userId: uid, bytes, expiresAt } },
   ];
+  await cloud.call('approveReport', { reportId: id, authorName: data.authorName, note: data.note });
   await createOnce(cloud, writes, { timeoutMs: PHOTO_TIMEOUT_MS });
 }
 

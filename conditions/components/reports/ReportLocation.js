@@ -7,13 +7,13 @@ import { formatGridReference } from '../../../common/geo/gridReference';
 import { spacing } from '../../../common/theme';
 import MapPreview from '../../../map/components/MapPreview';
 import PinLayer from '../../../map/layers/PinLayer';
-import usePlaceFormatter from '../../hooks/usePlaceFormatter';
+import useLocationFormatter from '../../hooks/useLocationFormatter';
 import { CATEGORY_STYLES } from './categoryStyles';
 
-/** `place` is `{ lat, lon, hillId }`. */
-export default function ReportPlace({ place, category, mapLabel, onPress }) {
-  const formatPlace = usePlaceFormatter();
-  const { lat, lon } = place;
+/** `location` is `{ lat, lon, hillId }`. */
+export default function ReportLocation({ location, category, mapLabel, onPress }) {
+  const formatLocation = useLocationFormatter();
+  const { lat, lon } = location;
   const pins = useMemo(() => {
     const { pinIcon, color } = CATEGORY_STYLES[category];
     return [{ id: 'report', lat, lon, icon: pinIcon, color }];
@@ -21,10 +21,10 @@ export default function ReportPlace({ place, category, mapLabel, onPress }) {
   return (
     <Column gap={spacing.sm}>
       <MapPreview label={mapLabel} center={pins[0]} zoom={12} height={150} onPress={onPress}>
-        <Slot name="reportPlace.layers" />
-        <PinLayer id="reportPlace" pins={pins} />
+        <Slot name="reportLocation.layers" />
+        <PinLayer id="reportLocation" pins={pins} />
       </MapPreview>
-      <AppText>{joinDetails(formatPlace(place), formatGridReference(place))}</AppText>
+      <AppText>{joinDetails(formatLocation(location), formatGridReference(location))}</AppText>
     </Column>
   );
 }
