@@ -16,11 +16,12 @@ describe('describeError', () => {
     expect(describeError(error)).toEqual({
       name: 'TypeError',
       code: null,
+      message: 'No …, …',
       stack: ['at findHill (main.jsbundle:1:48213)'],
     });
   });
 
-  test('never includes the message, even one that looks like a frame', () => {
+  test('does not take a line of the message for a frame', () => {
     fc.assert(
       fc.property(fc.string(), fc.string(), (prefix, suffix) => {
         const error = new Error(`${prefix}\n    at private question (54.527:3:016)\n${suffix}`);
@@ -30,7 +31,12 @@ describe('describeError', () => {
   });
 
   test('includes nothing of a thrown value that is not an Error', () => {
-    expect(describeError({ lat: 54.527 })).toEqual({ name: 'NonError', code: null, stack: [] });
+    expect(describeError({ lat: 54.527 })).toEqual({
+      name: 'NonError',
+      code: null,
+      message: '',
+      stack: [],
+    });
   });
 });
 

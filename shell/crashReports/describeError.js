@@ -4,6 +4,7 @@ import {
   MAX_FRAME_COUNT,
   MAX_FRAME_LENGTH,
 } from '../../common/crashReportSchema';
+import { redactMessage } from './redactMessage';
 
 // Hermes and V8 both write `at name (location:line:column)`; V8 may omit the name and brackets.
 const FRAME_PATTERN = /^\s*at (?:([^(]+) \()?([^(]*):(\d+):(\d+)\)?$/;
@@ -24,17 +25,15 @@ function parseStack({ stack, message }) {
     .map(formatFrame);
 }
 
-/**
- * An error's type and stack frames. The message is left out: it can quote a position, a note or a
- * question to the guide, and no filter can tell. A source map leads from the frames to the throw.
- */
+/** An error's type, redacted message and stack frames. */
 export function describeError(error) {
   if (!(error instanceof Error)) {
-    return { name: 'NonError', code: null, stack: [] };
+    return { name: 'NonError', code: null, message: '', stack: [] };
   }
   return {
     name: v.is(errorLabelSchema, error.name) ? error.name : 'Error',
     code: v.is(errorLabelSchema, error.code) ? error.code : null,
+    message: redactMessage(String(error.message)),
     stack: parseStack(error),
   };
 }

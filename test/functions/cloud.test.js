@@ -89,6 +89,7 @@ describe('recordCrash', () => {
   const REPORT = {
     name: 'TypeError',
     code: null,
+    message: 'findHill is not a function',
     stack: ['at findHill (main.jsbundle:1:48213)'],
     isFatal: true,
     appVersion: '1.0.0',
@@ -105,6 +106,7 @@ describe('recordCrash', () => {
 
   test.each([
     ['a position', { lat: 54.527 }],
+    ['a number in its message', { message: 'No data at 54.527' }],
     ['too many frames', { stack: Array(31).fill('at f (a:1:1)') }],
   ])('refuses a report with %s', async (title, fields) => {
     const request = createSignedOutCloud().call('recordCrash', {
