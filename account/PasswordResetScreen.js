@@ -1,54 +1,49 @@
 import { useState } from 'react';
 import AppText from '../common/components/AppText';
 import Button from '../common/components/Button';
-import EmptyState from '../common/components/EmptyState';
 import Notice from '../common/components/Notice';
 import Screen from '../common/components/Screen';
 import useAsyncAction from '../common/hooks/useAsyncAction';
 import useRuntime from '../common/hooks/useRuntime';
 import EmailField from './components/EmailField';
+import NewPasswordForm from './components/NewPasswordForm';
 import useValidatedField from './hooks/useValidatedField';
 import { emailSchema } from './services/signInInputs';
 
-export default function PasswordResetScreen({ navigation, route }) {
+export default function PasswordResetScreen({ route }) {
   const { authentication } = useRuntime().services;
   const email = useValidatedField({ schema: emailSchema, initialValue: route.params?.email });
-  const [recipient, setRecipient] = useState(null);
+  const [codeRequest, setCodeRequest] = useState(null);
 
-  const sendLink = useAsyncAction({
+  const sendCode = useAsyncAction({
     showsErrorInline: true,
     async action() {
       const address = email.validate();
       if (address) {
-        await authentication.sendPasswordReset(address);
-        setRecipient(address);
+        const requestToken = await authentication.sendCode({ channel: 'email', address });
+        setCodeRequest({ address, requestToken });
       }
     },
   });
 
-  if (recipient) {
+  if (codeRequest) {
     return (
       <Screen>
-        <EmptyState
-          icon="mail-unread-outline"
-          title="Check your e-mail"
-          message={`If ${recipient} has an account, a link is on its way. Choose a new password there, then come back.`}
-        >
-          <Button label="Back to sign in" onPress={navigation.goBack} />
-        </EmptyState>
+        <NewPasswordForm {...codeRequest} />
+        <Button variant="link" label="Ask for a new code" onPress={() => setCodeRequest(null)} />
       </Screen>
     );
   }
   return (
     <Screen>
-      <AppText color="muted">We will e-mail you a link to choose a new password.</AppText>
+      <AppText color="muted">We will e-mail you a code, then you choose a new password.</AppText>
       <EmailField
         {...email.inputProps}
         enterKeyHint="send"
-        onSubmitEditing={() => sendLink.run()}
+        onSubmitEditing={() => sendCode.run()}
       />
-      <Notice tone="danger" message={sendLink.errorMessage} />
-      <Button label="Send reset link" isBusy={sendLink.isBusy} onPress={sendLink.run} />
+      <Notice tone="danger" message={sendCode.errorMessage} />
+      <Button label="Send reset code" isBusy={sendCode.isBusy} onPress={sendCode.run} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import EmailField from './components/EmailField';
 import LegalLinks from './components/LegalLinks';
 import OtherSignInMethods from './components/OtherSignInMethods';
 import SignInNotice from './components/SignInNotice';
+import useRevokedAccount from './hooks/useRevokedAccount';
 import useSession from './hooks/useSession';
 import useValidatedField from './hooks/useValidatedField';
 import { emailSchema } from './services/signInInputs';
@@ -28,6 +29,7 @@ function useCloseWhenSignedIn({ navigation, route, user }) {
 
 export default function SignInScreen({ navigation, route }) {
   const { user, canSignIn } = useSession();
+  const revokedAccount = useRevokedAccount();
   const isOnline = useIsOnline();
   const email = useValidatedField({ schema: emailSchema });
   useCloseWhenSignedIn({ navigation, route, user });
@@ -43,7 +45,9 @@ export default function SignInScreen({ navigation, route }) {
     <Screen>
       <AppText variant="title">Keep your log safe</AppText>
       <AppText color="muted">
-        With a free account your hills follow you to any phone. What you have logged here comes too.
+        {revokedAccount
+          ? `Sign in as ${revokedAccount.address ?? 'before'} to carry on with this log. Any other account has a log of its own, so save a backup first if you are moving.`
+          : 'With a free account your hills follow you to any phone. What you have logged here comes too.'}
       </AppText>
       {!isOnline && (
         <Notice

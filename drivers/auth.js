@@ -6,7 +6,6 @@ import {
   OAuthProvider,
   onIdTokenChanged,
   sendEmailVerification,
-  sendPasswordResetEmail,
   signInWithCredential,
   signInWithCustomToken,
   signInWithEmailAndPassword,
@@ -71,14 +70,6 @@ export default function createAuthDriver(auth) {
       resolveIdentity(signInWithCredential(auth, createProviderCredential(proof))),
     signOut: () => signOut(auth),
     sendEmailVerification: () => getCurrentUser().then(sendEmailVerification).catch(translateError),
-
-    /** Resolves for an unknown address too, so that it does not reveal who has an account. */
-    sendPasswordReset: (email) =>
-      sendPasswordResetEmail(auth, email).catch((error) => {
-        if (error.code !== 'auth/user-not-found') {
-          translateError(error);
-        }
-      }),
 
     async refreshIdentity() {
       const user = await getCurrentUser();

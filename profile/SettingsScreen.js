@@ -1,3 +1,4 @@
+import useRevokedAccount from '../account/hooks/useRevokedAccount';
 import useSession from '../account/hooks/useSession';
 import Card from '../common/components/Card';
 import ListRow from '../common/components/ListRow';
@@ -11,6 +12,7 @@ import UnitsSection from './settings/UnitsSection';
 
 export default function SettingsScreen({ navigation }) {
   const { user } = useSession();
+  const revokedAccount = useRevokedAccount();
   return (
     <Screen>
       <AccountSection />
@@ -34,7 +36,7 @@ export default function SettingsScreen({ navigation }) {
         </Card>
       </Section>
       <AboutSection />
-      {user && <SignOutButton />}
+      {(user || revokedAccount) && <SignOutButton />}
     </Screen>
   );
 }

@@ -2,33 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import useFeedback from '../../common/hooks/useFeedback';
 import usePreference from '../../common/hooks/usePreference';
-import { sessionRevokedPreference } from '../services/session';
+import { revokedAccountPreference } from '../services/session';
 
-/** Explains an empty log to a walker who did not ask to sign out. */
+/** Tells a walker who did not ask to sign out that their log is no longer being backed up. */
 export default function SessionRevokedPrompt() {
   const navigation = useNavigation();
   const { confirm } = useFeedback();
-  const [wasRevoked, setWasRevoked] = usePreference({ preference: sessionRevokedPreference });
+  const [account, setAccount] = usePreference({ preference: revokedAccountPreference });
+  const isPromptDue = account?.isAcknowledged === false;
 
   const showPrompt = useEffectEvent(async () => {
     const isAccepted = await confirm({
       title: 'You have been signed out',
       message:
-        'This happens when your password is changed or your account is deleted. Sign in again to see your log.',
+        'This happens when your password is changed or your account is deleted. Your log is still on this phone and you can keep adding to it. Sign in again to back it up and to share.',
       confirmLabel: 'Sign in',
       cancelLabel: 'Not now',
     });
-    await setWasRevoked(false);
+    await setAccount((current) => current && { ...current, isAcknowledged: true });
     if (isAccepted) {
       navigation.navigate('SignIn');
     }
   });
 
   useEffect(() => {
-    if (wasRevoked) {
+    if (isPromptDue) {
       showPrompt();
     }
-  }, [wasRevoked]);
+  }, [isPromptDue]);
 
   return null;
 }

@@ -5,21 +5,32 @@ import { assertOnline, createOperationCaller } from './accountApi';
 // What Google and Apple send when the walker declines.
 const DECLINED_ERRORS = ['access_denied', 'user_cancelled_authorize'];
 
-/** Every way into and out of an account. A sign-in resolves once the session shows its user. */
+/** Sign-in methods, sign-out and account deletion. A sign-in resolves once it has a user. */
 export function createAuthentication({ drivers, session, sync }) {
   const { auth, consent, network, passkeys } = drivers;
   const callSignIn = createOperationCaller(drivers, 'signIn');
   const callAccount = createOperationCaller(drivers, 'account');
 
-  const requireSignal =
+  const requireNetwork =
     (action) =>
     async (...actionArguments) => {
       assertOnline(network);
       return action(...actionArguments);
     };
 
+  async function completeSignIn(identity) {
+    try {
+      await session.applyIdentity(identity);
+    } finally {
+      // Firebase must not keep credentials for an account that the session refused to open.
+      if (session.getUser()?.uid !== identity.uid) {
+        await auth.signOut();
+      }
+    }
+  }
+
   async function signInWithCustomToken(customToken) {
-    await session.applyIdentity(await auth.signInWithCustomToken(customToken));
+    await completeSignIn(await auth.signInWithCustomToken(customToken));
   }
 
   async function requestAuthorizationCode(url) {
@@ -42,15 +53,16 @@ export function createAuthentication({ drivers, session, sync }) {
   return {
     signOut,
 
-    register: requireSignal(async (credentials) =>
-      session.applyIdentity(await auth.register(credentials)),
+    register: requireNetwork(async (credentials) =>
+      completeSignIn(await auth.register(credentials)),
     ),
-    signInWithPassword: requireSignal(async (credentials) =>
-      session.applyIdentity(await auth.signInWithPassword(credentials)),
+    signInWithPassword: requireNetwork(async (credentials) =>
+      completeSignIn(await auth.signInWithPassword(credentials)),
     ),
-    sendPasswordReset: requireSignal((email) => auth.sendPasswordReset(email)),
-    sendEmailVerification: requireSignal(() => auth.sendEmailVerification()),
-    refreshIdentity: requireSignal(async () => session.applyIdentity(await auth.refreshIdentity())),
+    sendEmailVerification: requireNetwork(() => auth.sendEmailVerification()),
+    refreshIdentity: requireNetwork(async () =>
+      session.applyIdentity(await auth.refreshIdentity()),
+    ),
 
     /** `channel` is email or phone. Resolves to the `requestToken` that the code works with. */
     async sendCode({ channel, address }) {
@@ -63,13 +75,18 @@ export function createAuthentication({ drivers, session, sync }) {
       return { wasPasswordRemoved: result.wasPasswordRemoved };
     },
 
+    async resetPassword({ requestToken, code, password }) {
+      const { customToken } = await callSignIn('resetPassword', { requestToken, code, password });
+      await signInWithCustomToken(customToken);
+    },
+
     /** `provider` is google or apple. */
     async signInWithProvider(provider) {
       const returnUrl = consent.getReturnUrl();
       const { url, verifier } = await callSignIn('startProviderSignIn', { provider, returnUrl });
       const code = await requestAuthorizationCode(url);
       const proof = await callSignIn('finishProviderSignIn', { provider, code, verifier });
-      await session.applyIdentity(await auth.signInWithIdToken({ provider, ...proof }));
+      await completeSignIn(await auth.signInWithIdToken({ provider, ...proof }));
     },
 
     async signInWithPasskey() {
@@ -80,16 +97,19 @@ export function createAuthentication({ drivers, session, sync }) {
       await signInWithCustomToken(customToken);
     },
 
-    async addPasskey() {
+    addPasskey: requireNetwork(async () => {
+      // The server reads the address's confirmation from the ID token, which may predate it.
+      await auth.refreshIdentity();
       const options = await callAccount('startPasskeyRegistration');
       const response = await passkeys.create(options);
       await callAccount('finishPasskeyRegistration', { challenge: options.challenge, response });
-    },
+    }),
 
     listPasskeys: () => callAccount('listPasskeys'),
     removePasskey: (passkeyId) => callAccount('removePasskey', { passkeyId }),
 
-    deleteAccount: requireSignal(async () => {
+    deleteAccount: requireNetwork(async () => {
+      session.assertCanLeaveAccount();
       await sync.deleteAccount();
       await signOut();
     }),

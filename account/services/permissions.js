@@ -15,13 +15,18 @@ export function isActionAllowed({ action, entitlement, existingCount = 0, now })
   return hasPremium(entitlement, now) || existingCount < (FREE_LIMITS[action] ?? 0);
 }
 
-// The id breaks ties, so that every phone picks the same records.
-const compareByAge = (a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
+const isRefusedByServer = (record) => record.syncError === 'limit';
+
+// A refused record takes no slot, however old. The id breaks ties, so that every phone agrees.
+const compareBySlotOrder = (a, b) =>
+  isRefusedByServer(a) - isRefusedByServer(b) ||
+  a.createdAt - b.createdAt ||
+  (a.id < b.id ? -1 : 1);
 
 /** The ids of the routes or gear lists past the free limit. The oldest stay editable. */
 export function getReadOnlyIds({ action, records, entitlement, now }) {
   const readOnlyRecords = [...records]
-    .sort(compareByAge)
+    .sort(compareBySlotOrder)
     .filter(
       (record, existingCount) => !isActionAllowed({ action, entitlement, existingCount, now }),
     );

@@ -46,6 +46,13 @@ describe('getReadOnlyIds', () => {
     );
   });
 
+  test('an older record that the server refused does not lock an accepted one', () => {
+    const withRefused = [{ id: 'restored', createdAt: 1, syncError: 'limit' }, ...records.slice(2)];
+    expect(getReadOnlyIds({ action: 'saveGearList', records: withRefused })).toEqual(
+      new Set(['restored']),
+    );
+  });
+
   test('with Premium nothing is read-only', () => {
     expect(getReadOnlyIds({ action: 'saveRoute', records, entitlement, now: 0 }).size).toBe(0);
   });

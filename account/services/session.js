@@ -1,6 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { createSerialQueue } from '../../common/async';
 import { createEmitter } from '../../common/emitter';
+import { UserFacingError } from '../../common/errors';
 import { definePreference, getPreference, setPreference } from '../../common/storage/preferences';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
@@ -33,29 +35,30 @@ const identityPreference = definePreference({
 });
 
 /** Set when Firebase ends a session, as it does after a password reset on another phone. */
-export const sessionRevokedPreference = definePreference({
-  id: 'wasSessionRevoked',
+export const revokedAccountPreference = definePreference({
+  id: 'revokedAccount',
   scope: 'device',
-  schema: v.boolean(),
-  defaultValue: false,
+  defaultValue: null,
+  schema: v.nullable(
+    v.object({ uid: v.string(), address: v.nullable(v.string()), isAcknowledged: v.boolean() }),
+  ),
 });
 
 export const hasUnconfirmedEmail = (user) => Boolean(user?.email) && !user.isEmailVerified;
 
-const isSameJson = (first, second) => JSON.stringify(first) === JSON.stringify(second);
-
 /** Who is signed in. A user is published only once `sync` has opened that user's records. */
-export function createSession({ auth, database, sync, onError }) {
+export function createSession({ auth, database, sync, isRecording, assertNotSharing, onError }) {
   const emitter = createEmitter();
   const enqueue = createSerialQueue();
   let identity = null;
   let user = null;
 
   const getDisplayName = () => getPreference(database, displayNamePreference);
+  const getRevokedAccount = () => getPreference(database, revokedAccountPreference);
 
   function publishUser() {
     const nextUser = identity && { ...identity, displayName: getDisplayName() };
-    if (!isSameJson(user, nextUser)) {
+    if (!isEqual(user, nextUser)) {
       user = nextUser;
       emitter.emit(user);
     }
@@ -66,43 +69,84 @@ export function createSession({ auth, database, sync, onError }) {
     publishUser();
   }
 
+  async function storeIfChanged(preference, value) {
+    if (!isEqual(value, getPreference(database, preference))) {
+      await setPreference(database, preference, value);
+    }
+  }
+
+  function assertCanLeaveAccount() {
+    // A recording is saved to whichever account is open when it finishes.
+    if ((identity ?? getRevokedAccount()) && isRecording()) {
+      throw new UserFacingError('Finish the walk that you are recording first.');
+    }
+    // A revoked session cannot switch its live share off, so that must not prevent leaving it.
+    if (identity) {
+      assertNotSharing();
+    }
+  }
+
   // While the partition changes, no listener may pair one account with another's records.
-  async function switchAccount(nextIdentity) {
+  async function switchAccount(uid) {
+    if (uid !== getRevokedAccount()?.uid) {
+      assertCanLeaveAccount();
+    }
     const previousIdentity = identity;
     setIdentity(null);
     try {
-      await sync.activateAccount(nextIdentity?.uid ?? null);
+      await sync.activateAccount(uid);
     } catch (error) {
       setIdentity(previousIdentity);
       throw error;
     }
   }
 
-  const applyIdentity = (nextIdentity, { isRequested = true } = {}) =>
-    enqueue(async () => {
-      if (nextIdentity?.uid !== identity?.uid) {
-        await switchAccount(nextIdentity);
-      }
-      setIdentity(nextIdentity);
-      if (!isSameJson(nextIdentity, getPreference(database, identityPreference))) {
-        await setPreference(database, identityPreference, nextIdentity);
-        await setPreference(database, sessionRevokedPreference, !nextIdentity && !isRequested);
-      }
-    });
+  async function applyIdentity(nextIdentity) {
+    if (getRevokedAccount() || nextIdentity?.uid !== identity?.uid) {
+      await switchAccount(nextIdentity?.uid ?? null);
+    }
+    setIdentity(nextIdentity);
+    await storeIfChanged(identityPreference, nextIdentity);
+    await storeIfChanged(revokedAccountPreference, null);
+  }
+
+  // The walker did not sign out, so their log stays open and whatever they add stays theirs.
+  async function handleRevocation() {
+    if (!identity) {
+      return;
+    }
+    const { uid, email, phoneNumber } = identity;
+    setIdentity(null);
+    await sync.pauseAccount();
+    const revokedAccount = { uid, address: email ?? phoneNumber, isAcknowledged: false };
+    await setPreference(database, revokedAccountPreference, revokedAccount);
+  }
+
+  async function restoreAccount() {
+    if (getRevokedAccount()) {
+      await sync.pauseAccount();
+      return;
+    }
+    const storedIdentity = auth ? getPreference(database, identityPreference) : null;
+    await sync.activateAccount(storedIdentity?.uid ?? null);
+    setIdentity(storedIdentity);
+  }
 
   return {
     getUser: () => user,
     getDisplayName,
-    applyIdentity,
+    assertCanLeaveAccount,
     subscribe: emitter.subscribe,
+    /** Signs in as `nextIdentity`, or signs out if it is null. */
+    applyIdentity: (nextIdentity) => enqueue(() => applyIdentity(nextIdentity)),
 
     async start() {
-      const storedIdentity = auth ? getPreference(database, identityPreference) : null;
-      await switchAccount(storedIdentity);
-      setIdentity(storedIdentity);
+      await restoreAccount();
       database.subscribe(publishUser);
       auth?.subscribe((nextIdentity) =>
-        applyIdentity(nextIdentity, { isRequested: false }).catch(onError),
+        enqueue(() => (nextIdentity ? applyIdentity(nextIdentity) : handleRevocation())).catch(
+          onError,
+        ),
       );
     },
   };

@@ -11,6 +11,7 @@ import * as v from 'valibot';
  * @property {'queued'|'sent'|'failed'} [syncState] synced collections only
  * @property {'refused'|'server'|'limit'} [syncError] why `syncState` is failed
  * @property {object} [baseFields] the earlier value of each field that has an unsent edit
+ * @property {number} [overriddenDeletedAt] `deletedAt` of the remote deletion that this edit overrides
  */
 
 /** Safe as a file name and as a Firestore document id. */

@@ -11,7 +11,7 @@ import { parseRecordFields } from './defineCollection';
 
 const METADATA_FIELDS = new Set([
   ...['id', 'updatedAt', 'deletedAt', 'revision', 'editIds'],
-  ...['syncState', 'syncError', 'baseFields', 'syncedAt'],
+  ...['syncState', 'syncError', 'baseFields', 'overriddenDeletedAt', 'syncedAt'],
 ]);
 
 export const isLive = (record) => Boolean(record) && !record.deletedAt;

@@ -9,10 +9,7 @@ import { createErrorResponse, createPageResponse, serveRoutes } from './account/
 // An SMTP server and an SMS gateway that deliver to one inbox, beside the Auth emulator's e-mails.
 
 const SMS_CREDENTIALS = { username: 'fellmark', password: 'stand-in-password' };
-const SUBJECTS_BY_LINK_TYPE = {
-  PASSWORD_RESET: 'Reset your password',
-  VERIFY_EMAIL: 'Confirm your e-mail address',
-};
+const CONFIRMATION_SUBJECT = 'Confirm your e-mail address';
 const MAX_LISTED_COUNT = 20;
 
 const messagesById = new Map();
@@ -48,11 +45,11 @@ function receiveSms({ headers, body }) {
 
 async function collectAuthEmails({ authUrl, projectId }) {
   const response = await fetch(`${authUrl}/emulator/v1/projects/${projectId}/oobCodes`);
-  for (const { oobCode, oobLink, email, requestType } of (await response.json()).oobCodes) {
+  for (const { oobCode, oobLink, email } of (await response.json()).oobCodes) {
     storeMessage({
       id: oobCode,
       to: email,
-      subject: SUBJECTS_BY_LINK_TYPE[requestType],
+      subject: CONFIRMATION_SUBJECT,
       oobLink,
       linkPath: `/links/${oobCode}`,
     });
@@ -66,17 +63,9 @@ async function listMessages({ query }, context) {
 }
 
 /** Stands in for Firebase's hosted page behind an e-mailed link, which the emulator lacks. */
-async function followLink({ params, body }) {
+async function followLink({ params }) {
   const { subject, oobLink } = messagesById.get(params.id);
-  const url = new URL(oobLink);
-  if (url.searchParams.get('mode') === 'resetPassword' && !body.newPassword) {
-    const form = html`<form method="post">
-      <label>New password <input name="newPassword" type="password" minlength="8" required /></label
-      ><button>Save</button>
-    </form>`;
-    return createPageResponse(subject, form);
-  }
-  const { ok } = await fetch(`${url}&${new URLSearchParams(body)}`);
+  const { ok } = await fetch(oobLink);
   return createPageResponse(
     subject,
     html`<p>${ok ? 'Done. Go back to Fellmark.' : 'That link no longer works.'}</p>`,
@@ -100,7 +89,7 @@ export default {
     const routes = [
       [/^POST \/sms$/, receiveSms],
       [/^GET \/messages$/, (request) => listMessages(request, context)],
-      [/^(GET|POST) \/links\/(?<id>.+)$/, followLink],
+      [/^GET \/links\/(?<id>.+)$/, followLink],
     ];
     return serveRoutes(routes, context);
   },

@@ -13,10 +13,9 @@ import useFeedback from '../../common/hooks/useFeedback';
 import { useRecords } from '../../common/hooks/useRecords';
 import useRuntime from '../../common/hooks/useRuntime';
 import { ascents } from '../../hills/services/collections';
-import assertNotRecording from './assertNotRecording';
 
 export default function DeleteAccountScreen({ navigation }) {
-  const { authentication, recorder } = useRuntime().services;
+  const { authentication, session } = useRuntime().services;
   const { confirm, showToast } = useFeedback();
   const { user } = useSession();
   const { entitlement } = useEntitlement();
@@ -25,7 +24,7 @@ export default function DeleteAccountScreen({ navigation }) {
   const deleteAccount = useAsyncAction({
     showsErrorInline: true,
     async action() {
-      assertNotRecording(recorder);
+      session.assertCanLeaveAccount();
       const isConfirmed = await confirm({
         title: 'Delete your account for good?',
         message: `Everything under ${user.email ?? user.phoneNumber} will be erased. This cannot be undone.`,

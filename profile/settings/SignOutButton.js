@@ -2,15 +2,14 @@ import Button from '../../common/components/Button';
 import useAsyncAction from '../../common/hooks/useAsyncAction';
 import useFeedback from '../../common/hooks/useFeedback';
 import useRuntime from '../../common/hooks/useRuntime';
-import assertNotRecording from './assertNotRecording';
 
 export default function SignOutButton() {
-  const { authentication, recorder } = useRuntime().services;
+  const { authentication, session } = useRuntime().services;
   const { confirm, showToast } = useFeedback();
 
   const signOut = useAsyncAction({
     async action() {
-      assertNotRecording(recorder);
+      session.assertCanLeaveAccount();
       const isConfirmed = await confirm({
         title: 'Sign out?',
         message:

@@ -21,8 +21,17 @@ import SettingsScreen from '../../profile/SettingsScreen';
 export default {
   collections: [entitlementCache],
 
-  createServices({ drivers, database, services: { sync }, reportError }) {
-    const session = createSession({ auth: drivers.auth, database, sync, onError: reportError });
+  createServices({ drivers, database, services, reportError }) {
+    const { sync } = services;
+    const session = createSession({
+      auth: drivers.auth,
+      database,
+      sync,
+      // These services are created after this feature's, so they are looked up on each call.
+      isRecording: () => services.recorder.getState().status !== 'idle',
+      assertNotSharing: () => services.liveShare.assertNotSharing(),
+      onError: reportError,
+    });
     return {
       session,
       authentication: createAuthentication({ drivers, session, sync }),

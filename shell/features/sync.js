@@ -3,7 +3,6 @@ import SyncStatusSection from '../../account/sync/components/SyncStatusSection';
 import { partitionOwners, syncCursors, syncWriters } from '../../account/sync/services/collections';
 import { createSync } from '../../account/sync/services/createSync';
 import { outboxJobs } from '../../account/sync/services/outbox';
-import { removeDuplicates } from '../../common/arrays';
 import { badges } from '../../hills/services/collections';
 import {
   crashReportJobs,
@@ -21,8 +20,9 @@ export default {
       ...dependencies,
       network,
       reportError,
+      collections,
       // Badges arrive before the ascents that earned them, or a new phone would award them again.
-      collections: removeDuplicates([badges, ...collections]),
+      collectionsPulledFirst: [badges],
     });
 
     const reportCrash = createCrashReporter({ ...dependencies, platform: uncaughtErrors.platform });

@@ -1,10 +1,4 @@
-import {
-  createEmailAddress,
-  createPhoneNumber,
-  readInbox,
-  readNewestCode,
-  readNewestLink,
-} from '../support/inbox';
+import { createEmailAddress, createPhoneNumber, readInbox, readNewestCode } from '../support/inbox';
 import { endPremium, signInAccount, signInFreshAccount } from './support/account';
 import {
   callTestApi,
@@ -81,7 +75,7 @@ test('check 1: after sign-in, one ascent counts on both lists and reaches a seco
   }
 });
 
-test('after a revoked session and a password reset, the log comes back', async ({ page }) => {
+test('the log stays open through a revoked session and a password reset', async ({ page }) => {
   const email = createEmailAddress();
   await openApp(page, { path: '/settings' });
   await callTestApi(page, 'putRecords', 'ascents', [HELVELLYN_ASCENT]);
@@ -96,19 +90,18 @@ test('after a revoked session and a password reset, the log comes back', async (
   await callTestApi(page, 'revokeSession');
 
   await pressButton(page.getByRole('alertdialog', { name: 'You have been signed out' }), 'Sign in');
-  await expect.poll(() => callTestApi(page, 'listRecords', 'ascents')).toEqual([]);
+  expect(await callTestApi(page, 'listRecords', 'ascents')).toMatchObject([HELVELLYN_ASCENT]);
   await fillField(page, 'E-mail address', email);
   await pressButton(page, 'Use a password');
   await fillField(page, 'Password', 'second password');
   await pressButton(page, 'Sign in');
   await expect(getVisibleText(page, 'do not match an account')).toBeVisible();
   await pressButton(page, 'Forgotten your password?');
-  await pressButton(page, 'Send reset link');
-  await pressButton(page, 'Back to sign in');
-  await page.request.post(await readNewestLink(email), {
-    form: { newPassword: 'second password' },
-  });
-  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Send reset code');
+  await enterCode(page, email);
+  await fillField(page, 'New password', 'second password');
+  await expectAccessible(page);
+  await pressButton(page, 'Save and sign in');
 
   await expectSignedInAs(page, email);
   expect(await callTestApi(page, 'listRecords', 'ascents')).toMatchObject([HELVELLYN_ASCENT]);

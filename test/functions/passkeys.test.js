@@ -1,5 +1,6 @@
 import { createHash, generateKeyPairSync, randomUUID, sign } from 'node:crypto';
-import { createSignedOutCloud, createTestUser, firestore, stack } from './support/backend';
+import { createEmailAddress } from '../support/inbox';
+import { auth, createSignedOutCloud, createTestUser, firestore, stack } from './support/backend';
 
 const signedOutCloud = createSignedOutCloud();
 const createKeyPair = () => generateKeyPairSync('ec', { namedCurve: 'P-256' });
@@ -16,12 +17,13 @@ function encodeCoseKey(publicKey) {
 
 async function seedPasskey() {
   const id = randomUUID();
+  const { uid } = await auth.createUser({});
   const { publicKey, privateKey } = createKeyPair();
   const credential = { id, publicKey: encodeCoseKey(publicKey), counter: 0 };
   await firestore
     .doc(`passkeys/${hashBytes(id).toString('hex')}`)
-    .set({ userId: randomUUID(), credential });
-  return { id, privateKey };
+    .set({ userId: uid, email: null, credential });
+  return { id, uid, privateKey };
 }
 
 async function createAssertion({ id, privateKey, origin = stack.appUrl }) {
@@ -63,6 +65,20 @@ test('an account with an unproved address cannot add a passkey', async () => {
   await expect(cloud.call('account', { operation: 'startPasskeyRegistration' })).rejects.toThrow(
     'Confirm your e-mail',
   );
+});
+
+test('a token from before the address was verified cannot add a passkey', async () => {
+  const { uid, cloud } = await createTestUser();
+  await auth.updateUser(uid, { emailVerified: true });
+  await expect(cloud.call('account', { operation: 'startPasskeyRegistration' })).rejects.toThrow(
+    'Confirm your e-mail',
+  );
+});
+
+test('a passkey is refused once its account has another address', async () => {
+  const passkey = await seedPasskey();
+  await auth.updateUser(passkey.uid, { email: createEmailAddress(), emailVerified: true });
+  await expect(finishSignIn(await createAssertion(passkey))).rejects.toThrow('no longer on an');
 });
 
 test('another account cannot remove a passkey', async () => {

@@ -4,6 +4,7 @@ import { createEmailAddress } from '../support/inbox';
 import {
   createSignedOutCloud,
   createTestUser,
+  firestore,
   FUNCTIONS_URL,
   getServerUrl,
 } from './support/backend';
@@ -36,6 +37,30 @@ describe.each(['google', 'apple'])('%s', (provider) => {
     await expect(finishSignIn({ ...(await obtainGrant(provider)), verifier })).rejects.toThrow(
       'did not confirm',
     );
+  });
+
+  describe('when the owner of an address that someone else registered signs in', () => {
+    let registrant;
+    let owner;
+
+    beforeAll(async () => {
+      registrant = await createTestUser();
+      await firestore.doc(`passkeys/${registrant.uid}`).set({ userId: registrant.uid });
+      const proof = await finishSignIn(await obtainGrant(provider, registrant.email));
+      owner = await createTestUser();
+      await createAuthDriver(owner.clientAuth).signInWithIdToken({ provider, ...proof });
+    });
+
+    const listPasskeys = ({ cloud }) => cloud.call('account', { operation: 'listPasskeys' });
+
+    test('the owner gets the account with no passkeys', async () => {
+      expect(owner.clientAuth.currentUser.uid).toBe(registrant.uid);
+      expect(await listPasskeys(owner)).toEqual([]);
+    });
+
+    test('the registrant’s unexpired ID token is refused', async () => {
+      await expect(listPasskeys(registrant)).rejects.toThrow('sign in again');
+    });
   });
 
   test('a code works once', async () => {

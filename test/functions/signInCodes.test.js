@@ -3,6 +3,8 @@ import { decodeJwt } from 'jose';
 import { createEmailAddress, createPhoneNumber, readNewestCode } from '../support/inbox';
 import { auth, createSignedOutCloud, createTestUser, firestore } from './support/backend';
 
+const NEW_PASSWORD = 'a new password';
+
 const cloud = createSignedOutCloud();
 
 const sendCode = (address, channel = 'email') =>
@@ -21,6 +23,12 @@ async function requestProof(address, channel) {
 async function signInByCode(address, channel) {
   const { customToken } = await verifyCode(await requestProof(address, channel));
   return auth.getUser(decodeJwt(customToken).uid);
+}
+
+async function resetPassword(address, channel) {
+  const proof = await requestProof(address, channel);
+  await cloud.call('signIn', { operation: 'resetPassword', ...proof, password: NEW_PASSWORD });
+  return auth.getUserByEmail(address);
 }
 
 async function findStoredRequest(address) {
@@ -103,7 +111,27 @@ test('the password of a proved address survives a sign-in by code', async () => 
   );
 });
 
-describe('when the owner of an address that someone else registered signs in by code', () => {
+test('a reset sets the new password', async () => {
+  const { uid, email, clientAuth } = await createTestUser({ emailVerified: true });
+  await resetPassword(email);
+  const { user } = await signInWithEmailAndPassword(clientAuth, email, NEW_PASSWORD);
+  expect(user.uid).toBe(uid);
+});
+
+test('a texted code cannot reset a password', async () => {
+  await expect(resetPassword(createPhoneNumber(), 'phone')).rejects.toThrow('e-mailed code');
+});
+
+test('a texted code cannot open an account that has an address', async () => {
+  const phoneNumber = createPhoneNumber();
+  await auth.createUser({ phoneNumber, email: createEmailAddress(), emailVerified: true });
+  await expect(signInByCode(phoneNumber, 'phone')).rejects.toThrow('with its e-mail address');
+});
+
+describe.each([
+  ['signs in by code', signInByCode],
+  ['resets the password', resetPassword],
+])('when the owner of an address that someone else registered %s', (title, reclaimAddress) => {
   let registrant;
   let owner;
 
@@ -111,7 +139,7 @@ describe('when the owner of an address that someone else registered signs in by 
     registrant = await createTestUser();
     await auth.updateUser(registrant.uid, { phoneNumber: createPhoneNumber() });
     await firestore.doc(`passkeys/${registrant.uid}`).set({ userId: registrant.uid });
-    owner = await signInByCode(registrant.email);
+    owner = await reclaimAddress(registrant.email);
   });
 
   test('the rules refuse the unexpired ID token', async () => {

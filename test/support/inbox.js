@@ -15,11 +15,6 @@ export async function readNewestCode(address) {
   return /\d{6}/.exec(text)[0];
 }
 
-export async function readNewestLink(address) {
-  const { linkPath } = (await readInbox(address)).find((message) => message.linkPath);
-  return getServerUrl(INBOX_PORT) + linkPath;
-}
-
 export const createEmailAddress = () => `walker.${randomUUID().slice(0, 13)}@example.com`;
 
 export const createPhoneNumber = () => `+447700${randomInt(100_000, 1_000_000)}`;

@@ -21,17 +21,26 @@ export function dropAcknowledgement({ method }, respond) {
 }
 
 /** A phone with the real database and sync engine, over in-memory files. */
-export async function createSyncDevice({ cloud, collections, uid, jobKinds = [], getNow }) {
+export async function createSyncDevice({
+  cloud,
+  collections,
+  uid,
+  jobKinds = [],
+  getNow,
+  collectionsPulledFirst,
+}) {
   const device = { cloud, files: createMemoryFiles(), faults: [] };
 
-  device.restart = async ({ appVersion = '1.0.0', ...overrides } = {}) => {
-    const options = { uid, collections, ...overrides };
+  /** Restarts the phone without activating an account. */
+  device.reopen = async ({ appVersion = '1.0.0', ...overrides } = {}) => {
+    const options = { collections, ...overrides };
     device.sync?.stop();
     device.files.restart();
     device.database = await createDatabase({ files: device.files, getNow }).open();
     device.sync = createSync({
       database: device.database,
       collections: [...options.collections, syncCursors, syncWriters, outboxJobs],
+      collectionsPulledFirst,
       cloud,
       appVersion,
       network: { isOnline: () => true, subscribe: () => () => {} },
@@ -40,7 +49,11 @@ export async function createSyncDevice({ cloud, collections, uid, jobKinds = [],
     });
     runningEngines.push(device.sync);
     jobKinds.forEach(device.sync.registerJobKind);
-    await device.sync.activateAccount(options.uid);
+  };
+
+  device.restart = async ({ uid: activeUid = uid, ...overrides } = {}) => {
+    await device.reopen(overrides);
+    await device.sync.activateAccount(activeUid);
   };
 
   /** Syncs once with the memory cloud's requests passing through `intercept`. */

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../../common/arrays';
 import { CancelledError } from '../../../common/async';
 import { MINUTE_MS } from '../../../common/format/dates';
 import { isLive } from '../../../common/storage/transaction';
@@ -56,10 +57,14 @@ export default class SyncSession {
   downloadsByBlobId = new Map();
   isFinalFailure = createFailurePolicy();
 
-  constructor({ cloud, collections, ...dependencies }) {
+  constructor({ cloud, collections, collectionsPulledFirst = [], ...dependencies }) {
     Object.assign(this, dependencies);
     this.cloud = cloud && guardCloud(cloud, this.assertIsActive);
     this.collections = collections.filter((collection) => collection.isSynced);
+    this.collectionsInPullOrder = removeDuplicates([
+      ...collectionsPulledFirst,
+      ...this.collections,
+    ]);
     this.unsentRecords = createUnsentRecords(this);
     this.recordLoop = this.createLoop(() => this.uid && this.syncRecords());
     this.jobLoop = this.createLoop(() => sendJobs(this));

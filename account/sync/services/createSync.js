@@ -4,12 +4,7 @@ import { MINUTE_MS } from '../../../common/format/dates';
 import { getPartitionDirectory } from '../../../common/storage/database';
 import { downloadBlob } from './blobTransfer';
 import { getJob, outboxJobs } from './outbox';
-import {
-  activatePartition,
-  finishPartitionWork,
-  getActiveOwner,
-  markPartitionsForDeletion,
-} from './partitions';
+import { activatePartition, finishPartitionWork, markPartitionsForDeletion } from './partitions';
 import { requeueJobs } from './sendJobs';
 import SyncSession from './SyncSession';
 import { computeSyncStatus } from './syncStatus';
@@ -22,6 +17,7 @@ const DELETION_TIMEOUT_MS = 9 * MINUTE_MS;
  * @param {object} dependencies
  * @param {object} dependencies.database
  * @param {object[]} dependencies.collections every collection, in the order in which they sync
+ * @param {object[]} [dependencies.collectionsPulledFirst] exceptions to that order, for pulls only
  * @param {?object} dependencies.cloud null in a build with no Firebase settings
  * @param {object} dependencies.network
  * @param {object} dependencies.random
@@ -57,19 +53,24 @@ export function createSync(dependencies) {
     reportError(error);
   }
 
-  async function startSession(uid) {
+  function startSession(uid) {
+    stopSession();
+    session = new SyncSession({ ...dependencies, uid, jobKinds, onChange });
+    session.start();
+    onChange();
+  }
+
+  async function activateAccount(uid) {
+    const previousUid = session?.uid ?? null;
     stopSession();
     try {
       await activatePartition(dependencies, uid);
-      await finishPartitionWork(dependencies).catch(reportUnfinishedWork);
-    } finally {
-      // Not `uid`: after a failed switch the previous owner's partition is still the active one.
-      const owner = getActiveOwner(database);
-      const ownerUid = owner?.state === 'ready' ? owner.uid : null;
-      session = new SyncSession({ ...dependencies, uid: ownerUid, jobKinds, onChange });
-      session.start();
-      onChange();
+    } catch (error) {
+      startSession(previousUid);
+      throw error;
     }
+    await finishPartitionWork(dependencies).catch(reportUnfinishedWork);
+    startSession(uid);
   }
 
   async function deleteAccount() {
@@ -78,11 +79,11 @@ export function createSync(dependencies) {
     try {
       await cloud.call('deleteAccount', {}, { timeoutMs: DELETION_TIMEOUT_MS });
     } catch (error) {
-      await startSession(uid);
+      startSession(uid);
       throw error;
     }
     await markPartitionsForDeletion(database, uid);
-    await startSession(null);
+    await activateAccount(null);
   }
 
   async function readBlob(blobId) {
@@ -108,7 +109,9 @@ export function createSync(dependencies) {
     registerJobKind: (kind) => jobKinds.set(kind.name, kind),
 
     /** Shows and syncs the data of `uid`, or the signed-out data if it is null. Needs no network. */
-    activateAccount: (uid) => enqueue(() => session?.uid !== uid && startSession(uid)),
+    activateAccount: (uid) => enqueue(() => activateAccount(uid)),
+    /** Stops syncing. The account's data stays visible, and new records still belong to it. */
+    pauseAccount: () => enqueue(() => startSession(null)),
     /** Deletes the active account, with its data on the server and on this phone. */
     deleteAccount: () => enqueue(deleteAccount),
     stop: stopSession,

@@ -190,3 +190,31 @@ test('an interrupted blob upload resumes at the next chunk', async () => {
   await first.syncThrough(failCommits('refused', ({ path }) => path.endsWith('photo.0')));
   expect(await second.sync.readBlob('photo')).toHaveLength(600_000);
 });
+
+describe('a collection in collectionsPulledFirst', () => {
+  const awards = defineCollection({ name: 'awards', fields: {} });
+
+  /** Syncs, and resolves to the names of the collections in the order in which they changed. */
+  async function recordSyncOrder({ database, sync }) {
+    const names = [];
+    database.subscribe(({ changes }) => names.push(changes[0].collection.name));
+    await sync.syncNow();
+    return names.filter((name) => [outings.name, awards.name].includes(name));
+  }
+
+  beforeEach(async () => {
+    const options = { collections: [outings, awards], collectionsPulledFirst: [awards] };
+    ({ first, second } = await createDevicePair(options, options));
+    await first.database.put(awards, { id: 'award' });
+    await first.database.put(outings, { id: 'outing' });
+  });
+
+  test('keeps its position in a push', async () => {
+    expect(await recordSyncOrder(first)).toEqual(['outings', 'awards']);
+  });
+
+  test('comes first in a pull', async () => {
+    await first.sync.syncNow();
+    expect(await recordSyncOrder(second)).toEqual(['awards', 'outings']);
+  });
+});

@@ -27,6 +27,12 @@ const SUMMARIES_BY_PHASE = {
     title: 'On this phone only',
     message: 'Everything you have logged here joins your account when you sign in.',
   }),
+  paused: ({ waitingCount }) => ({
+    icon: 'pause-circle',
+    color: 'warning',
+    title: waitingCount > 0 ? formatWaiting(waitingCount) : 'Sync is paused',
+    message: 'Your log is safe on this phone, and will sync when you sign in again.',
+  }),
   offline: ({ waitingCount }) => ({
     icon: 'cloud-offline',
     color: waitingCount > 0 ? 'warning' : 'muted',

@@ -49,7 +49,7 @@ function putJob(transaction, kind, id, fields) {
   });
 }
 
-/** Queues a send, in place of any earlier job for the same `kind` and `id`. */
+/** Queues a send, replacing any earlier job for the same `kind` and `id`. */
 export const queueJob = (transaction, kind, id, payload) =>
   putJob(transaction, kind, id, { payload, isWithdrawal: false });
 

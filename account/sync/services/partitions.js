@@ -76,7 +76,7 @@ async function openAccountPartition({ database, random }, uid) {
 
 /**
  * Shows the data of `uid`, which takes over whatever was saved while signed out. With a null `uid`,
- * an account's partition stays on disk and an empty one takes its place.
+ * an account's partition stays on disk and an empty one becomes active.
  */
 export async function activatePartition({ database, random }, uid) {
   if (uid) {

@@ -62,7 +62,10 @@ async function pullCollection(session, collection, changedAt) {
   let totalCount = null;
   while (cursor.completedAt < changedAt) {
     const query = buildChangesQuery(session, collection, cursor);
-    const documents = await session.cloud.queryDocuments({ ...query, limit: pageSize });
+    const results = await session.cloud.queryDocuments({ ...query, limit: pageSize });
+    // A write made after the head was read waits for the next pull, or it could be applied before
+    // an earlier write to another collection: a walk's deletion before its ascents'.
+    const documents = results.filter(({ data }) => data.syncedAt.getTime() <= changedAt);
     const isLastPage = documents.length < pageSize;
     const completedAt = isLastPage ? changedAt : cursor.completedAt;
     const page = await storePage(session, { collection, cursor, documents, completedAt });
@@ -83,7 +86,7 @@ export async function pullChanges(session) {
     return false;
   }
   try {
-    for (const collection of session.collections) {
+    for (const collection of session.collectionsInPullOrder) {
       await pullCollection(
         session,
         collection,

@@ -38,8 +38,11 @@ function resolveConflict({ collection, local, remote }) {
   if (!isLive(local)) {
     return markSent(remote);
   }
-  const fields = isLive(remote) ? mergeFields({ collection, local, remote }) : omitMetadata(local);
-  return rebaseEdit({ local, remote, fields });
+  if (!isLive(remote)) {
+    const edit = rebaseEdit({ local, remote, fields: omitMetadata(local) });
+    return { ...edit, overriddenDeletedAt: remote.deletedAt };
+  }
+  return rebaseEdit({ local, remote, fields: mergeFields({ collection, local, remote }) });
 }
 
 /** The record to store, given the server's copy. Returns `local` itself if that is up to date. */

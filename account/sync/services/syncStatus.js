@@ -1,11 +1,12 @@
 import { syncCursors } from './collections';
 import { getRecordKey } from './documents';
 import { outboxJobs } from './outbox';
+import { getActiveOwner } from './partitions';
 
 /**
  * @typedef {object} SyncStatus
  * @property {?string} uid
- * @property {'unavailable'|'signedOut'|'offline'|'syncing'|'retrying'|'idle'} phase
+ * @property {'unavailable'|'signedOut'|'paused'|'offline'|'syncing'|'retrying'|'idle'} phase
  * @property {?{ transfer: 'upload'|'download'|'files', doneCount: number, totalCount: number }} progress
  * @property {number} waitingCount
  * @property {{ key: string, label: string, name: ?string, message: string, isOverLimit: boolean }[]} failures
@@ -63,7 +64,7 @@ function getPhase(session, activity) {
     return 'unavailable';
   }
   if (!session.uid) {
-    return 'signedOut';
+    return getActiveOwner(session.database) ? 'paused' : 'signedOut';
   }
   return session.network.isOnline() ? getTransferPhase(session, activity) : 'offline';
 }

@@ -5,6 +5,7 @@ import {
   CODE_LIFETIME_MINUTES,
   codeSchema,
   emailSchema,
+  newPasswordSchema,
   phoneNumberSchema,
 } from '../../../account/services/signInInputs';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../common/format/dates';
@@ -72,6 +73,15 @@ function consumeAttempt({ requestToken, code }) {
   });
 }
 
+/** Resolves to the `{ channel, address }` that the code was sent to, or throws a refusal. */
+async function redeemCode({ requestToken, code }) {
+  const { request, refusalMessage } = await consumeAttempt({ requestToken, code });
+  if (!request) {
+    throw createRefusal('permission-denied', refusalMessage);
+  }
+  return request;
+}
+
 export const sendCode = {
   input: { channel: v.picklist(Object.keys(CHANNELS)), address: v.string() },
   async handle({ data: { channel, address: addressText }, clientAddress }) {
@@ -107,13 +117,22 @@ export const sendCode = {
 export const verifyCode = {
   input: { requestToken: v.string(), code: codeSchema },
   async handle({ data }) {
-    const { request, refusalMessage } = await consumeAttempt(data);
-    if (!request) {
-      throw createRefusal('permission-denied', refusalMessage);
-    }
-    const { uid, wasPasswordRemoved } = await CHANNELS[request.channel].resolveAccount(
-      request.address,
-    );
+    const { channel, address } = await redeemCode(data);
+    const { uid, wasPasswordRemoved } = await CHANNELS[channel].resolveAccount(address);
     return { customToken: await auth.createCustomToken(uid), wasPasswordRemoved };
+  },
+};
+
+// Firebase's own reset link calls no function, so it could not claim an unverified account.
+export const resetPassword = {
+  input: { requestToken: v.string(), code: codeSchema, password: newPasswordSchema },
+  async handle({ data }) {
+    const { channel, address } = await redeemCode(data);
+    if (channel !== 'email') {
+      throw createRefusal('invalid-argument', 'Use an e-mailed code to reset a password.');
+    }
+    const { uid } = await resolveEmailAccount(address);
+    await auth.updateUser(uid, { password: data.password });
+    return { customToken: await auth.createCustomToken(uid) };
   },
 };

@@ -72,16 +72,30 @@ async function verifyCeremony({ challenge, response, userId, verify }) {
   return result;
 }
 
+/**
+ * Null for a phone account. Read from the token and not from the account, whose address may since
+ * have been verified by someone else.
+ */
+function requireVerifiedEmail(token) {
+  if (token.email && !token.email_verified) {
+    throw createRefusal(
+      'failed-precondition',
+      'Confirm your e-mail address before you add a passkey.',
+    );
+  }
+  return token.email ?? null;
+}
+
+/** A passkey is void once its account has an address that the passkey's holder never verified. */
+async function isPasskeyCurrent({ userId, email }) {
+  const user = await auth.getUser(userId);
+  return email === (user.email ?? null);
+}
+
 export const startPasskeyRegistration = {
-  async handle({ uid, clientAddress }) {
-    const [user, passkeys] = await Promise.all([auth.getUser(uid), findPasskeys(uid)]);
-    // A passkey would outlast the real owner's password reset.
-    if (user.email && !user.emailVerified) {
-      throw createRefusal(
-        'failed-precondition',
-        'Confirm your e-mail address before you add a passkey.',
-      );
-    }
+  async handle({ uid, token, clientAddress }) {
+    const email = requireVerifiedEmail(token);
+    const passkeys = await findPasskeys(uid);
     if (passkeys.length >= MAX_PASSKEY_COUNT) {
       throw createRefusal(
         'failed-precondition',
@@ -89,7 +103,7 @@ export const startPasskeyRegistration = {
       );
     }
     const { generateRegistrationOptions } = await loadWebAuthn();
-    const userName = user.email ?? user.phoneNumber ?? 'Fellmark';
+    const userName = email ?? token.phone_number ?? 'Fellmark';
     const options = await generateRegistrationOptions({
       rpName: 'Fellmark',
       rpID: getRelyingParty().id,
@@ -105,7 +119,8 @@ export const startPasskeyRegistration = {
 
 export const finishPasskeyRegistration = {
   input: CEREMONY_INPUT,
-  async handle({ data, uid }) {
+  async handle({ data, uid, token }) {
+    const email = requireVerifiedEmail(token);
     const { verifyRegistrationResponse } = await loadWebAuthn();
     const { registrationInfo } = await verifyCeremony({
       ...data,
@@ -115,6 +130,7 @@ export const finishPasskeyRegistration = {
     const { id, publicKey, counter } = registrationInfo.credential;
     await getPasskeyReference(id).create({
       userId: uid,
+      email,
       credential: { id, publicKey, counter },
       createdAt: Date.now(),
       lastUsedAt: null,
@@ -138,7 +154,7 @@ export const finishPasskeySignIn = {
   async handle({ data }) {
     const reference = getPasskeyReference(data.response.id);
     const passkey = (await reference.get()).data();
-    if (!passkey) {
+    if (!passkey || !(await isPasskeyCurrent(passkey))) {
       throw createRefusal(
         'permission-denied',
         'That passkey is no longer on an account. Sign in another way.',

@@ -4,6 +4,7 @@ import { getSetting } from '../../common/settings';
 import { isAllowedReturnUrl } from '../returnUrl';
 import { postForm } from '../serviceRequest';
 import { createRandomToken, decodeClaims, hashText } from '../tokens';
+import { claimIfUnverified } from './accounts';
 import { storeAppleToken } from './appleTokens';
 import { createAppleClient, createGoogleClient } from './providerClients';
 
@@ -95,6 +96,10 @@ export const finishProviderSignIn = {
     const claims = await decodeClaims(tokens.id_token);
     if (claims.nonce !== hashText(verifier)) {
       throw createRejection(provider);
+    }
+    // Apple may send this claim as a string.
+    if (claims.email && String(claims.email_verified) === 'true') {
+      await claimIfUnverified(claims.email);
     }
     if (provider === 'apple') {
       await storeAppleToken(claims.sub, tokens.refresh_token);
