@@ -13,17 +13,24 @@ import {
   completionRanks,
 } from '../../profile/services/completionRanks';
 import { addTrackPaceCleanupHook, trackPaces } from '../../profile/services/trackPaces';
+import {
+  addWalkDeletionConflictHook,
+  deletedWalkDependents,
+  watchRestoredWalks,
+} from '../../walks/services/walkDeletionConflicts';
 
 const tab = 'ProfileTab';
 
 export default {
-  collections: [completionRanks, trackPaces],
+  collections: [completionRanks, trackPaces, deletedWalkDependents],
   slices: [profileSlice],
 
   createServices({ database, store, services, reportError }) {
     services.sync.registerJobKind(completionJobs);
     addCompletionRankHook(database);
     addTrackPaceCleanupHook(database);
+    addWalkDeletionConflictHook(database);
+    watchRestoredWalks({ database, onError: reportError });
     watchAchievements({
       database,
       onCelebrate: (badgeIds) => store.dispatch(badgesEarned(badgeIds)),
