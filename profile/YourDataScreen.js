@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Card from '../common/components/Card';
 import ListRow from '../common/components/ListRow';
 import LoadingState from '../common/components/LoadingState';
@@ -16,9 +17,10 @@ import { serializeAscents } from '../hills/services/exportAscents';
 import { restoreBackup, writeBackup } from './services/backup';
 
 export default function YourDataScreen({ navigation }) {
-  const { database, collections, drivers } = useRuntime();
+  const { database, collections, drivers, services } = useRuntime();
   const { showToast } = useFeedback();
   const ascentRecords = useRecords({ collection: ascents });
+  const [missingBlobCount, setMissingBlobCount] = useState(0);
 
   const exportAscents = useAsyncAction({
     action: () =>
@@ -34,7 +36,10 @@ export default function YourDataScreen({ navigation }) {
       drivers.documents.shareFile({
         name: `fellmark-backup-${getToday()}.jsonl`,
         mimeType: 'application/octet-stream',
-        writeContent: (append) => writeBackup({ database, collections, append }),
+        async writeContent(append) {
+          const { readBlob } = services.sync;
+          setMissingBlobCount(await writeBackup({ database, collections, readBlob, append }));
+        },
       }),
   });
 
@@ -90,6 +95,12 @@ export default function YourDataScreen({ navigation }) {
           />
         </Card>
         {(backUp.isBusy || restore.isBusy) && <LoadingState message="Working on your backup…" />}
+        {missingBlobCount > 0 && (
+          <Notice
+            tone="warning"
+            message={`That backup lacks ${formatCount(missingBlobCount, 'track or photo', 'tracks or photos')} that this phone could not fetch. Save another when you are signed in and have signal.`}
+          />
+        )}
         <Notice tone="danger" message={restore.errorMessage} />
       </Section>
     </Screen>

@@ -1,4 +1,5 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import * as v from 'valibot';
 import { splitIntoChunks } from '../../common/arrays';
 import { createTimeSlicer } from '../../common/async';
 import { UserFacingError } from '../../common/errors';
@@ -18,8 +19,11 @@ const createDamageError = (cause) =>
 
 const listBackedUp = (collections) => collections.filter((collection) => collection.isBackedUp);
 
-/** Passes the backup's text to `append`, line by line. */
-export async function writeBackup({ database, collections, append }) {
+/**
+ * Passes the backup's text to `append`, line by line. Resolves to the number of blobs that were left
+ * out because `readBlob` resolved to null.
+ */
+export async function writeBackup({ database, collections, readBlob, append }) {
   const timeSlicer = createTimeSlicer();
   async function appendLine(value) {
     await append(`${JSON.stringify(value)}\n`);
@@ -38,15 +42,20 @@ export async function writeBackup({ database, collections, append }) {
       await appendLine({ collection: collection.name, records: chunk });
     }
   }
-  for (const blobId of snapshots.flatMap(({ collection, records }) =>
+  const blobIds = snapshots.flatMap(({ collection, records }) =>
     records.flatMap(collection.getBlobIds),
-  )) {
-    const bytes = await database.blobs.read(blobId);
+  );
+  let missingBlobCount = 0;
+  for (const blobId of blobIds) {
+    const bytes = await readBlob(blobId);
     if (bytes) {
       await appendLine({ blobId, base64: toBase64(bytes) });
+    } else {
+      missingBlobCount += 1;
     }
   }
   await appendLine({ isEnd: true });
+  return missingBlobCount;
 }
 
 async function forEachLine(file, handleLine) {
@@ -97,7 +106,7 @@ function parseLine(text, collections) {
       entries: (line.records ?? []).map((record) => ({
         collection,
         fields: parseRecordFields(collection, record),
-        updatedAt: record.updatedAt,
+        updatedAt: v.parse(v.number(), record.updatedAt),
       })),
     };
   } catch (error) {
@@ -108,6 +117,15 @@ function parseLine(text, collections) {
 function isMissingOrOutdated(database, { collection, fields, updatedAt }) {
   const current = database.get(collection, fields.id);
   return !current || current.updatedAt < updatedAt;
+}
+
+/** Keeps the backup's `updatedAt`, so that a newer backup can still replace the record. */
+function putRestoredRecord(transaction, { collection, fields, updatedAt }) {
+  const previousUpdatedAt = transaction.getStored(collection, fields.id)?.updatedAt ?? 0;
+  transaction.putStored(collection, {
+    ...transaction.put(collection, fields),
+    updatedAt: Math.max(updatedAt, previousUpdatedAt + 1),
+  });
 }
 
 /**
@@ -148,7 +166,7 @@ export async function restoreBackup({ database, collections, file }) {
       throw createDamageError();
     }
     await database.transact((transaction) =>
-      entries.forEach(({ collection, fields }) => transaction.put(collection, fields)),
+      entries.forEach((entry) => putRestoredRecord(transaction, entry)),
     );
   } catch (error) {
     await Promise.allSettled(writtenBlobIds.map(database.blobs.remove));

@@ -1,12 +1,23 @@
 import fc from 'fast-check';
+import { entitlementCache } from '../../account/services/entitlementCache';
 import { UserFacingError } from '../../common/errors';
+import { DAY_MS } from '../../common/format/dates';
+import { createDatabase } from '../../common/storage/database';
 import { ascents } from '../../hills/services/collections';
 import { createPickedFile, openHillLog } from '../../test/support/hillLog';
+import { createMemoryFiles } from '../../test/support/memoryFiles';
 import { walks } from '../../walks/services/collections';
 import { restoreBackup, writeBackup } from './backup';
 
-const collections = [ascents, walks];
+const collections = [ascents, walks, entitlementCache];
 const TRACK_BYTES = Uint8Array.of(0, 10, 255);
+
+async function writeBackupText(database) {
+  const lines = [];
+  const append = (line) => lines.push(line);
+  await writeBackup({ database, collections, readBlob: database.blobs.read, append });
+  return lines.join('');
+}
 
 async function createBackup(trackBytes = TRACK_BYTES) {
   const { database, logAscents } = await openHillLog();
@@ -18,9 +29,7 @@ async function createBackup(trackBytes = TRACK_BYTES) {
     trackBlobId: 'track',
   });
   await logAscents([{ id: 'ascent', hillId: '278', walkId: 'walk', notes: 'Ceò\nand rain' }]);
-  const lines = [];
-  await writeBackup({ database, collections, append: (line) => lines.push(line) });
-  return { database, text: lines.join('') };
+  return { database, text: await writeBackupText(database) };
 }
 
 const restoreText = (database, text) =>
@@ -55,9 +64,32 @@ test('an edit made after the backup is kept', async () => {
   expect(database.get(ascents, 'ascent').notes).toBe('Edited');
 });
 
+test('a newer backup replaces records restored from an older one', async () => {
+  const source = await createBackup();
+  await source.database.update(ascents, 'ascent', { notes: 'Edited' });
+  const newerText = await writeBackupText(source.database);
+  const getNow = () => Date.now() + DAY_MS;
+  const database = await createDatabase({ files: createMemoryFiles(), getNow }).open();
+  await restoreText(database, source.text);
+  await restoreText(database, newerText);
+  expect(database.get(ascents, 'ascent').notes).toBe('Edited');
+});
+
+test('a backup counts the blobs that it could not read', async () => {
+  const { database } = await createBackup();
+  expect(await writeBackup({ database, collections, readBlob: () => null, append() {} })).toBe(1);
+});
+
 test.each([
   ['another kind of file', 'Name,Date', 'not a Fellmark backup'],
   ['a newer format', '{"format":"fellmark-backup","version":2}\n', 'newer version'],
+  [
+    'a backup edited to hold an entitlement',
+    `{"format":"fellmark-backup","version":1}
+{"collection":"entitlementCache","records":[{"id":"current","premium":true,"expiresAt":4e12,"updatedAt":1}]}
+{"isEnd":true}`,
+    'damaged',
+  ],
 ])('%s is refused', async (description, text, expectedMessage) => {
   await expect(restoreText((await openHillLog()).database, text)).rejects.toThrow(expectedMessage);
 });
