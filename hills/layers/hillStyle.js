@@ -4,7 +4,7 @@ import { createTextPaint, interpolateByZoom } from '../../map/services/style/exp
 import { FONTS } from '../../map/services/style/fonts';
 import { mapColors } from '../../map/services/style/palette';
 
-const MIN_LABEL_ZOOM = 9;
+const MIN_LABEL_ZOOM = 9.5;
 const chooseByBagged = (baggedValue, remainingValue) => [
   'case',
   ['==', ['get', 'isBagged'], true],
@@ -48,25 +48,26 @@ export const createHillStyleLayers = (heightUnit) => [
   },
   {
     type: 'symbol',
+    minzoom: MIN_LABEL_ZOOM,
+    filter: HAS_SYMBOL,
+    layout: {
+      ...createLabelLayout(heightUnit),
+      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      // Clear of the hill's own symbol, or the name would collide with it.
+      'text-radial-offset': 1.3,
+      'text-padding': 1,
+      'symbol-sort-key': ['get', 'rank'],
+    },
+    paint: TEXT_PAINT,
+  },
+  {
+    type: 'symbol',
     filter: HAS_SYMBOL,
     layout: {
       ...ICON_LAYOUT, // Far out, symbols are small enough to lie over the names of cities.
       'icon-ignore-placement': ['step', ['zoom'], true, 6, false],
       'icon-size': interpolateByZoom({ 4: 0.3, 8: 0.55, 13: 0.95 }),
     },
-  },
-  {
-    type: 'symbol',
-    minzoom: MIN_LABEL_ZOOM,
-    filter: HAS_SYMBOL,
-    layout: {
-      ...createLabelLayout(heightUnit),
-      'text-variable-anchor': ['top', 'bottom'],
-      'text-radial-offset': 1,
-      'text-padding': interpolateByZoom({ [MIN_LABEL_ZOOM]: 14, 12: 2 }),
-      'symbol-sort-key': ['get', 'rank'],
-    },
-    paint: TEXT_PAINT,
   },
 ];
 
