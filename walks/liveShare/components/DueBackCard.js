@@ -11,9 +11,9 @@ import { joinDetails } from '../../../common/format/text';
 import { formatDuration } from '../../../common/format/units';
 import useAsyncAction from '../../../common/hooks/useAsyncAction';
 import useRuntime from '../../../common/hooks/useRuntime';
-import { spacing } from '../../../common/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../../common/theme';
 import { findRoute } from '../../../routes/sharing/services/collections';
-import { DUE_BACK_STEP_MS, shiftDueBackAt, suggestDueBackAt } from '../services/dueBack';
+import { DUE_BACK_STEP_MS, suggestDueBackAt } from '../services/dueBack';
 import { formatBritishClock, formatBritishWeekday } from '../services/shareTime';
 
 const SHIFTS = [
@@ -35,14 +35,16 @@ function describeDueBack({ dueBackAt, confirmed }, now) {
 export default function DueBackCard({ share, now }) {
   const { database, services } = useRuntime();
   const { dueBackAt, expiresAt } = share;
-  const { run: setDueBackAt, errorMessage } = useAsyncAction({
-    action: services.liveShare.setDueBackAt,
+  const { run: runCommand, errorMessage } = useAsyncAction({
+    action: (command) => command(),
+    allowsOverlap: true,
     showsErrorInline: true,
   });
 
   function toggleDueBack(isOn) {
     const route = findRoute(database, services.recorder.getState().routeId);
-    setDueBackAt(isOn ? suggestDueBackAt({ estMinutes: route?.estMinutes, expiresAt, now }) : null);
+    const suggestedAt = suggestDueBackAt({ estMinutes: route?.estMinutes, expiresAt, now });
+    runCommand(() => services.liveShare.setDueBackAt(isOn ? suggestedAt : null));
   }
 
   return (
@@ -64,7 +66,7 @@ export default function DueBackCard({ share, now }) {
               {describeDueBack(share, now)}
             </AppText>
           </Column>
-          <Row wrap>
+          <Row wrap gap={spacing.xs}>
             {SHIFTS.map(({ label, shiftMs }) => (
               <Button
                 key={label}
@@ -72,7 +74,7 @@ export default function DueBackCard({ share, now }) {
                 variant="secondary"
                 label={label}
                 style={styles.shiftButton}
-                onPress={() => setDueBackAt(shiftDueBackAt({ dueBackAt, shiftMs, now }))}
+                onPress={() => runCommand(() => services.liveShare.shiftDueBack(shiftMs))}
               />
             ))}
           </Row>
@@ -89,5 +91,5 @@ export default function DueBackCard({ share, now }) {
 
 const styles = StyleSheet.create({
   block: { paddingBottom: spacing.gap },
-  shiftButton: { paddingHorizontal: spacing.xs },
+  shiftButton: { minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.xs },
 });

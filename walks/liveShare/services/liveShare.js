@@ -7,12 +7,20 @@ import {
   isObsolete,
   liveShares,
 } from './collections';
-import { getDueBackProblem } from './dueBack';
+import { getDueBackProblem, shiftDueBackAt } from './dueBack';
 import { SHARE_DURATION_MS } from './limits';
 import { createReminders } from './reminders';
 import ShareSender from './ShareSender';
 import { createShareId, deriveToken } from './token';
 import { createWalkSource } from './walkSource';
+
+function createDueBackChange({ expiresAt }, dueBackAt, now) {
+  const problem = dueBackAt !== null && getDueBackProblem({ dueBackAt, expiresAt, now });
+  if (problem) {
+    throw new UserFacingError(problem);
+  }
+  return { dueBackAt };
+}
 
 /** Commands resolve once they are on disk, and need no signal. See docs/live-share.md. */
 class LiveShareService {
@@ -82,13 +90,12 @@ class LiveShareService {
 
   /** `dueBackAt` is on the server's clock, or null for none. */
   setDueBackAt = (dueBackAt) =>
-    this.changeShare(({ expiresAt }, now) => {
-      const problem = dueBackAt !== null && getDueBackProblem({ dueBackAt, expiresAt, now });
-      if (problem) {
-        throw new UserFacingError(problem);
-      }
-      return { dueBackAt };
-    });
+    this.changeShare((share, now) => createDueBackChange(share, dueBackAt, now));
+
+  shiftDueBack = (shiftMs) =>
+    this.changeShare((share, now) =>
+      createDueBackChange(share, shiftDueBackAt({ dueBackAt: share.dueBackAt, shiftMs, now }), now),
+    );
 
   /** A signed-out phone could never tell the watcher that the walk is over. */
   assertNotSharing = () => {

@@ -140,6 +140,11 @@ describe('deadlines and endings', () => {
     );
   });
 
+  test('overlapping shifts of the due-back time add up', async () => {
+    await phone.runCommand(Promise.all([HOUR_MS, HOUR_MS].map(phone.liveShare.shiftDueBack)));
+    expect(phone.getStoredShare().dueBackAt).toBe(DUE_BACK_AT + 2 * HOUR_MS);
+  });
+
   test('an unsent due-back time leaves the status and reminders on the old one', async () => {
     await phone.setSignal('offline');
     await phone.runCommand(phone.liveShare.setDueBackAt(DUE_BACK_AT + HOUR_MS));
