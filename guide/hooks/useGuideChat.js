@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import useAsyncAction from '../../common/hooks/useAsyncAction';
 import useFeedback from '../../common/hooks/useFeedback';
@@ -7,7 +8,6 @@ import useRuntime from '../../common/hooks/useRuntime';
 import { createHillContext } from '../services/answerQuestion';
 import { guideMessages } from '../services/collections';
 import { sortMessages } from '../services/createGuide';
-import { prepareIndexes } from '../services/prepareIndexes';
 
 /** `hill` is the one that the chat was opened on, if any. */
 export default function useGuideChat({ hill }) {
@@ -18,9 +18,11 @@ export default function useGuideChat({ hill }) {
   const [latest, setLatest] = useState(null);
   const [pendingQuestion, setPendingQuestion] = useState(null);
 
-  useEffect(() => {
-    prepareIndexes().catch(reportError);
-  }, [reportError]);
+  useFocusEffect(
+    useCallback(() => {
+      services.guide.prepareAnswers().catch(reportError);
+    }, [services, reportError]),
+  );
 
   const asking = useAsyncAction({
     // An emergency must not queue behind a question that is waiting for GPS.

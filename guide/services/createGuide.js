@@ -1,3 +1,4 @@
+import { getHistory } from '../../profile/services/history';
 import { answerQuestion } from './answerQuestion';
 import { guideMessages, MAX_QUESTION_LENGTH } from './collections';
 import { prepareIndexes } from './prepareIndexes';
@@ -24,6 +25,12 @@ export function createGuide({ createId, ...sources }) {
 
   return {
     saveMessage,
+
+    /** Builds the indexes and sorts a changed log while the walker is still typing. */
+    async prepareAnswers() {
+      await prepareIndexes();
+      getHistory(database);
+    },
 
     /** Resolves to an unsaved message, so that a full disk cannot hide an answer, and the next context. */
     async askQuestion(question, context) {

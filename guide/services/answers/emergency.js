@@ -3,7 +3,6 @@ import { buildPositionReport } from '../../../walks/emergency/services/positionR
 import { citeScreen, createAnswer, createDecline, createNoPositionReply } from './replies';
 import { formatSentence } from './wording';
 
-const EMERGENCY_CITATION = citeScreen('emergency', 'Emergency');
 const CALL_INSTRUCTION = 'Call 999 or 112. Ask for Police, then Mountain Rescue.';
 
 function describePosition(position, { now }) {
@@ -35,7 +34,7 @@ export async function answerEmergency(query, sources) {
       'Say where you are, what has happened, and how many of you there are. Keep everyone warm, and stay where you are unless that puts you in danger.',
       'With no signal, try anyway: the call can use any network. Six whistle blasts or torch flashes, repeated each minute, call for help.',
     ],
-    { citations: [EMERGENCY_CITATION], isEmergency: true },
+    { isEmergency: true },
   );
 }
 
@@ -47,7 +46,7 @@ export async function answerHelp(query, sources) {
       await describeUrgentPosition(sources),
       'If all is well, ask me about hills, your log, your routes, saved forecasts, daylight or gear.',
     ],
-    { citations: [EMERGENCY_CITATION], isEmergency: true },
+    { isEmergency: true },
   );
 }
 
@@ -58,7 +57,7 @@ export async function declinePossibleEmergency(query, sources) {
       await describeUrgentPosition(sources),
       'If all is well, I didn’t understand that. Try asking it as a question.',
     ],
-    { citations: [EMERGENCY_CITATION] },
+    { citations: [citeScreen('emergency', 'Emergency')] },
   );
 }
 

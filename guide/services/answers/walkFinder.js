@@ -42,8 +42,9 @@ function readLimits({ bounds, number }) {
 
 function describeWalk(walk, query, formatters) {
   const names = joinNames(walk.newHillIds.map((hillId) => getHill(hillId).name));
-  const start = walk.startName ? `, from ${walk.startName}` : '';
-  return `${walk.routeId ? `${walk.name}: ` : ''}${formatHillCount(query, walk.newHillIds.length)} (${names}), ${describeRouteFigures(walk, formatters)}${start}`;
+  const start = walk.startName ? ` from ${walk.startName}` : '';
+  const summary = `${formatHillCount(query, walk.newHillIds.length)}, ${describeRouteFigures(walk, formatters)}`;
+  return `${walk.routeId ? walk.name : 'A loop'}${start}: ${summary}. Over ${names}.`;
 }
 
 export async function answerFindWalks(typedQuery, sources) {

@@ -42,6 +42,7 @@ const BARE_QUESTION_TYPES = [
   ...parseTypes(`${MEASURES} hillNoun plural walk walks days`),
 ];
 const SET_INTENTS = parseTypes('progress hillSearch totals nthAscent milestone listProjection');
+const LOCATED_TERMS = ['weather', 'daylight', 'reports'];
 const LOCATED_INTENTS = ['forecast', 'daylight', 'reports'];
 
 // Each row: the types of a new token, and the types that it replaces in the last question.
@@ -167,8 +168,10 @@ function inheritSet(tokens, { tokens: previousTokens, focusTokens }, today) {
   const overriddenTypes = tokens
     .map(({ type }) => type)
     .filter((type) => !(isReference && type === 'list'));
+  const startsNewCount =
+    !isReference && !isMarked(tokens) && hasToken(tokens, ['period']) && !previous.has('logged');
   const inherited = selectTokens(previousTokens, [
-    ...SET_FILTERS,
+    ...(startsNewCount ? ['list', 'hillNoun', 'plural'] : SET_FILTERS),
     ...parseTypes('route saved walks badges undated'),
     ...(previous.has('walks') ? ['walk'] : []),
     ...(previous.has('near', 'distanceBound') ? parseTypes('hill near here distanceBound') : []),
@@ -186,10 +189,13 @@ function inheritSet(tokens, { tokens: previousTokens, focusTokens }, today) {
 
 function inheritFocus(tokens, { tokens: previousTokens, focusTokens }) {
   const subjects = selectTokens(focusTokens, SUBJECTS);
+  const keepsArea = hasToken(tokens, ['there']) || hasToken(previousTokens, LOCATED_TERMS);
   const place =
-    subjects.length > 0 || !hasToken(tokens, ['there', 'weather', 'daylight', 'reports'])
+    subjects.length > 0
       ? subjects
-      : selectTokens(previousTokens, ['area']);
+      : selectTokens(previousTokens, ['area']).filter(({ value }) =>
+          value.center ? hasToken(tokens, ['there', ...LOCATED_TERMS]) : keepsArea,
+        );
   const keepsDay =
     hasToken(previousTokens, ['weather', 'daylight']) && hasToken(tokens, ['weather', 'daylight']);
   const inheritPeriod = (source) =>
@@ -211,7 +217,9 @@ function refersToFocus(tokens, intent) {
     LOCATED_INTENTS.includes(intent) &&
     !hasToken(tokens, [...PLACES, 'near', 'beforeDark', 'remaining']);
   const lacksSubject = !intent && !hasToken(tokens, NOUNS);
-  return lacksSubject || needsPlace || hasToken(tokens, ['it', 'then', 'together']);
+  // In "where is it calmest?", "it" is only the weather.
+  const hasPronoun = intent !== 'forecastBestHill' && hasToken(tokens, ['it', 'then', 'together']);
+  return lacksSubject || needsPlace || hasPronoun;
 }
 
 /** "How many left?" and "which is highest?" leave out the noun of the last question. */

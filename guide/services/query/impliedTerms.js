@@ -11,88 +11,70 @@ const OPTIONAL_TERMS = new Set([
 /** An optional term may go unused. Any other must be accepted by the intent. */
 export const isOptionalTerm = (term) => OPTIONAL_TERMS.has(term);
 
-// Each row: a condition, the terms that it adds, and those that it removes. Order matters.
+function parseRule(text) {
+  const [condition, changes] = text.split(' => ');
+  const listTerms = (sign) =>
+    splitOnSpaces(changes)
+      .filter((change) => change.startsWith(sign))
+      .map((change) => change.slice(1));
+  return { condition: parseCondition(condition), added: listTerms('+'), removed: listTerms('-') };
+}
+
+// Each rule is a condition, and the terms that it adds (+) or removes (-). Order matters.
 // `logged` means that the question is about the walker's own log, and `terse` that it asks for no names.
 const RULES = [
-  ['!which !any', 'terse', ''],
-  ['highest|biggest|most drop', 'mostProminent', 'highest biggest most'],
-  ['lowest|least drop', 'leastProminent', 'lowest least'],
-  [
-    'top !lowest !longest !shortest !most !nearest !biggest !mostProminent !heaviest !best',
-    'highest',
-    '',
-  ],
-  [
-    'biggest|highest walk|day|days|route|month|week|year|ascent|distance|streak|weather !hillNoun !list',
-    'most',
-    'biggest highest',
-  ],
-  ['biggest day|days|month|week|year', 'most', 'biggest'],
-  ['lowest ascent|distance|weather', 'least', 'lowest'],
-  ['biggest', 'highest', 'biggest'],
-  ['shortest hillNoun|list !walk !route !duration !day', 'lowest', 'shortest'],
-  ['hill longer !route !duration !walk', 'higher', 'longer'],
-  [
-    'toDo count|me|list|hillNoun|howMuch|which !hill !namedRoute !suggest !howLong !duration !mapSheet !gear !start !together',
-    'remaining',
-    '',
-  ],
-  ['hill from plural list|hillNoun !hillPair !distance !distanceBound', 'near', ''],
-  ['ordered hillPair', 'compare', 'ordered'],
-  ['ordered hill', 'rank', 'ordered'],
-  ['ordered !lowest', 'highest', ''],
-  ['height rank plural !hill !lowest', 'highest', ''],
-  ['ordered', '', 'ordered'],
-  ['hill periodPair futurePeriod or|more|best !past !haveI', 'weather best', 'more'],
-  ['good first list|hillNoun !past', 'suggest', ''],
-  ['toDo me list|hillNoun terse !plural !count !hill !haveI !go !near !my', 'suggest', ''],
-  ['next hill from|near !suggest !me', 'near nearest', 'next'],
-  ['hillPair futurePeriod more|fewer|best|worst !past', 'weather', ''],
-  [
-    'area from list|hillNoun go|suggest|me !past !haveI !near !distanceBound !furthest !hill',
-    'near',
-    '',
-  ],
-  ['after hill suggest|next !past', 'near', 'after'],
-  ['toDo hill near|distanceBound', 'remaining', ''],
-  ['count more list|hillNoun !period !hill !compare', 'remaining', 'more'],
-  [
-    'complete count|which|hill|period|first|last|ordinal|highest|namedRoute haveI|past !lists !listNoun !remaining !when !year',
-    'done',
-    'complete',
-  ],
-  ['complete pastPeriod list|hillNoun !future !rate', 'done', 'complete'],
-  ['hill past first done !me', 'firstAscentEver', ''],
-  ['done|haveI|repeat|undated|times', 'logged', ''],
-  ['me past', 'logged', ''],
-  ['my !near !next !suggest', 'logged', ''],
-  ['pastPeriod|season !future !suggest', 'logged', ''],
-  ['new !logged !last !first !most', 'remaining', 'new'],
-  ['together most|longest|biggest|furthest|records !hill !suggest !remaining', 'walk', 'together'],
-  ['most walk done !hillNoun !list !distance !distanceUnit !duration !walks !times', 'ascent', ''],
-  ['most|least|longest|shortest past', 'logged', ''],
-  ['next badges', 'milestone', ''],
-  ['start list haveI', 'progress', 'start'],
-  ['remaining', '', 'done logged new'],
-  ['distanceUnit count|howMuch|logged|total|most|average', 'distance', ''],
-  [
-    'heightUnit|height logged|total|most count|howMuch|total|done|period|most|average|walk !hill !hillNoun !list !highest !lowest !weather',
-    'ascent',
-    'height',
-  ],
-  ['heightUnit|height namedRoute|route !highest', 'ascent', 'height'],
-  ['heightUnit hill !ascent !drop !weather !distance !near !logged', 'height', ''],
-  ['height ascent|freezingLevel', '', 'height'],
+  '!which !any => +terse',
+  'highest|biggest|most drop => +mostProminent -highest -biggest -most',
+  'lowest|least drop => +leastProminent -lowest -least',
+  'top !lowest !longest !shortest !most !nearest !biggest !mostProminent !heaviest !best => +highest',
+  'biggest|highest walk|day|days|route|month|week|year|ascent|distance|streak|weather !hillNoun !list => +most -biggest -highest',
+  'biggest day|days|month|week|year => +most -biggest',
+  'lowest ascent|distance|weather => +least -lowest',
+  'biggest => +highest -biggest',
+  'shortest hillNoun|list !walk !route !duration !day => +lowest -shortest',
+  'hill longer !route !duration !walk => +higher -longer',
+  'toDo count|me|list|hillNoun|howMuch|which !hill !namedRoute !suggest !howLong !duration !mapSheet !gear !start !together => +remaining',
+  'hill from plural list|hillNoun !hillPair !distance !distanceBound => +near',
+  'ordered hillPair => +compare -ordered',
+  'ordered hill => +rank -ordered',
+  'ordered !lowest => +highest',
+  'height rank plural !hill !lowest => +highest',
+  'ordered => -ordered',
+  'hill periodPair futurePeriod or|more|best !past !haveI => +weather +best -more',
+  'good first list|hillNoun !past => +suggest',
+  'toDo me list|hillNoun terse !plural !count !hill !haveI !go !near !my => +suggest',
+  'next hill from|near !suggest !me => +near +nearest -next',
+  'hillPair futurePeriod more|fewer|best|worst !past => +weather',
+  'area from list|hillNoun go|suggest|me !past !haveI !near !distanceBound !furthest !hill => +near',
+  'after hill suggest|next !past => +near -after',
+  'toDo hill near|distanceBound => +remaining',
+  'count more list|hillNoun !period !hill !compare => +remaining -more',
+  'complete count|which|hill|period|first|last|ordinal|highest|namedRoute haveI|past !lists !listNoun !remaining !when !year => +done -complete',
+  'complete pastPeriod list|hillNoun !future !rate => +done -complete',
+  // No intent accepts `firstAscentEver`: "when was it first climbed" is not about the walker.
+  'hill past first done !me => +firstAscentEver',
+  'done|haveI|repeat|undated|times => +logged',
+  'me past => +logged',
+  'my !near !next !suggest => +logged',
+  'pastPeriod|season !future !suggest => +logged',
+  'new !logged !last !first !most => +remaining -new',
+  'together most|longest|biggest|furthest|records !hill !suggest !remaining => +walk -together',
+  'most walk done !hillNoun !list !distance !distanceUnit !duration !walks !times => +ascent',
+  'most|least|longest|shortest past => +logged',
+  'next badges => +milestone',
+  'start list haveI => +progress -start',
+  'remaining => -done -logged -new',
+  'distanceUnit count|howMuch|logged|total|most|average => +distance',
+  'heightUnit|height logged|total|most count|howMuch|total|done|period|most|average|walk !hill !hillNoun !list !highest !lowest !weather => +ascent -height',
+  'heightUnit|height namedRoute|route !highest => +ascent -height',
+  'heightUnit hill !ascent !drop !weather !distance !near !logged => +height',
+  'height ascent|freezingLevel => -height',
   // No intent accepts `pastWeather`: the log does not hold the weather of a walk.
-  ['weather|snow|conditions|daylight me past !reports !age', 'pastWeather', ''],
-  ['weather past !period !age', 'pastWeather', ''],
-  ['weather|snow|daylight me done !futurePeriod !future', 'pastWeather', ''],
-  ['snow weather', 'snowfall', 'snow'],
-].map(([condition, added, removed]) => ({
-  condition: parseCondition(condition),
-  added: splitOnSpaces(added),
-  removed: splitOnSpaces(removed),
-}));
+  'weather|snow|conditions|daylight me past !reports !age => +pastWeather',
+  'weather past !period !age => +pastWeather',
+  'weather|snow|daylight me done !futurePeriod !future => +pastWeather',
+  'snow weather => +snowfall -snow',
+].map(parseRule);
 
 /** The terms of a question, with those that they imply together. */
 export function deriveTerms(types) {

@@ -64,6 +64,7 @@ export const SUBJECT_INTENTS = [
     'routeEfforts',
     'namedRoute fastest|best|records|times|when|done|past|last !routePair',
     `${ROUTE} count first duration howLong speed clockTime`,
+    'fastest|best|records|times|done|past|last',
   ],
   ['routeEfforts', 'hill fastest me|terse', `${ROUTE} duration done ascent`],
   ['savedRoutes', `routePair longest|shortest|fastest|most|least|${WALK_BOUNDS}`, ROUTE_FACTS],
