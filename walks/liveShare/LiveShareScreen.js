@@ -52,7 +52,7 @@ export default function LiveShareScreen({ navigation }) {
     />
   );
   return (
-    <Screen footer={footer}>
+    <Screen key={share?.walkId} footer={footer}>
       <SignInNotice purpose="share a walk live" />
       <Card isList>
         <SwitchRow
