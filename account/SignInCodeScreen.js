@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
-import AppText from '../common/components/AppText';
 import Button from '../common/components/Button';
 import Notice from '../common/components/Notice';
 import Screen from '../common/components/Screen';
@@ -10,13 +9,9 @@ import useFeedback from '../common/hooks/useFeedback';
 import useNow from '../common/hooks/useNow';
 import useRuntime from '../common/hooks/useRuntime';
 import { typography } from '../common/theme';
+import CodeSentHeader from './components/CodeSentHeader';
 import useValidatedField from './hooks/useValidatedField';
-import {
-  CODE_LENGTH,
-  CODE_LIFETIME_MINUTES,
-  CODE_RESEND_DELAY_MS,
-  codeSchema,
-} from './services/signInInputs';
+import { CODE_RESEND_DELAY_MS, codeSchema } from './services/signInInputs';
 
 const PASSWORD_REMOVED_MESSAGE =
   'Signed in. The unconfirmed password for this address no longer works: reset it if you want one.';
@@ -76,11 +71,7 @@ export default function SignInCodeScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <AppText variant="title">Check your {channel === 'email' ? 'e-mail' : 'messages'}</AppText>
-      <AppText color="muted">
-        We sent a {CODE_LENGTH}-digit code to <AppText>{address}</AppText>. It works once, for{' '}
-        {CODE_LIFETIME_MINUTES} minutes.
-      </AppText>
+      <CodeSentHeader channel={channel} address={address} />
       <TextField
         {...codeField.inputProps}
         autoFocus

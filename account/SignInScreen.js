@@ -46,7 +46,7 @@ export default function SignInScreen({ navigation, route }) {
       <AppText variant="title">Keep your log safe</AppText>
       <AppText color="muted">
         {revokedAccount
-          ? `Sign in as ${revokedAccount.address ?? 'before'} to carry on with this log. Any other account has a log of its own, so save a backup first if you are moving.`
+          ? `Sign in as ${revokedAccount.address ?? 'before'} to carry on with this log. Any other account has a log of its own, so save a backup first if you are switching.`
           : 'With a free account your hills follow you to any phone. What you have logged here comes too.'}
       </AppText>
       {!isOnline && (

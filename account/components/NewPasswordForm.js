@@ -1,4 +1,3 @@
-import AppText from '../../common/components/AppText';
 import Button from '../../common/components/Button';
 import Notice from '../../common/components/Notice';
 import TextField from '../../common/components/TextField';
@@ -6,13 +5,8 @@ import useAsyncAction from '../../common/hooks/useAsyncAction';
 import useFeedback from '../../common/hooks/useFeedback';
 import useRuntime from '../../common/hooks/useRuntime';
 import useValidatedField from '../hooks/useValidatedField';
-import {
-  CODE_LENGTH,
-  CODE_LIFETIME_MINUTES,
-  codeSchema,
-  MIN_PASSWORD_LENGTH,
-  newPasswordSchema,
-} from '../services/signInInputs';
+import { codeSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from '../services/signInInputs';
+import CodeSentHeader from './CodeSentHeader';
 import PasswordField from './PasswordField';
 
 /** Sets the password of `address` with the code that was sent there, and signs in. */
@@ -35,11 +29,7 @@ export default function NewPasswordForm({ address, requestToken }) {
 
   return (
     <>
-      <AppText variant="title">Check your e-mail</AppText>
-      <AppText color="muted">
-        We sent a {CODE_LENGTH}-digit code to <AppText>{address}</AppText>. It works once, for{' '}
-        {CODE_LIFETIME_MINUTES} minutes.
-      </AppText>
+      <CodeSentHeader channel="email" address={address} />
       <TextField
         {...code.inputProps}
         autoFocus

@@ -45,7 +45,7 @@ test('changes wait in airplane mode and reach the other phone afterwards', async
   await expect(getVisibleText(page, 'Up to date')).toBeVisible();
 });
 
-test('a fault in airplane mode is reported after a restart, without its message', async ({
+test('a fault in airplane mode is reported after a restart, without its position', async ({
   page,
 }) => {
   const code = `test-${randomUUID()}`;
