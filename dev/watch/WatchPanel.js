@@ -34,9 +34,10 @@ function GpsCard({ simulator, recorder }) {
   const walkThrough = (waypoints) =>
     simulator.replayWalk({ points: buildWalk(waypoints), speed: REPLAY_SPEED });
 
-  function walkBack() {
+  async function walkBack() {
     const start = getRecordedPosition();
-    walkThrough([start, ...createBackTrack(recorder.getPoints()).updatePosition(start).path]);
+    const backTrack = await createBackTrack(recorder.getPoints());
+    walkThrough([start, ...backTrack.updatePosition(start).path]);
   }
 
   function walkEast() {

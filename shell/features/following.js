@@ -39,6 +39,7 @@ export default {
 
   createServices({
     database,
+    reportError,
     drivers: { cloud, haptics, speech },
     services: { progress, recorder, sync },
   }) {
@@ -47,7 +48,12 @@ export default {
     addEffortWithdrawalHook(database);
     addRouteWithdrawalHook(database);
 
-    const following = createFollowing({ database, recorder, hillProgress: progress });
+    const following = createFollowing({
+      database,
+      recorder,
+      hillProgress: progress,
+      onError: reportError,
+    });
     recorder.subscribeToFixes(
       createGuidanceAnnouncer({ database, recorder, following, haptics, speech }),
     );

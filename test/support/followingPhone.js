@@ -8,6 +8,10 @@ import { createRecorder } from '../../walks/recording/services/recorder';
 import { saveTrack } from '../../walks/services/trackedWalks';
 import { openHillLog } from './hillLog';
 
+function throwError(error) {
+  throw error;
+}
+
 /** A recorder with following attached, as in the app. Opening the same `files` again is a restart. */
 export async function openFollowingPhone(files) {
   const log = await openHillLog(files);
@@ -23,11 +27,14 @@ export async function openFollowingPhone(files) {
     createId: randomUUID,
     saveRecording: ({ walkId, ...track }) =>
       saveTrack({ database, progress, id: walkId, source: 'gps', ...track }),
-    onError(error) {
-      throw error;
-    },
+    onError: throwError,
   });
-  const following = createFollowing({ database, recorder, hillProgress: progress });
+  const following = createFollowing({
+    database,
+    recorder,
+    hillProgress: progress,
+    onError: throwError,
+  });
   const speech = { speak: (text) => output.spokenTexts.push(text) };
   const haptics = {
     async signalWarning() {

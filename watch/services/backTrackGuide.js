@@ -1,10 +1,12 @@
+import { createSerialQueue } from '../../common/async';
 import { createEmitter } from '../../common/emitter';
-import { createBackTrack } from '../../walks/following/services/backTrack';
+import { createBackTrackUpdater } from '../../walks/following/services/backTrack';
 
 /** Follows the recorder while back-track is on. The switch is journalled, so it survives a kill. */
-export function createBackTrackGuide({ recorder, haptics }) {
+export function createBackTrackGuide({ recorder, haptics, onError }) {
   const emitter = createEmitter();
-  let backTrack = null;
+  const enqueue = createSerialQueue();
+  const updateGuidance = createBackTrackUpdater(recorder);
   let guidance = null;
   let hasSignalledArrival = false;
 
@@ -18,24 +20,32 @@ export function createBackTrackGuide({ recorder, haptics }) {
     }
   }
 
-  recorder.subscribe(({ metadata, pointCount, position }) => {
-    if (metadata.isBackTracking && pointCount > 0) {
-      backTrack ??= createBackTrack(recorder.getPoints());
-      const newGuidance = backTrack.updatePosition(position);
-      signalChanges(newGuidance);
+  /** Resolves to the guidance once it reflects the recorder's current state. */
+  const refreshGuidance = () =>
+    enqueue(async () => {
+      const newGuidance = await updateGuidance();
+      if (newGuidance) {
+        signalChanges(newGuidance);
+      } else {
+        hasSignalledArrival = false;
+      }
       guidance = newGuidance;
-    } else {
-      backTrack = null;
-      guidance = null;
-      hasSignalledArrival = false;
-    }
-    emitter.emit();
-  });
+      emitter.emit();
+      return guidance;
+    });
+
+  recorder.subscribe(() => refreshGuidance().catch(onError));
+  // The location task awaits fix listeners, so a vibration is sent before the task ends.
+  recorder.subscribeToFixes(refreshGuidance);
 
   return {
     subscribe: emitter.subscribe,
     /** @returns {?import('../../walks/following/services/backTrack').BackTrackGuidance} */
     getGuidance: () => guidance,
-    setBackTracking: (isBackTracking) => recorder.setOptions({ metadata: { isBackTracking } }),
+    refreshGuidance,
+    async setBackTracking(isBackTracking) {
+      await recorder.setOptions({ metadata: { isBackTracking } });
+      await refreshGuidance();
+    },
   };
 }

@@ -40,7 +40,7 @@ export function createWatchRuntime({ drivers }) {
   const services = {
     recorder,
     phoneSync,
-    backTrackGuide: createBackTrackGuide({ recorder, haptics }),
+    backTrackGuide: createBackTrackGuide({ recorder, haptics, onError: reportError }),
     summitAlerts: createSummitAlerts({ recorder, haptics }),
   };
 

@@ -107,9 +107,9 @@ describe('back-track', () => {
 
   test('continues after a kill', async () => {
     const { files } = await startBackTrack([CORNER, [0, 200]]);
-    const { bearingDeg, headingDeg, remainingM } = (
+    const { bearingDeg, headingDeg, remainingM } = await (
       await openWatch({ files })
-    ).backTrackGuide.getGuidance();
+    ).backTrackGuide.refreshGuidance();
     expect(getTurnDeg(bearingDeg, headingDeg)).toBeCloseTo(0, 0);
     expect(remainingM).toBeCloseTo(200, -1);
   });

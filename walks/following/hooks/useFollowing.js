@@ -1,10 +1,11 @@
-import { useDatabaseValue } from '../../../common/hooks/useRecords';
+import { useSyncExternalStore } from 'react';
+import useIsAppActive from '../../../common/hooks/useIsAppActive';
 import useRuntime from '../../../common/hooks/useRuntime';
-import useRecording from '../../recording/hooks/useRecording';
 
-/** The FollowingState, which derives from both the recording and the stored route. */
+const skipSubscription = () => () => {};
+
+/** The FollowingState. Nothing re-renders while the app is in the background. */
 export default function useFollowing() {
-  const { following } = useRuntime().services;
-  useRecording();
-  return useDatabaseValue(following.getState);
+  const { subscribe, getState } = useRuntime().services.following;
+  return useSyncExternalStore(useIsAppActive() ? subscribe : skipSubscription, getState);
 }

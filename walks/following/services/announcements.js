@@ -72,7 +72,7 @@ export function createGuidanceAnnouncer({ database, recorder, following, haptics
   }
 
   async function announceChanges({ newSummits }) {
-    const state = following.getState();
+    const state = await following.refreshState();
     const status = getGuidanceStatus(state);
     if (!status) {
       return;

@@ -32,8 +32,8 @@ class BackTrack {
   isOffPath = false;
   pathIndexes = new Set();
 
-  constructor(points) {
-    this.tree = buildReturnTree(points);
+  constructor(tree) {
+    this.tree = tree;
     this.nodes = this.tree.line.points;
     this.headingOrigin = this.nodes.at(-3) ?? this.nodes[0];
     this.updateHeading(this.nodes.at(-1));
@@ -119,9 +119,28 @@ class BackTrack {
 }
 
 /** Guides back to the first of `points`, a track of at least one point in walking order. */
-export function createBackTrack(points) {
+export async function createBackTrack(points) {
   if (points.length === 0) {
     throw new RangeError('createBackTrack requires points.length >= 1, but received 0.');
   }
-  return new BackTrack(points);
+  return new BackTrack(await buildReturnTree(points));
+}
+
+/**
+ * Returns `updateGuidance()`, which resolves to the BackTrackGuidance at the recorder's position, or
+ * to null while `metadata.isBackTracking` is off. Calls must not overlap.
+ */
+export function createBackTrackUpdater(recorder) {
+  let backTrack = null;
+  return async function updateGuidance() {
+    const { metadata, pointCount, position } = recorder.getState();
+    // The recorder releases its track just before it reports that the walk has ended.
+    const hasTrack = pointCount > 0 && recorder.getSegments().length > 0;
+    if (!metadata.isBackTracking || !hasTrack) {
+      backTrack = null;
+      return null;
+    }
+    backTrack ??= await createBackTrack(recorder.getPoints());
+    return backTrack.updatePosition(position);
+  };
 }

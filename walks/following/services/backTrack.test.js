@@ -20,14 +20,14 @@ const CROSSING = [
 ];
 
 const guideAlong = (backTrack, fixes) => fixes.map((fix) => backTrack.updatePosition(fix));
-const getGuidance = (outward, back) =>
-  guideAlong(createBackTrack(walkCorners(outward)), walkCorners(back)).at(-1);
+const getGuidance = async (outward, back) =>
+  guideAlong(await createBackTrack(walkCorners(outward)), walkCorners(back)).at(-1);
 const getBearingErrorDeg = ({ bearingDeg }, expectedDeg) =>
   Math.abs(getTurnDeg(bearingDeg, expectedDeg));
 
 /** Walks wherever the arrow points. */
-function followArrow(track) {
-  const backTrack = createBackTrack(track);
+async function followArrow(track) {
+  const backTrack = await createBackTrack(track);
   let position = track.at(-1);
   let maxOffPathM = 0;
   for (let walkedM = 0; walkedM < MAX_WALK_M; walkedM += STRIDE_M) {
@@ -45,22 +45,24 @@ function followArrow(track) {
   return { maxOffPathM, toStartM: getDistanceM(position, track[0]) };
 }
 
-test('the arrow points along the outward path, not at the start', () => {
-  expect(getBearingErrorDeg(getGuidance(CORNER, [[500, 500]]), 180)).toBeLessThan(1);
+test('the arrow points along the outward path, not at the start', async () => {
+  expect(getBearingErrorDeg(await getGuidance(CORNER, [[500, 500]]), 180)).toBeLessThan(1);
 });
 
-test('the distance left is measured along the path', () => {
+test('the distance left is measured along the path', async () => {
   expect(
-    getGuidance(CORNER, [
-      [500, 500],
-      [500, 300],
-    ]).remainingM,
+    (
+      await getGuidance(CORNER, [
+        [500, 500],
+        [500, 300],
+      ])
+    ).remainingM,
   ).toBeCloseTo(800, -1.3);
 });
 
-test('off the path, the arrow points at its nearest part', () => {
+test('off the path, the arrow points at its nearest part', async () => {
   expect(
-    getGuidance(CORNER, [
+    await getGuidance(CORNER, [
       [500, 500],
       [600, 300],
     ]),
@@ -75,21 +77,23 @@ test('off the path, the arrow points at its nearest part', () => {
 test.each([
   [35, false],
   [45, true],
-])('at %d m from the path, isOffPath is %s', (offsetM, expected) => {
-  expect(getGuidance(CORNER, [[500 + offsetM, 400]]).isOffPath).toBe(expected);
+])('at %d m from the path, isOffPath is %s', async (offsetM, expected) => {
+  expect((await getGuidance(CORNER, [[500 + offsetM, 400]])).isOffPath).toBe(expected);
 });
 
-test('the heading is the course over the ground', () => {
+test('the heading is the course over the ground', async () => {
   expect(
-    getGuidance(CORNER, [
-      [500, 500],
-      [470, 500],
-    ]).headingDeg,
+    (
+      await getGuidance(CORNER, [
+        [500, 500],
+        [470, 500],
+      ])
+    ).headingDeg,
   ).toBeCloseTo(270, 0);
 });
 
-test('at a crossing, the arrow turns for the start instead of repeating the loop', () => {
-  const guidance = getGuidance(CROSSING, [
+test('at a crossing, the arrow turns for the start instead of repeating the loop', async () => {
+  const guidance = await getGuidance(CROSSING, [
     [300, -200],
     [300, 0],
   ]);
@@ -97,13 +101,13 @@ test('at a crossing, the arrow turns for the start instead of repeating the loop
   expect(guidance.remainingM).toBeCloseTo(300, -1);
 });
 
-test('a walker who retraces the loop anyway is never off the path', () => {
+test('a walker who retraces the loop anyway is never off the path', async () => {
   const track = walkCorners(CROSSING);
-  const guidances = guideAlong(createBackTrack(track), [...track].reverse());
+  const guidances = guideAlong(await createBackTrack(track), [...track].reverse());
   expect(Math.max(...guidances.map(({ offPathM }) => offPathM))).toBeLessThan(5);
 });
 
-test('a there-and-back spur is left out', () => {
+test('a there-and-back spur is left out', async () => {
   const outward = [
     [0, 0],
     [300, 0],
@@ -111,11 +115,11 @@ test('a there-and-back spur is left out', () => {
     [300, 0],
     [600, 0],
   ];
-  expect(getGuidance(outward, [[600, 0]]).remainingM).toBeCloseTo(600, -1.3);
+  expect((await getGuidance(outward, [[600, 0]])).remainingM).toBeCloseTo(600, -1.3);
 });
 
-test('on a zigzag, the arrow keeps to its leg when GPS error puts the next leg nearer', () => {
-  const backTrack = createBackTrack(walkCorners(SHAPES.zigzag));
+test('on a zigzag, the arrow keeps to its leg when GPS error puts the next leg nearer', async () => {
+  const backTrack = await createBackTrack(walkCorners(SHAPES.zigzag));
   const fixes = walkCorners([
     [0, 180],
     [56, 167.4],
@@ -123,7 +127,7 @@ test('on a zigzag, the arrow keeps to its leg when GPS error puts the next leg n
   expect(getBearingErrorDeg(guideAlong(backTrack, fixes).at(-1), 90)).toBeLessThan(45);
 });
 
-test('a gap in the track is reported as unrecorded', () => {
+test('a gap in the track is reported as unrecorded', async () => {
   const track = [
     ...walkCorners([
       [0, 0],
@@ -135,7 +139,7 @@ test('a gap in the track is reported as unrecorded', () => {
     ]),
   ];
   const guidances = guideAlong(
-    createBackTrack(track),
+    await createBackTrack(track),
     [
       [800, 0],
       [500, 0],
@@ -145,36 +149,39 @@ test('a gap in the track is reported as unrecorded', () => {
   expect(guidances.map(({ isUnrecorded }) => isUnrecorded)).toEqual([false, true, false]);
 });
 
-test('a night of GPS drift at a camp adds few nodes and little distance', () => {
+test('a night of GPS drift at a camp adds few nodes and little distance', async () => {
   const drift = addGpsError(Array(20_000).fill(toPoint([500, 500])), { errorM: 15, phase: 1 });
-  const { distancesM } = buildReturnTree([...walkCorners(CORNER), ...drift]);
+  const { distancesM } = await buildReturnTree([...walkCorners(CORNER), ...drift]);
   expect(distancesM.length).toBeLessThan(400);
   expect(distancesM.at(-1)).toBeCloseTo(1000, -2);
 });
 
-test('a track of one point has already arrived', () => {
-  expect(getGuidance([[0, 0]], [[0, 0]])).toMatchObject({ hasArrived: true, remainingM: 0 });
+test('a track of one point has already arrived', async () => {
+  expect(await getGuidance([[0, 0]], [[0, 0]])).toMatchObject({ hasArrived: true, remainingM: 0 });
 });
 
-test('rebuilding half-way back, as after a restart, gives the same distance left', () => {
-  expect(getGuidance([...CORNER, [500, 200]], [[500, 200]]).remainingM).toBeCloseTo(700, -1.3);
+test('rebuilding half-way back, as after a restart, gives the same distance left', async () => {
+  expect((await getGuidance([...CORNER, [500, 200]], [[500, 200]])).remainingM).toBeCloseTo(
+    700,
+    -1.3,
+  );
 });
 
 test.each(Object.keys(SHAPES))(
   'following the arrow on the shape %s reaches the start on the path',
-  (name) => {
-    const { toStartM, maxOffPathM } = followArrow(walkCorners(SHAPES[name]).slice(0, -20));
+  async (name) => {
+    const { toStartM, maxOffPathM } = await followArrow(walkCorners(SHAPES[name]).slice(0, -20));
     expect(toStartM).toBeLessThanOrEqual(15);
     expect(maxOffPathM).toBeLessThan(8);
   },
 );
 
-test('following the arrow reaches the start of any track', () => {
+test('following the arrow reaches the start of any track', async () => {
   const coordinate = fc.integer({ min: -200, max: 200 });
   const corners = fc.array(fc.tuple(coordinate, coordinate), { minLength: 2, maxLength: 10 });
-  fc.assert(
-    fc.property(corners, fc.nat(6), fc.nat(1000), (shape, errorM, phase) => {
-      const { toStartM, maxOffPathM } = followArrow(
+  await fc.assert(
+    fc.asyncProperty(corners, fc.nat(6), fc.nat(1000), async (shape, errorM, phase) => {
+      const { toStartM, maxOffPathM } = await followArrow(
         addGpsError(walkCorners(shape), { errorM, phase }),
       );
       expect(toStartM).toBeLessThanOrEqual(15);

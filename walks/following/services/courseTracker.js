@@ -31,19 +31,35 @@ class CourseTracker {
     });
   }
 
-  /** Reads the points that a growing track has gained since the last call. */
-  readTrack(segments) {
-    for (let index = this.segmentIndex; index < segments.length; index += 1) {
-      const points = segments[index].slice(index === this.segmentIndex ? this.pointIndex : 0);
-      const lastPoint = points.at(-1);
-      for (const point of points) {
-        if (point === lastPoint || this.matcher.isSampleDue(point)) {
-          this.addFix(point);
-        }
-      }
-      this.segmentIndex = index;
-      this.pointIndex = segments[index].length;
+  /** Reads the next unread point of a growing track. Returns false if there is none. */
+  readNextPoint(segments) {
+    while (
+      this.segmentIndex < segments.length - 1 &&
+      this.pointIndex === segments[this.segmentIndex].length
+    ) {
+      this.segmentIndex += 1;
+      this.pointIndex = 0;
     }
+    const points = segments[this.segmentIndex] ?? [];
+    const point = points[this.pointIndex];
+    if (!point) {
+      return false;
+    }
+    this.pointIndex += 1;
+    if (this.pointIndex === points.length || this.matcher.isSampleDue(point)) {
+      this.addFix(point);
+    }
+    return true;
+  }
+
+  /** Reads the points that a track has gained. Returns false if `shouldStop()` ended it early. */
+  readTrack(segments, shouldStop = () => false) {
+    while (this.readNextPoint(segments)) {
+      if (shouldStop()) {
+        return false;
+      }
+    }
+    return true;
   }
 
   addFix(fix) {

@@ -1,8 +1,10 @@
+import { createSerialQueue, createTimeSlicer } from '../../../common/async';
+import { createEmitter } from '../../../common/emitter';
 import { getActiveListIds } from '../../../hills/services/nextHill';
 import { findRoute } from '../../../routes/sharing/services/collections';
 import { getRace } from '../../ghosts/services/race';
 import { saveEffort } from '../../ghosts/services/saveEffort';
-import { createBackTrack } from './backTrack';
+import { createBackTrackUpdater } from './backTrack';
 import { getCourse } from './course';
 import { createCourseTracker } from './courseTracker';
 import { getRouteProgress } from './routeProgress';
@@ -17,75 +19,104 @@ import { getRouteProgress } from './routeProgress';
  * @property {?import('./backTrack').BackTrackGuidance} backTrack
  */
 
+const INITIAL_STATE = {
+  route: null,
+  course: null,
+  ghost: null,
+  progress: null,
+  race: null,
+  backTrack: null,
+};
+
 /**
  * Derives route progress, the race and back-track from the recorder. The walker's choices live in
- * the recorder's metadata and the rest is rebuilt from its track, so all of it survives a kill.
+ * the recorder's metadata and the rest is rebuilt from its track, so all of it survives a restart.
  */
 class Following {
-  cached = null;
+  state = INITIAL_STATE;
+  emitter = createEmitter();
+  enqueue = createSerialQueue();
+  /** The recorder's state from which `state` was derived. */
+  recording = null;
   tracker = null;
   trackedWalkId = null;
-  backTrack = null;
 
-  constructor({ database, recorder, hillProgress }) {
+  constructor({ database, recorder, hillProgress, onError }) {
     Object.assign(this, { database, recorder, hillProgress });
-    recorder.subscribeToEnd((event) => this.endWalk(event));
+    this.updateBackTrack = createBackTrackUpdater(recorder);
+    const handleChange = () => this.refreshState().catch(onError);
+    recorder.subscribe(handleChange);
+    database.subscribe(handleChange);
+    recorder.subscribeToEnd((event) => this.enqueue(() => this.endWalk(event)));
   }
+
+  subscribe = this.emitter.subscribe;
+
+  /** @returns {FollowingState} the same object until the recording or its route changes */
+  getState = () => this.state;
+
+  /** Resolves to the FollowingState once it reflects the recorder's current state. */
+  refreshState = () =>
+    this.enqueue(async () => {
+      const recording = this.recorder.getState();
+      const selection = this.getSelection(recording);
+      if (this.recording !== recording || this.state.route !== selection.route) {
+        this.state = {
+          ...selection,
+          ...(await this.followCourse(recording, selection)),
+          backTrack: await this.updateBackTrack(),
+        };
+        this.recording = recording;
+        this.emitter.emit();
+      }
+      return this.state;
+    });
 
   /**
    * Applies to the walk in progress, or else the next one. A null `routeId` follows no route. With
-   * `isReversed` or `ghost` left out, an earlier choice for the same route stands.
+   * `isReversed` or `ghost` undefined, the previous value for the same route is kept.
    */
-  selectRoute = ({ routeId, isReversed, ghost }) =>
-    this.recorder.setOptions({
+  selectRoute = async ({ routeId, isReversed, ghost }) => {
+    await this.recorder.setOptions({
       routeId,
       metadata: {
         ...(isReversed !== undefined && { reversedRouteId: isReversed ? routeId : null }),
         ...(ghost !== undefined && { ghost }),
       },
     });
-
-  setBackTracking = (isBackTracking) => {
-    this.backTrack = null;
-    return this.recorder.setOptions({ metadata: { isBackTracking } });
+    await this.refreshState();
   };
 
-  /** @returns {FollowingState} the same object until the recording or its route changes */
-  getState = () => {
-    const recording = this.recorder.getState();
-    const route = findRoute(this.database, recording.routeId);
-    if (this.cached?.recording !== recording || this.cached.state.route !== route) {
-      const selection = this.getSelection(recording);
-      const state = {
-        ...selection,
-        ...this.followCourse(recording, selection),
-        backTrack: this.followBackTrack(recording),
-      };
-      this.cached = { recording, state };
-    }
-    return this.cached.state;
+  setBackTracking = async (isBackTracking) => {
+    await this.recorder.setOptions({ metadata: { isBackTracking } });
+    await this.refreshState();
   };
 
   getSelection({ routeId, metadata: { reversedRouteId, ghost } }) {
-    const route = findRoute(this.database, routeId);
+    const route = routeId ? findRoute(this.database, routeId) : null;
     const course = route && getCourse(route, { isReversed: reversedRouteId === routeId });
     return { route, course, ghost: course && ghost?.lineId === course.lineId ? ghost : null };
   }
 
-  updateTracker({ walkId, course, segments }) {
+  /** After a restart or a change of route this reads the whole track, so it yields. */
+  async updateTracker({ walkId, course, segments }) {
     if (this.trackedWalkId !== walkId || this.tracker.course !== course) {
       this.tracker = createCourseTracker(course);
       this.trackedWalkId = walkId;
     }
-    this.tracker.readTrack(segments);
+    const timeSlicer = createTimeSlicer();
+    while (!this.tracker.readTrack(segments, timeSlicer.isYieldDue)) {
+      await timeSlicer.yieldToEventLoop();
+    }
     return this.tracker;
   }
 
-  followCourse({ walkId, position, summits }, { course, ghost }) {
+  async followCourse({ walkId, position, summits }, { course, ghost }) {
     if (!course || !position) {
       return { progress: null, race: null };
     }
-    const tracker = this.updateTracker({ walkId, course, segments: this.recorder.getSegments() });
+    const segments = this.recorder.getSegments();
+    const tracker = await this.updateTracker({ walkId, course, segments });
     const progress = getRouteProgress({
       tracker,
       position,
@@ -99,22 +130,10 @@ class Following {
     };
   }
 
-  followBackTrack({ metadata, pointCount, position }) {
-    if (!metadata.isBackTracking || pointCount === 0) {
-      return null;
-    }
-    // The recorder releases its track just before it reports that the walk has ended.
-    if (!this.backTrack && this.recorder.getSegments().length > 0) {
-      this.backTrack = createBackTrack(this.recorder.getPoints());
-    }
-    return this.backTrack?.updatePosition(position) ?? null;
-  }
-
   async endWalk({ walkId, walk, segments, ...options }) {
-    this.backTrack = null;
     const { route, course, ghost } = this.getSelection(options);
     if (walk && course) {
-      const timing = this.updateTracker({ walkId, course, segments }).getTiming();
+      const timing = (await this.updateTracker({ walkId, course, segments })).getTiming();
       await saveEffort(this.database, { id: walkId, walk, route, course, timing, ghost });
     }
   }

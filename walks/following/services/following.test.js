@@ -135,7 +135,7 @@ describe('progress', () => {
   test('stops if the route is deleted', async () => {
     const { database, following } = await recordFixes(FIRST_HALF);
     await database.remove(routes, ROUTE.id);
-    expect(following.getState()).toMatchObject({ route: null, progress: null });
+    expect(await following.refreshState()).toMatchObject({ route: null, progress: null });
   });
 });
 
@@ -160,7 +160,7 @@ describe('a race', () => {
   test('is the same after a restart', async () => {
     const { files, race } = await recordFixes(FIRST_HALF, { ghost: GHOST });
     const { following } = await openFollowingPhone(files);
-    expect(following.getState().race).toEqual(race);
+    expect((await following.refreshState()).race).toEqual(race);
   });
 
   test('ignores a ghost from another line', async () => {
@@ -206,5 +206,5 @@ test('back-track continues after a restart', async () => {
   const { files, following } = await recordFixes(FIRST_HALF);
   await following.setBackTracking(true);
   const restarted = await openFollowingPhone(files);
-  expect(restarted.following.getState().backTrack.remainingM).toBeCloseTo(1000, -1);
+  expect((await restarted.following.refreshState()).backTrack.remainingM).toBeCloseTo(1000, -1);
 });

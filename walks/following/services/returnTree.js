@@ -1,4 +1,5 @@
 import FlatQueue from 'flatqueue';
+import { createTimeSlicer } from '../../../common/async';
 import { getDistanceM, getRuler } from '../../../common/geo/distance';
 import { interpolatePoint } from '../../../routes/services/geometry';
 import { createLineIndex } from './lineIndex';
@@ -38,7 +39,7 @@ function createNodeAppender(nodes, { kx, ky }) {
 }
 
 /** Evenly spaced nodes, which also removes the jitter of a rest. */
-function resampleTrack(points) {
+async function resampleTrack(points, timeSlicer) {
   const nodes = [];
   const appendNode = createNodeAppender(nodes, getRuler(points[0].lat));
   appendNode(points[0]);
@@ -51,6 +52,9 @@ function resampleTrack(points) {
       for (let alongM = NODE_SPACING_M; alongM <= distanceM; alongM += NODE_SPACING_M) {
         appendNode(interpolatePoint(from, point, alongM / distanceM));
       }
+    }
+    if (timeSlicer.isYieldDue()) {
+      await timeSlicer.yieldToEventLoop();
     }
   }
   return [...nodes, points.at(-1)];
@@ -71,8 +75,9 @@ function listNeighbourIndexes(line, nodeIndex) {
  * The shortest way to the start from every node of a track, over walked ground only (Dijkstra).
  * The nodes are `line.points`. Node 0 is the start, and is its own parent.
  */
-export function buildReturnTree(points) {
-  const nodes = resampleTrack(points);
+export async function buildReturnTree(points) {
+  const timeSlicer = createTimeSlicer();
+  const nodes = await resampleTrack(points, timeSlicer);
   const line = createLineIndex(nodes);
   const parentIndexes = new Int32Array(nodes.length);
   const distancesM = new Float64Array(nodes.length).fill(Infinity);
@@ -92,6 +97,9 @@ export function buildReturnTree(points) {
         parentIndexes[index] = nodeIndex;
         queue.push(index, distanceM);
       }
+    }
+    if (timeSlicer.isYieldDue()) {
+      await timeSlicer.yieldToEventLoop();
     }
   }
   return { line, parentIndexes, distancesM };
