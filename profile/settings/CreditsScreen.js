@@ -27,7 +27,7 @@ const CREDITS_BY_SECTION = {
     },
     {
       title: 'GeoNames',
-      subtitle: 'Towns on the overview map. CC BY 4.0.',
+      subtitle: 'Towns on the overview map and in the guide. CC BY 4.0.',
       url: 'https://www.geonames.org',
     },
     {
@@ -65,6 +65,13 @@ const CREDITS_BY_SECTION = {
       title: 'Weather data by Open-Meteo.com',
       subtitle: 'CC BY 4.0. Met Office data is CC BY-SA 4.0.',
       url: 'https://open-meteo.com',
+    },
+  ],
+  Guide: [
+    {
+      title: 'SUBTLEXus',
+      subtitle: 'English word frequencies, by Brysbaert and New.',
+      url: 'https://www.ugent.be/pp/experimentele-psychologie/en/research/documents/subtlexus',
     },
   ],
   Software: [
