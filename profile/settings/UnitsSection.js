@@ -41,5 +41,5 @@ export default function UnitsSection() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  control: { minWidth: 160 },
+  control: { minWidth: 144, marginLeft: 'auto' },
 });
