@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import AppText from '../common/components/AppText';
 import Button from '../common/components/Button';
 import Card from '../common/components/Card';
-import Chip from '../common/components/Chip';
 import Column from '../common/components/Column';
 import ListRow from '../common/components/ListRow';
 import NotFoundScreen from '../common/components/NotFoundScreen';
@@ -17,10 +16,11 @@ import { formatCompassPoint } from '../common/format/units';
 import { getBearingDeg, getDistanceM } from '../common/geo/distance';
 import useFormatters from '../common/hooks/useFormatters';
 import HillFactsSection from './components/HillFactsSection';
+import HillListsSection from './components/HillListsSection';
 import HillRow from './components/HillRow';
 import SummitMark from './components/SummitMark';
 import useProgress from './hooks/useProgress';
-import { getHill, getHillList } from './services/hillTable';
+import { getHill } from './services/hillTable';
 import { findNeighbouringHills } from './services/neighbours';
 
 const SOURCE_LABELS = {
@@ -113,20 +113,7 @@ export default function HillDetailScreen({ route, navigation }) {
       </Row>
       {ascents.length > 0 && <AscentsSection ascents={ascents} navigation={navigation} />}
       <Slot name="hillDetail.sections" hill={hill} />
-      <Section title="Lists">
-        {hill.listIds.length === 0 && (
-          <AppText color="muted">This top is on no current list, but you can still log it.</AppText>
-        )}
-        <Row wrap rowGap={0}>
-          {hill.listIds.map((listId) => (
-            <Chip
-              key={listId}
-              label={getHillList(listId).name}
-              onPress={() => navigation.push('ListDetail', { listId })}
-            />
-          ))}
-        </Row>
-      </Section>
+      <HillListsSection hill={hill} navigation={navigation} />
       <NeighboursSection hill={hill} navigation={navigation} />
       <HillFactsSection hill={hill} />
     </Screen>

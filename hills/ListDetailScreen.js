@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useMemo, useState } from 'react';
 import { useScreenRequest } from '../bridges/useScreenRequest';
-import { toggleItem } from '../common/arrays';
+import { removeDuplicates, toggleItem } from '../common/arrays';
 import Button from '../common/components/Button';
 import EmptyState from '../common/components/EmptyState';
 import NotFoundScreen from '../common/components/NotFoundScreen';
@@ -12,18 +11,22 @@ import VirtualList from '../common/components/VirtualList';
 import { formatPartialDate } from '../common/format/dates';
 import { formatCount } from '../common/format/text';
 import { getDistanceM } from '../common/geo/distance';
-import useCurrentPosition from '../common/hooks/useCurrentPosition';
 import useDiscardGuard from '../common/hooks/useDiscardGuard';
 import useFormatters from '../common/hooks/useFormatters';
 import AreaHeading from './components/AreaHeading';
 import FollowButton from './components/FollowButton';
 import HillRow from './components/HillRow';
 import ListDetailHeader from './components/ListDetailHeader';
+import useListItems from './hooks/useListItems';
 import useProgress from './hooks/useProgress';
 import { getHillList } from './services/hillTable';
-import { buildListItems, sortListHills } from './services/listItems';
 
 const EMPTY_STATES = {
+  search: {
+    icon: 'search',
+    title: 'No match in this list',
+    message: 'Try fewer letters, an area or a county, or show all hills.',
+  },
   done: {
     icon: 'footsteps',
     title: 'None bagged yet',
@@ -38,49 +41,18 @@ const EMPTY_STATES = {
 
 const getItemType = (item) => (item.isHeading ? 'heading' : 'hill');
 
-function useListItems({ listId }) {
-  const { listFilter: filter, listOrder: order } = useSelector((state) => state.hills);
-  const progress = useProgress();
-  const { position, locate, isLocating, errorMessage } = useCurrentPosition({
-    showsErrorInline: true,
-  });
-  const isByDistance = order === 'distance';
-
-  const requestPosition = useEffectEvent(locate);
-  useEffect(() => {
-    if (isByDistance) {
-      requestPosition();
-    }
-  }, [isByDistance]);
-
-  const sortedHills = useMemo(
-    () => sortListHills({ listId, order, position }),
-    [listId, order, position],
-  );
-  const items = useMemo(
-    () =>
-      buildListItems({
-        sortedHills,
-        filter,
-        isGrouped: order === 'area',
-        isBagged: progress.isBagged,
-      }),
-    [sortedHills, filter, order, progress],
-  );
-  return {
-    items,
-    filter,
-    origin: isByDistance ? position : null,
-    locationMessage: isByDistance && (isLocating ? 'Finding where you are…' : errorMessage),
-  };
-}
-
 function ListDetail({ list, navigation }) {
   const progress = useProgress();
   const { formatDistance } = useFormatters();
-  const { items, filter, origin, locationMessage } = useListItems({ listId: list.id });
+  // Null while the search field is closed.
+  const [query, setQuery] = useState(null);
+  const { items, emptyReason, origin, locationMessage } = useListItems({
+    listId: list.id,
+    query: query ?? '',
+  });
   const requestBulkTick = useScreenRequest({ screenName: 'BulkTick' });
   const [tickedIds, setTickedIds] = useState(null);
+  const tickedIdSet = useMemo(() => new Set(tickedIds), [tickedIds]);
   const isTicking = tickedIds !== null;
   useDiscardGuard({ hasChanges: tickedIds?.length > 0 });
 
@@ -100,17 +72,17 @@ function ListDetail({ list, navigation }) {
       : lastDate && formatPartialDate(lastDate);
     const actionProps = isTicking
       ? {
-          isChecked: tickedIds.includes(item.id),
+          isChecked: tickedIdSet.has(item.id),
           onChange: () => setTickedIds((ids) => toggleItem(ids, item.id)),
         }
       : { onPress: () => navigation.push('HillDetail', { hillId: item.id }) };
     return <HillRow hill={item} detail={detail} {...actionProps} />;
   }
 
-  const tickAllRemaining = () =>
-    setTickedIds(
-      items.filter((item) => !item.isHeading && !progress.isBagged(item.id)).map((hill) => hill.id),
-    );
+  function tickAllRemaining() {
+    const remainingHills = items.filter((item) => !item.isHeading && !progress.isBagged(item.id));
+    setTickedIds(removeDuplicates([...tickedIds, ...remainingHills.map((hill) => hill.id)]));
+  }
 
   const footer = isTicking && (
     <Row>
@@ -134,6 +106,7 @@ function ListDetail({ list, navigation }) {
         )}
       </ScreenHeader>
       <VirtualList
+        testID="long-list"
         data={items}
         renderItem={renderItem}
         getItemType={getItemType}
@@ -142,10 +115,12 @@ function ListDetail({ list, navigation }) {
             list={list}
             isTicking={isTicking}
             onStartTicking={() => setTickedIds([])}
+            query={query}
+            onChangeQuery={setQuery}
             locationMessage={locationMessage}
           />
         }
-        ListEmptyComponent={<EmptyState {...EMPTY_STATES[filter]} />}
+        ListEmptyComponent={<EmptyState {...EMPTY_STATES[emptyReason]} />}
       />
     </Screen>
   );

@@ -55,6 +55,7 @@ export default function LogbookScreen() {
   return (
     <Screen isScrollable={false}>
       <VirtualList
+        testID="long-list"
         data={items}
         renderItem={renderItem}
         getItemType={getItemType}

@@ -1,3 +1,4 @@
+import './longLists.css';
 import PanelButton from '../panel/PanelButton';
 import PanelCard from '../panel/PanelCard';
 import { loadSampleLog } from '../sampleLog';

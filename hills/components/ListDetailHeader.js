@@ -5,8 +5,10 @@ import Button from '../../common/components/Button';
 import Card from '../../common/components/Card';
 import ChipGroup from '../../common/components/ChipGroup';
 import Column from '../../common/components/Column';
+import IconButton from '../../common/components/IconButton';
 import Notice from '../../common/components/Notice';
 import Row from '../../common/components/Row';
+import SearchField from '../../common/components/SearchField';
 import SegmentedControl from '../../common/components/SegmentedControl';
 import Slot from '../../common/components/Slot';
 import { spacing } from '../../common/theme';
@@ -26,12 +28,32 @@ const ORDERS = [
   { value: 'area', label: 'By area' },
 ];
 
-export default function ListDetailHeader({ list, isTicking, onStartTicking, locationMessage }) {
+function SearchRow({ query, onChangeQuery }) {
+  return (
+    <Row>
+      <Column fill>
+        <SearchField autoFocus label="Name or area" value={query} onChangeText={onChangeQuery} />
+      </Column>
+      <Button variant="link" label="Close" onPress={() => onChangeQuery(null)} />
+    </Row>
+  );
+}
+
+export default function ListDetailHeader({
+  list,
+  isTicking,
+  onStartTicking,
+  query,
+  onChangeQuery,
+  locationMessage,
+}) {
   const dispatch = useDispatch();
   const { listFilter, listOrder } = useSelector((state) => state.hills);
+  const isSearching = query !== null;
   return (
     <Column style={styles.header}>
-      {!isTicking && (
+      {isSearching && <SearchRow query={query} onChangeQuery={onChangeQuery} />}
+      {!isTicking && !isSearching && (
         <>
           <AppText color="muted">{list.definition}</AppText>
           <Card>
@@ -51,12 +73,19 @@ export default function ListDetailHeader({ list, isTicking, onStartTicking, loca
         </>
       )}
       <Column gap={spacing.xs}>
-        <SegmentedControl
-          label="Show"
-          options={FILTERS}
-          value={listFilter}
-          onChange={(value) => dispatch(listFilterChanged(value))}
-        />
+        <Row gap={spacing.xs}>
+          <Column fill>
+            <SegmentedControl
+              label="Show"
+              options={FILTERS}
+              value={listFilter}
+              onChange={(value) => dispatch(listFilterChanged(value))}
+            />
+          </Column>
+          {!isSearching && (
+            <IconButton icon="search" label="Search this list" onPress={() => onChangeQuery('')} />
+          )}
+        </Row>
         <ChipGroup
           isScrollable
           label="Sort"

@@ -13,6 +13,9 @@ import {
   MILESTONE_THRESHOLDS,
 } from '../services/milestones';
 
+// Four whole dates do not fit across a small phone, so the year has its own line.
+const formatTwoLineDate = (date) => formatPartialDate(date).replace(/ (?=\d{4}$)/, '\n');
+
 function EarnedMilestone({ badge, icon }) {
   const { isAllowed } = usePermission({ action: 'unlockMilestones' });
   const isLocked = isPremiumMilestone(badge.threshold) && !isAllowed;
@@ -24,7 +27,7 @@ function EarnedMilestone({ badge, icon }) {
       </View>
       <AppText variant="label">{badge.threshold}%</AppText>
       <AppText variant="caption" color="muted" align="center">
-        {formatPartialDate(badge.earnedOn)}
+        {formatTwoLineDate(badge.earnedOn)}
       </AppText>
       {isLocked && (
         <AppText variant="caption" color="warning">
@@ -70,7 +73,7 @@ export default function MilestoneRow({ listId }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  milestone: { flex: 1, alignItems: 'center' },
+  milestone: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
   disc: {
     width: 40,
     height: 40,

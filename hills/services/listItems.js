@@ -1,6 +1,12 @@
-import { groupBy } from '../../common/arrays';
+import { groupBy, removeDuplicates } from '../../common/arrays';
+import { normalizeText } from '../../common/format/text';
 import { getDistanceM } from '../../common/geo/distance';
+import { toNameKey } from './hillNames';
+import { searchHills } from './hillSearch';
 import { getListHills } from './hillTable';
+
+const MAX_NAME_MATCH_COUNT = 100;
+const MIN_AREA_QUERY_LENGTH = 3;
 
 const FILTERS = {
   all: () => true,
@@ -27,6 +33,45 @@ export function sortListHills({ listId, order, position }) {
       ? (hill) => getDistanceM(position, hill)
       : (hill) => -hill.heightM,
   );
+}
+
+function hasEveryWord({ name, alternativeNames }, queryKey) {
+  const letters = normalizeText([name, ...alternativeNames].join()).replaceAll(' ', '');
+  return queryKey.split(' ').every((word) => letters.includes(word));
+}
+
+function filterByArea(hills, queryKey) {
+  // Thousands of hills share a few hundred areas, so each is tested once.
+  const resultsByArea = new Map();
+  function isMatch(area) {
+    if (!resultsByArea.has(area)) {
+      resultsByArea.set(area, ` ${normalizeText(area)} `.includes(` ${queryKey} `));
+    }
+    return resultsByArea.get(area);
+  }
+  return hills.filter(
+    (hill) => isMatch(hill.area) || isMatch(hill.island) || hill.counties.some(isMatch),
+  );
+}
+
+/**
+ * The list's hills whose name matches, best first, then those in a matching area, island or county.
+ * Other spellings are offered only when nothing matches, because "Tick all" ticks every result.
+ */
+export function searchListHills({ listId, sortedHills, query }) {
+  const queryKey = toNameKey(query);
+  if (queryKey === '') {
+    return sortedHills;
+  }
+  const similarHills = searchHills(query, {
+    maxCount: MAX_NAME_MATCH_COUNT,
+    filter: (hill) => hill.listIds.includes(listId),
+  });
+  const matchingHills = removeDuplicates([
+    ...similarHills.filter((hill) => hasEveryWord(hill, queryKey)),
+    ...(queryKey.length >= MIN_AREA_QUERY_LENGTH ? filterByArea(sortedHills, queryKey) : []),
+  ]);
+  return matchingHills.length > 0 ? matchingHills : similarHills;
 }
 
 const getAreaTitle = (hill) =>

@@ -1,5 +1,5 @@
 import { getHill } from './hillTable';
-import { buildListItems, sortListHills } from './listItems';
+import { buildListItems, searchListHills, sortListHills } from './listItems';
 
 const CAT_BELLS_ID = '2490';
 const isBagged = (hillId) => hillId === CAT_BELLS_ID;
@@ -39,4 +39,22 @@ test('the Wainwrights group into their seven books, each with its progress', () 
     '0/30',
     '0/33',
   ]);
+});
+
+describe('searching a list', () => {
+  const searchNames = (query) =>
+    searchListHills({ listId: 'wainwrights', sortedHills, query }).map((hill) => hill.name);
+
+  test.each([
+    ['a name', 'catbells', ['Cat Bells']],
+    ['a typo', 'helvelyn', ['Helvellyn']],
+    ['a name that is close to another', 'barf', ['Barf']],
+    ['a hill on another list', 'schiehallion', []],
+  ])('for %s', (description, query, expectedNames) => {
+    expect(searchNames(query)).toEqual(expectedNames);
+  });
+
+  test('for an area finds all of its hills', () => {
+    expect(searchNames('far eastern')).toHaveLength(36);
+  });
 });

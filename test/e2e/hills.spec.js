@@ -129,3 +129,18 @@ test('the browser’s files driver meets the files contract', async ({ page }) =
     );
   }
 });
+
+test('hills found by two searches of the TuMPs are logged together', async ({ page }) => {
+  await openApp(page, { path: '/lists/tumps' });
+  await pressButton(page, 'Tick many');
+  await pressButton(page, 'Search this list');
+  for (const name of ['Ditchling Beacon', 'Mam Tor']) {
+    await page.getByLabel('Name or area').fill(name);
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await expectAccessible(page);
+  await pressButton(page, 'Log 2 hills');
+  await pressButton(page, 'Save 2 summits');
+  await pressButton(page, 'Close');
+  await expect(getVisibleText(page, '2 of 17,043')).toBeVisible();
+});
