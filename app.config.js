@@ -3,6 +3,8 @@ const { version } = require('./package.json');
 const { env } = process;
 const APPLICATION_ID = env.FELLMARK_APPLICATION_ID || 'app.fellmark';
 const BACKGROUND_COLOR = '#101014';
+// Android draws only the alpha channel, so the opaque app icon would appear as a square.
+const STATUS_BAR_ICON = './assets/statusBarIcon.png';
 
 // Unset values stay undefined, because Expo serialises a null in `extra` as an empty object.
 function getFirebaseSettings() {
@@ -48,11 +50,21 @@ module.exports = {
       // expo-task-manager schedules persisted jobs, and its own manifest does not declare this.
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
+    // WRITE_EXTERNAL_STORAGE stays, because the camera needs it up to Android 9.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    // The app's files hold the session token, and its maps exceed Android's backup quota of 25 MB.
+    allowBackup: false,
   },
   plugins: [
+    // Listed first, because the mods of an earlier plugin run after those of a later one.
+    './plugins/withoutUnusedCapabilities',
+    './plugins/withBackupExclusions',
     '@maplibre/maplibre-react-native',
     './plugins/withWatchLink',
-    'expo-notifications',
+    ['expo-notifications', { icon: STATUS_BAR_ICON }],
     'expo-web-browser',
     [
       'expo-splash-screen',
@@ -66,8 +78,11 @@ module.exports = {
         locationAlwaysAndWhenInUsePermission:
           'Fellmark keeps recording your walk while the screen is locked.',
         locationAlwaysPermission: false,
+        // The module links Core Motion, and the App Store rejects such a binary without this text.
+        motionUsagePermission: 'Fellmark does not use your motion and fitness data.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: STATUS_BAR_ICON,
       },
     ],
     [
