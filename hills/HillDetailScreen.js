@@ -1,20 +1,21 @@
 import { useMemo } from 'react';
+import ActionTileRow from '../common/components/ActionTileRow';
 import AppText from '../common/components/AppText';
 import Button from '../common/components/Button';
 import Card from '../common/components/Card';
 import Column from '../common/components/Column';
-import ListRow from '../common/components/ListRow';
 import NotFoundScreen from '../common/components/NotFoundScreen';
 import Row from '../common/components/Row';
 import Screen from '../common/components/Screen';
+import ScreenHeader from '../common/components/ScreenHeader';
 import Section from '../common/components/Section';
 import Slot from '../common/components/Slot';
 import StatRow from '../common/components/StatRow';
-import { formatPartialDate } from '../common/format/dates';
 import { joinNames } from '../common/format/text';
 import { formatCompassPoint } from '../common/format/units';
 import { getBearingDeg, getDistanceM } from '../common/geo/distance';
 import useFormatters from '../common/hooks/useFormatters';
+import HillAscentsSection from './components/HillAscentsSection';
 import HillFactsSection from './components/HillFactsSection';
 import HillListsSection from './components/HillListsSection';
 import HillRow from './components/HillRow';
@@ -22,34 +23,6 @@ import SummitMark from './components/SummitMark';
 import useProgress from './hooks/useProgress';
 import { getHill } from './services/hillTable';
 import { findNeighbouringHills } from './services/neighbours';
-
-const SOURCE_LABELS = {
-  gps: 'Recorded',
-  manual: 'Logged by hand',
-  import: 'Imported',
-  watch: 'Recorded on your watch',
-};
-
-function AscentsSection({ ascents, navigation }) {
-  const openAscent = ({ id, walkId }) =>
-    walkId
-      ? navigation.push('WalkDetail', { walkId })
-      : navigation.push('EditAscent', { ascentId: id });
-  return (
-    <Section title="Your ascents">
-      <Card isList>
-        {[...ascents].reverse().map((ascent) => (
-          <ListRow
-            key={ascent.id}
-            title={formatPartialDate(ascent.date)}
-            subtitle={ascent.notes || SOURCE_LABELS[ascent.source]}
-            onPress={() => openAscent(ascent)}
-          />
-        ))}
-      </Card>
-    </Section>
-  );
-}
 
 function NeighboursSection({ hill, navigation }) {
   const { formatDistance } = useFormatters();
@@ -84,6 +57,7 @@ export default function HillDetailScreen({ route, navigation }) {
 
   return (
     <Screen>
+      <ScreenHeader title={hill.name} />
       <Card>
         <Row gap={12}>
           <Column fill gap={2}>
@@ -108,10 +82,10 @@ export default function HillDetailScreen({ route, navigation }) {
         label="Log summit"
         onPress={() => navigation.push('ManualLog', { hillId: hill.id })}
       />
-      <Row wrap>
+      <ActionTileRow>
         <Slot name="hillDetail.actions" hill={hill} />
-      </Row>
-      {ascents.length > 0 && <AscentsSection ascents={ascents} navigation={navigation} />}
+      </ActionTileRow>
+      {ascents.length > 0 && <HillAscentsSection ascents={ascents} navigation={navigation} />}
       <Slot name="hillDetail.sections" hill={hill} />
       <HillListsSection hill={hill} navigation={navigation} />
       <NeighboursSection hill={hill} navigation={navigation} />

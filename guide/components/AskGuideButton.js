@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../common/components/Button';
+import ActionTile from '../../common/components/ActionTile';
 
 export default function AskGuideButton({ hill }) {
   const navigation = useNavigation();
   return (
-    <Button
-      grow
-      variant="secondary"
+    <ActionTile
       icon="chatbubbles-outline"
       label="Ask the guide"
       onPress={() => navigation.push('Guide', { hillId: hill.id })}

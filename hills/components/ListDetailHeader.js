@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import ActionTile from '../../common/components/ActionTile';
+import ActionTileRow from '../../common/components/ActionTileRow';
 import AppText from '../../common/components/AppText';
 import Button from '../../common/components/Button';
 import Card from '../../common/components/Card';
@@ -60,16 +62,10 @@ export default function ListDetailHeader({
             <ListProgressSummary list={list} />
             <MilestoneRow listId={list.id} />
           </Card>
-          <Row wrap>
-            <Button
-              grow
-              variant="secondary"
-              icon="checkmark-done"
-              label="Tick many"
-              onPress={onStartTicking}
-            />
+          <ActionTileRow>
+            <ActionTile icon="checkmark-done" label="Tick many" onPress={onStartTicking} />
             <Slot name="listDetail.actions" list={list} />
-          </Row>
+          </ActionTileRow>
         </>
       )}
       <Column gap={spacing.xs}>

@@ -1,8 +1,10 @@
+import Chip from '../../common/components/Chip';
 import useParty from '../hooks/useParty';
-import PartyChip from './PartyChip';
+import usePartyLinkProps from '../hooks/usePartyLinkProps';
 
 /** Shown only in a party, as a reminder that the walker's position is being shared. */
 export default function PartyMapChip() {
   const { party } = useParty();
-  return party ? <PartyChip isOverMap /> : null;
+  const linkProps = usePartyLinkProps();
+  return party ? <Chip isOverMap {...linkProps} /> : null;
 }

@@ -1,7 +1,7 @@
-// The buttons and chips that other features' screens show through their slots.
+// The tiles, buttons and chips that other features' screens show through their slots.
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../common/components/Button';
+import ActionTile from '../../common/components/ActionTile';
 import Chip from '../../common/components/Chip';
 import useProgress from '../../hills/hooks/useProgress';
 import MapButton from '../../map/components/MapButton';
@@ -10,23 +10,21 @@ import { groundToggled } from '../routesSlice';
 // Further out, the centre of the map says nothing about where the walker wants to go.
 const MIN_LOCAL_ZOOM = 8;
 
-function ScreenLink({ Component = Button, screenName, params, ...buttonProps }) {
+function ScreenLink({ Component = ActionTile, screenName, params, ...buttonProps }) {
   const navigation = useNavigation();
   return <Component {...buttonProps} onPress={() => navigation.push(screenName, params)} />;
 }
 
-const ActionLink = (props) => <ScreenLink grow variant="secondary" {...props} />;
-
 function PlanningLinks({ plannerLabel, params }) {
   return (
     <>
-      <ActionLink
+      <ScreenLink
         icon="trail-sign-outline"
         label={plannerLabel}
         screenName="Planner"
         params={params}
       />
-      <ActionLink
+      <ScreenLink
         icon="analytics-outline"
         label="Find walks"
         screenName="WalkFinder"
@@ -48,7 +46,7 @@ export function PlanRestLink({ list }) {
   const { percentage } = useProgress().getListProgress(list.id);
   return (
     percentage < 100 && (
-      <ActionLink
+      <ScreenLink
         icon="calendar-outline"
         label="Plan the rest"
         screenName="RoundPlanner"
@@ -71,16 +69,8 @@ export function PlanRouteControl({ center, camera }) {
   );
 }
 
-export function SavedRoutesChip({ isOverMap }) {
-  return (
-    <ScreenLink
-      Component={Chip}
-      isOverMap={isOverMap}
-      icon="trail-sign-outline"
-      label="Routes"
-      screenName="Routes"
-    />
-  );
+export function SavedRoutesLink(linkProps) {
+  return <ScreenLink icon="trail-sign-outline" label="Routes" screenName="Routes" {...linkProps} />;
 }
 
 export function RouteMapChips({ camera }) {
@@ -88,7 +78,7 @@ export function RouteMapChips({ camera }) {
   const isGroundShown = useSelector((state) => state.routes.isGroundShown);
   return (
     <>
-      <SavedRoutesChip isOverMap />
+      <SavedRoutesLink Component={Chip} isOverMap />
       <Chip
         isOverMap
         icon="layers-outline"

@@ -2,7 +2,7 @@ import EmergencyControl from '../../walks/emergency/components/EmergencyControl'
 import EmergencyScreen from '../../walks/emergency/EmergencyScreen';
 import LiveShareBar from '../../walks/liveShare/components/LiveShareBar';
 import LiveShareCaption from '../../walks/liveShare/components/LiveShareCaption';
-import LiveShareChip from '../../walks/liveShare/components/LiveShareChip';
+import LiveShareTile from '../../walks/liveShare/components/LiveShareTile';
 import LiveShareOptionRow from '../../walks/liveShare/components/LiveShareOptionRow';
 import LiveShareScreen from '../../walks/liveShare/LiveShareScreen';
 import { liveShares } from '../../walks/liveShare/services/collections';
@@ -41,7 +41,7 @@ export default {
     { name: 'record.controls', order: 0, component: EmergencyControl },
     { name: 'record.options', order: 30, component: LiveShareOptionRow },
     { name: 'record.stats', order: 90, component: LiveShareCaption },
-    { name: 'logbook.actions', order: 30, component: LiveShareChip },
+    { name: 'logbook.actions', order: 30, component: LiveShareTile },
     { name: 'app.aboveTabs', order: 90, component: LiveShareBar },
   ],
 };

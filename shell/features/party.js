@@ -1,4 +1,4 @@
-import PartyChip from '../../party/components/PartyChip';
+import PartyTile from '../../party/components/PartyTile';
 import PartyLayer from '../../party/components/PartyLayer';
 import PartyMapChip from '../../party/components/PartyMapChip';
 import PartyOptionRow from '../../party/components/PartyOptionRow';
@@ -29,7 +29,7 @@ export default {
   ],
 
   slots: [
-    { name: 'logbook.actions', order: 40, component: PartyChip },
+    { name: 'logbook.actions', order: 40, component: PartyTile },
     { name: 'record.options', order: 40, component: PartyOptionRow },
     { name: 'map.chips', order: 0, component: PartyMapChip },
     { name: 'map.layers', order: 60, component: PartyLayer },

@@ -5,7 +5,7 @@ import {
   PlanRouteControl,
   PointRouteLinks,
   RouteMapChips,
-  SavedRoutesChip,
+  SavedRoutesLink,
 } from '../../routes/components/RouteLinks';
 import GroundLayer from '../../routes/layers/GroundLayer';
 import SavedRoutesLayer from '../../routes/layers/SavedRoutesLayer';
@@ -55,7 +55,7 @@ export default {
   slots: [
     { name: 'hillDetail.actions', order: 20, component: HillRouteLinks },
     { name: 'listDetail.actions', order: 20, component: PlanRestLink },
-    { name: 'logbook.actions', order: 10, component: SavedRoutesChip },
+    { name: 'logbook.actions', order: 10, component: SavedRoutesLink },
     { name: 'map.layers', order: 10, component: GroundLayer },
     { name: 'map.layers', order: 11, component: SavedRoutesLayer },
     { name: 'map.chips', order: 10, component: RouteMapChips },

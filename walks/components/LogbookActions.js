@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import ActionTile from '../../common/components/ActionTile';
+import ActionTileRow from '../../common/components/ActionTileRow';
 import Button from '../../common/components/Button';
-import Chip from '../../common/components/Chip';
 import Row from '../../common/components/Row';
 import Slot from '../../common/components/Slot';
 import useRecording from '../recording/hooks/useRecording';
@@ -32,19 +32,15 @@ export default function LogbookActions() {
           onPress={() => navigation.navigate('ManualLog')}
         />
       </Row>
-      <Row wrap style={styles.chips}>
+      <ActionTileRow>
         <Slot name="logbook.actions" />
-        <Chip
+        <ActionTile
           icon="download-outline"
           label="Import"
           aria-label="Import tracks"
           onPress={() => navigation.navigate('TrackImport')}
         />
-      </Row>
+      </ActionTileRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../../common/components/Button';
+import ActionTile from '../../../common/components/ActionTile';
 import Chip from '../../../common/components/Chip';
 import ListRow from '../../../common/components/ListRow';
 import usePreference from '../../../common/hooks/usePreference';
@@ -34,9 +34,7 @@ export function NewReportMapButton() {
 export function NewReportAtPointButton({ point }) {
   const navigation = useNavigation();
   return (
-    <Button
-      grow
-      variant="secondary"
+    <ActionTile
       icon="camera-outline"
       label="Report conditions here"
       onPress={() => navigation.push('NewReport', { point })}

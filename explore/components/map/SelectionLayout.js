@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import ActionTileRow from '../../../common/components/ActionTileRow';
 import AppText from '../../../common/components/AppText';
 import Column from '../../../common/components/Column';
 import IconButton from '../../../common/components/IconButton';
 import Row from '../../../common/components/Row';
 import { spacing } from '../../../common/theme';
 
-/** A heading, the main buttons (`children`), then `otherActions` in one row that scrolls. */
+/** A heading, the main buttons (`children`), then the tiles in `otherActions`. */
 export default function SelectionLayout({
   leading,
   title,
@@ -37,14 +37,7 @@ export default function SelectionLayout({
       </Row>
       <Column gap={spacing.sm}>
         <Row>{children}</Row>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroller}
-          contentContainerStyle={styles.actions}
-        >
-          {otherActions}
-        </ScrollView>
+        <ActionTileRow>{otherActions}</ActionTileRow>
       </Column>
     </>
   );
@@ -53,6 +46,4 @@ export default function SelectionLayout({
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-start' },
   close: { marginTop: -spacing.gap, marginRight: -spacing.gap },
-  scroller: { marginHorizontal: -spacing.page },
-  actions: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.page },
 });

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../../common/components/Button';
+import ActionTile from '../../../common/components/ActionTile';
 
 export default function ShowOnMapButton({ hill, list }) {
   const navigation = useNavigation();
   const params = hill ? { hillId: hill.id } : { listId: list.id };
   return (
-    <Button
-      grow
-      variant="secondary"
-      icon="map"
+    <ActionTile
+      icon="map-outline"
       label="Show on map"
       onPress={() => navigation.push('Map', params)}
     />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../../common/components/Button';
+import ActionTile from '../../../common/components/ActionTile';
 import { useDatabaseValue } from '../../../common/hooks/useRecords';
 import { COMPLETION_THRESHOLD, getMilestoneBadge } from '../../../hills/services/milestones';
 
@@ -12,9 +12,7 @@ export default function CompletionCardButton({ list }) {
     return null;
   }
   return (
-    <Button
-      grow
-      variant="secondary"
+    <ActionTile
       icon="trophy-outline"
       label="Completion card"
       onPress={() => navigation.navigate('CompletionCard', { listId: list.id })}
