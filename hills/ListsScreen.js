@@ -11,25 +11,26 @@ import StorageNotice from '../common/components/StorageNotice';
 import ListProgressRow from './components/ListProgressRow';
 import ListProgressSummary from './components/ListProgressSummary';
 import NextHillSection from './components/NextHillSection';
-import useActiveListIds from './hooks/useActiveListIds';
+import useFollowedLists from './hooks/useFollowedLists';
 import useProgress from './hooks/useProgress';
 import { getHillList, HILL_LISTS } from './services/hillTable';
-import { POPULAR_LIST_IDS } from './services/nextHill';
+import { POPULAR_LIST_IDS, selectMainListIds } from './services/nextHill';
 
 const MAX_OTHER_LIST_COUNT = 6;
 
-function listOtherStartedLists(progress, activeListIds) {
+function listOtherStartedLists(progress, mainListIds) {
   const getFraction = (list) => progress.getListProgress(list.id).baggedCount / list.hillCount;
   const isPopular = (list) => POPULAR_LIST_IDS.includes(list.id);
-  return HILL_LISTS.filter((list) => !activeListIds.includes(list.id) && getFraction(list) > 0)
+  return HILL_LISTS.filter((list) => !mainListIds.includes(list.id) && getFraction(list) > 0)
     .sort((a, b) => isPopular(b) - isPopular(a) || getFraction(b) - getFraction(a))
     .slice(0, MAX_OTHER_LIST_COUNT);
 }
 
 export default function ListsScreen({ navigation }) {
   const progress = useProgress();
-  const activeListIds = useActiveListIds();
-  const otherLists = listOtherStartedLists(progress, activeListIds);
+  const { followedIds } = useFollowedLists();
+  const mainListIds = selectMainListIds(followedIds, progress);
+  const otherLists = listOtherStartedLists(progress, mainListIds);
 
   return (
     <Screen>
@@ -61,7 +62,7 @@ export default function ListsScreen({ navigation }) {
           </Row>
         </Card>
       )}
-      {activeListIds.map((listId) => (
+      {mainListIds.map((listId) => (
         <Card key={listId} onPress={() => navigation.navigate('ListDetail', { listId })}>
           <ListProgressSummary showsName list={getHillList(listId)} />
         </Card>

@@ -9,9 +9,9 @@ import SegmentedControl from '../../common/components/SegmentedControl';
 import useCurrentPosition from '../../common/hooks/useCurrentPosition';
 import useFormatters from '../../common/hooks/useFormatters';
 import useRuntime from '../../common/hooks/useRuntime';
-import useActiveListIds from '../hooks/useActiveListIds';
+import useFollowedLists from '../hooks/useFollowedLists';
 import useProgress from '../hooks/useProgress';
-import { suggestNextHills } from '../services/nextHill';
+import { selectMainListIds, suggestNextHills } from '../services/nextHill';
 import HillRow from './HillRow';
 
 const MODES = [
@@ -29,7 +29,8 @@ function Suggestions({ origin }) {
   const { database } = useRuntime();
   const { formatDistance } = useFormatters();
   const progress = useProgress();
-  const listIds = useActiveListIds();
+  const { followedIds } = useFollowedLists();
+  const listIds = useMemo(() => selectMainListIds(followedIds, progress), [followedIds, progress]);
   const { basis, suggestions } = useMemo(
     () => suggestNextHills({ database, progress, origin, listIds }),
     [database, progress, origin, listIds],

@@ -1,10 +1,13 @@
+import { groupBy } from '../../common/arrays';
 import { getCentroid, getDistanceM } from '../../common/geo/distance';
 import { getPreference } from '../../common/storage/preferences';
 import { ascents, followedListsPreference } from './collections';
-import { findNearestHills, getHill, getHillList, getListHills } from './hillTable';
+import { findNearestHills, getHill, getHillList, getHillListIds, getListHills } from './hillTable';
 import { compareAscents } from './progress';
 
 const RECENT_ASCENT_COUNT = 10;
+const MIN_HILL_COUNT_FOR_MAIN_LISTS = 10;
+const MIN_MAIN_LIST_SHARE = 0.15;
 export const POPULAR_LIST_IDS = [
   'munros',
   'wainwrights',
@@ -41,6 +44,17 @@ const STARTER_HILL_IDS = [
   '2854',
 ];
 
+/** Each hill counts toward its best-known list only, so a log of Munros is not one of Marilyns. */
+function findMainListIds(hillIds) {
+  const hillIdsByListId = groupBy(hillIds, (hillId) => {
+    const listIds = getHillListIds(hillId);
+    return POPULAR_LIST_IDS.find((listId) => listIds.includes(listId));
+  });
+  return POPULAR_LIST_IDS.filter(
+    (listId) => hillIdsByListId.get(listId)?.length >= hillIds.length * MIN_MAIN_LIST_SHARE,
+  );
+}
+
 /** The lists that the walker follows; failing that, the popular lists that they have started. */
 export function selectActiveListIds(followedIds, progress) {
   if (followedIds.some(getHillList)) {
@@ -54,6 +68,15 @@ export function selectActiveListIds(followedIds, progress) {
 
 export function getActiveListIds({ database, progress }) {
   return selectActiveListIds(getPreference(database, followedListsPreference), progress);
+}
+
+/** The active lists, narrowed to those that make up most of the log when none is followed. */
+export function selectMainListIds(followedIds, progress) {
+  const canInferLists =
+    !followedIds.some(getHillList) &&
+    progress.getBaggedHillCount() >= MIN_HILL_COUNT_FOR_MAIN_LISTS;
+  const mainIds = canInferLists ? findMainListIds(progress.getBaggedHillIds()) : [];
+  return mainIds.length > 0 ? mainIds : selectActiveListIds(followedIds, progress);
 }
 
 function getRecentHills(database) {
@@ -85,7 +108,7 @@ export function suggestNextHills({
   database,
   progress,
   origin,
-  listIds = getActiveListIds({ database, progress }),
+  listIds = selectMainListIds(getPreference(database, followedListsPreference), progress),
   maxCount = 3,
 }) {
   const recentHills = origin ? [] : getRecentHills(database);

@@ -1,8 +1,8 @@
 import { setPreference } from '../../common/storage/preferences';
 import { openHillLog } from '../../test/support/hillLog';
 import { followedListsPreference } from './collections';
-import { getHill } from './hillTable';
-import { suggestNextHills } from './nextHill';
+import { getHill, getListHillIds } from './hillTable';
+import { selectMainListIds, suggestNextHills } from './nextHill';
 
 const BEN_NEVIS_ID = '278';
 const BEN_LOMOND_ID = '32';
@@ -30,4 +30,13 @@ test('an origin replaces the centroid', async () => {
   const log = await openLogFollowing('munros');
   await log.logAscents([{ hillId: BEN_NEVIS_ID }]);
   expect(getFirstName({ ...log, origin: getHill(BEN_LOMOND_ID) })).toBe('Ben Lomond');
+});
+
+test('with no followed lists, a log of Munros and Wainwrights has only those main lists', async () => {
+  const log = await openHillLog();
+  const hillIds = ['munros', 'wainwrights'].flatMap((listId) =>
+    getListHillIds(listId).slice(0, 30),
+  );
+  await log.logAscents(hillIds.map((hillId) => ({ hillId })));
+  expect(selectMainListIds([], log.progress)).toEqual(['munros', 'wainwrights']);
 });
