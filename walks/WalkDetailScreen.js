@@ -30,9 +30,10 @@ const SOURCE_LABELS = {
   watch: 'From your watch',
 };
 
-function describeOccasion({ date, startedAt, endedAt, source }) {
+function describeOccasion({ date, startedAt, endedAt, source, externalActivityId }) {
   const times = startedAt && endedAt && `${formatClockTime(startedAt)}–${formatClockTime(endedAt)}`;
-  return joinDetails(formatPartialDate(date), times, SOURCE_LABELS[source]);
+  const sourceLabel = externalActivityId ? 'From Strava' : SOURCE_LABELS[source];
+  return joinDetails(formatPartialDate(date), times, sourceLabel);
 }
 
 export default function WalkDetailScreen({ route, navigation }) {

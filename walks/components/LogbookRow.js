@@ -35,7 +35,10 @@ function WalkRow({ item: { record: walk, summits } }) {
   return (
     <ListRow
       title={getWalkTitle(walk, summits)}
-      subtitle={describeWalk(walk, walk.name ? summits.length : 0, formatters)}
+      subtitle={joinDetails(
+        describeWalk(walk, walk.name ? summits.length : 0, formatters),
+        walk.externalActivityId && 'Strava',
+      )}
       leading={<WalkThumbnail outline={walk.outline} />}
       onPress={() => navigation.navigate('WalkDetail', { walkId: walk.id })}
     />
