@@ -37,7 +37,9 @@ async function routeThroughPoints(regionId, pointTexts) {
   const initialRoute = { type: 'oneWay', waypoints };
   const route = await createDraftRouter({ routing, initialRoute })(createDraft(initialRoute));
   if (getRoutePoints(route).some(({ flags }) => flags & STEP_FLAGS.unrouted)) {
-    throw new UserFacingError('No safe way joins these points.');
+    throw new UserFacingError(
+      'No safe way joins these points. One may be in water, on a crag or beyond a scramble.',
+    );
   }
   return route;
 }
@@ -52,6 +54,9 @@ export default {
   },
 
   async round([regionId, listId, hoursText]) {
+    if (hoursText === undefined) {
+      throw new UserFacingError('Usage: round REGION LIST HOURS');
+    }
     const hours = Number(hoursText);
     if (!getHillList(listId)) {
       throw new UserFacingError(`Unknown list "${listId}". Run "inspect lists" for the ids.`);

@@ -8,6 +8,7 @@ import { getHill } from '../../hills/services/hillTable';
 const REASON_TITLES = {
   tooFar: 'Too far from a car park for one day',
   noSafeWay: 'No walkers’ way found from a car park',
+  scramble: 'Every way up is a scramble',
   rockClimb: 'The top is a rock climb',
 };
 

@@ -9,7 +9,8 @@ import { MIN_NEW_SUMMIT_COUNT } from '../services/loops/generateLoops';
 import useLoadedValue from './useLoadedValue';
 
 export const ACTIVE_LISTS = 'active';
-const DEFAULT_HOURS = 6;
+// Until the walker chooses a time, the first of these that fits a walk is used.
+const DEFAULT_HOUR_LIMITS = [6, 7, 8, 10];
 const NEARBY_DISTANCE_M = 10_000;
 const CATCH_ALL_LIST_ID = 'tumps';
 
@@ -26,6 +27,14 @@ function selectListChoices(centre, activeListIds) {
   ];
 }
 
+/** The finder's result, with its `hours`, for the first of `hourLimits` that fits a walk. */
+async function findWalksWithinLimits(routing, query, [hours, ...longerLimits]) {
+  const result = await routing.findWalks({ ...query, maxMinutes: hours * 60 });
+  return result.isCovered && result.walks.length === 0 && longerLimits.length > 0
+    ? findWalksWithinLimits(routing, query, longerLimits)
+    : { ...result, hours };
+}
+
 /** Searches again whenever the origin (`{ hillId }` or `{ point }`), the hours or the list changes. */
 export default function useWalkFinder({ hillId, point, hours: initialHours }) {
   const { routing } = useRuntime().services;
@@ -34,7 +43,7 @@ export default function useWalkFinder({ hillId, point, hours: initialHours }) {
     hillId: getHill(hillId)?.id,
     point: point?.lat ? point : null,
   });
-  const [hours, setHours] = useState(Number(initialHours) || DEFAULT_HOURS);
+  const [chosenHours, setHours] = useState(Number(initialHours) || null);
   const [preferredChoice, setListChoice] = useState(ACTIVE_LISTS);
 
   const hill = getHill(origin.hillId);
@@ -51,9 +60,11 @@ export default function useWalkFinder({ hillId, point, hours: initialHours }) {
 
   const search = useLoadedValue({
     load: useCallback(
-      async (signal) =>
-        centre && routing.findWalks({ ...origin, listIds, maxMinutes: hours * 60, signal }),
-      [routing, centre, origin, listIds, hours],
+      async (signal) => {
+        const hourLimits = chosenHours ? [chosenHours] : DEFAULT_HOUR_LIMITS;
+        return centre && findWalksWithinLimits(routing, { ...origin, listIds, signal }, hourLimits);
+      },
+      [routing, centre, origin, listIds, chosenHours],
     ),
     reloadKey: useInstalledPacks(),
   });
@@ -62,7 +73,7 @@ export default function useWalkFinder({ hillId, point, hours: initialHours }) {
     hill,
     centre,
     setOrigin,
-    hours,
+    hours: chosenHours ?? search.value?.hours ?? DEFAULT_HOUR_LIMITS[0],
     setHours,
     listIds,
     listChoices,

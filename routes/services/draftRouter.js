@@ -2,6 +2,7 @@ import { createTimeSlicer } from '../../common/async';
 import { assembleRoute } from './assembleRoute';
 import { createDraft } from './draft';
 import { getRoutePoints, reversePoints, STEP_FLAGS } from './routeLine';
+import { yieldIfDue } from './timeSlicing';
 
 function listLegs({ type, waypoints, allowsScrambles }) {
   const stops = type === 'loop' ? [...waypoints, waypoints[0]] : waypoints;
@@ -43,8 +44,8 @@ function readStoredLegs(route) {
 export function createDraftRouter({ routing, initialRoute }) {
   const linesByLegKey = new Map(initialRoute.line ? readStoredLegs(initialRoute) : []);
 
-  async function getLine(leg) {
-    const line = linesByLegKey.get(getLegKey(leg)) ?? (await routing.routeLeg(leg));
+  async function getLine(leg, timeSlicer) {
+    const line = linesByLegKey.get(getLegKey(leg)) ?? (await routing.routeLeg(leg, timeSlicer));
     if (isStraightLeg(line)) {
       return line;
     }
@@ -60,10 +61,8 @@ export function createDraftRouter({ routing, initialRoute }) {
     const timeSlicer = createTimeSlicer({ signal });
     const legs = [];
     for (const leg of listLegs(draft)) {
-      legs.push(await getLine(leg));
-      if (timeSlicer.isYieldDue()) {
-        await timeSlicer.yieldToEventLoop();
-      }
+      legs.push(await getLine(leg, timeSlicer));
+      await yieldIfDue(timeSlicer);
     }
     return assembleRoute({ ...draft, legs });
   };

@@ -9,7 +9,7 @@ const MIN_WALK_MINUTES = 20;
 const MIN_PACE_FACTOR = 0.3;
 const MAX_PACE_FACTOR = 3;
 
-/** A recorded walk's time, stops included, over the standard time for it; null if it is no guide. */
+/** A recorded walk's time, stops included, over the standard time for it; null if implausible. */
 function measurePaceFactor(walk, segments) {
   const points = segments.flat();
   if (points.length < 2) {

@@ -3,6 +3,7 @@ import { needsRockClimb } from '../../hills/services/climbingTops';
 import { getHill } from '../../hills/services/hillTable';
 import { routes } from './collections';
 import { getRoutePoints } from './routeLine';
+import { needsScramble } from './scramblingTops';
 
 const PLANNING_ZOOM = 12;
 
@@ -19,6 +20,9 @@ const startAtPoint = (center, waypoints) => ({
 function explainMissingApproach(routing, hill) {
   if (needsRockClimb(hill.id)) {
     return `${hill.name} is a rock climb, so Fellmark does not plan a way up it.`;
+  }
+  if (needsScramble(hill.id)) {
+    return `Every way up ${hill.name} is a scramble, so Fellmark does not choose one. To plan your own, turn on Allow scrambles.`;
   }
   return routing.isCovered(hill)
     ? `Fellmark found no walkers’ way up ${hill.name} from a car park. It may need a scramble or a boat, so check a guidebook.`

@@ -22,29 +22,41 @@ function describeWithPack(regionId, defineTests) {
 const routeSnapped = async (routing, from, to) =>
   routing.routeLeg({ from: await routing.snapWaypoint(from), to: await routing.snapWaypoint(to) });
 
+const getClosestApproachM = (points, target) =>
+  Math.min(...points.map((point) => getDistanceM(point, target)));
+
+const findWainwright = (name) => getListHills('wainwrights').find((hill) => hill.name === name);
+
 describeWithPack('lake-district', (routing) => {
-  test('Wasdale Head to Scafell Pike is 4.2 to 4.8 km with 900 m of ascent', async () => {
+  test('the route proposed for Scafell Pike goes by Lingmell Col', async () => {
+    const lingmellCol = { lat: 54.4587, lon: -3.2196 };
+    const points = getRoutePoints(await routing.proposeRoute(SCAFELL_PIKE));
+    expect(getClosestApproachM(points, lingmellCol)).toBeLessThan(50);
+  });
+
+  test('the route proposed for Troutbeck Tongue keeps to paths through the fields', async () => {
+    const route = await routing.proposeRoute(findWainwright('Troutbeck Tongue'));
+    expect(hasFlag(getRoutePoints(route), STEP_FLAGS.offPath)).toBe(false);
+  });
+
+  test('Wasdale Head to Scafell Pike is 4.4 km with 900 m of ascent', async () => {
     const figures = measureLine(
       await routeSnapped(routing, { lat: 54.4655, lon: -3.256 }, SCAFELL_PIKE),
     );
-    expect(Math.abs(figures.distanceM - 4500)).toBeLessThan(300);
+    expect(Math.abs(figures.distanceM - 4400)).toBeLessThan(100);
     expect(Math.abs(figures.ascentM - 900)).toBeLessThan(30);
   });
 
   test('Scafell Pike to Scafell keeps off Broad Stand', async () => {
     const aboveBroadStand = { lat: 54.4499, lon: -3.2207 };
     const points = await routeSnapped(routing, SCAFELL_PIKE, getHill('2360'));
-    expect(
-      Math.min(...points.map((point) => getDistanceM(point, aboveBroadStand))),
-    ).toBeGreaterThan(50);
+    expect(getClosestApproachM(points, aboveBroadStand)).toBeGreaterThan(50);
     expect(hasFlag(points, UNSAFE_FLAGS)).toBe(false);
   });
 
   test('Catstye Cam to Helvellyn takes Swirral Edge only when scrambles are allowed', async () => {
     const [from, to] = await Promise.all(
-      ['Catstye Cam', 'Helvellyn'].map((name) =>
-        routing.snapWaypoint(getListHills('wainwrights').find((hill) => hill.name === name)),
-      ),
+      ['Catstye Cam', 'Helvellyn'].map((name) => routing.snapWaypoint(findWainwright(name))),
     );
     const getLegM = async (allowsScrambles) =>
       measureLine(await routing.routeLeg({ from, to, allowsScrambles })).distanceM;
@@ -83,7 +95,37 @@ describeWithPack('lake-district', (routing) => {
   });
 });
 
+describeWithPack('snowdonia', (routing) => {
+  test('Pen-y-Pass to Snowdon keeps off Crib Goch', async () => {
+    const points = await routeSnapped(routing, { lat: 53.0806, lon: -4.0208 }, getHill('1963'));
+    expect(getClosestApproachM(points, getHill('1976'))).toBeGreaterThan(200);
+  });
+
+  test('the only Hewitts left out of a plan are the scrambles, Tryfan and Crib Goch', async () => {
+    const hills = getListHills('hewitts').filter(routing.isCovered);
+    expect((await routing.planRound({ hills, maxMinutes: 480 })).unreached).toEqual([
+      { hillId: '1977', reason: 'scramble' },
+      { hillId: '1976', reason: 'scramble' },
+    ]);
+  });
+});
+
+describeWithPack('kerry', (routing) => {
+  test('Carrauntoohil to Beenkeragh does not cross the pinnacles of Na Cnamha', async () => {
+    const points = await routeSnapped(routing, getHill('20001'), getHill('20002'));
+    expect(getClosestApproachM(points, getHill('20007'))).toBeGreaterThan(50);
+  });
+});
+
 describeWithPack('glen-coe', (routing) => {
+  test('Sgurr Choinnich Mor has a proposed route', async () => {
+    expect((await routing.proposeRoute(getHill('296'))).hillIds).toContain('296');
+  });
+
+  test('the route proposed for Sgorr nam Fiannaidh avoids its south face', async () => {
+    expect((await routing.proposeRoute(getHill('178'))).waypoints[0].name).toMatch('Glencoe');
+  });
+
   test('Glen Nevis to Ben Nevis is about 8 km', async () => {
     const points = await routeSnapped(routing, { lat: 56.8107, lon: -5.0767 }, getHill('278'));
     expect(Math.abs(measureLine(points).distanceM - 8000)).toBeLessThan(300);

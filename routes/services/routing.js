@@ -29,7 +29,7 @@ export function createRouting({ regions, listSavedRoutes, isBagged }) {
       return snapWaypoint(await loadNetworkAround([point], LEG_MARGIN_M), point, toleranceM);
     },
 
-    async routeLeg(leg) {
+    async routeLeg(leg, timeSlicer) {
       const distanceM = getDistanceM(leg.from, leg.to);
       if (distanceM > MAX_LEG_DISTANCE_M) {
         throw new UserFacingError(
@@ -37,7 +37,7 @@ export function createRouting({ regions, listSavedRoutes, isBagged }) {
         );
       }
       const marginM = Math.max(LEG_MARGIN_M, distanceM / 3);
-      return routeLeg(await loadNetworkAround([leg.from, leg.to], marginM), leg);
+      return routeLeg(await loadNetworkAround([leg.from, leg.to], marginM), leg, timeSlicer);
     },
 
     async describeTrack(points) {
@@ -47,7 +47,7 @@ export function createRouting({ regions, listSavedRoutes, isBagged }) {
     /** An unsaved out-and-back route from the best car park, or null if there is no safe one. */
     async proposeRoute(hill) {
       const network = await loadNetworkAround([hill], CAR_PARK_MARGIN_M);
-      const approach = network && findApproach(network.graph, hill);
+      const approach = network && findApproach(network, hill);
       return approach && assembleRoute({ type: 'outAndBack', ...approach });
     },
 

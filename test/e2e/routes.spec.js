@@ -10,7 +10,8 @@ import {
   test,
 } from './support/fixtures';
 
-const NAB_SCAR_ID = '2611';
+// No six-hour walk reaches it in the practice region, so the finder has to allow longer.
+const FAIRFIELD_ID = '2521';
 const CAR_PARK = { lat: 54.4355, lon: -2.9655 };
 const NAB_SCAR = { lat: 54.456414, lon: -2.995849 };
 const LOW_PIKE = { lat: 54.46206, lon: -2.967985 };
@@ -79,7 +80,7 @@ test('check 5: a level route over scree takes 1.5 times as long as the same on a
 test('check 6: a free walker’s fourth route gets the upgrade prompt and is not saved', async ({
   page,
 }) => {
-  await openWithPracticeRegion(page, `/hills/${NAB_SCAR_ID}`);
+  await openWithPracticeRegion(page, `/hills/${FAIRFIELD_ID}`);
   await callTestApi(page, 'saveLevelRoutes', ['path', 'bog', 'scree']);
   await pressButton(page, 'Find walks');
   await expect(getVisibleText(page, 'Practice car park').first()).toBeVisible();
@@ -92,6 +93,16 @@ test('check 6: a free walker’s fourth route gets the upgrade prompt and is not
   await pressButton(page, 'Not now');
   await expect(page.getByRole('img', { name: 'Waypoint 2' })).toBeVisible();
   expect(await listRoutes(page)).toHaveLength(3);
+});
+
+test('a route past the free limit is kept, but cannot be edited', async ({ page }) => {
+  await openApp(page, { path: '/routes' });
+  await callTestApi(page, 'saveLevelRoutes', ['path', 'bog', 'scree', 'heather']);
+  await page.getByRole('button', { name: /Level heather/ }).click();
+
+  await pressButton(page, 'Edit route');
+
+  await expect(page.getByRole('alertdialog', { name: 'Upgrade to Premium' })).toBeVisible();
 });
 
 test('a Premium walker exports a route as GPX and imports it again', async ({ page }) => {

@@ -7,7 +7,7 @@ const MAX_ITERATION_COUNT = 50_000;
 const REDUCTION_SHARE = 0.75;
 const REDUCTION_TEMPERATURE_MINUTES = 8;
 
-/** A fixed-seed Lehmer generator, so that the same question always gets the same plan. */
+/** A fixed-seed Lehmer generator, so that the same input always gives the same plan. */
 function createRandom() {
   const MODULUS = 2_147_483_647;
   let state = 1;

@@ -2,7 +2,9 @@ import { createTimeSlicer } from '../../../common/async';
 import { UserFacingError } from '../../../common/errors';
 import { formatNumber } from '../../../common/format/text';
 import { needsRockClimb } from '../../../hills/services/climbingTops';
-import { findApproach, getSummitStop } from '../search/approach';
+import { needsScramble } from '../scramblingTops';
+import { findAscent, getSummitStop } from '../search/approach';
+import { mapWithYields } from '../timeSlicing';
 import { coverStops } from './coverStops';
 import { describeWalk } from './foundWalk';
 import { buildLoopRoute } from './loopRoute';
@@ -25,25 +27,17 @@ function getUnreachedReason(graph, hill) {
   if (needsRockClimb(hill.id)) {
     return 'rockClimb';
   }
-  return findApproach(graph, hill) ? 'tooFar' : 'noSafeWay';
-}
-
-async function mapWithYields(items, timeSlicer, mapItem) {
-  const results = [];
-  for (const item of items) {
-    results.push(mapItem(item));
-    if (timeSlicer.isYieldDue()) {
-      await timeSlicer.yieldToEventLoop();
-    }
+  if (needsScramble(hill.id)) {
+    return 'scramble';
   }
-  return results;
+  return findAscent(graph, hill) ? 'tooFar' : 'noSafeWay';
 }
 
 /**
  * Splits `hills` into as few loops of at most `maxMinutes` as it can find, from north to south.
  * @returns {Promise<{
  *   walks: import('./foundWalk').FoundWalk[],
- *   unreached: { hillId: string, reason: 'rockClimb'|'tooFar'|'noSafeWay' }[],
+ *   unreached: { hillId: string, reason: 'rockClimb'|'scramble'|'tooFar'|'noSafeWay' }[],
  * }>}
  */
 export async function planRound(graph, { hills, maxMinutes, signal, onProgress }) {

@@ -1,5 +1,6 @@
 import { groupBy } from '../../../common/arrays';
 import { visitNearestTargets } from '../search/graphSearch';
+import { yieldIfDue } from '../timeSlicing';
 
 /** Longer than any day, but finite, so that times can be subtracted. */
 const UNREACHABLE_MINUTES = 100_000;
@@ -14,15 +15,21 @@ const MIN_CAR_PARK_COUNT = 4;
  * @property {number} size
  * @property {Float32Array} hopMinutes
  * @property {Float32Array} closingMinutes down from one stop to a car park and up to another
+ * @property {Float32Array} closingCosts those minutes, weighted against hazards
  * @property {Uint16Array} closingCarParks the index of that car park
  */
 
-function addClosingTimes({ size, closingMinutes, closingCarParks }, carParkIndex, visits) {
-  for (const last of visits) {
-    for (const first of visits) {
+/** Compares car parks by weighted cost, so that one below a very steep face is not preferred. */
+function addClosingTimes(matrix, { carParkIndex, visits, maxMinutes }) {
+  const { size, closingCosts, closingMinutes, closingCarParks } = matrix;
+  for (const first of visits) {
+    const meanWeight = first.outwardMinutes > 0 ? first.outwardCost / first.outwardMinutes : 1;
+    for (const last of visits) {
       const cell = last.stopIndex * size + first.stopIndex;
+      const cost = last.outwardCost + first.returnMinutes * meanWeight;
       const minutes = last.outwardMinutes + first.returnMinutes;
-      if (minutes < closingMinutes[cell]) {
+      if (minutes <= maxMinutes && cost < closingCosts[cell]) {
+        closingCosts[cell] = cost;
         closingMinutes[cell] = minutes;
         closingCarParks[cell] = carParkIndex;
       }
@@ -37,6 +44,7 @@ export async function buildTimeMatrix(graph, { stops, maxMinutes, timeSlicer, on
     size,
     hopMinutes: new Float32Array(size * size).fill(UNREACHABLE_MINUTES),
     closingMinutes: new Float32Array(size * size).fill(UNREACHABLE_MINUTES),
+    closingCosts: new Float32Array(size * size).fill(Infinity),
     closingCarParks: new Uint16Array(size * size),
   };
   const stopsByNode = groupBy(stops.keys(), (index) => stops[index].node);
@@ -71,10 +79,8 @@ export async function buildTimeMatrix(graph, { stops, maxMinutes, timeSlicer, on
     }
   }
   for (const [carParkIndex, visits] of groupBy(carParkVisits, (visit) => visit.carParkIndex)) {
-    addClosingTimes(matrix, carParkIndex, visits);
-    if (timeSlicer.isYieldDue()) {
-      await timeSlicer.yieldToEventLoop();
-    }
+    addClosingTimes(matrix, { carParkIndex, visits, maxMinutes });
+    await yieldIfDue(timeSlicer);
   }
   return matrix;
 }

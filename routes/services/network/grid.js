@@ -34,6 +34,9 @@ export const encodeCell = (groundIndex, obstacle, slope) =>
 export const getCellGround = (cell) => GROUND_TYPES[cell & 7] ?? 'other';
 export const getCellObstacle = (cell) => (cell >> 3) & 7;
 export const getCellSlope = (cell) => cell >> 6;
+export const isFieldCell = (cell) => getCellObstacle(cell) === OBSTACLES.fields;
+export const isCragCell = (cell) =>
+  getCellObstacle(cell) === OBSTACLES.cliff && getCellSlope(cell) === SLOPES.unsafe;
 export const UNMAPPED_CELL = encodeCell(0, OBSTACLES.unmapped, SLOPES.gentle);
 
 /**

@@ -1,5 +1,6 @@
 import { groupBy, sumBy } from '../../../common/arrays';
 import { createTimeSlicer } from '../../../common/async';
+import { mapWithYields } from '../timeSlicing';
 import { NO_EDGE } from './graph';
 
 const COPIED_ARRAY_NAMES = [
@@ -7,6 +8,7 @@ const COPIED_ARRAY_NAMES = [
   ...['stepLats', 'stepLons', 'stepHeights', 'stepAttributes'],
 ];
 const NODE_ARRAY_NAMES = ['edgeNodes', 'borderNodes', 'summitNodes', 'carParkNodes'];
+const BATCH_NODE_COUNT = 1000;
 
 const getNodeCount = (graph) => graph.nodeLats.length;
 const getEdgeCount = (graph) => graph.firstSteps.length - 1;
@@ -32,40 +34,40 @@ function concatenateArrays(arrays, increments) {
 }
 
 /** Maps each node to the nodes of other packs that stand for the same junction or summit. */
-function findTwinNodes(
+function findDuplicateNodes(
   { borderNodes, nodeLats, nodeLons, summitNodes, summitNumbers },
   nodeOffsets,
 ) {
   const getPackIndex = (node) => nodeOffsets.findLastIndex((offset) => offset <= node);
   const junctionGroups = groupBy(borderNodes, (node) => `${nodeLats[node]},${nodeLons[node]}`);
   const summitGroups = [...groupBy(summitNodes.keys(), (index) => summitNumbers[index]).values()];
-  const twinsByNode = new Map();
+  const duplicatesByNode = new Map();
   for (const nodes of [
     ...junctionGroups.values(),
     ...summitGroups.map((indexes) => indexes.map((index) => summitNodes[index])),
   ]) {
     for (const node of nodes) {
-      const twins = nodes.filter((other) => getPackIndex(other) !== getPackIndex(node));
-      if (twins.length > 0) {
-        twinsByNode.set(node, twins);
+      const duplicates = nodes.filter((other) => getPackIndex(other) !== getPackIndex(node));
+      if (duplicates.length > 0) {
+        duplicatesByNode.set(node, duplicates);
       }
     }
   }
-  return twinsByNode;
+  return duplicatesByNode;
 }
 
-async function mergeArcs(graphs, { nodeOffsets, edgeOffsets, twinsByNode, timeSlicer }) {
+async function mergeArcs(graphs, { nodeOffsets, edgeOffsets, duplicatesByNode, timeSlicer }) {
   const arcCount =
     sumBy(graphs, (graph) => graph.arcTargets.length) +
-    sumBy([...twinsByNode.values()], (twins) => twins.length);
+    sumBy([...duplicatesByNode.values()], (duplicates) => duplicates.length);
   const firstArcs = new Uint32Array(sumBy(graphs, getNodeCount) + 1);
   const arcTargets = new Uint32Array(arcCount);
   const arcCosts = new Uint16Array(arcCount);
   const arcIsScramble = new Uint8Array(arcCount);
   const arcEdges = new Uint32Array(arcCount).fill(NO_EDGE);
   let mergedArc = 0;
-  const addTwinArc = (twin) => {
-    arcTargets[mergedArc] = twin;
+  const addJoiningArc = (duplicateNode) => {
+    arcTargets[mergedArc] = duplicateNode;
     mergedArc += 1;
   };
 
@@ -80,10 +82,12 @@ async function mergeArcs(graphs, { nodeOffsets, edgeOffsets, twinsByNode, timeSl
         arcEdges[mergedArc] = graph.arcEdges[arc] + directedEdgeOffset;
         mergedArc += 1;
       }
-      twinsByNode.get(nodeOffset + node)?.forEach(addTwinArc);
+      duplicatesByNode.get(nodeOffset + node)?.forEach(addJoiningArc);
       firstArcs[nodeOffset + node + 1] = mergedArc;
+      if (node % BATCH_NODE_COUNT === 0 && timeSlicer.isYieldDue()) {
+        await timeSlicer.yieldToEventLoop();
+      }
     }
-    await timeSlicer.yieldToEventLoop();
   }
   return { firstArcs, arcTargets, arcCosts, arcIsScramble, arcEdges };
 }
@@ -97,15 +101,17 @@ export async function mergeGraphs(graphs) {
   const getArrays = (name) => graphs.map((graph) => graph[name]);
   const nodeOffsets = getOffsets(graphs, getNodeCount);
   const edgeOffsets = getOffsets(graphs, getEdgeCount);
-  const arrays = Object.fromEntries([
-    ...COPIED_ARRAY_NAMES.map((name) => [name, concatenateArrays(getArrays(name))]),
-    ...NODE_ARRAY_NAMES.map((name) => [name, concatenateArrays(getArrays(name), nodeOffsets)]),
-  ]);
+  const mergeArray = (name) =>
+    concatenateArrays(getArrays(name), NODE_ARRAY_NAMES.includes(name) ? nodeOffsets : null);
+  const names = [...COPIED_ARRAY_NAMES, ...NODE_ARRAY_NAMES];
+  const arrays = Object.fromEntries(
+    await mapWithYields(names, timeSlicer, (name) => [name, mergeArray(name)]),
+  );
   await timeSlicer.yieldToEventLoop();
-  const twinsByNode = findTwinNodes(arrays, nodeOffsets);
+  const duplicatesByNode = findDuplicateNodes(arrays, nodeOffsets);
   return {
     ...arrays,
-    ...(await mergeArcs(graphs, { nodeOffsets, edgeOffsets, twinsByNode, timeSlicer })),
+    ...(await mergeArcs(graphs, { nodeOffsets, edgeOffsets, duplicatesByNode, timeSlicer })),
     firstSteps: concatenateArrays(
       getArrays('firstSteps').map((steps, index) => steps.subarray(index === 0 ? 0 : 1)),
       getOffsets(graphs, (graph) => graph.stepLats.length),

@@ -1,5 +1,6 @@
 import { deflateSync, inflateSync } from 'fflate';
-import { UNMAPPED_CELL } from './grid';
+import { yieldIfDue } from '../timeSlicing';
+import { toGridPosition, UNMAPPED_CELL } from './grid';
 import { decodeSections } from './sections';
 
 export const TERRAIN_FILE_NAME = 'ground.bin';
@@ -12,6 +13,8 @@ const CELL_COUNT = TILE_SIZE * TILE_SIZE;
 // Keeps the high byte of a small negative error zero.
 const ERROR_BIAS = 128;
 const MAX_CACHED_TILE_COUNT = 100;
+
+export const getTileStart = (index) => index - (index % TILE_SIZE);
 
 export const getTileKey = (row, column) =>
   Math.floor(row / TILE_SIZE) * 1024 + Math.floor(column / TILE_SIZE);
@@ -111,6 +114,20 @@ export function openTerrain(files, { maxCachedTileCount = MAX_CACHED_TILE_COUNT 
     return tile;
   }
 
+  /** Inflates the tiles under a rectangle of cells ahead of `readWindow`, yielding between them. */
+  async function loadWindow({ firstRow, firstColumn, rowCount, columnCount }, timeSlicer) {
+    const endColumn = firstColumn + columnCount;
+    for (let row = getTileStart(firstRow); row < firstRow + rowCount; row += TILE_SIZE) {
+      for (let column = getTileStart(firstColumn); column < endColumn; column += TILE_SIZE) {
+        const tile = getTile(row, column);
+        if (tile) {
+          getCellHeights(tile);
+        }
+        await yieldIfDue(timeSlicer);
+      }
+    }
+  }
+
   /** Copies a rectangle of cells and their centres' heights into flat arrays. */
   function readWindow({ firstRow, firstColumn, rowCount, columnCount }) {
     const cells = new Uint8Array(rowCount * columnCount).fill(UNMAPPED_CELL);
@@ -132,11 +149,18 @@ export function openTerrain(files, { maxCachedTileCount = MAX_CACHED_TILE_COUNT 
     return { cells, heights };
   }
 
+  function getCell(row, column) {
+    const index = (Math.floor(row) % TILE_SIZE) * TILE_SIZE + (Math.floor(column) % TILE_SIZE);
+    return getTile(row, column)?.cells[index] ?? UNMAPPED_CELL;
+  }
+
   return {
+    loadWindow,
     readWindow,
-    getCell(row, column) {
-      const index = (Math.floor(row) % TILE_SIZE) * TILE_SIZE + (Math.floor(column) % TILE_SIZE);
-      return getTile(row, column)?.cells[index] ?? UNMAPPED_CELL;
+    getCell,
+    getCellAt(point) {
+      const { row, column } = toGridPosition(point);
+      return getCell(row, column);
     },
     /** Null outside the packs. */
     getHeightM({ row, column }) {

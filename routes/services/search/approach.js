@@ -1,9 +1,11 @@
-import { getEdgePoints, getNodePoint, getSummitNode } from '../network/graph';
+import { getEdgeArc, getEdgePoints, getNodePoint, getSummitNode } from '../network/graph';
+import { isCragCell } from '../network/grid';
 import { joinLines } from '../routeLine';
 import { findPath } from './graphSearch';
 import { findCarParks } from './snapping';
 
 const MAX_CAR_PARK_DISTANCE_M = 25_000;
+const MAX_CRAG_DETOUR_RATIO = 1.2;
 
 const toTerminal = (stop) => ({ ...stop, cost: 0 });
 
@@ -20,6 +22,8 @@ export function routeBetweenNodes(graph, origins, destination) {
   const lines = path.edges.map((edge) => getEdgePoints(graph, edge));
   return {
     origin: path.source,
+    cost: path.cost,
+    edges: path.edges,
     points: lines.length > 0 ? joinLines(lines) : [standstill, standstill],
   };
 }
@@ -31,10 +35,41 @@ export function getSummitStop(graph, hill) {
     : { ...getNodePoint(graph, node), node, name: hill.name, hillId: hill.id };
 }
 
-/** The waypoints and leg of the quickest walkers' way up a hill from a car park, or null. */
-export function findApproach(graph, hill) {
+/** The cheapest way up a hill from a car park, as from `routeBetweenNodes`, with its `summit`. */
+export function findAscent(graph, hill) {
   const summit = getSummitStop(graph, hill);
   const ascent =
     summit && routeBetweenNodes(graph, findCarParks(graph, hill, MAX_CAR_PARK_DISTANCE_M), summit);
-  return ascent && { waypoints: [ascent.origin, summit], legs: [ascent.points] };
+  return ascent && { ...ascent, summit };
+}
+
+/** The cheapest ascent that passes among no crags, or null if there is none within `maxCost`. */
+function findCragFreeAscent({ graph, terrain }, hill, maxCost) {
+  const isAmongCrags = (edge) =>
+    getEdgePoints(graph, edge).some((point) => isCragCell(terrain.getCellAt(point)));
+  // The search excludes scrambles, so marking an arc as one in a copy excludes it too.
+  const restrictedGraph = { ...graph, arcIsScramble: graph.arcIsScramble.slice() };
+  let ascent = findAscent(restrictedGraph, hill);
+  while (ascent && ascent.cost <= maxCost) {
+    const cragEdges = ascent.edges.filter(isAmongCrags);
+    if (cragEdges.length === 0) {
+      return ascent;
+    }
+    for (const edge of cragEdges) {
+      restrictedGraph.arcIsScramble[getEdgeArc(graph, edge)] = 1;
+    }
+    ascent = findAscent(restrictedGraph, hill);
+  }
+  return null;
+}
+
+/** The waypoints and leg of the walkers' way up a hill from a car park, or null. */
+export function findApproach(network, hill) {
+  const cheapest = findAscent(network.graph, hill);
+  if (!cheapest) {
+    return null;
+  }
+  const { origin, summit, points } =
+    findCragFreeAscent(network, hill, cheapest.cost * MAX_CRAG_DETOUR_RATIO) ?? cheapest;
+  return { waypoints: [origin, summit], legs: [points] };
 }

@@ -8,6 +8,7 @@ import {
   TIME_UNITS_PER_MINUTE,
 } from '../network/graph';
 import { reversePoints } from '../routeLine';
+import { mapWithYields } from '../timeSlicing';
 import { getLineMinutes } from '../timing';
 import OpenHillSearch from './openHillSearch';
 
@@ -59,22 +60,29 @@ export const getApproachUnits = ({ approachCost = 0 }) =>
 /**
  * Entries that safe open hill leads to from `point`, within `radiusM`: the nearby ones or, with
  * `isExhaustive`, one on every edge.
- * @returns {GraphEntry[]}
+ * @returns {Promise<GraphEntry[]>}
  */
-export function findOpenHillEntries({ graph, terrain }, point, { radiusM, isExhaustive }) {
+export async function findOpenHillEntries(
+  { graph, terrain, timeSlicer },
+  point,
+  { radiusM, isExhaustive },
+) {
   const box = getPaddedBox([point], radiusM);
-  const search = new OpenHillSearch({ terrain, start: point, box });
-  const positions = findEdgesInBox(graph, box).flatMap((edge) => {
+  const search = await OpenHillSearch.createInSlices({ terrain, start: point, box, timeSlicer });
+  const positionsByEdge = await mapWithYields(findEdgesInBox(graph, box), timeSlicer, (edge) => {
     const points = getEdgePoints(graph, 2 * edge);
-    return points.map((_, offset) => ({ edge, points, offset }));
+    return points.map((edgePoint, offset) => ({
+      edge,
+      points,
+      offset,
+      cellIndex: search.getIndex(edgePoint),
+    }));
   });
-  const positionsByCell = groupBy(positions, ({ points, offset }) =>
-    search.getIndex(points[offset]),
-  );
+  const positionsByCell = groupBy(positionsByEdge.flat(), (position) => position.cellIndex);
   const entriesByEdge = new Map();
-  let maxCost = positions.length > 0 ? Infinity : -1;
+  let maxCost = positionsByCell.size > 0 ? Infinity : -1;
 
-  search.run((index, approachCost) => {
+  await search.runInSlices((index, approachCost) => {
     for (const position of positionsByCell.get(index) ?? []) {
       if (!entriesByEdge.has(position.edge)) {
         const to = position.points[position.offset];
@@ -86,6 +94,6 @@ export function findOpenHillEntries({ graph, terrain }, point, { radiusM, isExha
       }
     }
     return approachCost <= maxCost;
-  });
+  }, timeSlicer);
   return [...entriesByEdge.values()];
 }

@@ -1,22 +1,28 @@
 import FlatQueue from 'flatqueue';
-import { NO_EDGE, TIME_UNITS_PER_MINUTE } from '../network/graph';
+import { COST_UNITS_PER_MINUTE, NO_EDGE, TIME_UNITS_PER_MINUTE } from '../network/graph';
+import { yieldIfDue } from '../timeSlicing';
 
 const UNREACHED = 0x3fffffff;
 const NO_NODE = -1;
+const BATCH_NODE_COUNT = 1000;
 const workspacesByGraph = new WeakMap();
 
-/** Searches are synchronous, so all searches of a graph share one set of arrays. */
+function createWorkspace(graph) {
+  const nodeCount = graph.nodeLats.length;
+  return {
+    costs: new Int32Array(nodeCount).fill(UNREACHED),
+    priorities: new Int32Array(nodeCount),
+    parentNodes: new Int32Array(nodeCount),
+    parentArcs: new Uint32Array(nodeCount),
+    zeroPotential: new Uint16Array(nodeCount),
+    queue: new FlatQueue(),
+  };
+}
+
+/** Synchronous searches of a graph cannot overlap, so they share one set of arrays. */
 function resetWorkspace(graph) {
   if (!workspacesByGraph.has(graph)) {
-    const nodeCount = graph.nodeLats.length;
-    workspacesByGraph.set(graph, {
-      costs: new Int32Array(nodeCount),
-      priorities: new Int32Array(nodeCount),
-      parentNodes: new Int32Array(nodeCount),
-      parentArcs: new Uint32Array(nodeCount),
-      zeroPotential: new Uint16Array(nodeCount),
-      queue: new FlatQueue(),
-    });
+    workspacesByGraph.set(graph, createWorkspace(graph));
   }
   const workspace = workspacesByGraph.get(graph);
   workspace.costs.fill(UNREACHED);
@@ -76,56 +82,90 @@ function createRelaxer(workspace, [first, second, third]) {
   };
 }
 
-function searchToTargets(graph, workspace, { relaxNode, targetsByNode, allowsScrambles }) {
-  const { firstArcs, arcTargets, arcCosts, arcIsScramble } = graph;
-  const { costs, priorities, queue } = workspace;
-  let best = { cost: UNREACHED, target: null };
-  for (let priority = queue.peekValue(); priority < best.cost; priority = queue.peekValue()) {
-    const node = queue.pop();
-    if (priority !== priorities[node]) {
-      continue;
+/** A* with landmark bounds, run one batch of nodes at a time. */
+class PathSearch {
+  bestCost = UNREACHED;
+  bestTarget = null;
+
+  constructor(graph, workspace, { sources, targets, allowsScrambles = false }) {
+    Object.assign(this, { graph, workspace, allowsScrambles });
+    this.sourcesByNode = indexCheapestByNode(sources);
+    this.targetsByNode = indexCheapestByNode(targets);
+    if (sources.length > 0 && targets.length > 0) {
+      const bounds = selectBounds(graph, { sources, targets, ...workspace });
+      this.relaxNode = createRelaxer(workspace, bounds);
+      this.sourcesByNode.forEach(({ node, cost }) => this.relaxNode(node, cost, NO_NODE, 0));
     }
-    const cost = costs[node];
-    const target = targetsByNode.get(node);
-    if (target && cost + target.cost < best.cost) {
-      best = { cost: cost + target.cost, target };
+  }
+
+  isRunning() {
+    return this.workspace.queue.peekValue() < this.bestCost;
+  }
+
+  visitTarget(target, cost) {
+    if (cost + target.cost < this.bestCost) {
+      this.bestCost = cost + target.cost;
+      this.bestTarget = target;
     }
-    for (let arc = firstArcs[node], endArc = firstArcs[node + 1]; arc < endArc; arc += 1) {
-      const nextCost = cost + arcCosts[arc];
-      if (nextCost < costs[arcTargets[arc]] && (allowsScrambles || arcIsScramble[arc] === 0)) {
-        relaxNode(arcTargets[arc], nextCost, node, arc);
+  }
+
+  visitBatch() {
+    const { relaxNode, targetsByNode, allowsScrambles } = this;
+    const { firstArcs, arcTargets, arcCosts, arcIsScramble } = this.graph;
+    const { costs, priorities, queue } = this.workspace;
+    for (let count = 0; count < BATCH_NODE_COUNT; count += 1) {
+      const priority = queue.peekValue() ?? UNREACHED;
+      if (priority >= this.bestCost) {
+        return;
+      }
+      const node = queue.pop();
+      if (priority !== priorities[node]) {
+        continue;
+      }
+      const cost = costs[node];
+      if (targetsByNode.has(node)) {
+        this.visitTarget(targetsByNode.get(node), cost);
+      }
+      for (let arc = firstArcs[node], endArc = firstArcs[node + 1]; arc < endArc; arc += 1) {
+        const nextCost = cost + arcCosts[arc];
+        if (nextCost < costs[arcTargets[arc]] && (allowsScrambles || arcIsScramble[arc] === 0)) {
+          relaxNode(arcTargets[arc], nextCost, node, arc);
+        }
       }
     }
   }
-  return best;
+
+  getPath() {
+    const { bestCost: cost, bestTarget: target } = this;
+    if (!target) {
+      return null;
+    }
+    const { sourceNode, edges } = tracePath(this.graph, this.workspace, target.node);
+    return { cost, source: this.sourcesByNode.get(sourceNode), target, edges };
+  }
 }
 
 /**
- * The cheapest path from any source to any target, by A* with landmark bounds. Sources and targets
- * are `{ node, cost }`, with the integer cost of getting to or on from that node.
+ * The cheapest path from any of `query.sources` to any of `query.targets`. Each is `{ node, cost }`,
+ * with the integer cost of getting to or on from that node.
  * @returns {?{ cost: number, source: object, target: object, edges: number[] }} directed edges
  */
-export function findPath(graph, { sources, targets, allowsScrambles = false }) {
-  if (sources.length === 0 || targets.length === 0) {
-    return null;
+export function findPath(graph, query) {
+  const search = new PathSearch(graph, resetWorkspace(graph), query);
+  while (search.isRunning()) {
+    search.visitBatch();
   }
-  const workspace = resetWorkspace(graph);
-  const relaxNode = createRelaxer(
-    workspace,
-    selectBounds(graph, { sources, targets, ...workspace }),
-  );
-  const sourcesByNode = indexCheapestByNode(sources);
-  sourcesByNode.forEach(({ node, cost }) => relaxNode(node, cost, NO_NODE, 0));
-  const { cost, target } = searchToTargets(graph, workspace, {
-    relaxNode,
-    targetsByNode: indexCheapestByNode(targets),
-    allowsScrambles,
-  });
-  if (!target) {
-    return null;
+  return search.getPath();
+}
+
+/** As `findPath`, but yields to the event loop, for a search that may cover the whole graph. */
+export async function findPathInSlices(graph, query, timeSlicer) {
+  const search = new PathSearch(graph, createWorkspace(graph), query);
+  while (search.isRunning()) {
+    search.visitBatch();
+    await yieldIfDue(timeSlicer);
   }
-  const { sourceNode, edges } = tracePath(graph, workspace, target.node);
-  return { cost, source: sourcesByNode.get(sourceNode), target, edges };
+  return search.getPath();
 }
 
 function measurePath(graph, workspace, node) {
@@ -136,6 +176,7 @@ function measurePath(graph, workspace, node) {
     returnTime += graph.edgeTimes[directedEdge ^ 1];
   }
   return {
+    outwardCost: workspace.costs[node] / COST_UNITS_PER_MINUTE,
     outwardMinutes: outwardTime / TIME_UNITS_PER_MINUTE,
     returnMinutes: returnTime / TIME_UNITS_PER_MINUTE,
   };
@@ -143,7 +184,7 @@ function measurePath(graph, workspace, node) {
 
 /**
  * Visits the nodes set in `isTarget`, cheapest first, without using scrambles. The search ends
- * when `visitTarget(node, { outwardMinutes, returnMinutes })` returns false.
+ * when `visitTarget(node, { outwardCost, outwardMinutes, returnMinutes })` returns false.
  */
 export function visitNearestTargets(graph, { startNode, isTarget, visitTarget }) {
   const { firstArcs, arcTargets, arcCosts, arcIsScramble } = graph;

@@ -4,6 +4,7 @@ import {
   getCellGround,
   getCellObstacle,
   getCellSlope,
+  isFieldCell,
   OBSTACLES,
   SLOPES,
   toGridPosition,
@@ -16,7 +17,7 @@ export const OPEN_HILL_WEIGHT = 1.25;
 export const MIN_UPLAND_HEIGHT_M = 250;
 
 // An obstacle or slope with no weight here is never entered.
-const OBSTACLE_WEIGHTS = { [OBSTACLES.none]: 1, [OBSTACLES.cliffEdge]: 3, [OBSTACLES.fields]: 3 };
+const OBSTACLE_WEIGHTS = { [OBSTACLES.none]: 1, [OBSTACLES.cliffEdge]: 3, [OBSTACLES.fields]: 10 };
 const SLOPE_WEIGHTS = { [SLOPES.gentle]: 1, [SLOPES.moderate]: 1.6, [SLOPES.steep]: 4 };
 
 const createCellTable = (getValue) =>
@@ -30,6 +31,10 @@ export const CELL_WEIGHTS = createCellTable(
     (SLOPE_WEIGHTS[getCellSlope(cell)] ?? 0),
 );
 
+export const CELL_WEIGHTS_WITHOUT_FIELDS = createCellTable((cell) =>
+  isFieldCell(cell) ? 0 : CELL_WEIGHTS[cell],
+);
+
 const LEVEL_MINUTES_PER_METRE = createCellTable((cell) =>
   getStepMinutes(1, 0, getCellGround(cell)),
 );
@@ -41,10 +46,7 @@ export const getOpenHillCost = (cell, distanceM, riseM) =>
   CELL_WEIGHTS[cell] *
   (distanceM * LEVEL_MINUTES_PER_METRE[cell] + Math.abs(riseM) * MINUTES_PER_VERTICAL_METRE);
 
-export function isWalkable(terrain, point) {
-  const { row, column } = toGridPosition(point);
-  return CELL_WEIGHTS[terrain.getCell(row, column)] > 0;
-}
+export const isWalkable = (terrain, point) => CELL_WEIGHTS[terrain.getCellAt(point)] > 0;
 
 /** The centres of the walkable cells next to a point's own, nearest first. */
 export function findWalkableNeighbours(terrain, point, maxDistanceM) {

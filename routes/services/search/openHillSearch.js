@@ -9,19 +9,22 @@ import {
   traceCells,
   UNMAPPED_CELL,
 } from '../network/grid';
-import { CELL_WEIGHTS, getOpenHillCost } from './openHillCost';
+import { yieldIfDue } from '../timeSlicing';
+import { CELL_WEIGHTS, CELL_WEIGHTS_WITHOUT_FIELDS, getOpenHillCost } from './openHillCost';
 import { describeOpenHillLine } from './openHillLine';
 
 const NO_CELL = -1;
+const BATCH_CELL_COUNT = 500;
 const MAX_STRAIGHT_CELL_COUNT = 16;
 const STRAIGHTENING_TOLERANCE = 1.02;
 
 /** Dijkstra's algorithm over the terrain cells inside `box`, from the point `start`. */
 export default class OpenHillSearch {
-  constructor({ terrain, start, box }) {
+  constructor({ terrain, start, box, allowsFields = true }) {
     const ruler = getRuler(start.lat);
     this.terrain = terrain;
     this.start = start;
+    this.weights = allowsFields ? CELL_WEIGHTS : CELL_WEIGHTS_WITHOUT_FIELDS;
     this.cellWidthM = ruler.distance([0, 0], [1 / COLUMNS_PER_DEGREE, 0]);
     this.cellLengthM = ruler.distance([0, 0], [0, 1 / ROWS_PER_DEGREE]);
     Object.assign(this, getCellWindow(box));
@@ -30,7 +33,21 @@ export default class OpenHillSearch {
     this.heights = heights;
     this.costs = new Float64Array(cells.length).fill(Infinity);
     this.parents = new Int32Array(cells.length);
+    this.moves = this.getMoves();
+    this.queue = new FlatQueue();
     this.closeBorder();
+    const startIndex = this.getIndex(start);
+    if (CELL_WEIGHTS[cells[startIndex]] > 0) {
+      this.costs[startIndex] = 0;
+      this.parents[startIndex] = NO_CELL;
+      this.queue.push(startIndex, 0);
+    }
+  }
+
+  /** As the constructor, but yields to the event loop while the terrain tiles inflate. */
+  static async createInSlices({ timeSlicer, ...options }) {
+    await options.terrain.loadWindow(getCellWindow(options.box), timeSlicer);
+    return new OpenHillSearch(options);
   }
 
   /** An impassable border saves a bounds check for every neighbour. */
@@ -70,48 +87,56 @@ export default class OpenHillSearch {
       }));
   }
 
-  /** Calls `visitCell(index, cost)` on each reachable cell, cheapest first, until it returns false. */
-  run(visitCell) {
-    const { cells, heights, costs, parents } = this;
-    const moves = this.getMoves();
-    const queue = new FlatQueue();
-    const startIndex = this.getIndex(this.start);
-
-    function relaxNeighbours(index, cost) {
-      for (let moveIndex = 0; moveIndex < moves.length; moveIndex += 1) {
-        const { rowOffset, columnOffset, distanceM } = moves[moveIndex];
-        const next = index + rowOffset + columnOffset;
-        // A diagonal move needs both side cells, or it could slip through a cliff or a river.
-        const isOpen =
-          costs[next] > cost &&
-          CELL_WEIGHTS[cells[next]] > 0 &&
-          CELL_WEIGHTS[cells[index + rowOffset]] > 0 &&
-          CELL_WEIGHTS[cells[index + columnOffset]] > 0;
-        const nextCost = isOpen
-          ? cost + getOpenHillCost(cells[next], distanceM, heights[next] - heights[index])
-          : Infinity;
-        if (nextCost < costs[next]) {
-          costs[next] = nextCost;
-          parents[next] = index;
-          queue.push(next, nextCost);
-        }
+  relaxNeighbours(index, cost) {
+    const { cells, heights, costs, parents, moves, queue, weights } = this;
+    for (let moveIndex = 0; moveIndex < moves.length; moveIndex += 1) {
+      const { rowOffset, columnOffset, distanceM } = moves[moveIndex];
+      const next = index + rowOffset + columnOffset;
+      // A diagonal move needs both side cells, or it could slip through a cliff or a river.
+      const isOpen =
+        costs[next] > cost &&
+        weights[cells[next]] > 0 &&
+        weights[cells[index + rowOffset]] > 0 &&
+        weights[cells[index + columnOffset]] > 0;
+      const nextCost = isOpen
+        ? cost + getOpenHillCost(cells[next], distanceM, heights[next] - heights[index])
+        : Infinity;
+      if (nextCost < costs[next]) {
+        costs[next] = nextCost;
+        parents[next] = index;
+        queue.push(next, nextCost);
       }
     }
+  }
 
-    if (CELL_WEIGHTS[cells[startIndex]] > 0) {
-      costs[startIndex] = 0;
-      parents[startIndex] = NO_CELL;
-      queue.push(startIndex, 0);
-    }
-    while (queue.length > 0) {
+  /** Visits the next batch of cells, and returns whether the search has more to visit. */
+  visitBatch(visitCell) {
+    const { costs, queue } = this;
+    for (let count = 0; count < BATCH_CELL_COUNT && queue.length > 0; count += 1) {
       const cost = queue.peekValue();
       const index = queue.pop();
       if (cost === costs[index]) {
         if (!visitCell(index, cost)) {
-          return;
+          return false;
         }
-        relaxNeighbours(index, cost);
+        this.relaxNeighbours(index, cost);
       }
+    }
+    return queue.length > 0;
+  }
+
+  /** Calls `visitCell(index, cost)` on each reachable cell, cheapest first, until it returns false. */
+  run(visitCell) {
+    let isRunning = true;
+    while (isRunning) {
+      isRunning = this.visitBatch(visitCell);
+    }
+  }
+
+  /** As `run`, but yields to the event loop. */
+  async runInSlices(visitCell, timeSlicer) {
+    while (this.visitBatch(visitCell)) {
+      await yieldIfDue(timeSlicer);
     }
   }
 

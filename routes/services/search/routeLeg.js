@@ -1,10 +1,14 @@
+import { sumBy } from '../../../common/arrays';
+import { createTimeSlicer } from '../../../common/async';
 import { getDistanceM } from '../../../common/geo/distance';
 import { getPaddedBox } from '../geometry';
 import { getEdgePoints } from '../network/graph';
+import { isFieldCell } from '../network/grid';
 import { joinLines, reversePoints, STEP_FLAGS } from '../routeLine';
+import { mapWithYields } from '../timeSlicing';
 import { getLineMinutes, getStepMinutes } from '../timing';
 import { findOpenHillEntries, getApproachUnits, walkAlongEdge } from './graphEntries';
-import { findPath } from './graphSearch';
+import { findPathInSlices } from './graphSearch';
 import { isWalkable, MIN_UPLAND_HEIGHT_M, OPEN_HILL_WEIGHT } from './openHillCost';
 import { describeOpenHillLine, describeOpenHillStep } from './openHillLine';
 import OpenHillSearch from './openHillSearch';
@@ -23,8 +27,8 @@ const getApproach = (entry) => entry.getApproach?.() ?? [];
 const joinParts = (parts) => joinLines(parts.filter((part) => part.length > 0));
 
 /** The two ends of each entry's edge, with the line and cost between them and the waypoint. */
-function createTerminals(graph, entries, { isSource, allowsScrambles }) {
-  return entries.flatMap((entry) =>
+async function createTerminals({ graph, timeSlicer }, entries, { isSource, allowsScrambles }) {
+  const terminalsByEntry = await mapWithYields(entries, timeSlicer, (entry) =>
     [0, entry.points.length - 1].flatMap((endOffset, endIndex) => {
       const [fromOffset, toOffset] = isSource
         ? [entry.offset, endOffset]
@@ -36,6 +40,7 @@ function createTerminals(graph, entries, { isSource, allowsScrambles }) {
         : [];
     }),
   );
+  return terminalsByEntry.flat();
 }
 
 function findSameEdgeOptions(graph, { sources, targets, allowsScrambles }) {
@@ -57,16 +62,19 @@ function findSameEdgeOptions(graph, { sources, targets, allowsScrambles }) {
   });
 }
 
-function routeBetweenEntries(graph, { sources, targets, allowsScrambles }) {
+async function routeBetweenEntries(context, { sources, targets, allowsScrambles }) {
+  const { graph, timeSlicer } = context;
   const options = findSameEdgeOptions(graph, { sources, targets, allowsScrambles });
-  const path = findPath(graph, {
-    sources: createTerminals(graph, sources, { isSource: true, allowsScrambles }),
-    targets: createTerminals(graph, targets, { isSource: false, allowsScrambles }),
+  const query = {
+    sources: await createTerminals(context, sources, { isSource: true, allowsScrambles }),
+    targets: await createTerminals(context, targets, { isSource: false, allowsScrambles }),
     allowsScrambles,
-  });
+  };
+  const path = await findPathInSlices(graph, query, timeSlicer);
   if (path) {
     const { cost, source, target, edges } = path;
-    const lines = [source.line, ...edges.map((edge) => getEdgePoints(graph, edge)), target.line];
+    const edgeLines = await mapWithYields(edges, timeSlicer, (edge) => getEdgePoints(graph, edge));
+    const lines = [source.line, ...edgeLines, target.line];
     options.push({ cost, source: source.entry, target: target.entry, lines });
   }
   const [best] = options.sort((a, b) => a.cost - b.cost);
@@ -75,31 +83,32 @@ function routeBetweenEntries(graph, { sources, targets, allowsScrambles }) {
     : null;
 }
 
-function findEntries(network, point) {
-  let entries = findEdgePositions(network.graph, point, ON_EDGE_TOLERANCE_M);
-  for (const radiusM of isWalkable(network.terrain, point) ? APPROACH_RADII_M : []) {
-    entries = entries.length > 0 ? entries : findOpenHillEntries(network, point, { radiusM });
+async function findEntries(context, point) {
+  const positions = findEdgePositions(context.graph, point, ON_EDGE_TOLERANCE_M);
+  if (positions.length > 0 || !isWalkable(context.terrain, point)) {
+    return positions;
   }
-  return entries;
+  for (const radiusM of APPROACH_RADII_M) {
+    const entries = await findOpenHillEntries(context, point, { radiusM });
+    if (entries.length > 0) {
+      return entries;
+    }
+  }
+  return [];
 }
 
-/** The open-hill line between two nearby points, if a safe one takes under `maxMinutes`. */
-function routeDirectly(terrain, from, to, maxMinutes) {
-  const distanceM = getDistanceM(from, to);
-  const limits = maxMinutes === Infinity ? LAST_RESORT_LIMITS : SHORT_CUT_LIMITS;
-  const minMinutes = getStepMinutes(distanceM, Math.max(to.eleM - from.eleM, 0), 'forestry');
-  if (distanceM > limits.distanceM || minMinutes >= maxMinutes || !isWalkable(terrain, to)) {
+/** The open-hill line between two points within `limits`, or null if there is no safe one. */
+async function routeDirectly({ terrain, timeSlicer }, { from, to }, limits) {
+  if (getDistanceM(from, to) > limits.distanceM || !isWalkable(terrain, to)) {
     return null;
   }
   const box = getPaddedBox([from, to], limits.marginM);
-  const search = new OpenHillSearch({ terrain, start: from, box });
+  const search = await OpenHillSearch.createInSlices({ terrain, start: from, box, timeSlicer });
   const targetIndex = search.getIndex(to);
-  search.run((index) => index !== targetIndex);
-  if (search.costs[targetIndex] === Infinity) {
-    return null;
-  }
-  const line = search.getLine(search.getCellPath(targetIndex), { to });
-  return getLineMinutes(line) < maxMinutes ? line : null;
+  await search.runInSlices((index) => index !== targetIndex, timeSlicer);
+  return search.costs[targetIndex] === Infinity
+    ? null
+    : search.getLine(search.getCellPath(targetIndex), { to });
 }
 
 /** How many times slower the graph must be for a direct open-hill line to replace it. */
@@ -111,25 +120,53 @@ function getDirectDetourRatio({ from, to, sources, targets }) {
   return Math.min(from.eleM, to.eleM) >= MIN_UPLAND_HEIGHT_M ? PATH_DETOUR_RATIO : Infinity;
 }
 
+/** The length of a line that crosses fields on no path. */
+function measureFieldsM(terrain, line) {
+  return sumBy([...line.keys()].slice(1), (index) =>
+    line[index].flags & STEP_FLAGS.offPath && isFieldCell(terrain.getCellAt(line[index]))
+      ? getDistanceM(line[index - 1], line[index])
+      : 0,
+  );
+}
+
+/** An open-hill line that is much quicker than `graphLine` and crosses no more fields, or null. */
+async function findShortCut(context, leg, graphLine) {
+  const { from, to } = leg;
+  const maxMinutes = getLineMinutes(graphLine) / getDirectDetourRatio(leg);
+  const ascentM = Math.max(to.eleM - from.eleM, 0);
+  if (getStepMinutes(getDistanceM(from, to), ascentM, 'forestry') >= maxMinutes) {
+    return null;
+  }
+  const line = await routeDirectly(context, leg, SHORT_CUT_LIMITS);
+  const isBetter =
+    line &&
+    getLineMinutes(line) < maxMinutes &&
+    measureFieldsM(context.terrain, line) <= measureFieldsM(context.terrain, graphLine);
+  return isBetter ? line : null;
+}
+
 /** For a waypoint on a path that joins no other: leaves it over open hill. */
-function routeWithReconnection(network, leg) {
-  const addDistantEntries = (entries, point) => [
-    ...findOpenHillEntries(network, point, { radiusM: RECONNECTION_RADIUS_M, isExhaustive: true }),
-    ...entries,
-  ];
-  return routeBetweenEntries(network.graph, {
+async function routeWithReconnection(context, leg) {
+  const findDistantEntries = (point) =>
+    findOpenHillEntries(context, point, { radiusM: RECONNECTION_RADIUS_M, isExhaustive: true });
+  return routeBetweenEntries(context, {
     ...leg,
-    sources: addDistantEntries(leg.sources, leg.from),
-    targets: addDistantEntries(leg.targets, leg.to),
+    sources: [...(await findDistantEntries(leg.from)), ...leg.sources],
+    targets: [...(await findDistantEntries(leg.to)), ...leg.targets],
   });
 }
 
-function findSafeLine(network, { from, to, allowsScrambles }) {
-  const [sources, targets] = [from, to].map((point) => findEntries(network, point));
+/** `context` is a Network with a `timeSlicer`. */
+async function findSafeLine(context, { from, to, allowsScrambles }) {
+  const sources = await findEntries(context, from);
+  const targets = await findEntries(context, to);
   const leg = { from, to, sources, targets, allowsScrambles };
-  const graphLine = routeBetweenEntries(network.graph, leg) ?? routeWithReconnection(network, leg);
-  const maxMinutes = graphLine ? getLineMinutes(graphLine) / getDirectDetourRatio(leg) : Infinity;
-  return routeDirectly(network.terrain, from, to, maxMinutes) ?? graphLine;
+  const graphLine =
+    (await routeBetweenEntries(context, leg)) ?? (await routeWithReconnection(context, leg));
+  if (!graphLine) {
+    return routeDirectly(context, leg, LAST_RESORT_LIMITS);
+  }
+  return (await findShortCut(context, leg, graphLine)) ?? graphLine;
 }
 
 const createUnmappedPoint = ({ lat, lon, eleM = null }) => ({
@@ -144,14 +181,21 @@ const createUnmappedPoint = ({ lat, lon, eleM = null }) => ({
  * The RoutePoints between two waypoints. Outside the packs the leg is straight and flagged
  * `unmapped`; where no safe way exists it is straight and flagged `unrouted`.
  */
-export function routeLeg(network, { from, to, allowsScrambles = false }) {
+export async function routeLeg(
+  network,
+  { from, to, allowsScrambles = false },
+  timeSlicer = createTimeSlicer(),
+) {
   const ends = [from, to].map(({ lat, lon }) =>
     network ? describeOpenHillStep(network.terrain, { lat, lon }, { lat, lon }) : { lat, lon },
   );
   if (!ends.every((end) => Number.isFinite(end.eleM))) {
     return ends.map(createUnmappedPoint);
   }
-  const line = findSafeLine(network, { from: ends[0], to: ends[1], allowsScrambles });
+  const line = await findSafeLine(
+    { ...network, timeSlicer },
+    { from: ends[0], to: ends[1], allowsScrambles },
+  );
   if (line) {
     return line.length > 1 ? line : [line[0], line[0]];
   }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { CancelledError, createTimeSlicer } from '../../../common/async';
 import { createRoutingForPacks } from '../../../dev/routing/memoryPacks';
 import { createCrossingTest } from '../../../scripts/regions/routing/pathHazards';
 import {
@@ -139,6 +140,23 @@ describe('open hill', () => {
     const points = await routeAcross(features);
     expect(hasFlag(points, HAZARD_FLAGS)).toBe(false);
     expect(Math.max(...points.map((point) => Math.abs(toPosition(point)[1])))).toBeGreaterThan(300);
+  });
+
+  test('fields are passed by the path, although crossing them is quicker', async () => {
+    const points = await routeAcross({
+      ways: [createWay(PATH, WEST, [0, 1000], [1000, 1000], [1000, 100])],
+      areas: [createArea({ landuse: 'farmland' }, [100, -1400, 900, 1400])],
+    });
+    expect(getRoundedDistanceM(points)).toBe(3000);
+  });
+
+  test('a search that yields is cancelled by its signal', async () => {
+    const timeSlicer = {
+      ...createTimeSlicer({ signal: AbortSignal.abort() }),
+      isYieldDue: () => true,
+    };
+    const leg = { from: toPoint(WEST), to: toPoint(EAST) };
+    await expect(createTestRouting({}).routeLeg(leg, timeSlicer)).rejects.toThrow(CancelledError);
   });
 
   test('a river is crossed by its bridge', async () => {

@@ -22,7 +22,7 @@ export const sharedRouteJobs = defineJobKind({
   withdraw: ({ id, cloud }) => cloud.commit([{ path: getSharedRoutePath(id), data: null }]),
 });
 
-/** A route has several if two phones published it while out of touch. */
+/** A route has several if two phones published it before syncing. */
 const listPublications = (database, routeId) =>
   database.list(routePublications).filter((publication) => publication.routeId === routeId);
 

@@ -83,7 +83,7 @@ export function addWays(graph, { region, neighbourBoxes, source, terrain }) {
   );
   const borderIds = findBorderNodeIds(ways, [region.bbox, ...neighbourBoxes]);
   const splitIds = new Set([...findSharedNodeIds(ways), ...borderIds, ...fordNodeIds]);
-  const describeStep = createStepDescriber({ source, terrain, fordNodeIds });
+  const describeStep = createStepDescriber({ region, source, terrain, fordNodeIds });
   const verticesByNodeId = new Map();
 
   function getVertex(point) {

@@ -54,7 +54,7 @@ function splitChain({ vertices, steps }) {
 
 /** Merges the steps between junctions into edges of `{ vertices, steps }`. */
 export function contractGraph(graph) {
-  // The second pass takes the stems that the first leaves bare.
+  // The first pass turns the parent edge of removed stubs into a new stub.
   removeStubs(graph);
   removeStubs(graph);
   const usedSteps = new Set();

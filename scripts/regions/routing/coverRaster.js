@@ -1,7 +1,12 @@
 import { toBoxRing } from '../../../map/services/boxes';
+import { getPaddedBox } from '../../../routes/services/geometry';
 import { GROUND_TYPES } from '../../../routes/services/ground';
 import { OBSTACLES, toGridPosition, traceCells } from '../../../routes/services/network/grid';
+import { listScramblingTops } from '../../../routes/services/scramblingTops';
 import { hasTag, isCliff, isRiver } from './wayRules';
+
+// Height data rounds off an arete, so its flanks look walkable for this far from the top.
+const SCRAMBLING_TOP_CLEARANCE_M = 130;
 
 const GROUND_BY_TAG = {
   'natural=wood': 'forestry',
@@ -149,12 +154,19 @@ class CoverRaster {
   }
 }
 
+const createCragArea = (hill) => ({
+  tags: { natural: 'cliff' },
+  polygons: [[toBoxRing(getPaddedBox([hill], SCRAMBLING_TOP_CLEARANCE_M))]],
+});
+
 export function rasteriseCover({ region, source }) {
   const raster = new CoverRaster(region.bbox);
   for (const box of source.coverage) {
     raster.fillRings([toGridLine(toBoxRing(box))], raster.createPainter(raster.isCovered, 1));
   }
-  source.areas.forEach((area) => raster.addArea(area));
+  [...source.areas, ...listScramblingTops().map(createCragArea)].forEach((area) =>
+    raster.addArea(area),
+  );
   for (const { tags, coordinates } of source.ways) {
     const obstacle = getLineObstacle(tags);
     if (obstacle) {

@@ -2,7 +2,7 @@ import FlatQueue from 'flatqueue';
 import { getOtherEnd, isScramble } from './stepGraph';
 
 /**
- * Costs along the step graph from one vertex, searched only as far as each question needs. It keeps
+ * Costs along the step graph from one vertex, searched only as far as each query needs. It keeps
  * its costs on the vertices, so a new instance invalidates the previous one.
  */
 export default class GraphCosts {

@@ -1,14 +1,14 @@
 import { getPaddedBox } from '../../../routes/services/geometry';
-import { toGridPosition } from '../../../routes/services/network/grid';
 import { STEP_FLAGS } from '../../../routes/services/routeLine';
 import {
   CELL_WEIGHTS,
+  isWalkable,
   MIN_UPLAND_HEIGHT_M,
   OPEN_HILL_WEIGHT,
 } from '../../../routes/services/search/openHillCost';
 import OpenHillSearch from '../../../routes/services/search/openHillSearch';
 import GraphCosts from './graphCosts';
-import { findComponent } from './stepGraph';
+import { findComponent, getOtherEnd, isScramble } from './stepGraph';
 import VertexGrid from './vertexGrid';
 
 // A link is added where the existing graph costs more than `link cost * detour + MIN_SAVING`.
@@ -24,6 +24,13 @@ const MAX_SUMMIT_REACH = 150;
 const REMOTE_REACH = 360;
 const METRES_PER_MINUTE_OF_REACH = 35;
 const MAX_RADIUS_M = 7000;
+
+// Fields are crossed only to a summit that has no other way in.
+const UNREACHED_SUMMIT_PASSES = [
+  { reach: MINOR_TOP_REACH },
+  { reach: REMOTE_REACH },
+  { reach: REMOTE_REACH, allowsFields: true },
+];
 
 const LINK_FLAGS = STEP_FLAGS.offPath | STEP_FLAGS.steep;
 
@@ -52,12 +59,11 @@ class LinkBuilder {
     let previous = from;
     points.slice(1).forEach((point, index) => {
       const vertex = index === points.length - 2 ? to : this.graph.addVertex(point);
-      const { row, column } = toGridPosition(point);
       this.graph.addStep(previous, vertex, {
         kind: 'openHill',
         ground: point.ground,
         flags: point.flags & LINK_FLAGS,
-        weight: Math.max(CELL_WEIGHTS[this.terrain.getCell(row, column)], OPEN_HILL_WEIGHT),
+        weight: Math.max(CELL_WEIGHTS[this.terrain.getCellAt(point)], OPEN_HILL_WEIGHT),
       });
       this.vertexGrid.add(vertex);
       previous = vertex;
@@ -93,12 +99,13 @@ class LinkBuilder {
   }
 
   /** Links `start` to what lies within `reach`. With `stopsAtCarPark`, one way in is enough. */
-  addLinksFrom(start, { reach, stopsAtCarPark = false }) {
+  addLinksFrom(start, { reach, stopsAtCarPark = false, allowsFields = false }) {
     const radiusM = Math.min(reach * METRES_PER_MINUTE_OF_REACH, MAX_RADIUS_M);
     const search = new OpenHillSearch({
       terrain: this.terrain,
       start,
       box: getPaddedBox([start], radiusM),
+      allowsFields,
     });
     const graphCosts = new GraphCosts(start);
     search.run((index, linkCost) => {
@@ -118,6 +125,21 @@ function getSummitReach({ heightM, dropM, listIds }) {
   return isMinorTop ? MINOR_TOP_REACH : Math.min(heightM / 6, MAX_SUMMIT_REACH);
 }
 
+/** `start` or, where its cell is too steep to leave the path, the nearest vertex along the path. */
+function findLinkStart(terrain, start) {
+  // A Set iterates over the items added during the loop, which makes this breadth-first.
+  const vertices = new Set([start]);
+  for (const vertex of vertices) {
+    if (isWalkable(terrain, vertex)) {
+      return vertex;
+    }
+    vertex.steps
+      .filter((step) => !isScramble(step))
+      .forEach((step) => vertices.add(getOtherEnd(step, vertex)));
+  }
+  return start;
+}
+
 /** Joins pathless summits, ridges and the ends of hill paths to the network over safe ground. */
 export function addOpenHillLinks(graph, { region, terrain, summits }) {
   const builder = new LinkBuilder(graph, { region, terrain, summits });
@@ -125,13 +147,13 @@ export function addOpenHillLinks(graph, { region, terrain, summits }) {
     (vertex) => vertex.steps.length === 1 && vertex.steps[0].kind === 'path' && isUpland(vertex),
   );
   for (const { hill, vertex } of summits.filter((summit) => isUpland(summit.vertex))) {
-    builder.addLinksFrom(vertex, { reach: getSummitReach(hill) });
+    builder.addLinksFrom(findLinkStart(terrain, vertex), { reach: getSummitReach(hill) });
   }
   deadEnds.forEach((vertex) => builder.addLinksFrom(vertex, { reach: DEAD_END_REACH }));
-  for (const reach of [MINOR_TOP_REACH, REMOTE_REACH]) {
+  for (const options of UNREACHED_SUMMIT_PASSES) {
     for (const { vertex } of summits) {
       if (!hasCarPark(vertex)) {
-        builder.addLinksFrom(vertex, { reach, stopsAtCarPark: true });
+        builder.addLinksFrom(findLinkStart(terrain, vertex), { ...options, stopsAtCarPark: true });
       }
     }
   }

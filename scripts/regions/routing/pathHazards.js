@@ -2,9 +2,8 @@ import Flatbush from 'flatbush';
 import { getBearingDeg, getBoundingBox, offsetPoint } from '../../../common/geo/distance';
 import { interpolatePoint } from '../../../routes/services/geometry';
 import {
-  getCellObstacle,
   getCellSlope,
-  OBSTACLES,
+  isCragCell,
   SLOPES,
   toGridPosition,
 } from '../../../routes/services/network/grid';
@@ -14,6 +13,7 @@ export const toGradient = (degrees) => Math.tan((degrees * Math.PI) / 180);
 // Along the path, over this distance.
 const CLIMB_BASELINE_M = 80;
 const STEEP_CLIMB_GRADIENT = toGradient(30);
+const VERY_STEEP_CLIMB_GRADIENT = toGradient(35);
 const SCRAMBLE_CLIMB_GRADIENT = toGradient(42);
 // Falling away on both sides of the path, over this distance.
 const FLANK_WIDTH_M = 100;
@@ -67,21 +67,21 @@ function measureGradients(terrain, centre, bearingDeg) {
 /** What the terrain alone says about a step of a path. */
 export function assessTerrain(terrain, from, to) {
   const middle = interpolatePoint(from, to, 0.5);
-  const { row, column } = toGridPosition(middle);
-  const cell = terrain.getCell(row, column);
+  const cell = terrain.getCellAt(middle);
   const isOnUnsafeSlope = getCellSlope(cell) === SLOPES.unsafe;
   const { climbGradient, flankGradient } = measureGradients(
     terrain,
     middle,
     getBearingDeg(from, to),
   );
-  const isAmongCrags = isOnUnsafeSlope && getCellObstacle(cell) === OBSTACLES.cliff;
+  const isAmongCrags = isCragCell(cell);
   const isNarrowRidge = flankGradient > NARROW_RIDGE_GRADIENT;
-  const isArete = flankGradient > ARETE_GRADIENT || (isNarrowRidge && isAmongCrags);
   return {
     isAmongCrags,
     isSteep: isOnUnsafeSlope || isNarrowRidge || climbGradient > STEEP_CLIMB_GRADIENT,
+    isVerySteep: climbGradient > VERY_STEEP_CLIMB_GRADIENT,
+    isTooSteepToWalk: climbGradient > SCRAMBLE_CLIMB_GRADIENT,
     isOnCrest: flankGradient > CREST_GRADIENT,
-    isScramble: isArete || climbGradient > SCRAMBLE_CLIMB_GRADIENT,
+    isArete: flankGradient > ARETE_GRADIENT || (isNarrowRidge && isAmongCrags),
   };
 }

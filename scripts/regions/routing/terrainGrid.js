@@ -13,11 +13,13 @@ import { encodeSections } from '../../../routes/services/network/sections';
 import {
   encodeTile,
   getTileKey,
+  getTileStart,
   ROWS_PER_SAMPLE,
   SAMPLE_COLUMN_COUNT,
   SAMPLE_COUNT,
   TILE_SIZE,
 } from '../../../routes/services/network/terrain';
+import { MIN_UPLAND_HEIGHT_M } from '../../../routes/services/search/openHillCost';
 import { rasteriseCover } from './coverRaster';
 import { toGradient } from './pathHazards';
 
@@ -27,8 +29,6 @@ const SLOPE_LIMITS = [
   { slope: SLOPES.steep, maxGradient: toGradient(35) },
   { slope: SLOPES.unsafe, maxGradient: Infinity },
 ];
-// Outside Scotland, with its right to roam, gentle ground below this height is taken to be fields.
-const MAX_FIELD_HEIGHT_M = 230;
 const SEA_CELL = encodeCell(GROUND_TYPES.indexOf('other'), OBSTACLES.water, SLOPES.gentle);
 
 function sampleHeights(source, { row, column }) {
@@ -79,7 +79,7 @@ function buildTile({ source, cover, origin, fieldHeightM }) {
       return SEA_CELL;
     }
     const { slope } = SLOPE_LIMITS.find(({ maxGradient }) => gradient <= maxGradient);
-    const isField = samples[sample] < fieldHeightM && slope === SLOPES.gentle;
+    const isField = samples[sample] < fieldHeightM;
     const obstacle = Math.max(cover.obstacles[index], isField ? OBSTACLES.fields : OBSTACLES.none);
     return encodeCell(cover.grounds[index], obstacle, slope);
   }
@@ -94,8 +94,8 @@ function buildTile({ source, cover, origin, fieldHeightM }) {
 /** The terrain file: heights, ground, obstacles and slopes for each cell in the region's box. */
 export function buildTerrainFile({ region, source }) {
   const cover = rasteriseCover({ region, source });
-  const getTileStart = (index) => index - (index % TILE_SIZE);
-  const fieldHeightM = region.country === 'Scotland' ? 0 : MAX_FIELD_HEIGHT_M;
+  // Scotland has a right to roam, and open hill down to the sea.
+  const fieldHeightM = region.country === 'Scotland' ? 0 : MIN_UPLAND_HEIGHT_M;
   const tileKeys = [];
   const tileOffsets = [0];
   const tiles = [];

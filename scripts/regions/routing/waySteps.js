@@ -1,38 +1,60 @@
+import { findHillsInBox } from '../../../hills/services/hillTable';
 import { interpolatePoint } from '../../../routes/services/geometry';
-import { getCellGround, toGridPosition } from '../../../routes/services/network/grid';
+import { getCellGround } from '../../../routes/services/network/grid';
 import { STEP_FLAGS } from '../../../routes/services/routeLine';
+import { listScramblingTops } from '../../../routes/services/scramblingTops';
 import { assessTerrain, createCrossingTest } from './pathHazards';
+import { createNearestFinder } from './pointIndex';
 import { hasTag, isCliff, isRiver } from './wayRules';
 
-const STEEP_PATH_WEIGHT = 1.4;
-const CRAG_PATH_WEIGHT = 4;
+const STEEP_PATH_WEIGHT = 1.3;
+const CRAG_PATH_WEIGHT = 1.4;
+const VERY_STEEP_PATH_WEIGHT = 4;
+const SCRAMBLING_TOP_RADIUS_M = 50;
+const SUMMIT_CONE_RADIUS_M = 150;
+const PROMINENT_DROP_M = 100;
 // Except on a crest, a path that meets a cliff at a shallower angle runs along its foot or top.
 const MIN_CLIFF_CROSSING_DEG = 25;
 const GROUNDS_THAT_SLOW_A_PATH = ['bog', 'scree', 'forestry'];
 
 function getPathGround(terrain, way, from, to) {
-  const { row, column } = toGridPosition(interpolatePoint(from, to, 0.5));
-  const ground = getCellGround(terrain.getCell(row, column));
+  const ground = getCellGround(terrain.getCellAt(interpolatePoint(from, to, 0.5)));
   return way.isFaint || GROUNDS_THAT_SLOW_A_PATH.includes(ground) ? ground : 'path';
 }
 
-/** A surveyed grade overrules the height data, which cannot see a zigzag or a ledge. */
-function assessPath({ terrain, crossesCliff }, way, from, to) {
-  const { isSteep, isOnCrest, isAmongCrags, isScramble } = assessTerrain(terrain, from, to);
-  const minAngleDeg = isOnCrest ? 0 : MIN_CLIFF_CROSSING_DEG;
-  return {
-    isSteep: isSteep || way.isRough,
-    isAmongCrags: isAmongCrags && !way.isGraded,
-    isScramble:
-      way.isScramble || (!way.isGraded && (isScramble || crossesCliff(from, to, minAngleDeg))),
-  };
+/** A surveyed grade overrules the height data, which cannot resolve a zigzag or a ledge. */
+function isScrambleStep(context, { way, from, to, assessment }) {
+  const { crossesCliff, findScramblingTop, findProminentSummit } = context;
+  const middle = interpolatePoint(from, to, 0.5);
+  if (way.isScramble || findScramblingTop(middle, SCRAMBLING_TOP_RADIUS_M)) {
+    return true;
+  }
+  if (way.isGraded) {
+    return false;
+  }
+  // The ground falls away on both sides of a pointed summit, as it does on an arete.
+  const isArete = assessment.isArete && !findProminentSummit(middle, SUMMIT_CONE_RADIUS_M);
+  const minAngleDeg = assessment.isOnCrest ? 0 : MIN_CLIFF_CROSSING_DEG;
+  return isArete || assessment.isTooSteepToWalk || crossesCliff(from, to, minAngleDeg);
+}
+
+function getTerrainWeight(way, { isSteep, isVerySteep, isAmongCrags }) {
+  if (!way.isGraded && isVerySteep) {
+    return VERY_STEEP_PATH_WEIGHT;
+  }
+  if (!way.isGraded && isAmongCrags) {
+    return CRAG_PATH_WEIGHT;
+  }
+  return isSteep ? STEEP_PATH_WEIGHT : 1;
 }
 
 function describePathStep(context, way, from, to) {
-  const { isSteep, isAmongCrags, isScramble } = assessPath(context, way, from, to);
+  const assessment = assessTerrain(context.terrain, from, to);
+  const isSteep = assessment.isSteep || way.isRough;
+  const isScramble = isScrambleStep(context, { way, from, to, assessment });
   return {
     ground: getPathGround(context.terrain, way, from, to),
-    weight: way.weight * (isSteep ? STEEP_PATH_WEIGHT : 1) * (isAmongCrags ? CRAG_PATH_WEIGHT : 1),
+    weight: way.weight * getTerrainWeight(way, assessment),
     flags:
       (way.isGraded ? 0 : STEP_FLAGS.ungraded) |
       (isSteep ? STEP_FLAGS.steep : 0) |
@@ -41,8 +63,15 @@ function describePathStep(context, way, from, to) {
 }
 
 /** Returns `describeStep(way, from, to)`: the step's kind, ground, flags and search weight. */
-export function createStepDescriber({ source, terrain, fordNodeIds }) {
-  const crossesCliff = createCrossingTest(source.ways.filter(({ tags }) => isCliff(tags)));
+export function createStepDescriber({ region, source, terrain, fordNodeIds }) {
+  const pathContext = {
+    terrain,
+    crossesCliff: createCrossingTest(source.ways.filter(({ tags }) => isCliff(tags))),
+    findScramblingTop: createNearestFinder(listScramblingTops()),
+    findProminentSummit: createNearestFinder(
+      findHillsInBox(region.bbox).filter(({ dropM }) => dropM >= PROMINENT_DROP_M),
+    ),
+  };
   const crossesRiver = createCrossingTest(source.ways.filter(({ tags }) => isRiver(tags)));
 
   function isFord(way, from, to) {
@@ -57,7 +86,7 @@ export function createStepDescriber({ source, terrain, fordNodeIds }) {
   return function describeStep(way, from, to) {
     const { ground, weight, flags } =
       way.kind === 'path' && !way.isOffGround
-        ? describePathStep({ terrain, crossesCliff }, way, from, to)
+        ? describePathStep(pathContext, way, from, to)
         : { ground: 'path', weight: way.weight, flags: way.isScramble ? STEP_FLAGS.scramble : 0 };
     return {
       kind: way.kind,

@@ -1,11 +1,7 @@
-import { useSyncExternalStore } from 'react';
-import useIsAppActive from '../../../common/hooks/useIsAppActive';
+import useForegroundStore from '../../../common/hooks/useForegroundStore';
 import useRuntime from '../../../common/hooks/useRuntime';
 
-const skipSubscription = () => () => {};
-
-/** The FollowingState. Nothing re-renders while the app is in the background. */
+/** The FollowingState. */
 export default function useFollowing() {
-  const { subscribe, getState } = useRuntime().services.following;
-  return useSyncExternalStore(useIsAppActive() ? subscribe : skipSubscription, getState);
+  return useForegroundStore(useRuntime().services.following);
 }

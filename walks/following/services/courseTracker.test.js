@@ -25,6 +25,14 @@ function trackLive(shape, fixes) {
   return { tracker, maxErrorM: Math.max(...errorsM) };
 }
 
+test('reading a track in slices gives the same timing as reading it at once', () => {
+  const route = createShapeRoute(SHAPES.loop);
+  const fixes = walkCorners(SHAPES.loop);
+  const tracker = trackFixes(route, []);
+  fixes.forEach(() => tracker.readTrack([fixes], () => true));
+  expect(tracker.getTiming()).toEqual(trackFixes(route, fixes).getTiming());
+});
+
 describe.each(Object.entries(SHAPES))('on the shape %s', (name, shape) => {
   test('progress is right at every fix', () => {
     expect(trackLive(shape, walkCorners(shape)).maxErrorM).toBeLessThan(25);
