@@ -4,6 +4,7 @@ import App from '../shell/App';
 import createRuntime from '../shell/createRuntime';
 import features from './features';
 import DevFrame from './panel/DevFrame';
+import panelSections from './panel/sections';
 
 const config = Object.assign(
   {},
@@ -21,7 +22,7 @@ globalThis.fellmark = Object.assign(
 );
 
 registerRootComponent(() => (
-  <DevFrame runtime={runtime} sections={features.flatMap((feature) => feature.PanelSection ?? [])}>
+  <DevFrame runtime={runtime} sections={panelSections}>
     <App runtime={runtime} />
   </DevFrame>
 ));

@@ -25,6 +25,9 @@ function groupIntoOutings(listId, hillCount) {
   return outings;
 }
 
+// A deterministic order that follows neither name, height nor area.
+const getShuffleKey = ([firstHill]) => (firstHill.lat * 1000) % 1;
+
 function putOuting(transaction, hills, index) {
   const walkId = `sample-${index}`;
   const date = toDeviceDay(subDays(Date.now(), 6 + index * DAYS_BETWEEN_WALKS));
@@ -50,7 +53,7 @@ function putOuting(transaction, hills, index) {
 export async function loadSampleLog(database) {
   const outings = Object.entries(HILL_COUNTS_BY_LIST_ID)
     .flatMap(([listId, hillCount]) => groupIntoOutings(listId, hillCount))
-    .sort((a, b) => a[0].name.localeCompare(b[0].name));
+    .sort((a, b) => getShuffleKey(a) - getShuffleKey(b));
   await database.transact((transaction) =>
     outings.forEach((hills, index) => putOuting(transaction, hills, index)),
   );

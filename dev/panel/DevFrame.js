@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import Button from '../../common/components/Button';
-import { colors, spacing } from '../../common/theme';
+import { colors, radii, spacing } from '../../common/theme';
 import { IS_BROWSER } from '../host';
+import PanelHeader from './PanelHeader';
 
 const PHONE_WIDTH = 390;
+const PHONE_HEIGHT = 844;
 const MAX_PHONE_WIDTH = 430;
-const MIN_WIDTH_FOR_SIDE_PANEL = 730;
+const MIN_WIDTH_FOR_SIDE_PANEL = 770;
 
 /**
  * Holds the app at phone width with the control panel outside it: alongside in a wide window, and
@@ -28,6 +30,7 @@ export default function DevFrame({ runtime, sections, children }) {
           style={styles.panel}
           contentContainerStyle={styles.cards}
         >
+          <PanelHeader />
           {sections.map((Section, index) => (
             <Section key={index} runtime={runtime} />
           ))}
@@ -55,7 +58,13 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     overflow: 'hidden',
   },
-  framedPhone: { width: PHONE_WIDTH, maxHeight: 900, overflow: 'hidden' },
+  framedPhone: {
+    width: PHONE_WIDTH,
+    maxHeight: PHONE_HEIGHT,
+    margin: spacing.page,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
   panel: { flex: 1, maxWidth: 960 },
   cards: {
     flexDirection: 'row',
