@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../common/components/AppText';
 import Button from '../common/components/Button';
@@ -43,8 +43,14 @@ export default function OnboardingScreen({ navigation }) {
   );
   return (
     <Screen isScrollable={false} footer={footer}>
-      <ScrollView tabIndex={0} style={{ marginTop: insets.top }}>
-        <Skyline height={220} />
+      <ScrollView
+        tabIndex={0}
+        style={{ marginTop: insets.top }}
+        contentContainerStyle={styles.page}
+      >
+        <View style={styles.skyline}>
+          <Skyline />
+        </View>
         <Column gap={spacing.sm} style={styles.content}>
           <AppText role="heading" variant="figure">
             Fellmark
@@ -60,5 +66,7 @@ export default function OnboardingScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+  skyline: { flexGrow: 1, minHeight: 144, maxHeight: 330 },
   content: { padding: spacing.page },
 });

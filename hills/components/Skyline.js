@@ -1,12 +1,15 @@
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { colors } from '../../common/theme';
 
-export default function Skyline({ height }) {
+/** Fills its parent. */
+export default function Skyline() {
   return (
     <Svg
       aria-hidden
       width="100%"
-      height={height}
+      height="100%"
+      style={StyleSheet.absoluteFill}
       viewBox="0 0 390 220"
       preserveAspectRatio="xMidYMax slice"
     >
