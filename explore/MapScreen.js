@@ -17,6 +17,7 @@ import SelectableLayers from './components/map/SelectableLayers';
 import SelectionSheet from './components/map/SelectionSheet';
 import useHillFilter from './hooks/useHillFilter';
 import useMapTarget from './hooks/useMapTarget';
+import usePositionFollowing from './hooks/usePositionFollowing';
 import { getSelectionZoom } from './services/mapTarget';
 
 const CONTROLS_BOTTOM = 30;
@@ -33,7 +34,7 @@ function MapContent({ params }) {
   const filter = useHillFilter({ initialScope: target.listId });
   const [selection, setSelection] = useState(target.selection);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const [isFollowing, setIsFollowing] = useState(false);
+  const [isFollowing, setIsFollowing] = usePositionFollowing({ hasTarget: Boolean(params) });
 
   useEffect(() => {
     if (selection) {

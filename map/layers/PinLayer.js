@@ -28,7 +28,7 @@ function createPinFeature({
   });
 }
 
-const createLayers = (radius) => [
+const createLayers = (radius, minLabelZoom) => [
   {
     type: 'circle',
     paint: {
@@ -55,6 +55,7 @@ const createLayers = (radius) => [
   },
   {
     type: 'symbol',
+    minzoom: minLabelZoom,
     layout: {
       'text-field': ['get', 'label'],
       'text-font': FONTS.bold,
@@ -70,14 +71,14 @@ const createLayers = (radius) => [
  * Round pins of `{ id, lat, lon, color, label, text, icon, opacity }`. `label` is written below a
  * pin. `text`, or an `icon` from the style's pictograms, goes inside it.
  */
-export default function PinLayer({ id, pins, radius = 11, onPress }) {
+export default function PinLayer({ id, pins, radius = 11, minLabelZoom = 0, onPress }) {
   const data = useMemo(() => createFeatureCollection(pins.map(createPinFeature)), [pins]);
   return (
     <OverlayLayer
       id={id}
       level="pins"
       data={data}
-      layers={createLayers(radius)}
+      layers={createLayers(radius, minLabelZoom)}
       onPress={onPress && ((pin) => onPress(pin.id))}
     />
   );

@@ -73,19 +73,24 @@ export function SavedRoutesLink(linkProps) {
   return <ScreenLink icon="trail-sign-outline" label="Routes" screenName="Routes" {...linkProps} />;
 }
 
-export function RouteMapChips({ camera }) {
+export function GroundChip() {
   const dispatch = useDispatch();
   const isGroundShown = useSelector((state) => state.routes.isGroundShown);
   return (
+    <Chip
+      isOverMap
+      icon="layers-outline"
+      label="Ground"
+      isSelected={isGroundShown}
+      onPress={() => dispatch(groundToggled())}
+    />
+  );
+}
+
+export function RouteMapChips({ camera }) {
+  return (
     <>
       <SavedRoutesLink Component={Chip} isOverMap />
-      <Chip
-        isOverMap
-        icon="layers-outline"
-        label="Ground"
-        isSelected={isGroundShown}
-        onPress={() => dispatch(groundToggled())}
-      />
       <ScreenLink
         Component={Chip}
         isOverMap

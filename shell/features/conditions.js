@@ -77,7 +77,7 @@ export default {
     { name: 'planner.sections', order: 10, component: LineReportsSection },
     { name: 'route.layers', order: 10, component: LineReportsLayer },
     { name: 'map.layers', order: 20, component: NearbyReportsLayer },
-    { name: 'map.chips', order: 5, component: WhereToGoChip },
+    { name: 'map.chips', order: 40, component: WhereToGoChip },
     { name: 'map.chips', order: 20, component: ReportPinsChip },
     { name: 'map.controls', order: 50, component: NewReportMapButton },
     { name: 'map.pointActions', order: 50, component: NewReportAtPointButton },

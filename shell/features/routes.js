@@ -1,5 +1,6 @@
 import GroundLegend from '../../routes/components/GroundLegend';
 import {
+  GroundChip,
   HillRouteLinks,
   PlanRestLink,
   PlanRouteControl,
@@ -58,7 +59,8 @@ export default {
     { name: 'logbook.actions', order: 10, component: SavedRoutesLink },
     { name: 'map.layers', order: 10, component: GroundLayer },
     { name: 'map.layers', order: 11, component: SavedRoutesLayer },
-    { name: 'map.chips', order: 10, component: RouteMapChips },
+    { name: 'map.chips', order: 10, component: GroundChip },
+    { name: 'map.chips', order: 30, component: RouteMapChips },
     { name: 'map.legends', order: 10, component: GroundLegend },
     { name: 'map.controls', order: 100, component: PlanRouteControl },
     { name: 'map.hillActions', order: 20, component: HillRouteLinks },

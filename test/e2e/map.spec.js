@@ -113,3 +113,11 @@ test('a download that drops can be retried, and the map then deleted', async ({
   await pressButton(page, 'Delete');
   await expect(page.getByRole('button', { name: 'Download', exact: true })).toBeVisible();
 });
+
+test('the Map tab follows the walker during a recording', async ({ page }) => {
+  await openApp(page, { path: '/record' });
+  await pressButton(page, 'Start');
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  await openTab(page, 'Map');
+  await expect(page.getByRole('button', { name: 'Stop following my position' })).toBeVisible();
+});

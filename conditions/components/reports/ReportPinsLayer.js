@@ -5,6 +5,9 @@ import PinLayer from '../../../map/layers/PinLayer';
 import { CATEGORY_LABELS } from '../../services/reports/collections';
 import { CATEGORY_STYLES } from './categoryStyles';
 
+// Further out, a label covers a whole range of hills.
+const MIN_LABEL_ZOOM = 9;
+
 const createPin = ({ id, lat, lon, category, createdAt }, now) => ({
   id,
   lat,
@@ -21,6 +24,7 @@ export default function ReportPinsLayer({ reports, now }) {
     <PinLayer
       id="reports"
       pins={pins}
+      minLabelZoom={MIN_LABEL_ZOOM}
       onPress={(reportId) => navigation.push('ReportDetail', { reportId })}
     />
   );
