@@ -8,7 +8,7 @@ import Screen from '../common/components/Screen';
 import ScreenHeader from '../common/components/ScreenHeader';
 import Section from '../common/components/Section';
 import Slot from '../common/components/Slot';
-import { formatClockTime, formatPartialDate } from '../common/format/dates';
+import { formatClockTime, formatPartialDate, toDeviceDay } from '../common/format/dates';
 import { joinDetails } from '../common/format/text';
 import { spacing } from '../common/theme';
 import NearMissesSection from './components/NearMissesSection';
@@ -30,8 +30,14 @@ const SOURCE_LABELS = {
   watch: 'From your watch',
 };
 
+function formatTimeRange(startedAt, endedAt) {
+  const endDay = toDeviceDay(endedAt);
+  const range = `${formatClockTime(startedAt)}–${formatClockTime(endedAt)}`;
+  return endDay === toDeviceDay(startedAt) ? range : `${range} on ${formatPartialDate(endDay)}`;
+}
+
 function describeOccasion({ date, startedAt, endedAt, source, externalActivityId }) {
-  const times = startedAt && endedAt && `${formatClockTime(startedAt)}–${formatClockTime(endedAt)}`;
+  const times = startedAt && endedAt && formatTimeRange(startedAt, endedAt);
   const sourceLabel = externalActivityId ? 'From Strava' : SOURCE_LABELS[source];
   return joinDetails(formatPartialDate(date), times, sourceLabel);
 }

@@ -48,5 +48,5 @@ export default function WalkStatsCard({ walk, totals }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0 },
-  cell: { width: '33.3%', minWidth: 96 },
+  cell: { flexGrow: 1, width: '33.3%', minWidth: 96 },
 });
