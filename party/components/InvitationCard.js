@@ -8,6 +8,7 @@ import Column from '../../common/components/Column';
 import Row from '../../common/components/Row';
 import ShareLinkCard from '../../common/components/ShareLinkCard';
 import { formatClockTime } from '../../common/format/dates';
+import { formatCount } from '../../common/format/text';
 import { getPartyLink } from '../services/partyCode';
 
 /** The code and expiry. The QR code starts open for a creator whom nobody has joined yet. */
@@ -25,6 +26,11 @@ export default function InvitationCard({ party: { code, expiresAt, isCreator, me
         <AppText variant="caption" color="muted">
           Ends {isToday(expiresAt) ? 'today' : 'tomorrow'} at {formatClockTime(expiresAt)}
         </AppText>
+        {isExpanded && members.length > 0 && (
+          <AppText variant="label" color="success" aria-live="polite">
+            {formatCount(members.length, 'walker has', 'walkers have')} joined
+          </AppText>
+        )}
       </Column>
       <Button
         variant="link"

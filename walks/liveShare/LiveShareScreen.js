@@ -4,6 +4,7 @@ import AppText from '../../common/components/AppText';
 import Button from '../../common/components/Button';
 import Card from '../../common/components/Card';
 import Notice from '../../common/components/Notice';
+import Row from '../../common/components/Row';
 import Screen from '../../common/components/Screen';
 import ShareLinkCard from '../../common/components/ShareLinkCard';
 import SwitchRow from '../../common/components/SwitchRow';
@@ -24,7 +25,7 @@ const buildInvitation = ({ dueBackAt }) =>
   dueBackAt ? `I’m due back by ${formatTimeAndDay(dueBackAt)}. Follow my walk:` : 'Follow my walk:';
 
 export default function LiveShareScreen({ navigation }) {
-  const { config, services } = useRuntime();
+  const { config, drivers, services } = useRuntime();
   const { liveShare } = services;
   const { showToast } = useFeedback();
   const { user } = useSession();
@@ -43,13 +44,21 @@ export default function LiveShareScreen({ navigation }) {
     },
   });
   const isOn = share?.status === 'on';
+  const url = share && `${config.webUrl}/live/${share.token}`;
+  const sendLink = useAsyncAction({
+    action: () => drivers.documents.shareText(`${buildInvitation(share)} ${url}`),
+  });
 
   const footer = isOn && share.walkId === null && (
-    <Button
-      icon="walk"
-      label="Go to Record"
-      onPress={() => navigation.navigate('Record', undefined, { pop: true })}
-    />
+    <Row wrap>
+      <Button grow icon="share-outline" label="Send link" onPress={sendLink.run} />
+      <Button
+        grow
+        variant="secondary"
+        label="Go to Record"
+        onPress={() => navigation.navigate('Record', undefined, { pop: true })}
+      />
+    </Row>
   );
   return (
     <Screen key={share?.walkId} footer={footer}>
@@ -58,7 +67,7 @@ export default function LiveShareScreen({ navigation }) {
         <SwitchRow
           icon="radio-outline"
           title="Share my walk live"
-          subtitle="Anyone with the link can see you"
+          subtitle={share ? 'Anyone with the link can see you' : 'Let someone at home follow you'}
           value={Boolean(share)}
           disabled={!user}
           onChange={toggle.run}
@@ -79,14 +88,7 @@ export default function LiveShareScreen({ navigation }) {
           <DueBackCard key={share.expiresAt} share={share} now={now} />
         </>
       )}
-      {share ? (
-        <ShareLinkCard
-          url={`${config.webUrl}/live/${share.token}`}
-          message={buildInvitation(share)}
-        />
-      ) : (
-        <LiveShareIntro />
-      )}
+      {share ? <ShareLinkCard url={url} message={buildInvitation(share)} /> : <LiveShareIntro />}
       {isOn && <LinkDetailsCard share={share} now={now} onRenew={renew.run} />}
       <AppText variant="caption" color="muted">
         Fellmark alerts nobody. Ask someone to check the page, and agree what they will do if you
