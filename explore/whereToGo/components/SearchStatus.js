@@ -72,7 +72,7 @@ export default function SearchStatus({ search, distanceLabel, onSelectDate }) {
     <>
       <ResultNotices {...search} onSelectDate={onSelectDate} />
       <AppText variant="caption" color="muted">
-        {formatCount(hillCount, 'hill')} to do on your lists, best weather first.
+        {formatCount(hillCount, 'hill')} to do ({listNames}), best weather first.
         {unrankedCount > 0 &&
           ` ${formatCount(unrankedCount, 'has', 'have')} no forecast for that day.`}
         {' Wind is not corrected for height, so expect more on top.'}

@@ -2,8 +2,9 @@ import { useEffect, useMemo } from 'react';
 import { sumBy } from '../../../common/arrays';
 import useRuntime from '../../../common/hooks/useRuntime';
 import useForecasts from '../../../conditions/hooks/useForecasts';
-import useActiveListIds from '../../../hills/hooks/useActiveListIds';
+import useFollowedLists from '../../../hills/hooks/useFollowedLists';
 import useProgress from '../../../hills/hooks/useProgress';
+import { selectMainListIds } from '../../../hills/services/nextHill';
 import {
   findFairDate,
   findRemainingHills,
@@ -19,7 +20,8 @@ import { isFairOrBetter } from '../services/rating';
 export default function useDestinations({ origin, maxDistanceM, date, dates, now }) {
   const { services, reportError } = useRuntime();
   const progress = useProgress();
-  const listIds = useActiveListIds();
+  const { followedIds } = useFollowedLists();
+  const listIds = useMemo(() => selectMainListIds(followedIds, progress), [followedIds, progress]);
   const hills = useMemo(
     () => findRemainingHills({ origin, maxDistanceM, listIds, isBagged: progress.isBagged }),
     [origin, maxDistanceM, listIds, progress],
