@@ -7,20 +7,16 @@ import { useScreenRequest } from '../bridges/useScreenRequest';
 import Slot from '../common/components/Slot';
 import useRuntime from '../common/hooks/useRuntime';
 import useWatchedPosition from '../common/hooks/useWatchedPosition';
-import { spacing } from '../common/theme';
-import MapControls from '../map/components/MapControls';
 import MapView from '../map/components/MapView';
 import PositionLayer from '../map/layers/PositionLayer';
+import MapActions from './components/map/MapActions';
 import MapTopBar, { TOP_BAR_HEIGHT } from './components/map/MapTopBar';
-import PositionButton from './components/map/PositionButton';
 import SelectableLayers from './components/map/SelectableLayers';
 import SelectionSheet from './components/map/SelectionSheet';
 import useHillFilter from './hooks/useHillFilter';
 import useMapTarget from './hooks/useMapTarget';
 import usePositionFollowing from './hooks/usePositionFollowing';
 import { getSelectionZoom } from './services/mapTarget';
-
-const CONTROLS_BOTTOM = 30;
 
 function MapContent({ params }) {
   const { regions } = useRuntime().services;
@@ -34,6 +30,7 @@ function MapContent({ params }) {
   const filter = useHillFilter({ initialScope: target.listId });
   const [selection, setSelection] = useState(target.selection);
   const [sheetHeight, setSheetHeight] = useState(0);
+  const coveredHeight = selection ? sheetHeight : 0;
   const [isFollowing, setIsFollowing] = usePositionFollowing({ hasTarget: Boolean(params) });
 
   useEffect(() => {
@@ -58,7 +55,7 @@ function MapContent({ params }) {
         ref={mapRef}
         {...target.cameraProps}
         follow={isFollowing ? location.position : null}
-        padding={{ top: insets.top + TOP_BAR_HEIGHT, bottom: selection ? sheetHeight : 0 }}
+        padding={{ top: insets.top + TOP_BAR_HEIGHT, bottom: coveredHeight }}
         onCameraChange={setCamera}
         onPan={() => setIsFollowing(false)}
         onPress={() => setSelection(null)}
@@ -79,17 +76,13 @@ function MapContent({ params }) {
         onSearch={async () => select(await requestSearch())}
       />
       {camera && (
-        <View style={[styles.controls, selection && styles.hidden]}>
-          <PositionButton
-            {...location}
-            isFollowing={isFollowing}
-            onChangeFollowing={setIsFollowing}
-            style={styles.position}
-          />
-          <MapControls style={{ bottom: CONTROLS_BOTTOM }}>
-            <Slot name="map.controls" camera={camera} center={camera.center} />
-          </MapControls>
-        </View>
+        <MapActions
+          {...location}
+          camera={camera}
+          sheetHeight={coveredHeight}
+          isFollowing={isFollowing}
+          onChangeFollowing={setIsFollowing}
+        />
       )}
       {selection && (
         <SelectionSheet
@@ -109,7 +102,4 @@ export default function MapScreen({ route }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  controls: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  hidden: { display: 'none' },
-  position: { position: 'absolute', left: spacing.gap, bottom: CONTROLS_BOTTOM },
 });

@@ -86,7 +86,7 @@ export default function useMapCamera({
     if (hasSize) {
       applyFollow();
     }
-  }, [applyFollow, hasSize, follow?.lat, follow?.lon]);
+  }, [applyFollow, hasSize, follow?.lat, follow?.lon, padding?.top, padding?.bottom, size?.height]);
 
   return { camera, reportCamera, fitBox, centerOn };
 }
