@@ -40,20 +40,40 @@ const zones = [
   createZone('index.js', ['dev', 'test']),
 ];
 
-const MISSING_ON_HERMES = 'Hermes does not provide this API.';
+const MISSING_ON_HERMES = 'This API is not dependable on Hermes.';
 const MISSING_GLOBALS = [
   ...['crypto', 'DOMParser', 'WebAssembly', 'Buffer', 'CompressionStream', 'DecompressionStream'],
-  ...['window', 'document', 'navigator', 'localStorage'],
+  ...['window', 'document', 'navigator', 'localStorage', 'indexedDB', 'Worker'],
+  ...['Atomics', 'SharedArrayBuffer', 'FinalizationRegistry', 'Iterator'],
+];
+const MISSING_STATIC_PROPERTIES = {
+  Array: ['fromAsync'],
+  Intl: ['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+  // These Valibot actions use Intl.Segmenter.
+  v: ['graphemes', 'maxGraphemes', 'minGraphemes', 'words', 'maxWords', 'minWords'],
+};
+const MISSING_METHODS = [
+  ...['throwIfAborted', 'toSorted', 'isWellFormed', 'toWellFormed', 'formatRange'],
+  ...['intersection', 'difference', 'symmetricDifference'],
+  ...['isSubsetOf', 'isSupersetOf', 'isDisjointFrom'],
 ];
 const MISSING_PROPERTIES = [
-  ...['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Segmenter', 'DisplayNames'].map(
-    (property) => ({ object: 'Intl', property }),
+  ...Object.entries(MISSING_STATIC_PROPERTIES).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property })),
   ),
-  { object: 'Object', property: 'groupBy' },
-  { object: 'Map', property: 'groupBy' },
-  { object: 'AbortSignal', property: 'timeout' },
-  { property: 'throwIfAborted' },
-  { property: 'toSorted' },
+  ...MISSING_METHODS.map((property) => ({ property })),
+];
+const MISSING_SYNTAX = [
+  // Iterator helpers, such as `map.values().filter(…)`. Metro's `context.keys()` is an array.
+  'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0]' +
+    '[callee.property.name=/^(keys|values|entries)$/][callee.object.name!="context"]',
+  'MemberExpression[property.name!="next"] > CallExpression.object[callee.property.name="matchAll"]',
+  'Literal[regex.flags=/v/]',
 ];
 
 module.exports = {
@@ -100,6 +120,20 @@ module.exports = {
         'no-restricted-globals': [
           'error',
           ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_ON_HERMES })),
+        ],
+        'no-restricted-syntax': [
+          'error',
+          ...MISSING_SYNTAX.map((selector) => ({ selector, message: MISSING_ON_HERMES })),
+          {
+            selector:
+              'ImportDeclaration[source.value=/^@noble/] > [imported.name=/^(randomBytes|managedNonce)$/]',
+            message: 'This needs the crypto global. Use the random driver.',
+          },
+          {
+            selector:
+              'ImportDeclaration[source.value="fflate"] > [imported.name=/^(Async.*|[a-z]+)$/]',
+            message: 'This needs a Worker. Use the synchronous or streaming form.',
+          },
         ],
         'no-restricted-properties': [
           'error',

@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { createStorageError } from '../common/errors';
-import { readFileRange } from './files';
+import { appendToFile, readFileRange } from './files';
 
 /**
  * @typedef {object} PickedFile
@@ -37,7 +37,7 @@ export default {
     file.create({ intermediates: true, overwrite: true });
     await writeContent((content) => {
       try {
-        file.write(content, { append: true });
+        appendToFile(file, content);
       } catch (error) {
         throw createStorageError(error);
       }

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { encodeText } from '../common/format/bytes';
 
 const getFile = (path) => new File(Paths.document, path);
 
@@ -13,6 +14,17 @@ export function readFileRange(file, offset, length) {
   try {
     handle.offset = offset;
     return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+// On a full iPhone, `file.write(content, { append: true })` raises an Objective-C exception that
+// ends the process. A handle throws a JavaScript error instead.
+export function appendToFile(file, content) {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(typeof content === 'string' ? encodeText(content) : content);
   } finally {
     handle.close();
   }
@@ -42,7 +54,10 @@ export default {
 
   async append(path, content) {
     const file = prepareFile(path);
-    file.write(content, { append: file.exists });
+    if (!file.exists) {
+      file.create();
+    }
+    appendToFile(file, content);
   },
 
   /** Moves a file. An existing target is deleted first, in a separate step. */

@@ -11,9 +11,12 @@ const TASK_NAME = 'fellmark-recording';
 const POSITION_TIMEOUT_MS = 30_000;
 const MAX_HEIGHT_ERROR_M = 30;
 
+// With Google Location Accuracy off, Android would otherwise prompt on every request, and give no
+// GPS fix to a walker who declines.
+const POSITION_OPTIONS = { accuracy: Location.Accuracy.Highest, mayShowUserSettingsDialog: false };
 // Without distanceInterval: 0, a walker standing on a summit would produce no fixes.
 const UPDATE_OPTIONS = {
-  accuracy: Location.Accuracy.Highest,
+  ...POSITION_OPTIONS,
   distanceInterval: 0,
   timeInterval: 2000,
 };
@@ -65,7 +68,7 @@ async function getCurrentPosition() {
   }
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(createNoFixError()), POSITION_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Highest })
+    Location.getCurrentPositionAsync(POSITION_OPTIONS)
       .then(toForegroundFix)
       .then(resolve, (error) => reject(createNoFixError(error)))
       .finally(() => clearTimeout(timer));

@@ -117,3 +117,12 @@ test('defers tracking on Android until the app is in front', async () => {
   await AppState.addEventListener.mock.lastCall[1]();
   expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
 });
+
+test('no request depends on the dialog for Google Location Accuracy', async () => {
+  Location.watchPositionAsync.mockResolvedValue({ remove() {} });
+  createLocationDriver().watchPosition(() => {});
+  await getPositionFor({});
+  for (const request of [Location.watchPositionAsync, Location.getCurrentPositionAsync]) {
+    expect(request.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
+  }
+});
