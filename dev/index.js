@@ -1,3 +1,4 @@
+import './disableReactTracks';
 import 'expo';
 import { IS_BROWSER } from './host';
 import { WATCH_PATH } from './watch/watchPath';

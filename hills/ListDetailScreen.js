@@ -106,7 +106,6 @@ function ListDetail({ list, navigation }) {
         )}
       </ScreenHeader>
       <VirtualList
-        testID="long-list"
         data={items}
         renderItem={renderItem}
         getItemType={getItemType}

@@ -55,7 +55,6 @@ export default function LogbookScreen() {
   return (
     <Screen isScrollable={false}>
       <VirtualList
-        testID="long-list"
         data={items}
         renderItem={renderItem}
         getItemType={getItemType}

@@ -10,6 +10,7 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 export default function VirtualList(listProps) {
   return (
     <FlashList
+      testID="long-list"
       keyExtractor={getId}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
