@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import createAuthDriver, { initializePhoneAuth } from './drivers/auth';
 import battery from './drivers/battery';
 import bundledMapContext from './drivers/bundledMapContext';
@@ -26,6 +27,9 @@ import viewCapture from './drivers/viewCapture';
 import createWatchLinkDriver from './drivers/watchLink';
 import App from './shell/App';
 import createRuntime from './shell/createRuntime';
+
+// App hides the splash screen once the log is open.
+preventAutoHideAsync().catch(console.warn);
 
 const config = Constants.expoConfig.extra;
 const firebaseApp = config.firebase ? getFirebaseApp(config.firebase) : null;

@@ -1,5 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -27,7 +29,21 @@ function StartupGate({ children }) {
   return isReady ? children : null;
 }
 
+function useSplashScreen({ store }) {
+  const hasStartupEnded = useSyncExternalStore(store.subscribe, () => {
+    const { isReady, errorMessage } = store.getState().startup;
+    return isReady || errorMessage !== null;
+  });
+  useEffect(() => {
+    if (hasStartupEnded) {
+      hideSplashScreen();
+    }
+  }, [hasStartupEnded]);
+}
+
 export default function App({ runtime }) {
+  // Above the error boundary, so that the splash screen never covers an error screen.
+  useSplashScreen({ store: runtime.store });
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />

@@ -31,7 +31,8 @@ export default function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <View aria-hidden={Boolean(dialog)} style={styles.content}>
+      {/* A flattened view would gain a native view with each dialog, and re-parent every screen. */}
+      <View aria-hidden={Boolean(dialog)} collapsable={false} style={styles.content}>
         {children}
       </View>
       {toast && <Toast toast={toast} onHide={hideToast} />}

@@ -1,6 +1,7 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import useFocusedInputScrolling from '../hooks/useFocusedInputScrolling';
 import { colors, spacing } from '../theme';
 
 /**
@@ -9,6 +10,7 @@ import { colors, spacing } from '../theme';
  */
 export default function Screen({ isScrollable = true, footer, children }) {
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  const scrollProps = useFocusedInputScrolling();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -17,6 +19,7 @@ export default function Screen({ isScrollable = true, footer, children }) {
     >
       {isScrollable ? (
         <ScrollView
+          {...scrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

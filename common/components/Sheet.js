@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useBackButton from '../hooks/useBackButton';
 import { colors, radii, spacing } from '../theme';
@@ -31,7 +31,11 @@ export const sheetAppearance = {
 export default function Sheet({ title, onClose, children }) {
   const sheetRef = useRef(null);
   const insets = useSafeAreaInsets();
-  useEffect(() => sheetRef.current.present(), []);
+  useEffect(() => {
+    // The keyboard of a field on the screen behind would cover the sheet.
+    Keyboard.dismiss();
+    sheetRef.current.present();
+  }, []);
   useBackButton({ onPress: onClose });
 
   return (

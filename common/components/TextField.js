@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../theme';
-import AppText from './AppText';
+import AppText, { MAX_FONT_SCALE } from './AppText';
 import Column from './Column';
 
 /** A labelled input with its hint or error. In a Sheet, pass BottomSheetTextInput as `Input`. */
@@ -25,6 +25,7 @@ export default function TextField({
       <Input
         aria-label={label}
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}
         style={[
           styles.input,

@@ -38,6 +38,8 @@ export default function TabNavigator() {
     headerShown: false,
     tabBarActiveTintColor: colors.text,
     tabBarInactiveTintColor: colors.muted,
+    // Five enlarged labels fit neither the bar's width nor its height.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },

@@ -1,8 +1,8 @@
-import { useSyncExternalStore } from 'react';
+import useForegroundStore from '../../common/hooks/useForegroundStore';
 import useRuntime from '../../common/hooks/useRuntime';
 
 /** Null unless back-track is on. */
 export default function useGuidance() {
-  const { backTrackGuide } = useRuntime().services;
-  return useSyncExternalStore(backTrackGuide.subscribe, backTrackGuide.getGuidance);
+  const { subscribe, getGuidance } = useRuntime().services.backTrackGuide;
+  return useForegroundStore({ subscribe, getState: getGuidance });
 }

@@ -1,15 +1,7 @@
-import { useSyncExternalStore } from 'react';
-import useIsAppActive from '../../../common/hooks/useIsAppActive';
+import useForegroundStore from '../../../common/hooks/useForegroundStore';
 import useRuntime from '../../../common/hooks/useRuntime';
 
-const skipSubscription = () => () => {};
-
-/** The recorder's state. Nothing re-renders while the app is in the background. */
+/** The recorder's state. */
 export default function useRecording() {
-  const { recorder } = useRuntime().services;
-  const isAppActive = useIsAppActive();
-  return useSyncExternalStore(
-    isAppActive ? recorder.subscribe : skipSubscription,
-    recorder.getState,
-  );
+  return useForegroundStore(useRuntime().services.recorder);
 }
