@@ -49,11 +49,12 @@ export default function PlannerScreen({ route: { params }, navigation }) {
   if (!start) {
     return <NotFoundScreen itemName="route" />;
   }
+  const hasMap = runtime.services.routing.isCovered(start.initialCamera.center);
   return (
     <Screen>
       <EmptyState
         icon="trail-sign-outline"
-        title="No route to suggest"
+        title={hasMap ? 'No route to suggest' : 'First, get the map'}
         message={start.explanation}
       />
       <RegionOffer point={start.initialCamera.center} />

@@ -29,8 +29,13 @@ export default function RouteDetailScreen({ route: { params }, navigation }) {
   }
   const points = getRoutePoints(route);
 
+  const footer = (
+    <Row>
+      <Slot name="routeDetail.actions" route={route} />
+    </Row>
+  );
   return (
-    <Screen>
+    <Screen footer={footer}>
       <ScreenHeader>
         <IconButton
           icon="create-outline"
@@ -59,9 +64,6 @@ export default function RouteDetailScreen({ route: { params }, navigation }) {
           message="This route is past the free plan’s limit. You can walk it, but not change it."
         />
       )}
-      <Row wrap>
-        <Slot name="routeDetail.actions" route={route} />
-      </Row>
       <RouteReport route={route} />
       <Slot name="routeDetail.sections" route={route} points={points} />
       <RouteManageSection route={route} />

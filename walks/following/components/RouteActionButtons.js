@@ -20,7 +20,6 @@ export default function RouteActionButtons({ route }) {
       <Button
         grow
         variant="secondary"
-        icon="stopwatch-outline"
         label="Race a ghost"
         onPress={() => navigation.push('GhostPicker', { routeId: route.id })}
       />

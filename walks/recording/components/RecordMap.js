@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Column from '../../../common/components/Column';
 import Slot from '../../../common/components/Slot';
+import { getBoundingBox } from '../../../common/geo/distance';
 import { spacing } from '../../../common/theme';
 import HillsLayer from '../../../hills/layers/HillsLayer';
 import MapButton from '../../../map/components/MapButton';
@@ -9,6 +10,7 @@ import MapControls from '../../../map/components/MapControls';
 import MapView from '../../../map/components/MapView';
 import RegionOffer from '../../../map/components/RegionOffer';
 import PositionLayer from '../../../map/layers/PositionLayer';
+import useFollowing from '../../following/hooks/useFollowing';
 import LiveTrackLayer from './LiveTrackLayer';
 import StatusBanner from './StatusBanner';
 import SummitBanner from './SummitBanner';
@@ -24,6 +26,8 @@ export default function RecordMap({ state, position, onRequestPosition }) {
     setFirstPosition(position);
   }
   const isIdle = state.status === 'idle';
+  const { course } = useFollowing();
+  const courseBox = useMemo(() => course && getBoundingBox(course.line.points), [course]);
 
   function followPosition() {
     setIsFollowing(true);
@@ -39,6 +43,7 @@ export default function RecordMap({ state, position, onRequestPosition }) {
       <MapView
         ref={mapRef}
         label="Map of your walk"
+        box={firstPosition ? undefined : courseBox}
         center={firstPosition ?? undefined}
         zoom={WALKING_ZOOM}
         follow={isFollowing ? position : null}
