@@ -14,7 +14,7 @@ module.exports = {
       jsx: 'automatic',
       // A .mjs name would select Node's interop, under which default imports break in Jest.
       sourcefile: filename.replace(/\.mjs$/, '.js'),
-      sourcemap: true,
+      sourcemap: !filename.includes('node_modules'),
       supported: { 'dynamic-import': false },
     });
   },
