@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import Screen from '../../common/components/Screen';
 import useRuntime from '../../common/hooks/useRuntime';
 import useWatchedPosition from '../../common/hooks/useWatchedPosition';
@@ -13,6 +13,7 @@ import useRecording from './hooks/useRecording';
 export default function RecordScreen({ route, navigation }) {
   const { recorder } = useRuntime().services;
   const state = useRecording();
+  const [showsFigures, setShowsFigures] = useState(true);
   const isIdle = state.status === 'idle';
   const { position, permission, requestPermission } = useWatchedPosition({
     isEnabled: useIsFocused() && isIdle,
@@ -31,11 +32,15 @@ export default function RecordScreen({ route, navigation }) {
   const footer = isIdle ? (
     <StartPanel isDenied={isDenied} start={actions.start} />
   ) : (
-    <LivePanel state={state} isDenied={isDenied} actions={actions} />
+    <LivePanel state={state} isDenied={isDenied} showsFigures={showsFigures} actions={actions} />
   );
   return (
     <Screen isScrollable={false} footer={footer}>
-      <RecordHeader status={state.status} />
+      <RecordHeader
+        status={state.status}
+        showsFigures={showsFigures}
+        onChangeShowsFigures={setShowsFigures}
+      />
       <RecordMap
         state={state}
         position={state.position ?? position}

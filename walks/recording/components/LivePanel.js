@@ -5,13 +5,22 @@ import useRuntime from '../../../common/hooks/useRuntime';
 import LargeButton from './LargeButton';
 import LiveFigures from './LiveFigures';
 
-export default function LivePanel({ state, isDenied, actions: { pause, resume, finish } }) {
+export default function LivePanel({
+  state,
+  isDenied,
+  showsFigures,
+  actions: { pause, resume, finish },
+}) {
   const { location } = useRuntime().drivers;
   const canResume = state.status === 'paused' || state.problem === 'location';
   return (
     <>
-      <LiveFigures state={state} />
-      <Slot name="record.stats" />
+      {showsFigures && (
+        <>
+          <LiveFigures state={state} />
+          <Slot name="record.stats" />
+        </>
+      )}
       <Notice
         tone="warning"
         message={isDenied && 'Location is off for Fellmark.'}

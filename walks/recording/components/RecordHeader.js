@@ -5,16 +5,23 @@ import ScreenHeader from '../../../common/components/ScreenHeader';
 
 const TITLES_BY_STATUS = { idle: 'Record a walk', recording: 'Recording', paused: 'Walk paused' };
 
-function RecordHeader({ status }) {
+function RecordHeader({ status, showsFigures, onChangeShowsFigures }) {
   const navigation = useNavigation();
   return (
     <ScreenHeader title={TITLES_BY_STATUS[status]}>
       {status !== 'idle' && (
-        <IconButton
-          icon="options-outline"
-          label="Walk options"
-          onPress={() => navigation.navigate('RecordOptions')}
-        />
+        <>
+          <IconButton
+            icon={showsFigures ? 'expand-outline' : 'contract-outline'}
+            label={showsFigures ? 'Show a bigger map' : 'Show the figures'}
+            onPress={() => onChangeShowsFigures(!showsFigures)}
+          />
+          <IconButton
+            icon="options-outline"
+            label="Walk options"
+            onPress={() => navigation.navigate('RecordOptions')}
+          />
+        </>
       )}
     </ScreenHeader>
   );
