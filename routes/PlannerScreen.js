@@ -54,7 +54,7 @@ export default function PlannerScreen({ route: { params }, navigation }) {
     <Screen>
       <EmptyState
         icon="trail-sign-outline"
-        title={hasMap ? 'No route to suggest' : 'First, get the map'}
+        title={hasMap ? 'No route to suggest' : 'Download a region first'}
         message={start.explanation}
       />
       <RegionOffer point={start.initialCamera.center} />
