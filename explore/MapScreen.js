@@ -18,6 +18,9 @@ import useMapTarget from './hooks/useMapTarget';
 import usePositionFollowing from './hooks/usePositionFollowing';
 import { getSelectionZoom } from './services/mapTarget';
 
+// With less map than this above the sheet, the chips and notices would cover the selection.
+const MIN_HEIGHT_FOR_CHIPS = 360;
+
 function MapContent({ params }) {
   const { regions } = useRuntime().services;
   const mapRef = useRef(null);
@@ -29,6 +32,7 @@ function MapContent({ params }) {
   const target = useMapTarget({ params, camera });
   const filter = useHillFilter({ initialScope: target.listId });
   const [selection, setSelection] = useState(target.selection);
+  const [screenHeight, setScreenHeight] = useState(Infinity);
   const [sheetHeight, setSheetHeight] = useState(0);
   const coveredHeight = selection ? sheetHeight : 0;
   const [isFollowing, setIsFollowing] = usePositionFollowing({ hasTarget: Boolean(params) });
@@ -49,7 +53,10 @@ function MapContent({ params }) {
   }
 
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
+    >
       {isFocused && <StatusBar style="dark" />}
       <MapView
         ref={mapRef}
@@ -73,6 +80,7 @@ function MapContent({ params }) {
       <MapTopBar
         camera={camera}
         filter={filter}
+        showsChips={!selection || screenHeight - sheetHeight >= MIN_HEIGHT_FOR_CHIPS}
         onSearch={async () => select(await requestSearch())}
       />
       {camera && (

@@ -86,6 +86,8 @@ export const createSelectionStyleLayers = (heightUnit) => [
     layout: {
       ...ICON_LAYOUT,
       ...createLabelLayout(heightUnit),
+      // Wide enough to collide with the hill's ordinary label, which is then left out.
+      'icon-padding': 16,
       'text-size': 13.5,
       'text-anchor': 'top',
       'text-offset': [0, 1.6],

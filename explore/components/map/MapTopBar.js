@@ -14,7 +14,7 @@ import MapSearchBar from './MapSearchBar';
 export const TOP_BAR_HEIGHT = 112;
 
 /** Search, the row of chips, and whether the middle of the map is downloaded. */
-export default function MapTopBar({ camera, filter, onSearch }) {
+export default function MapTopBar({ camera, filter, showsChips, onSearch }) {
   const insets = useSafeAreaInsets();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const scopeLabel = SCOPE_OPTIONS.find(({ value }) => value === filter.scope).label;
@@ -24,6 +24,7 @@ export default function MapTopBar({ camera, filter, onSearch }) {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        style={!showsChips && styles.hidden}
         contentContainerStyle={styles.chips}
       >
         <Chip
@@ -41,7 +42,7 @@ export default function MapTopBar({ camera, filter, onSearch }) {
         />
         <Slot name="map.chips" camera={camera} />
       </ScrollView>
-      <View style={[styles.inset, styles.notices]}>
+      <View style={[styles.inset, styles.notices, !showsChips && styles.belowSearch]}>
         {camera?.zoom >= PLACEHOLDER_MIN_ZOOM && (
           <>
             <OfflineBadge point={camera.center} />
@@ -57,8 +58,10 @@ export default function MapTopBar({ camera, filter, onSearch }) {
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
   inset: { marginHorizontal: spacing.gap },
   notices: { gap: spacing.sm, pointerEvents: 'box-none' },
+  belowSearch: { marginTop: spacing.sm },
   chips: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gap,
