@@ -6,6 +6,7 @@ import { HANDLERS_BY_INTENT } from './answers';
 import { askWhichHill } from './answers/conversation';
 import { joinReplies } from './answers/replies';
 import { createFixedReading } from './language/calendarRules';
+import { WELL_KNOWN_RANK } from './language/hillMatcher';
 import { toPeriod } from './periods';
 import { selectTokens } from './query/conditions';
 import { EMPTY_CONTEXT, removeLinks } from './query/followUps';
@@ -25,7 +26,13 @@ import { resolveHills } from './query/resolveHills';
 
 const MAX_CITATION_COUNT = 40;
 const MAX_CHOICE_COUNT = 8;
-const DECLINING_INTENTS = ['notUnderstood', 'unsupportedTopic', 'possibleEmergency', 'tooLong'];
+const INTENTS_WITHOUT_HILLS = [
+  'help',
+  'notUnderstood',
+  'unsupportedTopic',
+  'possibleEmergency',
+  'tooLong',
+];
 const MAX_PART_COUNT = 3;
 const QUESTION_BREAK_PATTERN = /\?|(?= and (?:how|what|when|where|which|is|are|have|did|will))/i;
 
@@ -64,13 +71,26 @@ function getNextContext(query, reply, context) {
     : {
         tokens: removeLinks(query.tokens),
         focusTokens: listFocusTokens(query, reply.focus),
+        earlierFocusTokens: context.focusTokens,
         choices: reply.choices ?? [],
       };
 }
 
-function describeAssumption({ token, hills: [hill], hasNamesakes, isAmbiguous }) {
-  const isAssumed = !isAmbiguous && (token.value.isApproximate || hasNamesakes);
-  return isAssumed && `I took “${token.text}” to be ${hill.name} (${hill.area}).`;
+/** Says which hill was meant. An obscure one may share its name with a mountain abroad. */
+function describeAssumption({ token, hills, hasNamesakes, isAmbiguous }) {
+  const [hill, secondHill] = hills;
+  if (isAmbiguous) {
+    return null;
+  }
+  if (token.value.isResolved) {
+    return (
+      hill.name === secondHill?.name && `In order: ${hills.map(({ area }) => area).join('; ')}.`
+    );
+  }
+  if (token.value.isApproximate) {
+    return `I took “${token.text}” to be ${hill.name}, ${hill.area}.`;
+  }
+  return (hasNamesakes || hill.rank >= WELL_KNOWN_RANK) && `That is ${hill.name}, ${hill.area}.`;
 }
 
 function createMessage({ kind, text, notes = [], citations, choices = [], isEmergency = false }) {
@@ -98,7 +118,7 @@ async function answerOneQuestion(question, sources, context) {
     ...query.units,
   });
   const answerSources = { ...sources, today, formatters };
-  const usedNames = DECLINING_INTENTS.includes(query.intent) ? [] : names;
+  const usedNames = INTENTS_WITHOUT_HILLS.includes(query.intent) ? [] : names;
   const ambiguousName = usedNames.find(({ isAmbiguous }) => isAmbiguous);
   const reply = ambiguousName
     ? askWhichHill(ambiguousName, query, answerSources)

@@ -80,6 +80,18 @@ test('puts 999 and the grid reference first in an emergency', async () => {
   expect(secondLine).toContain('NY 376 045');
 });
 
+test('gives the Irish instruction to a walker in Ireland', async () => {
+  const getPosition = async () => ({ lat: 52, lon: -9.74 });
+  const { message } = await answerQuestion('999', { ...sources, getPosition });
+  expect(message.answer).toMatch(/^Call 999 or 112\. Ask for the Gardaí/);
+});
+
+test('gives the walk finder a shorter time limit for a distance limit', async () => {
+  const findWalks = jest.fn(async () => ({ walks: [], isCovered: true }));
+  await answerQuestion('walk under 10 km with 2 Wainwrights', { ...sources, findWalks });
+  expect(findWalks).toHaveBeenCalledWith(expect.objectContaining({ maxMinutes: 240 }));
+});
+
 test('recognises an emergency in a question that is too long', async () => {
   const { intent } = await answerQuestion(
     `he is unconscious ${'and '.repeat(MAX_QUESTION_LENGTH)}`,

@@ -1,5 +1,6 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
 import table from '../../assets/hills.json';
+import { createLazyIndex } from '../../common/lazyIndex';
 import { toNameKey } from './hillNames';
 import { getHillByRank } from './hillTable';
 
@@ -18,7 +19,6 @@ const EQUIVALENT_WORDS = new Map([
 ]);
 
 let indexes;
-let ranksByName;
 const wordListsByLength = new Map();
 
 const removeSpaces = (text) => text.replaceAll(' ', '');
@@ -102,7 +102,7 @@ function findCorrections(typedWord) {
     length <= typedWord.length + maxEdits;
     length += 1
   ) {
-    // A typo rarely spoils both ends of a word, and this test is far cheaper than the distance.
+    // A typo rarely changes both ends of a word, and this filter costs less than the edit distance.
     getWordsOfLength(length)
       .filter((word) => word[0] === firstLetter || word.endsWith(ending))
       .map((word) => ({ key: word, editCount: countEdits(typedWord, word) }))
@@ -177,22 +177,24 @@ export function searchHills(text, { maxCount = 30, filter } = {}) {
     .map(([rank]) => getHillByRank(rank));
 }
 
-// Importing looks up thousands of names, which repays a hash index that typing would not.
-function buildNameIndex() {
-  const index = new Map();
-  getIndexes()
-    .unspaced.text.trimEnd()
-    .split('\n')
-    .forEach((line, rank) => {
-      new Set(line.slice(1, -1).split('|')).forEach((key) =>
-        index.set(key, (index.get(key) ?? []).concat(rank)),
-      );
-    });
-  return index;
+// A log import looks up thousands of whole names, so they get a hash index.
+function* buildNameIndex() {
+  const ranksByName = new Map();
+  const lines = getIndexes().unspaced.text.trimEnd().split('\n');
+  for (let rank = 0; rank < lines.length; rank += 1) {
+    for (const key of new Set(lines[rank].slice(1, -1).split('|'))) {
+      ranksByName.set(key, (ranksByName.get(key) ?? []).concat(rank));
+    }
+    yield;
+  }
+  return ranksByName;
 }
+
+const nameIndex = createLazyIndex(buildNameIndex);
+
+export const prepareNameIndex = nameIndex.prepareIndex;
 
 /** Every hill with exactly this name or alternative name, ignoring case, accents and spacing. */
 export function findHillsByName(name) {
-  ranksByName ??= buildNameIndex();
-  return (ranksByName.get(removeSpaces(toNameKey(name))) ?? []).map(getHillByRank);
+  return (nameIndex.getIndex().get(removeSpaces(toNameKey(name))) ?? []).map(getHillByRank);
 }

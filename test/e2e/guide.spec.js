@@ -61,9 +61,7 @@ test('check 4: in airplane mode the guide counts last month’s hills, and makes
   await expectAccessible(page);
 });
 
-test('a shared name is settled by a tap, and its citation leads to a chat about that hill', async ({
-  page,
-}) => {
+test('the citation of a disambiguated hill opens a chat about that hill', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Guide');
   await askGuide(page, 'how high is ben more');
@@ -77,7 +75,7 @@ test('a shared name is settled by a tap, and its citation leads to a chat about 
   await expect(getVisibleText(page, /^Ben More: Mull/)).toBeVisible();
 });
 
-test('history outlasts a restart until it is cleared', async ({ page }) => {
+test('history persists across a restart until it is cleared', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Guide');
   await pressButton(page, 'Is the Cobbler a Munro?');

@@ -2,18 +2,20 @@ import { joinNames } from '../../../common/format/text';
 import { MAX_QUESTION_LENGTH } from '../collections';
 import { chooseHills } from '../query/choices';
 import { selectTokens } from '../query/conditions';
-import { UNSUPPORTED_TOPICS } from '../vocabulary/unsupportedTopics';
+import { HAZARD_TOPICS, UNSUPPORTED_TOPICS } from '../vocabulary/unsupportedTopics';
+import { EMERGENCY_DETAILS } from './emergency';
 import { createAnswer, createClarification, createDecline } from './replies';
 import { formatHillWithArea } from './wording';
 
 const MAX_QUOTED_WORD_COUNT = 4;
-const EMERGENCY_NOTE = 'In an emergency, call 999 or 112.';
-const TOPICS_NEAR_EMERGENCIES = ['avalanche', 'riverLevel', 'judgement', 'otherPerson'];
 const SCOPE_TEXT =
   'Ask me about British and Irish hills, your progress and past walks, what to climb next, your saved routes, forecasts and reports, daylight or gear.';
 
 export const answerCapabilities = () =>
-  createAnswer(['I answer from what is on this phone.', SCOPE_TEXT]);
+  createAnswer([
+    'I answer from what is on this phone: the Database of British and Irish Hills, and your own records.',
+    SCOPE_TEXT,
+  ]);
 
 export const answerPleasantry = (query) =>
   createAnswer(query.has('thanks') ? 'You’re welcome.' : ['Hello.', SCOPE_TEXT]);
@@ -24,6 +26,19 @@ export const answerPrivacy = () =>
     'Your questions and my answers stay on this phone. They are never uploaded, backed up or used for training.',
   ]);
 
+export const answerDropDefinition = () =>
+  createAnswer(
+    'Drop, or prominence, is how far you must descend from a summit before you can climb a higher one.',
+  );
+
+export function answerConversion({ bounds, tokens }, { formatters }) {
+  const [{ text }] = selectTokens(tokens, ['impliedBound']);
+  const converted = bounds.height
+    ? formatters.formatHeight(bounds.height.limit)
+    : formatters.formatDistance(bounds.distance.limit);
+  return createAnswer(`${text} is ${converted}.`);
+}
+
 export const askForHill = () => createClarification('Which hill do you mean?');
 
 export const declineLongQuestion = () =>
@@ -32,9 +47,10 @@ export const declineLongQuestion = () =>
 export function declineTopic(query) {
   const topics = selectTokens(query.tokens, ['topic']).map(({ value }) => value);
   const topic = Object.keys(UNSUPPORTED_TOPICS).find((name) => topics.includes(name));
-  return createDecline(UNSUPPORTED_TOPICS[topic].reply, {
-    notes: [TOPICS_NEAR_EMERGENCIES.includes(topic) && EMERGENCY_NOTE],
-  });
+  return createDecline(
+    UNSUPPORTED_TOPICS[topic].reply,
+    HAZARD_TOPICS.includes(topic) ? EMERGENCY_DETAILS : {},
+  );
 }
 
 export function declineQuestion(query) {
@@ -46,15 +62,19 @@ export function declineQuestion(query) {
         : 'I didn’t understand that, and I would rather not guess.',
       `Try it another way, one question at a time. ${SCOPE_TEXT}`,
     ],
-    { notes: [EMERGENCY_NOTE] },
+    EMERGENCY_DETAILS,
   );
 }
 
 export function askWhichHill({ token, hills }, query, { formatters }) {
+  const sharesArea = (hill) =>
+    hills.some((other) => other !== hill && other.name === hill.name && other.area === hill.area);
   const choices = hills.map((hill) => ({
     hill,
     hillToken: token,
-    label: formatHillWithArea(hill, formatters),
+    label: [formatHillWithArea(hill, formatters), sharesArea(hill) && hill.gridRef]
+      .filter(Boolean)
+      .join(', '),
     tokens: chooseHills(query.tokens, token, [hill]),
   }));
   return createClarification(

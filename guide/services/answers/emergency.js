@@ -1,9 +1,14 @@
 import { formatAge, MINUTE_MS } from '../../../common/format/dates';
+import { getEmergencyContact } from '../../../walks/emergency/services/emergencyContact';
 import { buildPositionReport } from '../../../walks/emergency/services/positionReport';
 import { citeScreen, createAnswer, createDecline, createNoPositionReply } from './replies';
-import { formatSentence } from './wording';
+import { formatSentence, joinWords } from './wording';
 
-const CALL_INSTRUCTION = 'Call 999 or 112. Ask for Police, then Mountain Rescue.';
+/** Reply details for any answer that a walker in trouble might be given. */
+export const EMERGENCY_DETAILS = {
+  notes: ['In an emergency, call 999 or 112.'],
+  citations: [citeScreen('emergency', 'Emergency')],
+};
 
 function describePosition(position, { now }) {
   const { gridReference, coordinates, accuracy, nearestHill, county } =
@@ -19,18 +24,22 @@ function describePosition(position, { now }) {
   ];
 }
 
-async function describeUrgentPosition(sources) {
+/** The call to make, with the instruction for the walker's country, and then their position. */
+async function describeEmergencyCall(sources, prefix) {
   const position = await sources.getPosition({ isUrgent: true });
-  return position
-    ? describePosition(position, sources)
-    : 'I have no position yet. Open Emergency for your grid reference.';
+  const { instruction } = getEmergencyContact(position && buildPositionReport(position));
+  return [
+    joinWords(prefix, 'Call 999 or 112.', instruction),
+    ...(position
+      ? describePosition(position, sources)
+      : ['I have no position yet. Open Emergency for your grid reference.']),
+  ];
 }
 
 export async function answerEmergency(query, sources) {
   return createAnswer(
     [
-      CALL_INSTRUCTION,
-      await describeUrgentPosition(sources),
+      await describeEmergencyCall(sources),
       'Say where you are, what has happened, and how many of you there are. Keep everyone warm, and stay where you are unless that puts you in danger.',
       'With no signal, try anyway: the call can use any network. Six whistle blasts or torch flashes, repeated each minute, call for help.',
     ],
@@ -42,8 +51,7 @@ export async function answerEmergency(query, sources) {
 export async function answerHelp(query, sources) {
   return createAnswer(
     [
-      `In an emergency: ${CALL_INSTRUCTION}`,
-      await describeUrgentPosition(sources),
+      await describeEmergencyCall(sources, 'In an emergency:'),
       'If all is well, ask me about hills, your log, your routes, saved forecasts, daylight or gear.',
     ],
     { isEmergency: true },
@@ -53,11 +61,10 @@ export async function answerHelp(query, sources) {
 export async function declinePossibleEmergency(query, sources) {
   return createDecline(
     [
-      `If this is an emergency: ${CALL_INSTRUCTION}`,
-      await describeUrgentPosition(sources),
+      await describeEmergencyCall(sources, 'If this is an emergency:'),
       'If all is well, I didn’t understand that. Try asking it as a question.',
     ],
-    { citations: [citeScreen('emergency', 'Emergency')] },
+    { isEmergency: true },
   );
 }
 
@@ -66,11 +73,14 @@ export async function answerPosition(query, sources) {
   if (!position) {
     return createNoPositionReply();
   }
-  return createAnswer([
-    describePosition(position, sources),
-    query.has('coordinates') &&
-      `Latitude and longitude: ${buildPositionReport(position).coordinates}.`,
-    Number.isFinite(position.eleM) &&
-      `GPS puts you at about ${sources.formatters.formatHeight(position.eleM)}.`,
-  ]);
+  return createAnswer(
+    [
+      describePosition(position, sources),
+      query.has('coordinates') &&
+        `Latitude and longitude: ${buildPositionReport(position).coordinates}.`,
+      Number.isFinite(position.eleM) &&
+        `GPS puts you at about ${sources.formatters.formatHeight(position.eleM)}.`,
+    ],
+    EMERGENCY_DETAILS,
+  );
 }

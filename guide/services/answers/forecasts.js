@@ -1,9 +1,9 @@
 import { formatNumber, joinNames } from '../../../common/format/text';
 import { getDistanceM } from '../../../common/geo/distance';
 import { rateDay } from '../../../explore/whereToGo/services/rating';
-import { getHill } from '../../../hills/services/hillTable';
+import { getHill, HILL_COUNT } from '../../../hills/services/hillTable';
 import { addDaysTo, countDays, describePeriod, toPeriod } from '../periods';
-import { describeHills, selectHills, withDefaultLists } from './hillFilters';
+import { describeHills, formatHillCount, selectHills, withDefaultLists } from './hillFilters';
 import { findOrigin, withoutOriginArea } from './origin';
 import { selectGreatest } from './ranking';
 import {
@@ -96,7 +96,11 @@ async function describeForecasts(hills, query, sources) {
     hills.filter((hill) => !entries.some((entry) => entry.hill === hill)).map((hill) => hill.name),
   );
   if (entries.length === 0) {
-    return createNoForecastReply(lackingNames || 'any hill there', query, sources.today);
+    return createNoForecastReply(
+      lackingNames || (query.has('area', 'near', 'here') ? 'any hill there' : 'any hill'),
+      query,
+      sources.today,
+    );
   }
   const formatEntry = ({ hill, day }) =>
     `${hill.name}, ${day.label}: ${describeForecastDay(day, query, sources.formatters)}`;
@@ -204,20 +208,32 @@ export async function answerForecastBestHill(typedQuery, sources) {
   }
   const entries = await listEntries(hills, query, sources);
   const { criterion, ranked } = rankEntries(entries, query, sources.now);
-  const subject = `${query.has('remaining') ? 'your' : 'the'} ${formatNumber(hills.length)} ${query.has('remaining') ? 'remaining ' : ''}${describeHills(query, hills.length)}`;
+  const isEveryHill = hills.length === HILL_COUNT;
+  const subject = query.has('remaining')
+    ? `your ${formatNumber(hills.length)} remaining ${describeHills(query, hills.length)}`
+    : `the ${formatHillCount(query, hills.length)}`;
   if (ranked.length === 0) {
-    return createNoForecastReply(`any of ${subject}`, query, sources.today);
+    return createNoForecastReply(
+      query.has('list', 'remaining', 'hill')
+        ? `any of ${subject}`
+        : `any ${describeHills(query, 1)}`,
+      query,
+      sources.today,
+    );
   }
   const lines = ranked.map(
     ({ hill, day }) =>
       `${hill.name}, ${day.label}: ${describeForecastDay(day, query, sources.formatters)}`,
   );
-  const coverage = `I have a forecast for ${new Set(entries.map(({ hill }) => hill)).size} of ${subject}.`;
+  const forecastCount = new Set(entries.map(({ hill }) => hill)).size;
+  const coverage = isEveryHill
+    ? formatHillCount(query, forecastCount)
+    : `${forecastCount} of ${subject}`;
   return createForecastReply(
     [
       `${ranked[0].hill.name} has the ${criterion} of those I have saved.`,
       ...numberLines(lines),
-      coverage,
+      `I have a forecast for ${coverage}.`,
     ],
     ranked,
     query,

@@ -1,12 +1,15 @@
 import { removeDuplicates } from '../../../common/arrays';
 import { formatCount, formatNumber, joinNames } from '../../../common/format/text';
-import { formatCompassPoint } from '../../../common/format/units';
+import { formatCompassPoint, METRES_PER_FOOT } from '../../../common/format/units';
 import { getBearingDeg, getDistanceM } from '../../../common/geo/distance';
 import { needsRockClimb } from '../../../hills/services/climbingTops';
 import { splitAlternativeNames } from '../../../hills/services/hillNames';
 import { getHillList } from '../../../hills/services/hillTable';
+import { listMapSheets25k, listMapSheets50k } from '../../../hills/services/mapSheets';
 import { POPULAR_LIST_IDS } from '../../../hills/services/nextHill';
 import { isWithinBound } from '../query/buildQuery';
+import { selectTokens } from '../query/conditions';
+import { createHalfPlane } from '../vocabulary/areas';
 import {
   describeHills,
   formatHillCount,
@@ -28,20 +31,27 @@ import {
 
 const MAX_OVERVIEW_LIST_COUNT = 5;
 
-function listNamesByFame({ listIds }) {
+function listNamesByPopularity({ listIds }) {
   const popularIds = POPULAR_LIST_IDS.filter((listId) => listIds.includes(listId));
   return removeDuplicates([...popularIds, ...listIds]).map((listId) => getHillList(listId).name);
 }
 
 function formatLocation(hill) {
   const counties = hill.counties.map((county) => splitAlternativeNames(county).name);
-  const parts = [hill.area, counties.join(' / '), joinNames(hill.countries)];
+  const area = joinWords(
+    hill.area,
+    hill.island !== hill.area && hill.island && `(on ${hill.island})`,
+  );
+  const parts = removeDuplicates([area, counties.join(' / '), joinNames(hill.countries)]);
   return `${parts.filter(Boolean).join(', ')}, at ${hill.gridRef}`;
 }
 
 const describeLocation = (hill) => `${hill.name}: ${formatLocation(hill)}.`;
 
-function describeMapSheets({ name, mapSheets50k, mapSheets25k, countries }) {
+function describeMapSheets(hill) {
+  const { name, countries } = hill;
+  const mapSheets50k = listMapSheets50k(hill);
+  const mapSheets25k = listMapSheets25k(hill);
   const isIrish = countries.includes('Ireland');
   const sheets = [
     mapSheets50k.length > 0 &&
@@ -55,7 +65,7 @@ function describeMapSheets({ name, mapSheets50k, mapSheets25k, countries }) {
 }
 
 function describeLists(hill) {
-  const names = listNamesByFame(hill);
+  const names = listNamesByPopularity(hill);
   return names.length > 0
     ? `${hill.name} is on these lists: ${joinNames(names)}.`
     : `${hill.name} is on none of the lists that I hold.`;
@@ -81,13 +91,16 @@ const FIELD_DESCRIBERS = {
       : `I hold no other name for ${name}.`,
 };
 
+// A yes-or-no test replaces the field that it is about.
+const TESTS_BY_FIELD = { height: 'heightBound', listNoun: 'list' };
+
 function describeOverview(hill, query, sources) {
   const { formatHeight } = sources.formatters;
   return [
     `${hill.name} is ${formatHeight(hill.heightM)} high, with a drop of ${formatHeight(hill.dropM)}.`,
     `${formatLocation(hill)}.`,
     hill.listIds.length > 0 &&
-      `Lists: ${joinNames(listNamesByFame(hill), MAX_OVERVIEW_LIST_COUNT)}.`,
+      `Lists: ${joinNames(listNamesByPopularity(hill), MAX_OVERVIEW_LIST_COUNT)}.`,
     describeHillHistory(hill, query, sources),
   ];
 }
@@ -121,7 +134,7 @@ function describeTests(hill, query, formatters) {
 function describeHill(hill, query, sources) {
   const { formatters } = sources;
   const askedFields = Object.keys(FIELD_DESCRIBERS).filter(
-    (field) => query.has(field) && !(field === 'height' && query.bounds.height),
+    (field) => query.has(field) && !query.has(TESTS_BY_FIELD[field]),
   );
   const isOverview = askedFields.length === 0 && !query.has('list', 'heightBound');
   const testedAreas = query.areas.filter(
@@ -129,7 +142,8 @@ function describeHill(hill, query, sources) {
   );
   return [
     ...testedAreas.map((area) => describeAreaTest(hill, area, formatters)),
-    ...(isOverview ? describeOverview(hill, query, sources) : []),
+    ...(isOverview && testedAreas.length === 0 ? describeOverview(hill, query, sources) : []),
+    isOverview && testedAreas.length > 0 && describeLocation(hill),
     ...askedFields.map((field) => FIELD_DESCRIBERS[field](hill, formatters)),
     ...describeTests(hill, query, formatters),
     query.has('done', 'haveI') && describeHillHistory(hill, query, sources),
@@ -157,7 +171,7 @@ export function answerHillFacts(query, sources) {
   );
 }
 
-export function answerHillCompare(query, { formatters: { formatHeight } }) {
+export function answerHillCompare(query, { formatters: { formatHeight, units } }) {
   const field = query.has('drop') ? 'dropM' : 'heightM';
   const isReversed = query.has('lower', 'lowest');
   const hills = selectGreatest(
@@ -171,7 +185,11 @@ export function answerHillCompare(query, { formatters: { formatHeight } }) {
     field === 'dropM'
       ? ['has more drop than', 'has less drop than']
       : ['is higher than', 'is lower than'];
-  const margin = difference < 1 ? 'less than a metre' : formatHeight(difference);
+  // The margin must equal the difference between the two rounded figures that are shown.
+  const unitM = units.height === 'ft' ? METRES_PER_FOOT : 1;
+  const marginM =
+    Math.abs(Math.round(first[field] / unitM) - Math.round(second[field] / unitM)) * unitM;
+  const margin = difference < 1 ? 'less than a metre' : formatHeight(marginM);
   return createAnswer(
     [
       difference === 0
@@ -181,6 +199,20 @@ export function answerHillCompare(query, { formatters: { formatHeight } }) {
     ],
     { citations: hills.map(citeHill) },
   );
+}
+
+/** "Which is further north, A or B?" */
+function describeCompassOrder({ tokens, hills }) {
+  const [side] = selectTokens(tokens, ['compass']).map(
+    ({ text }) => /north|south|east|west/.exec(text)[0],
+  );
+  if (!side || hills.length !== 2) {
+    return null;
+  }
+  const [first, second] = createHalfPlane(side, hills[1]).contains(hills[0])
+    ? hills
+    : [hills[1], hills[0]];
+  return `${first.name} is further ${side} than ${second.name}.`;
 }
 
 export async function answerHillDistance(query, sources) {
@@ -200,7 +232,7 @@ export async function answerHillDistance(query, sources) {
       const direction = formatCompassPoint(getBearingDeg(origin.point, hill));
       return `${hill.name} is ${sources.formatters.formatDistance(distanceM)} ${direction} of ${origin.name}.`;
     });
-  return createAnswer(lines, {
+  return createAnswer([describeCompassOrder(query), lines], {
     citations: query.hills.map(citeHill),
     notes: ['That is a straight line, not a way to walk.'],
   });
@@ -226,16 +258,17 @@ export function answerHillRank(query, sources) {
   }
   const [adjective, sign] = query.has('lowest') ? ['lowest', -1] : ['highest', 1];
   const position = hills.filter((other) => sign * other.heightM > sign * hill.heightM).length + 1;
-  const [leader] = selectGreatest(hills, (other) => sign * other.heightM, 1);
+  const [topRanked] = selectGreatest(hills, (other) => sign * other.heightM, 1);
   const { formatHeight } = sources.formatters;
   const rank = joinWords(position > 1 && formatOrdinal(position), adjective);
   return createAnswer(
     [
       `At ${formatHeight(hill.heightM)}, ${hill.name} is the ${rank} of the ${formatNumber(hills.length)} ${describeHills(scope)}.`,
-      position > 1 && `The ${adjective} is ${leader.name}, at ${formatHeight(leader.heightM)}.`,
+      position > 1 &&
+        `The ${adjective} is ${topRanked.name}, at ${formatHeight(topRanked.heightM)}.`,
     ],
     {
-      citations: [hill, leader].map(citeHill),
+      citations: [hill, topRanked].map(citeHill),
       notes: [
         scope.listIds.length === 0 &&
           position > 1 &&

@@ -5,7 +5,7 @@ import { getActiveListIds } from '../../../hills/services/nextHill';
 import { isWithinBound } from '../query/buildQuery';
 import { joinWords } from './wording';
 
-const MAX_NAMED_LIST_COUNT = 4;
+export const MAX_NAMED_LIST_COUNT = 4;
 
 let allHills;
 
@@ -88,11 +88,15 @@ export function describeHills(query, count = 0) {
 export const formatHillCount = (query, count) =>
   `${formatNumber(count)} ${describeHills(query, count)}`;
 
-/** Says how an area was drawn, where a walker might draw it differently. */
-export function listAreaNotes(query, { formatDistance }) {
-  return query.areas.map(({ countyKey, center, radiusM }) =>
-    countyKey
-      ? 'Counties follow today’s council boundaries.'
-      : radiusM && `I counted hills within ${formatDistance(radiusM)} of ${center.name}.`,
-  );
+function describeBoundary({ countyKey, center, radiusM, isApproximate }, { formatDistance }) {
+  if (countyKey) {
+    return 'Counties follow today’s council boundaries.';
+  }
+  if (radiusM) {
+    return `I counted hills within ${formatDistance(radiusM)} of ${center.name}.`;
+  }
+  return isApproximate && 'Guidebooks differ on where this area ends.';
 }
+
+export const listAreaNotes = (query, formatters) =>
+  query.areas.map((area) => describeBoundary(area, formatters));

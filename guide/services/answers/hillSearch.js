@@ -1,6 +1,7 @@
 import { formatPartialDate } from '../../../common/format/dates';
 import { formatNumber, joinNames } from '../../../common/format/text';
 import { getHill, getHillList } from '../../../hills/services/hillTable';
+import { selectTokens } from '../query/conditions';
 import { answerHillFacts } from './hillFacts';
 import {
   describeHills,
@@ -18,6 +19,7 @@ import {
   formatOrdinal,
   formatSentence,
   joinWords,
+  MAX_LINE_COUNT,
   MAX_NAME_COUNT,
   numberLines,
 } from './wording';
@@ -56,9 +58,7 @@ export function describeStatus(query) {
 }
 
 function describeRanking(hills, adjective, query, sources) {
-  const { formatHeight } = sources.formatters;
-  const formatHill = (hill) =>
-    `${hill.name}, ${formatHeight(hill.heightM)}${query.has('drop') ? `, drop ${formatHeight(hill.dropM)}` : ''}`;
+  const formatHill = (hill) => formatHillWithFields(hill, query, sources.formatters);
   const subject = joinWords(
     query.ordinal && formatOrdinal(query.ordinal),
     adjective,
@@ -114,16 +114,43 @@ function describeCount(query, count) {
         query.period ? 'You logged' : 'You have logged',
         hillCount,
         query.has('new') && 'for the first time',
+        query.has('repeat') && 'as repeats',
         describeWhen(query),
       )
     : `There ${count === 1 ? 'is' : 'are'} ${hillCount}${query.listIds.length > 0 ? '' : ' in my table'}.`;
 }
 
-function nameHills({ hills, ascents }, query) {
+/** "Munro count" may mean the size of the list or the walker's total, so both are given. */
+function describeBaggedCount(hills, query, progress) {
+  const isListSize = query.has('list') && query.has('count') && !query.has('logged', 'remaining');
+  const baggedCount = isListSize ? hills.filter((hill) => progress.isBagged(hill.id)).length : 0;
+  return baggedCount > 0 && `You have climbed ${formatNumber(baggedCount)}.`;
+}
+
+/** "What are the Corbetts?" may ask for their names or their definition. */
+function defineWholeList(hills, { listIds }) {
+  const list = getHillList(listIds[0]);
+  return list?.hillCount === hills.length && list.definition;
+}
+
+function formatHillWithFields(hill, query, { formatHeight }) {
+  const fields = [
+    hill.name,
+    formatHeight(hill.heightM),
+    query.has('drop') && `drop ${formatHeight(hill.dropM)}`,
+    query.has('gridRef') && hill.gridRef,
+  ];
+  return fields.filter(Boolean).join(', ');
+}
+
+function nameHills({ hills, ascents }, query, { progress, formatters }) {
   const shownHills = ascents
     ? hills.slice(0, MAX_NAME_COUNT)
     : selectGreatest(hills, ORDERS.highest.getValue, MAX_NAME_COUNT);
-  const headline = describeCount(query, hills.length);
+  const headline = joinWords(
+    describeCount(query, hills.length),
+    describeBaggedCount(hills, query, progress),
+  );
   if (query.has('count') && hills.length > MAX_NAME_COUNT / 2) {
     return { lines: [headline], shownHills: [] };
   }
@@ -132,12 +159,22 @@ function nameHills({ hills, ascents }, query) {
       `${formatPartialDate(date)}: ${getHill(hillId)?.name}`;
     return { lines: [headline, ...formatLines(ascents, formatAscent)], shownHills };
   }
+  if (query.has('height', 'drop', 'gridRef')) {
+    const formatHill = (hill) => formatHillWithFields(hill, query, formatters);
+    return {
+      lines: [headline, ...formatLines(hills, formatHill)],
+      shownHills: hills.slice(0, MAX_LINE_COUNT),
+    };
+  }
   const hiddenCount = hills.length - shownHills.length;
   const names = [
     ...shownHills.map((hill) => hill.name),
     ...(hiddenCount > 0 ? [`${formatNumber(hiddenCount)} more`] : []),
   ];
-  return { lines: [headline, names.length > 0 && `${joinNames(names)}.`], shownHills };
+  return {
+    lines: [headline, defineWholeList(hills, query), names.length > 0 && `${joinNames(names)}.`],
+    shownHills,
+  };
 }
 
 /** Turns "higher than Snowdon" into a bound. */
@@ -146,13 +183,16 @@ function withReferenceHeight(query) {
   if (!hill) {
     return query;
   }
-  const height = query.has('higher')
-    ? { min: hill.heightM + 0.01, max: Infinity, label: `higher than ${hill.name}` }
-    : { min: -Infinity, max: hill.heightM - 0.01, label: `lower than ${hill.name}` };
+  // In "is Snowdon higher than any Munros", the Munros are the lower hills.
+  const isHillSubject = selectTokens(query.tokens, ['hill'])[0].previousWord === 'is';
+  const height =
+    query.has('higher') !== isHillSubject
+      ? { min: hill.heightM + 0.01, max: Infinity, label: `higher than ${hill.name}` }
+      : { min: -Infinity, max: hill.heightM - 0.01, label: `lower than ${hill.name}` };
   return { ...query, bounds: { ...query.bounds, height } };
 }
 
-function selectByStatus(query, sources) {
+export function selectByStatus(query, sources) {
   if (query.has('logged')) {
     const { dateGroups, uncertaintyNote } = selectLog(query, sources);
     const ascents = listAscents(dateGroups);
@@ -182,7 +222,7 @@ export function answerHillSearch(typedQuery, sources) {
   const isRanked = listOrders(query).length > 0 && selection.hills.length > 0;
   const { lines, shownHills, subset, note } = isRanked
     ? rankHills(selection.hills, query, sources)
-    : nameHills(selection, query);
+    : nameHills(selection, query, sources);
   const lists = typedQuery.listIds.map(getHillList);
   return createAnswer(lines, {
     citations: [...shownHills.map(citeHill), ...lists.map((list) => citeRecord('list', list))],

@@ -1,5 +1,8 @@
+import { answerAreaProgress, answerAreaRanking } from './areaTotals';
 import {
   answerCapabilities,
+  answerConversion,
+  answerDropDefinition,
   answerPleasantry,
   answerPrivacy,
   askForHill,
@@ -31,27 +34,25 @@ import {
 } from './listProgress';
 import { answerNthAscent, answerUndatedAscents, answerWalkList } from './logEntries';
 import { answerHillsNear, answerNextHill } from './nearbyHills';
-import {
-  answerAllRecords,
-  answerAreaRanking,
-  answerRecord,
-  answerRepeatedHills,
-  answerStreak,
-} from './records';
+import { answerAllRecords, answerRecord, answerRepeatedHills } from './records';
 import { answerReports } from './reports';
 import { answerRouteEfforts, answerRouteFacts, answerSavedRoutes } from './routeFacts';
+import { answerLongestGap, answerStreak } from './streaks';
 import { answerAverage, answerBreakdown, answerPeriodCompare, answerTotals } from './totals';
 import { answerFindWalks } from './walkFinder';
 
 /** Each takes `(query, sources)` and returns a Reply or a promise of one. */
 export const HANDLERS_BY_INTENT = {
   allRecords: answerAllRecords,
+  areaProgress: answerAreaProgress,
   areaRanking: answerAreaRanking,
   average: answerAverage,
   badges: answerBadges,
   breakdown: answerBreakdown,
   capabilities: answerCapabilities,
+  conversion: answerConversion,
   daylight: answerDaylight,
+  dropDefinition: answerDropDefinition,
   emergency: answerEmergency,
   findWalks: answerFindWalks,
   forecast: answerForecast,
@@ -69,6 +70,7 @@ export const HANDLERS_BY_INTENT = {
   listDefinition: answerListDefinition,
   listOverview: answerListOverview,
   listProjection: answerListProjection,
+  longestGap: answerLongestGap,
   milestone: answerMilestone,
   milestoneDate: answerMilestoneDate,
   missingHill: askForHill,

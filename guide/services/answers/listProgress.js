@@ -30,7 +30,7 @@ const selectLists = (query, sources) => withDefaultLists(query, sources).listIds
 function describeTarget(query, baggedCount, hillCount) {
   const targetCount = query.percentage
     ? getRequiredHillCount(hillCount, query.percentage)
-    : query.number;
+    : (query.number ?? query.ordinal);
   if (!targetCount || targetCount > hillCount) {
     return null;
   }
@@ -60,14 +60,21 @@ function describeProgress(query, { progress }) {
   return [
     describeTarget(query, baggedCount, hills.length),
     query.has('remaining')
-      ? `You have ${formatHillCount(query, remaining.length)} left, with ${done} of ${total} done (${percentage}%).`
+      ? `You have ${formatHillCount(query, remaining.length)} left (${100 - percentage}%), with ${done} of ${total} done.`
       : `You have climbed ${done} of the ${formatHillCount(query, hills.length)} (${percentage}%), with ${remaining.length > 0 ? left : 'none'} to go.`,
     isNearlyDone && `Still to climb: ${joinNames(remaining.map((hill) => hill.name))}.`,
   ];
 }
 
 export function answerProgress(query, sources) {
-  const countsAnyHill = !query.has('list', 'remaining', 'progress', 'percent', 'percentage');
+  const countsAnyHill = !query.has(
+    'list',
+    'remaining',
+    'progress',
+    'percent',
+    'percentage',
+    'complete',
+  );
   const lists = countsAnyHill ? [] : selectLists(query, sources);
   const listScopes = lists
     .map((list) => withListIds(query, [list.id]))

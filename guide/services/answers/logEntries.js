@@ -1,14 +1,16 @@
-import { formatPartialDate } from '../../../common/format/dates';
+import { formatPartialDate, isFullDate } from '../../../common/format/dates';
 import { formatCount, joinNames } from '../../../common/format/text';
 import { getHill } from '../../../hills/services/hillTable';
 import { getHistory } from '../../../profile/services/history';
 import { getTotals } from '../../../profile/services/totals';
+import { countDays, toPeriod } from '../periods';
 import { isWithinBound } from '../query/buildQuery';
 import { describeHills, formatHillCount, listHillTests } from './hillFilters';
 import { describeLoggedDate, toHillQuery } from './hillHistory';
 import {
   citeWalk,
   describeImprecise,
+  describeUncertainOrder,
   describeWhen,
   isLogEmpty,
   listAscentHills,
@@ -29,6 +31,7 @@ import {
 } from './wording';
 
 const FIGURE_NAMES = ['distance', 'ascent', 'duration'];
+const END_TERMS = ['first', 'last', 'elapsed'];
 
 function describeDay(group, query, { formatters }) {
   const totals = getTotals({ dateGroups: [group] });
@@ -76,36 +79,41 @@ function describeDayFilters(query) {
   return joinWords(hills && `on ${hills}`, ...bounds, describeWhen(query));
 }
 
-function describeDays(days, query, sources) {
-  const filters = describeDayFilters(query);
-  const isEnd = query.has('first', 'last', 'elapsed');
+function selectShownDays(days, query) {
   const ordered = query.has('first') ? days : [...days].reverse();
   const endCount = query.has('walks', 'days') ? getResultCount(query) : 1;
-  const shownDays = isEnd ? ordered.slice(0, endCount) : ordered;
-  const end = query.has('first') ? 'first' : 'last';
-  if (shownDays.length === 1) {
-    const date = describeLoggedDate(shownDays[0].date, query, sources.today);
-    const headline = isEnd
-      ? formatSentence(`Your ${end} day out`, filters, `was ${date}`)
-      : `You had 1 day out, ${date}.`;
-    return { shownDays, lines: [headline, describeDay(shownDays[0], query, sources)] };
+  return query.has(...END_TERMS) ? ordered.slice(0, endCount) : ordered;
+}
+
+const describeEnd = (query) => (query.has('first') ? 'Your first' : 'Your last');
+
+function describeSingleDay(group, query, sources) {
+  const date = describeLoggedDate(group.date, query, sources.today);
+  const description = describeDay(group, query, sources);
+  if (query.has(...END_TERMS)) {
+    return [
+      formatSentence(describeEnd(query), 'day out', describeDayFilters(query), `was ${date}`),
+      description,
+    ];
+  }
+  return query.period && countDays(query.period) === 1
+    ? [formatSentence(date, ':', description)]
+    : [`You had 1 day out, ${date}.`, description];
+}
+
+function describeDays(days, query, sources) {
+  if (days.length === 1) {
+    return describeSingleDay(days[0], query, sources);
   }
   const headline = formatSentence(
-    isEnd ? `Your ${end}` : 'You had',
-    `${shownDays.length} days out`,
-    filters,
+    query.has(...END_TERMS) ? describeEnd(query) : 'You had',
+    `${days.length} days out`,
+    describeDayFilters(query),
     ':',
   );
-  return {
-    shownDays,
-    lines: [
-      headline,
-      ...formatLines(
-        shownDays,
-        (group) => `${formatPartialDate(group.date)}: ${describeDay(group, query, sources)}`,
-      ),
-    ],
-  };
+  const formatDay = (group) =>
+    `${formatPartialDate(group.date)}: ${describeDay(group, query, sources)}`;
+  return [headline, ...formatLines(days, formatDay)];
 }
 
 export function answerWalkList(query, sources) {
@@ -118,7 +126,8 @@ export function answerWalkList(query, sources) {
       notes,
     });
   }
-  const { shownDays, lines } = describeDays(days, query, sources);
+  const shownDays = selectShownDays(days, query);
+  const lines = describeDays(shownDays, query, sources);
   const citedDays = shownDays.slice(0, MAX_LINE_COUNT);
   const askedMeasures = query.has('howLong', 'speed', 'fastest')
     ? [MEASURES.duration]
@@ -148,8 +157,17 @@ function selectOrdinalAscent(ascents, query) {
   };
 }
 
-function selectEndAscents(ascents, query) {
+/** An ascent dated only "2026" has no position within 2026, so it is used only if all are so. */
+function selectSortableAscents(ascents, { period }) {
   const dated = ascents.filter(({ date }) => date);
+  const narrower = period
+    ? dated.filter(({ date }) => isFullDate(date) || countDays(toPeriod(date)) < countDays(period))
+    : [];
+  return narrower.length > 0 ? narrower : dated;
+}
+
+function selectEndAscents(ascents, query) {
+  const dated = selectSortableAscents(ascents, query);
   const count = query.has('when', 'year', 'month', 'elapsed')
     ? (query.number ?? 1)
     : getResultCount(query);
@@ -191,7 +209,11 @@ export function answerNthAscent(query, sources) {
   const selected = selections.flatMap((selection) => selection.selected);
   const undatedCount = ascents.filter(({ date }) => !date).length;
   const undatedNote = `You have ${formatCount(undatedCount, 'undated ascent')}, which could change this.${query.ordinal ? ' I counted undated hills first.' : ''}`;
-  const notes = [uncertaintyNote, undatedCount > 0 && undatedNote];
+  const notes = [
+    uncertaintyNote,
+    undatedCount > 0 && undatedNote,
+    describeUncertainOrder(selected, ascents),
+  ];
   if (selected.length === 0) {
     const logged = query.ordinal
       ? `only ${formatHillCount(query, listAscentHills(ascents).length)}`

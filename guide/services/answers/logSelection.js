@@ -22,7 +22,11 @@ function locateGroup({ date }, { period, season }) {
 /** Each hill's first ascent, from ascents in date order. */
 export function selectFirstAscents(ascents) {
   const seenHillIds = new Set();
-  return ascents.filter(({ hillId }) => !seenHillIds.has(hillId) && seenHillIds.add(hillId));
+  return ascents.filter(({ hillId }) => {
+    const isFirst = !seenHillIds.has(hillId);
+    seenHillIds.add(hillId);
+    return isFirst;
+  });
 }
 
 function listAscentTests(query, { progress }, history) {
@@ -46,20 +50,23 @@ function filterGroups(dateGroups, isIncluded) {
     .map((group) => ({ ...group, ascents: group.ascents.filter(isIncluded) }));
 }
 
-function describeUncertain(dateGroups) {
+export function describeUncertain(dateGroups, impreciseReason = 'dated too vaguely to place') {
   const ascentCount = dateGroups.flatMap((group) => group.ascents).length;
   const walkCount = dateGroups.flatMap((group) => group.walks).length;
   const entries =
     ascentCount > 0 ? formatCount(ascentCount, 'ascent') : formatCount(walkCount, 'walk');
-  const reason = dateGroups.some(({ date }) => date)
-    ? 'undated, or dated too vaguely to place'
-    : 'undated';
+  const reason = [
+    dateGroups.some(({ date }) => !date) && 'undated',
+    dateGroups.some(({ date }) => date) && impreciseReason,
+  ]
+    .filter(Boolean)
+    .join(', or ');
   return dateGroups.length > 0 && `Not counted: ${entries} (${reason}).`;
 }
 
 /**
  * The part of the log that the query's period and hill filters describe.
- * @returns {{ dateGroups: object[], uncertaintyNote: string|false }} oldest first
+ * @returns {{ dateGroups: object[], uncertainGroups: object[], uncertaintyNote: string|false }} oldest first
  */
 export function selectLog(query, sources) {
   const history = getHistory(sources.database);
@@ -78,13 +85,30 @@ export function selectLog(query, sources) {
   );
   return {
     dateGroups: selectGroups('inside'),
+    uncertainGroups,
     uncertaintyNote: describeUncertain(uncertainGroups),
   };
 }
 
 /** For answers that need a date at least as precise as `unit`. */
-export const describeImprecise = (dateGroups, unit) =>
-  describeUncertain(dateGroups.filter(({ date }) => !date || date.length < DATE_LENGTHS[unit]));
+export function describeImprecise(dateGroups, unit) {
+  const impreciseGroups = dateGroups.filter(
+    ({ date }) => !date || date.length < DATE_LENGTHS[unit],
+  );
+  return describeUncertain(impreciseGroups, `logged with no ${unit.replace('week', 'day')}`);
+}
+
+/** A note if a `selected` ascent's date overlaps another's, as '2021' does '2021-05-09'. */
+export function describeUncertainOrder(selected, ascents) {
+  const dates = removeDuplicates(ascents.map(({ date }) => date)).filter(Boolean);
+  const overlapsAnother = ({ date }) =>
+    date &&
+    dates.some((other) => other !== date && (other.startsWith(date) || date.startsWith(other)));
+  return (
+    selected.some(overlapsAnother) &&
+    'Some ascents have only a month or a year, so the true order may differ.'
+  );
+}
 
 export const isLogEmpty = ({ database }) => getHistory(database).dateGroups.length === 0;
 export const listAscents = (dateGroups) => dateGroups.flatMap((group) => group.ascents);
@@ -94,7 +118,7 @@ export const listAscentHills = (ascents) =>
     .filter(Boolean);
 
 export const describeWhen = ({ period, season }) =>
-  joinWords(season && `in ${season.name} months`, describePeriod(period));
+  joinWords(season?.label, describePeriod(period));
 
 export const citeWalk = (walk, { progress }) => ({
   type: 'walk',

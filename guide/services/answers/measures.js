@@ -38,7 +38,7 @@ export const MEASURES = {
   },
   ascent: {
     field: 'ascentM',
-    figureName: 'ascent',
+    figureName: 'height gain',
     format: (value, query, formatters) => `${formatters.formatHeight(value)} of ascent`,
   },
   duration: { field: 'durationS', figureName: 'time', format: (value) => formatDuration(value) },

@@ -8,6 +8,7 @@ import {
   describeHills,
   listHillTests,
   matchesStatus,
+  MAX_NAMED_LIST_COUNT,
   selectHills,
   withDefaultLists,
   withListIds,
@@ -26,7 +27,8 @@ import {
   numberLines,
 } from './wording';
 
-const NEAR_RADIUS_M = 15_000;
+const WIDE_RADIUS_M = 15_000;
+const NEIGHBOUR_RADIUS_M = 5000;
 const NEAR_LINE_COUNT = 8;
 const SUGGESTION_COUNT = 3;
 
@@ -61,8 +63,11 @@ function rankByDistance(candidates, query, origin) {
   };
 }
 
+const getDefaultRadiusM = (query, { area }) =>
+  area?.radiusM ?? (area || query.has('list') ? WIDE_RADIUS_M : NEIGHBOUR_RADIUS_M);
+
 function selectWithinRadius(candidates, query, origin, { formatDistance }) {
-  const bound = query.bounds.distance ?? { min: 0, max: NEAR_RADIUS_M };
+  const bound = query.bounds.distance ?? { min: 0, max: getDefaultRadiusM(query, origin) };
   const getOffsetM = (hill) => getDistanceM(origin.point, hill);
   const inside = candidates.filter((hill) => isWithinBound(getOffsetM(hill), bound));
   const range =
@@ -171,7 +176,10 @@ export async function answerNextHill(typedQuery, sources) {
       'Name another list and I will look there.',
     ]);
   }
-  const listNames = joinNames(query.listIds.map((listId) => getHillList(listId).name));
+  const listNames = joinNames(
+    query.listIds.map((listId) => getHillList(listId).name),
+    MAX_NAMED_LIST_COUNT,
+  );
   const formatHill = (hill) => formatHillWithArea(hill, sources.formatters);
   return createAnswer([`Try ${hills[0].name} next.`, ...numberLines(hills.map(formatHill))], {
     citations: [

@@ -12,7 +12,7 @@ export function findPlace(query) {
   return place ? { point: place.center, name: place.center.name, area: place.area } : null;
 }
 
-function findAreaCentre([area]) {
+function findAreaCenter([area]) {
   const hills = area ? getListHills('marilyns').filter(area.contains) : [];
   return hills.length > 0
     ? { point: getCentroid(hills), name: `the middle of the hills ${area.label}`, area }
@@ -24,7 +24,7 @@ export function findNamedOrigin(query) {
   const [hill] = query.hills;
   return hill
     ? { point: hill, name: hill.name }
-    : (findPlace(query) ?? findAreaCentre(query.areas));
+    : (findPlace(query) ?? findAreaCenter(query.areas));
 }
 
 export async function findWalker(sources) {

@@ -1,6 +1,8 @@
 import { MAX_LINE_COUNT } from './wording';
 
 const DEFAULT_PLURAL_COUNT = 5;
+const SINGULAR_PATTERN =
+  /\b(which (one )?of|of (them|those|these)|\w+st (one|of)|(which|what) (is|was)|whats)\b/;
 
 /** The `count` items with the greatest values, greatest first. Ties keep their order. */
 export function selectGreatest(items, getValue, count) {
@@ -17,7 +19,7 @@ export function selectGreatest(items, getValue, count) {
 export function getResultCount(query) {
   // "Which of my Munros is highest" has a plural noun, and asks for one hill.
   const asksForOne = query.tokens.some(({ clause }) =>
-    /\b(which (one )?of|of (them|those|these))\b/.test(clause?.typedWords.join(' ')),
+    SINGULAR_PATTERN.test(clause?.typedWords.join(' ')),
   );
   const defaultCount = query.has('plural') && !asksForOne ? DEFAULT_PLURAL_COUNT : 1;
   return Math.min(query.number ?? defaultCount, MAX_LINE_COUNT);

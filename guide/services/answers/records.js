@@ -1,3 +1,5 @@
+import { isWeekend } from 'date-fns/isWeekend';
+import { parseISO } from 'date-fns/parseISO';
 import { groupBy } from '../../../common/arrays';
 import { isFullDate } from '../../../common/format/dates';
 import { formatCount, joinNames } from '../../../common/format/text';
@@ -6,17 +8,15 @@ import { formatAmount } from '../../../profile/services/amounts';
 import { PERIOD_INDEX_GETTERS, truncateDate } from '../../../profile/services/calendar';
 import { getHistory } from '../../../profile/services/history';
 import { getPersonalRecords } from '../../../profile/services/records';
-import { getStreaks } from '../../../profile/services/streaks';
 import { getTotals } from '../../../profile/services/totals';
-import { describeDate, describePeriod, getCalendarPeriod } from '../periods';
+import { describeDate, describePeriod, getCalendarPeriod, isWholeUnit } from '../periods';
 import { isWithinBound } from '../query/buildQuery';
-import { describeHills, formatHillCount, selectHills, withDefaultLists } from './hillFilters';
+import { describeHills, formatHillCount } from './hillFilters';
 import { formatTimes } from './hillHistory';
 import {
   citeWalk,
   describeImprecise,
   describeWhen,
-  isLogEmpty,
   listAscentHills,
   listAscents,
   selectLog,
@@ -25,28 +25,23 @@ import { describeDayFilter, listAskedMeasures, MEASURES } from './measures';
 import { getResultCount, selectGreatest } from './ranking';
 import { citeHill, citeScreen, createAnswer, createEmptyLogReply, createMissing } from './replies';
 import { createNoFigureReply } from './totals';
-import {
-  formatLines,
-  formatOrdinal,
-  formatSentence,
-  joinWords,
-  MAX_LINE_COUNT,
-  numberLines,
-} from './wording';
+import { formatOrdinal, formatSentence, joinWords, MAX_LINE_COUNT, numberLines } from './wording';
 
 const MAX_TIE_COUNT = 5;
 const GROUP_KEY_GETTERS = {
   year: (date) => truncateDate(date, 'year'),
   month: (date) => truncateDate(date, 'month'),
   week: (date) => (isFullDate(date) ? PERIOD_INDEX_GETTERS.week(date) : null),
+  weekend: (date) =>
+    isFullDate(date) && isWeekend(parseISO(date)) ? PERIOD_INDEX_GETTERS.week(date) : null,
   day: (date) => truncateDate(date, 'day'),
 };
 
-function selectRecordMeasure(query) {
+function selectRecordMeasure(query, hasWalks) {
   const [asked] = listAskedMeasures(query);
   const isLength =
     query.has('longest', 'shortest', 'furthest') ||
-    (query.has('walk') && !query.has('week', 'month', 'year', 'hillNoun', 'list'));
+    (hasWalks && query.has('walk') && !query.has('week', 'month', 'year', 'hillNoun', 'list'));
   if (asked?.figureName) {
     return asked;
   }
@@ -88,7 +83,7 @@ function citeCandidate({ dateGroups, walk }, sources) {
   return [...candidateWalks.map((entry) => citeWalk(entry, sources)), ...hills.map(citeHill)];
 }
 
-function selectWinners(candidates, query, sign) {
+function selectTopCandidates(candidates, query, sign) {
   const count =
     query.number ??
     (query.has('walks') && !query.has('week', 'month', 'year') ? getResultCount(query) : 1);
@@ -100,9 +95,9 @@ function selectWinners(candidates, query, sign) {
   return query.ordinal ? ranked.slice(query.ordinal - 1) : ranked;
 }
 
-function describeWinners(winners, { unit, measure, adjective }, query, sources) {
-  const formatWinner = (winner) =>
-    `${measure.format(winner.value, query, sources.formatters)}, ${describeOccasion(winner, unit, sources)}`;
+function describeResults(results, { unit, measure, adjective }, query, sources) {
+  const formatResult = (result) =>
+    `${measure.format(result.value, query, sources.formatters)}, ${describeOccasion(result, unit, sources)}`;
   const title = joinWords(
     'Your',
     query.ordinal && formatOrdinal(query.ordinal),
@@ -111,21 +106,28 @@ function describeWinners(winners, { unit, measure, adjective }, query, sources) 
     describeDayFilter(query, [measure]),
     describeWhen(query),
   );
-  return winners.length === 1
-    ? `${title}: ${formatWinner(winners[0])}.`
-    : [`${title}, and the runners-up:`, ...numberLines(winners.map(formatWinner))];
+  return results.length === 1
+    ? `${title}: ${formatResult(results[0])}.`
+    : [`${title}, and the runners-up:`, ...numberLines(results.map(formatResult))];
 }
 
-export function answerRecord(query, sources) {
-  const measure = selectRecordMeasure(query);
+function resolveRecordQuery(query, { database }) {
+  const measure = selectRecordMeasure(query, getHistory(database).walks.length > 0);
   const unit =
     Object.keys(GROUP_KEY_GETTERS).find((name) => query.has(name)) ??
     (measure.figureName ? 'walk' : 'day');
+  // "Was 2026 my best year" ranks every year.
+  const isCandidate = query.period && unit !== 'walk' && isWholeUnit(query.period, unit);
+  return { measure, unit, query: isCandidate ? { ...query, period: null } : query };
+}
+
+export function answerRecord(typedQuery, sources) {
+  const { measure, unit, query } = resolveRecordQuery(typedQuery, sources);
   const { dateGroups, uncertaintyNote } = selectLog(query, sources);
   const candidates = listCandidates(dateGroups, unit, measure).filter(({ value }) => value > 0);
   const isLeast = query.has('least', 'shortest', 'worst');
-  const winners = selectWinners(candidates, query, isLeast ? -1 : 1);
-  if (winners.length === 0) {
+  const results = selectTopCandidates(candidates, query, isLeast ? -1 : 1);
+  if (results.length === 0) {
     return measure.figureName
       ? createNoFigureReply(measure, query)
       : createMissing(formatSentence('Your log has no such', unit, describeWhen(query)));
@@ -134,25 +136,33 @@ export function answerRecord(query, sources) {
     ? ['longest', 'shortest']
     : ['biggest', 'smallest'];
   const tieCount = candidates.filter(
-    (candidate) => candidate.value === winners.at(-1).value && !winners.includes(candidate),
+    (candidate) => candidate.value === results.at(-1).value && !results.includes(candidate),
   ).length;
   return createAnswer(
-    describeWinners(
-      winners,
+    describeResults(
+      results,
       { unit, measure, adjective: adjectives[Number(isLeast)] },
       query,
       sources,
     ),
     {
-      citations: winners.flatMap((winner) => citeCandidate(winner, sources)),
+      citations: results.flatMap((result) => citeCandidate(result, sources)),
       notes: [
         tieCount > 0 && `Level with ${formatCount(tieCount, `other ${unit}`)}.`,
         uncertaintyNote,
         describeImprecise(measure.figureName ? [] : dateGroups, unit),
       ],
-      focus: { date: truncateDate(winners[0].dateGroups[0].date, unit.replace('walk', 'day')) },
+      focus: { date: truncateDate(results[0].dateGroups[0].date, unit.replace('walk', 'day')) },
     },
   );
+}
+
+function describeFrequency(bound) {
+  const [min, max] = [Math.max(1, Math.ceil(bound.min)), Math.floor(bound.max)];
+  if (max === Infinity) {
+    return `at least ${formatTimes(min)}`;
+  }
+  return min === max ? `exactly ${formatTimes(min)}` : `${min} to ${max} times`;
 }
 
 export function answerRepeatedHills(query, sources) {
@@ -185,7 +195,7 @@ export function answerRepeatedHills(query, sources) {
       entries,
     );
   }
-  const frequency = query.bounds.count ? 'that many times' : 'more than once';
+  const frequency = describeFrequency(bound);
   const headline = formatSentence(
     'You have climbed',
     formatHillCount(query, counts.length),
@@ -205,53 +215,4 @@ export function answerAllRecords(query, sources) {
   return createAnswer(['Your records:', ...records.map(formatRecord)], {
     citations: [citeScreen('logbook', 'Your logbook')],
   });
-}
-
-export function answerStreak(query, sources) {
-  if (isLogEmpty(sources)) {
-    return createEmptyLogReply();
-  }
-  const askedUnits = ['day', 'week', 'month'].filter((unit) => query.has(unit, `${unit}s`));
-  const lines = (askedUnits.length > 0 ? askedUnits : ['week', 'month']).map((unit) => {
-    const { current, longest } = getStreaks(getHistory(sources.database), unit, sources.today);
-    return `Your streak is ${formatCount(current, unit)} in a row, and your longest is ${formatCount(longest, unit)}.`;
-  });
-  return createAnswer(lines, { citations: [citeScreen('achievements', 'Achievements')] });
-}
-
-export function answerAreaRanking(typedQuery, sources) {
-  const isRemaining = typedQuery.has('remaining');
-  const query = isRemaining ? withDefaultLists(typedQuery, sources) : typedQuery;
-  const hills = isRemaining
-    ? selectHills(query).filter((hill) => !sources.progress.isBagged(hill.id))
-    : listAscentHills(listAscents(selectLog(query, sources).dateGroups));
-  const asksFor = (pattern) =>
-    query.tokens.some(({ type, text }) => type === 'region' && pattern.test(text));
-  const field = [
-    [/country/, 'countries'],
-    [/count(y|ies)/, 'counties'],
-  ].find(([pattern]) => asksFor(pattern))?.[1];
-  const areas = [...groupBy(hills, (hill) => hill[field]?.[0] ?? hill.area)].sort(
-    (a, b) => b[1].length - a[1].length,
-  );
-  if (areas.length === 0) {
-    return createMissing(
-      formatSentence(
-        'You have no',
-        describeHills(query),
-        isRemaining ? 'left' : 'logged',
-        describeWhen(query),
-      ),
-    );
-  }
-  const headline = formatSentence(
-    describeHills(query),
-    isRemaining ? 'left' : 'climbed',
-    describeWhen(query),
-    ', by area:',
-  );
-  return createAnswer([
-    headline,
-    ...formatLines(areas, ([name, members]) => `${name}: ${members.length}`, 8),
-  ]);
 }

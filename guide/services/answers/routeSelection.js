@@ -1,8 +1,10 @@
 import { joinNames } from '../../../common/format/text';
 import { formatDuration } from '../../../common/format/units';
+import { getHill } from '../../../hills/services/hillTable';
 import { routes } from '../../../routes/services/collections';
 import { omitTokens, selectTokens } from '../query/conditions';
 import { citeRecord, citeScreen, createClarification, createMissing } from './replies';
+import { formatSentence } from './wording';
 
 export const citeRoute = (route) => citeRecord('route', route);
 
@@ -18,22 +20,36 @@ export function describeRouteFigures(
   return figures.filter(Boolean).join(', ');
 }
 
-/** The saved routes that the query names, or that cross all of its hills. */
+function matchesPlace({ hillIds }, { hills, areas }) {
+  if (hills.length > 0 || areas.length === 0) {
+    return hills.every((hill) => hillIds.includes(hill.id));
+  }
+  const routeHills = hillIds.map(getHill).filter(Boolean);
+  return areas.some((area) => routeHills.some(area.contains));
+}
+
+/** The saved routes that the query names, that cross all of its hills, or that are in its area. */
 export function selectRoutes(query, { database }) {
   return query.has('namedRoute')
     ? query.routes
-    : database
-        .list(routes)
-        .filter((route) => query.hills.every((hill) => route.hillIds.includes(hill.id)));
+    : database.list(routes).filter((route) => matchesPlace(route, query));
+}
+
+function describeRouteFilter({ tokens, hills, areas }) {
+  const [name] = selectTokens(tokens, ['namedRoute']);
+  if (name) {
+    return `called “${name.text}”`;
+  }
+  return hills.length > 0
+    ? `over ${joinNames(hills.map((hill) => hill.name))}`
+    : joinNames(areas.map((area) => area.label));
 }
 
 export function createNoRouteReply(query) {
-  const [name] = selectTokens(query.tokens, ['namedRoute']);
   const [hill] = query.hills;
-  const overHills = hill ? ` over ${joinNames(query.hills.map((entry) => entry.name))}` : '';
   return createMissing(
     [
-      `You have no saved route${name ? ` called “${name.text}”` : overHills}.`,
+      formatSentence('You have no saved route', describeRouteFilter(query)),
       'Plan and save one, and I can give its time, ascent and ground.',
     ],
     { citations: [{ ...citeScreen('planner', 'Plan a route'), id: hill?.id ?? '' }] },

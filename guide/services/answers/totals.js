@@ -8,6 +8,7 @@ import { listAreaNotes } from './hillFilters';
 import {
   citeWalk,
   describeImprecise,
+  describeUncertain,
   describeWhen,
   isLogEmpty,
   listAscentHills,
@@ -31,6 +32,7 @@ import {
 } from './replies';
 import { formatLines, formatSentence, joinWords, MAX_LINE_COUNT } from './wording';
 
+const MAX_NAMED_HILL_COUNT = 2;
 const DAYS_PER_UNIT = { week: 7, month: 365.25 / 12, year: 365.25 };
 const COMPARABLE_UNITS = ['year', 'month', 'week', 'weekend', 'day'];
 const LOGBOOK_CITATION = citeScreen('logbook', 'Your logbook');
@@ -75,6 +77,13 @@ function describeTotals(totals, measures, query, { formatters }) {
   return joinWords(joinNames(amounts), describeDayFilter(query, measures), describeWhen(query));
 }
 
+function nameFewHills(dateGroups, { hillCount }) {
+  if (hillCount === 0 || hillCount > MAX_NAMED_HILL_COUNT) {
+    return null;
+  }
+  return `${joinNames(listAscentHills(listAscents(dateGroups)).map((hill) => hill.name))}.`;
+}
+
 export function answerTotals(query, sources) {
   if (isLogEmpty(sources)) {
     return createEmptyLogReply();
@@ -92,6 +101,7 @@ export function answerTotals(query, sources) {
         query.period ? 'You logged' : 'You have logged',
         describeTotals(totals, measures, query, sources),
       ),
+      measures[0] === MEASURES.hills && nameFewHills(dateGroups, totals),
       hasRepeats && `That is ${formatCount(totals.ascentCount, 'ascent')}, counting repeats.`,
     ],
     {
@@ -140,13 +150,16 @@ export function answerPeriodCompare(query, sources) {
   if (lacksFigure(dateGroups, measure)) {
     return createNoFigureReply(measure, query);
   }
+  const uncertainGroupsByDate = new Map(
+    sides.flatMap((side) => side.uncertainGroups).map((group) => [group.date, group]),
+  );
   const getValue = (side) => side.totals[measure.field];
-  const [leader, runnerUp] = [...sides].sort((a, b) => getValue(b) - getValue(a));
-  const margin = getValue(leader) - getValue(runnerUp);
+  const [greatest, secondGreatest] = [...sides].sort((a, b) => getValue(b) - getValue(a));
+  const margin = getValue(greatest) - getValue(secondGreatest);
   return createAnswer(
     [
       margin > 0
-        ? `You logged more ${describeWhen(leader.query)}, by ${measure.format(margin, query, sources.formatters)}.`
+        ? `You logged more ${describeWhen(greatest.query)}, by ${measure.format(margin, query, sources.formatters)}.`
         : 'They are level.',
       ...sides.map((side) =>
         formatSentence(describeTotals(side.totals, [measure], side.query, sources)),
@@ -155,7 +168,7 @@ export function answerPeriodCompare(query, sources) {
     {
       citations: [LOGBOOK_CITATION],
       notes: [
-        ...sides.map((side) => side.uncertaintyNote),
+        describeUncertain([...uncertainGroupsByDate.values()]),
         describeMissingFigures(dateGroups, measure),
       ],
     },

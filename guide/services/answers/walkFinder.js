@@ -9,11 +9,13 @@ import { findNamedOrigin, findWalker } from './origin';
 import { citeScreen, createAnswer, createMissing, createNoPositionReply } from './replies';
 import { TIMING_NOTE } from './routeFacts';
 import { describeRouteFigures } from './routeSelection';
-import { numberLines } from './wording';
+import { joinWords, numberLines } from './wording';
 
 const DEFAULT_MINUTES = 8 * 60;
 const MAX_MINUTES = 14 * 60;
 const SHOWN_WALK_COUNT = 3;
+// Per second or metre. A typical hill day covers 2.5 km and climbs 200 m in an hour.
+const MINUTES_PER_UNIT = { duration: 1 / 60, distance: 60 / 2500, ascent: 60 / 200 };
 
 /** With no place named, the search is centred on the hill that the app would suggest next. */
 async function findSearchOrigin(query, sources) {
@@ -31,18 +33,43 @@ async function findSearchOrigin(query, sources) {
   return suggestion ? { point: suggestion.hill, name: suggestion.hill.name } : findWalker(sources);
 }
 
+/** The finder searches by time, so a limit on distance or ascent is turned into one. */
+function getMaxMinutes(bounds) {
+  const limits = Object.entries(MINUTES_PER_UNIT)
+    .filter(([name]) => bounds[name])
+    .map(([name, minutesPerUnit]) => bounds[name].max * minutesPerUnit);
+  return limits.length > 0 ? Math.round(Math.min(...limits, MAX_MINUTES)) : DEFAULT_MINUTES;
+}
+
 function readLimits({ bounds, number }) {
   return {
-    maxMinutes: bounds.duration
-      ? Math.min(Math.round(bounds.duration.max / 60), MAX_MINUTES)
-      : DEFAULT_MINUTES,
+    maxMinutes: getMaxMinutes(bounds),
     minCount: Math.max(MIN_NEW_SUMMIT_COUNT, Math.ceil(bounds.count?.min ?? number ?? 0)),
   };
 }
 
+function isWithinBounds(walk, { count, distance, ascent, duration }) {
+  return (
+    isWithinBound(walk.newHillIds.length, count) &&
+    isWithinBound(walk.distanceM, distance) &&
+    isWithinBound(walk.ascentM, ascent) &&
+    isWithinBound(walk.estMinutes * 60, duration)
+  );
+}
+
+function describeCriteria(query, origin, { maxMinutes, minCount }) {
+  const { distance, ascent } = query.bounds;
+  return joinWords(
+    `of up to ${formatDuration(maxMinutes * 60)}`,
+    distance && `and ${distance.label}`,
+    `near ${origin.name} with ${minCount} or more new ${describeHills(query)}`,
+    ascent && `and ascent ${ascent.label}`,
+  );
+}
+
 function describeWalk(walk, query, formatters) {
   const names = joinNames(walk.newHillIds.map((hillId) => getHill(hillId).name));
-  const start = walk.startName ? ` from ${walk.startName}` : '';
+  const start = walk.startName ? ` from ${walk.startName.replace(/^Parking /, 'parking ')}` : '';
   const summary = `${formatHillCount(query, walk.newHillIds.length)}, ${describeRouteFigures(walk, formatters)}`;
   return `${walk.routeId ? walk.name : 'A loop'}${start}: ${summary}. Over ${names}.`;
 }
@@ -55,22 +82,15 @@ export async function answerFindWalks(typedQuery, sources) {
   }
   const query = { ...typedQuery, areas: [] };
   const { maxMinutes, minCount } = readLimits(query);
-  const { count, distance, duration } = query.bounds;
   const centre =
     query.has('hill') && !query.has('near')
       ? { hillId: query.hills[0].id }
       : { point: { lat: origin.point.lat, lon: origin.point.lon } };
   const result = await sources.findWalks({ ...centre, maxMinutes, listIds: scope.listIds });
   const walks = result.walks
-    .filter(
-      ({ newHillIds }) => newHillIds.length >= minCount && isWithinBound(newHillIds.length, count),
-    )
-    .filter(
-      (walk) =>
-        isWithinBound(walk.distanceM, distance) && isWithinBound(walk.estMinutes * 60, duration),
-    )
+    .filter((walk) => walk.newHillIds.length >= minCount && isWithinBounds(walk, query.bounds))
     .slice(0, SHOWN_WALK_COUNT);
-  const criteria = `of up to ${formatDuration(maxMinutes * 60)} near ${origin.name} with ${minCount} or more new ${describeHills(query)}`;
+  const criteria = describeCriteria(query, origin, { maxMinutes, minCount });
   const finderCitation = {
     ...citeScreen('walkFinder', `Walks near ${origin.name}`),
     params: { ...centre, hours: Math.ceil(maxMinutes / 60) },

@@ -80,7 +80,8 @@ function readAnnual(getPeriod, { which, yearText, today }) {
     .map((offset) => getPeriod(thisYear + offset))
     .filter(Boolean);
   if (which === 'last') {
-    return createFixedReading(periods.findLast(({ to }) => to < today));
+    const [past, yearBefore] = periods.filter(({ to }) => to < today).reverse();
+    return past && { ...createFixedReading(past), yearBefore };
   }
   if (which === 'next') {
     return createFixedReading(periods.find(({ from }) => from > today));
@@ -180,8 +181,8 @@ export const CALENDAR_RULES = compileRules([
     ([which, unit], today) => readCalendarUnit(today, unit, OFFSETS[which]),
   ],
   [
-    '(?:for|of) the (week|month|year)|(?:the|my) (week|month|year)(?= so far| going|$)',
-    ([unit, otherUnit], today) => readCalendarUnit(today, unit ?? otherUnit, 0),
+    '(?:for|of) the (week|month|year)|(?:the|my) (week|month|year)(?= so far| going|$)|(week|month|year)(?= so far)',
+    (groups, today) => readCalendarUnit(today, groups.find(Boolean), 0),
   ],
   [
     '(?:the )?(weekend|week|month|year) before last',
@@ -258,18 +259,28 @@ export const CALENDAR_RULES = compileRules([
     ([year]) => createFixedReading(getMonthsPeriod(year, 12, 3)),
   ],
   [`(?:the year )?(${YEAR})`, ([year]) => createFixedReading(toPeriod(year))],
+  ['in ([12]\\d)$', ([year]) => createFixedReading(toPeriod(`20${year}`))],
+  [
+    `(${joinKeys(SEASON_START_MONTHS)}) (?:of )?([12]\\d)`,
+    ([name, year]) =>
+      createFixedReading(getMonthsPeriod(`20${year}`, SEASON_START_MONTHS[name], 3)),
+  ],
   ['the (19|20)?(\\d)0s', readDecade],
 ]);
 
-/** "In winter" with no year means every winter. Reads into `{ name, months }`. */
+function readSeason(name, today) {
+  const firstMonth = SEASON_START_MONTHS[name];
+  return {
+    label: `in ${name} months`,
+    months: [0, 1, 2].map((offset) => ((firstMonth + offset - 1) % 12) + 1),
+    latestReading: readAnnual((year) => getMonthsPeriod(year, firstMonth, 3), { today }),
+  };
+}
+
+/** A season with no year, which may mean every one or the latest. */
 export const SEASON_RULES = compileRules([
   [
     `(?:in|during) (${joinKeys(SEASON_START_MONTHS)})(?! (?:of |in )?(?:\\d|this|last))|(winter)(?= (?:munro|ascent|walk|hill))`,
-    ([name, adjective]) => ({
-      name: name ?? adjective,
-      months: [0, 1, 2].map(
-        (offset) => ((SEASON_START_MONTHS[name ?? adjective] + offset - 1) % 12) + 1,
-      ),
-    }),
+    ([name, adjective], today) => readSeason(name ?? adjective, today),
   ],
 ]);

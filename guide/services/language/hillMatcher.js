@@ -1,4 +1,5 @@
 import { removeDuplicates } from '../../../common/arrays';
+import { createLazyIndex } from '../../../common/lazyIndex';
 import { listNameKeys, toNameKey } from '../../../hills/services/hillNames';
 import { countEdits, findHillsByName } from '../../../hills/services/hillSearch';
 import { getHillByRank } from '../../../hills/services/hillTable';
@@ -6,11 +7,11 @@ import { getLexicon, isCommonWord } from '../vocabulary/lexicon';
 import { isNameWord } from './savedNames';
 
 const FAMOUS_RANK = 150;
-const WELL_KNOWN_RANK = 2000;
+export const WELL_KNOWN_RANK = 2000;
 /** Only this many of the best-known hills are matched approximately. */
-export const APPROXIMATE_HILL_COUNT = 8000;
+const APPROXIMATE_HILL_COUNT = 8000;
 const GENERIC_WORD_PATTERN = /^(mount|slieve) | (fell|hill|mountain|pike|crag|crags)$/;
-// Folds spellings that sound alike, so that a name typed by ear lands close to the Gaelic or Welsh.
+// Folds spellings that sound alike, so that a phonetic spelling matches the Gaelic or Welsh name.
 const SOUND_REPLACEMENTS = [
   [/\b(bh?einn?|binn)\b/g, 'ben'],
   [/\bs[gck][uo]rr?\b/g, 'sgur'],
@@ -23,33 +24,46 @@ const SOUND_REPLACEMENTS = [
   [/(.)\1+/g, '$1'],
 ];
 
-const entriesByBucket = new Map();
-let indexedHillCount = 0;
-
 const toSoundKey = (name) =>
   SOUND_REPLACEMENTS.reduce(
     (key, [pattern, replacement]) => key.replace(pattern, replacement),
     name,
   );
 
-const isEverydayWord = (word) => getLexicon().tokensByPhrase.has(word) || isCommonWord(word);
+const isDictionaryWord = (word) => getLexicon().tokensByPhrase.has(word) || isCommonWord(word);
 
-/** Indexes the best-known `hillCount` hills by sound. Call it in steps to spread the cost. */
-export function extendSoundIndex(hillCount) {
-  for (; indexedHillCount < hillCount; indexedHillCount += 1) {
-    const hill = getHillByRank(indexedHillCount);
-    for (const name of listNameKeys(hill)) {
-      const shortName = hill.rank < WELL_KNOWN_RANK ? name.replace(GENERIC_WORD_PATTERN, '') : name;
-      for (const variant of removeDuplicates([name, shortName])) {
-        const key = toSoundKey(variant);
-        const bucket = key[0] + key.length;
-        const entries = entriesByBucket.get(bucket) ?? [];
-        entries.push({ key, name, rank: hill.rank, isShortened: variant !== name });
-        entriesByBucket.set(bucket, entries);
-      }
-    }
-  }
+const getBucketKey = (soundKey, length) => `${soundKey[0]}${length}`;
+
+function listSoundEntries(hill) {
+  return listNameKeys(hill).flatMap((name) => {
+    const shortName = hill.rank < WELL_KNOWN_RANK ? name.replace(GENERIC_WORD_PATTERN, '') : name;
+    return removeDuplicates([name, shortName]).map((variant) => ({
+      key: toSoundKey(variant),
+      name,
+      rank: hill.rank,
+      isShortened: variant !== name,
+    }));
+  });
 }
+
+/** Groups names by the first letter and length of their sound key. */
+function* buildSoundIndex() {
+  const entriesByBucket = new Map();
+  for (let rank = 0; rank < APPROXIMATE_HILL_COUNT; rank += 1) {
+    for (const entry of listSoundEntries(getHillByRank(rank))) {
+      const bucketKey = getBucketKey(entry.key, entry.key.length);
+      const entries = entriesByBucket.get(bucketKey) ?? [];
+      entries.push(entry);
+      entriesByBucket.set(bucketKey, entries);
+    }
+    yield;
+  }
+  return entriesByBucket;
+}
+
+const soundIndex = createLazyIndex(buildSoundIndex);
+
+export const prepareSoundIndex = soundIndex.prepareIndex;
 
 /** "Ben Vane" is the Munro, whose name has the space, and not also Benvane. */
 function findHillsAsSpaced(name) {
@@ -70,7 +84,7 @@ export function matchExactHill(typedWords) {
   if (hills[0].rank < WELL_KNOWN_RANK) {
     return { tokens, cost: 1.1 + articleCost };
   }
-  if (!nameWords.every(isEverydayWord)) {
+  if (!nameWords.every(isDictionaryWord)) {
     return { tokens, cost: 1.3 + articleCost };
   }
   return nameWords.length > 1 ? { tokens, cost: typedWords.length + 1 } : null;
@@ -84,9 +98,9 @@ export function matchPossessiveHill(typedWords) {
   return match && { ...match, cost: match.cost + 0.25 };
 }
 
-function getMaxEdits(keyLength, { rank, isShortened }, isPlainEnglish) {
+function getMaxEdits(keyLength, { rank, isShortened }, hasOnlyCommonWords) {
   // Real words pass only as a keyboard's correction of a famous name, such as "Ben Lawyers".
-  if (isPlainEnglish) {
+  if (hasOnlyCommonWords) {
     return Number(rank < FAMOUS_RANK && keyLength >= 9 && !isShortened);
   }
   const maxEdits = [5, 9, 14].filter((length) => keyLength >= length).length;
@@ -95,27 +109,29 @@ function getMaxEdits(keyLength, { rank, isShortened }, isPlainEnglish) {
     : Math.min(Number(keyLength >= 8), maxEdits);
 }
 
-/** A whole name with typos, typed by ear, or without its "Fell" or "Hill". */
+/** A whole name with typos, spelt phonetically, or without its "Fell" or "Hill". */
 export function matchApproximateHill(typedWords) {
-  extendSoundIndex(APPROXIMATE_HILL_COUNT);
+  const entriesByBucket = soundIndex.getIndex();
   const typedKey = toSoundKey(typedWords.join(' '));
-  const isPlainEnglish = typedWords.every(isCommonWord);
-  if (typedKey.length < 4 || (isPlainEnglish && typedWords.length === 1)) {
+  const hasOnlyCommonWords = typedWords.every(isCommonWord);
+  if (typedKey.length < 4 || (hasOnlyCommonWords && typedWords.length === 1)) {
     return null;
   }
   // A word with a meaning of its own must really be in the name: "which hilll" is not Win Hill.
   const fixedKeys = typedWords.filter((word) => !isNameWord(word)).map(toSoundKey);
   const matches = [-2, -1, 0, 1, 2]
-    .flatMap((offset) => entriesByBucket.get(typedKey[0] + (typedKey.length + offset)) ?? [])
+    .flatMap(
+      (offset) => entriesByBucket.get(getBucketKey(typedKey, typedKey.length + offset)) ?? [],
+    )
     .filter((entry) => fixedKeys.every((key) => entry.key.includes(key)))
     .flatMap((entry) => {
       const maxEdits = getMaxEdits(
         Math.min(typedKey.length, entry.key.length + 1),
         entry,
-        isPlainEnglish,
+        hasOnlyCommonWords,
       );
-      const isInReach = Math.abs(entry.key.length - typedKey.length) <= maxEdits;
-      const editCount = isInReach ? countEdits(typedKey, entry.key) : Infinity;
+      const isSimilarLength = Math.abs(entry.key.length - typedKey.length) <= maxEdits;
+      const editCount = isSimilarLength ? countEdits(typedKey, entry.key) : Infinity;
       const score = editCount + (entry.rank < WELL_KNOWN_RANK ? 0 : 1.1);
       return editCount <= maxEdits ? [{ name: entry.name, score }] : [];
     });

@@ -1,4 +1,4 @@
-import { addDaysTo, EARLIEST_DAY, toPeriod } from '../periods';
+import { addDaysTo, countDays, EARLIEST_DAY, toPeriod } from '../periods';
 import { CALENDAR_RULES, createFixedReading, SEASON_RULES } from './calendarRules';
 import { createDayPart } from './quantities';
 import { applyRules, compileRules } from './words';
@@ -11,28 +11,35 @@ const createPeriodToken = (value) => ({ type: 'period', value });
 const createShift = (unit, offset) => [{ type: 'periodShift', value: { unit, offset } }];
 const dropWords = (text, wordCount) => text.split(' ').slice(wordCount).join(' ');
 
+const getPeriodSince = ({ from }, today) => ({ from, to: today });
+const getPeriodAfter = ({ to }, today) => ({ from: addDaysTo(to, 1), to: today });
+const getPeriodBefore = ({ from }) => ({ from: EARLIEST_DAY, to: addDaysTo(from, -1) });
+const getPeriodUntil = ({ to }) => ({ from: EARLIEST_DAY, to });
+
+/** `index` is 0, 1 or 2. */
+function getThird(period, index) {
+  const dayCount = countDays(period) / 3;
+  return {
+    from: addDaysTo(period.from, Math.floor(index * dayCount)),
+    to: addDaysTo(period.from, Math.ceil((index + 1) * dayCount) - 1),
+  };
+}
+
 // Each reads into a function from the period that follows the words to the period that is meant.
 const OPEN_RANGE_RULES = compileRules([
+  ['since(?: the (?:start|beginning)(?: of)?| the)?', () => getPeriodSince],
+  ['after|since the end of', () => getPeriodAfter],
+  ['before|prior to|pre|by the start of', () => getPeriodBefore],
+  ['(?:up to|up until|until|till|by|as of)(?: the end(?: of)?| end of)?', () => getPeriodUntil],
+  // "How many had I done at the end of 2025" is a running total.
   [
-    'since(?: the (?:start|beginning)(?: of)?| the)?',
-    () =>
-      ({ from }, today) => ({ from, to: today }),
+    'at the (start|beginning|end) of',
+    ([edge], { isCumulative }) =>
+      isCumulative && (edge === 'end' ? getPeriodUntil : getPeriodBefore),
   ],
-  [
-    'after|since the end of',
-    () =>
-      ({ to }, today) => ({ from: addDaysTo(to, 1), to: today }),
-  ],
-  [
-    'before|prior to|pre|(?:at|by) the start of',
-    () =>
-      ({ from }) => ({ from: EARLIEST_DAY, to: addDaysTo(from, -1) }),
-  ],
-  [
-    '(?:up to|up until|until|till|by|as of)(?: the end(?: of)?| end of)?|at the end of',
-    () =>
-      ({ to }) => ({ from: EARLIEST_DAY, to }),
-  ],
+  ['early(?: in)?|(?:the )?(?:start|beginning) of', () => (period) => getThird(period, 0)],
+  ['mid|(?:the )?middle of', () => (period) => getThird(period, 1)],
+  ['late(?: in)?|(?:the )?end of', () => (period) => getThird(period, 2)],
 ]);
 
 const RELATIVE_RULES = compileRules([
@@ -48,6 +55,10 @@ const RELATIVE_RULES = compileRules([
     '(?:than|with|to|versus|against|or|and) last$',
     (groups, { hasThisPeriod }) => hasThisPeriod && createShift('one', -1),
   ],
+  [
+    '(up|down) on(?= last (?:week|month|year)| this time| the same| \\d{4}\\b)',
+    ([side]) => [{ type: side === 'up' ? 'more' : 'fewer' }],
+  ],
   ['(?:the )?next day', () => createShift('day', 1)],
   ['(before|after) that', ([side]) => createShift('one', side === 'before' ? -1 : 1)],
   [
@@ -59,8 +70,8 @@ const RELATIVE_RULES = compileRules([
   ],
 ]);
 
-function matchOpenRanges(text, today) {
-  return applyRules(OPEN_RANGE_RULES, text).flatMap((prefix) =>
+function matchOpenRanges(text, { today, isCumulative }) {
+  return applyRules(OPEN_RANGE_RULES, text, { isCumulative }).flatMap((prefix) =>
     applyRules(CALENDAR_RULES, dropWords(text, prefix.wordCount), today).map(
       ({ wordCount, value }) => ({
         wordCount: prefix.wordCount + wordCount,
@@ -118,19 +129,19 @@ function matchDayRanges(text, today) {
 }
 
 /** Periods at the start of `text`. Each `value` is its tokens. */
-export function matchPeriods(text, { today, isComparison, hasThisPeriod }) {
+export function matchPeriods(text, { today, isComparison, isCumulative, hasThisPeriod }) {
   if (/^may (i|we|be|have)\b/.test(text)) {
     return [];
   }
   const readings = [
     ...applyRules(CALENDAR_RULES, text, today),
-    ...matchOpenRanges(text, today),
+    ...matchOpenRanges(text, { today, isCumulative }),
     ...matchDayRanges(text, today),
     // "Compare 2025 to 2026" names two periods.
     ...(isComparison ? [] : matchClosedRanges(text, today)),
   ];
   return [
-    ...applyRules(SEASON_RULES, text).map(({ wordCount, value }) => ({
+    ...applyRules(SEASON_RULES, text, today).map(({ wordCount, value }) => ({
       wordCount,
       value: [{ type: 'season', value }],
     })),

@@ -7,6 +7,9 @@ const ABOVE = 'over|above|exceeding|(?:more|higher|taller|bigger|greater|longer|
 const BELOW = 'under|below|sub|(?:less|lower|smaller|shorter|fewer) than';
 const AT_MOST =
   'at most|up to|within|inside|max|maximum(?: of)?|no (?:more|longer|higher|further) than';
+const HILL_NOUN =
+  '(?:munros|wainwrights|corbetts|grahams|marilyns|hewitts|nuttalls|birketts|hills|fells|mountains|summits|peaks|ascents)';
+const EMERGENCY_NUMBER = `(?:999|112)\\b(?! ${HILL_NOUN})`;
 const YEAR_PATTERN = /^(19\d\d|20(?!00)\d\d)$/;
 const SUFFIX = '(?: (?:high|tall|long|away|in height))?';
 // Bounds are inclusive, so a strict comparison moves its limit by this much.
@@ -51,7 +54,14 @@ function createBound(comparison, [amountText, typedUnitName]) {
   const unitName = typedUnitName ?? inferUnitName(amount);
   const { type, size, symbol } = UNITS[unitName];
   return [
-    { type, value: { ...COMPARISONS[comparison](amount * size, amount + symbol), unitName } },
+    {
+      type,
+      value: {
+        ...COMPARISONS[comparison](amount * size, amount + symbol),
+        unitName,
+        limit: amount * size,
+      },
+    },
   ];
 }
 
@@ -101,6 +111,11 @@ const createExactCount = (count) => [
 ];
 
 const RULES = compileRules([
+  // "Over 100 Munros" is a count, where "Munros over 1000" is a height.
+  [
+    `(?:${ABOVE}|at least|up to) (\\d{3})(?= ${HILL_NOUN})`,
+    ([count]) => [{ type: 'number', value: Number(count) }],
+  ],
   [`(?:${ABOVE}) ${NUMBER}${UNIT}${SUFFIX}`, (groups) => createBound('above', groups)],
   [`(?:${BELOW}) ${NUMBER}${UNIT}${SUFFIX}`, (groups) => createBound('below', groups)],
   [
@@ -131,6 +146,7 @@ const RULES = compileRules([
     'at least twice|twice or more|multiple times',
     () => [...createBound('atLeast', ['2']), { type: 'times' }],
   ],
+  [`first time(?= ${HILL_NOUN})`, () => [{ type: 'new' }]],
   ['(once|twice)', ([word]) => createExactCount(word === 'once' ? 1 : 2)],
   ['(\\d+) times', ([count]) => createExactCount(Number(count))],
   ['(\\d+) (?:percent|per cent)', ([amount]) => createPercentage(Number(amount))],
@@ -149,8 +165,12 @@ const RULES = compileRules([
   ['(?:at |around )?(?:noon|midday|lunchtime)', () => createClock(['12'])],
   ['(?:in the |at )?(morning|afternoon|evening|night)', ([name]) => [createDayPart(name)]],
   ['top (\\d{1,3})', ([count]) => [{ type: 'number', value: Number(count) }, { type: 'top' }]],
+  ['next(?= (?:nearest|closest|highest|tallest|lowest))', () => [{ type: 'ordinal', value: 2 }]],
   ['([1-9]\\d*)th', ([position]) => [{ type: 'ordinal', value: Number(position) }]],
-  ['([1-9]\\d{0,2}|1[0-8]\\d\\d)', ([count]) => [{ type: 'number', value: Number(count) }]],
+  [
+    `(?!${EMERGENCY_NUMBER})([1-9]\\d{0,2}|1[0-8]\\d\\d)`,
+    ([count]) => [{ type: 'number', value: Number(count) }],
+  ],
 ]);
 
 /** Bounds, counts, ordinals and clock times at the start of `text`. Each `value` is its tokens. */

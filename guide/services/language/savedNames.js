@@ -3,12 +3,12 @@ import { GEAR_CATEGORIES } from '../../../gear/services/categories';
 import { gearLists } from '../../../gear/services/collections';
 import { countEdits } from '../../../hills/services/hillSearch';
 import { routes } from '../../../routes/services/collections';
-import { getLexicon } from '../vocabulary/lexicon';
+import { getLexicon, isCommonWord } from '../vocabulary/lexicon';
 
 const NAMED_ROUTE_PATTERN =
   /^(?:ring of (\w+)|(.+) (?:loop|horseshoe|round|circuit|circular|traverse|ridge|edge|way|skyline|arete|track))$/;
 const ROUTE_NOUNS = ['route', 'walk', 'loop', 'round', 'circuit'];
-const GEAR_NOUNS = ['kit', 'gear', 'pack', 'list', 'bag', 'rucksack', 'setup'];
+const GEAR_NOUNS = ['kit', 'gear', 'pack', 'list', 'bag', 'rucksack', 'sack', 'setup'];
 const GEAR_QUESTION_PATTERN =
   /\b(weigh|wieg|heav|light(er|est)|kit|gear|pack|rucksack|backpack|carry|\w+ list\b)/;
 const NAME_TYPES = ['hill', 'area', 'topic'];
@@ -27,6 +27,8 @@ export function isNameWord(word) {
   const tokens = getLexicon().tokensByPhrase.get(word);
   return tokens ? NAME_TYPES.includes(tokens[0]?.type) : !/^\d/.test(word);
 }
+
+const isTopicWord = (word) => getLexicon().tokensByPhrase.get(word)?.[0]?.type === 'topic';
 
 const isSameWord = (typedWord, word) =>
   typedWord === word ||
@@ -71,8 +73,28 @@ export function matchRoute(span, database) {
   if (matches.length > 0) {
     return { tokens, cost: 1.9 };
   }
+  if (
+    span.previousWord === 'my' &&
+    span.words.at(-1) === 'route' &&
+    span.words.slice(0, -1).every(isNameWord)
+  ) {
+    // Costs more than any reading in which every word is known.
+    return { tokens, cost: span.words.length * 2 };
+  }
   const [, ringName, name = ringName] = NAMED_ROUTE_PATTERN.exec(span.words.join(' ')) ?? [];
-  return name?.split(' ').every(isNameWord) ? { tokens, cost: 1.95 } : null;
+  const isUnsavedName = name?.split(' ').every((word) => isNameWord(word) && !isTopicWord(word));
+  return isUnsavedName ? { tokens, cost: 1.95 } : null;
+}
+
+/** The words after "my", as the name of a gear list or item that is not stored. */
+function matchUnsavedGear(words) {
+  const nameWords = words.filter((word) => !GEAR_NOUNS.includes(word));
+  const isListName = GEAR_NOUNS.includes(words.at(-1));
+  const tokens = [{ type: isListName ? 'gearList' : 'gearItem', value: [] }];
+  const isName =
+    nameWords[0] === words[0] &&
+    nameWords.every((word) => isNameWord(word) && (isListName || isCommonWord(word)));
+  return isName ? { tokens, cost: 1.96 } : null;
 }
 
 /** A gear list, category or item. Their names are everyday words, so the question must be on gear. */
@@ -103,11 +125,6 @@ export function matchGear(span, database, sentenceText) {
   if (type) {
     return { tokens: [{ type, value }], cost: 0.95 };
   }
-  const isUnsavedName =
-    span.words.length > 1 &&
-    GEAR_NOUNS.includes(span.words.at(-1)) &&
-    span.words.slice(0, -1).every(isNameWord);
-  return isUnsavedName && span.previousWord === 'my'
-    ? { tokens: [{ type: 'gearList', value: [] }], cost: 1.95 }
-    : null;
+  const isOpeningListName = !span.previousWord && GEAR_NOUNS.includes(span.words.at(-1));
+  return span.previousWord === 'my' || isOpeningListName ? matchUnsavedGear(span.words) : null;
 }

@@ -7,12 +7,13 @@ const MIN_WORD_LENGTH = 3;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 const MAX_SHORT_NAME_LENGTH = 5;
 const MIN_VARIANT_LENGTH = 5;
-// About the 6,000th word.
-const MAX_EVERYDAY_WORD_RANK = 44_000;
+// A rank is a character offset in the word list. This is about the 6,000th word.
+const MAX_FREQUENT_WORD_RANK = 44_000;
 const WORDS_BEFORE_NAMES = ['in', 'near', 'around', 'at', 'up', 'has'];
 
 const isPhrase = (word) => getLexicon().tokensByPhrase.has(word);
 const isFiller = (word) => getLexicon().tokensByPhrase.get(word)?.length === 0;
+const isAreaName = (word) => getLexicon().tokensByPhrase.get(word)?.[0]?.type === 'area';
 const hasEveryLetter = (word, otherWord) => [...otherWord].every((letter) => word.includes(letter));
 
 /** Likeliest first: swapped or doubled letters, then a dropped letter, then a wrong one. */
@@ -55,7 +56,7 @@ function listCorrections(typedWord) {
 }
 
 /**
- * The lexicon word that `words[index]` is a typo of, or the word itself. An everyday word is never
+ * The lexicon word that `words[index]` is a typo of, or the word itself. A frequent word is never
  * changed, and what may be an unknown name is never turned into a filler.
  */
 export function correctWord(words, index) {
@@ -63,7 +64,7 @@ export function correctWord(words, index) {
   if (
     word.length < MIN_WORD_LENGTH ||
     /\d/.test(word) ||
-    getWordRank(word) <= MAX_EVERYDAY_WORD_RANK
+    getWordRank(word) <= MAX_FREQUENT_WORD_RANK
   ) {
     return word;
   }
@@ -75,6 +76,11 @@ export function correctWord(words, index) {
   const isRealWord = isCommonWord(word);
   const [best] = listCorrections(word)
     .filter((correction) => !(mayBeName && isFiller(correction.word)))
+    // Two edits turn one real place into another, as with Sutherland and Sunderland.
+    .filter(
+      (correction) =>
+        correction.editCount === 1 || correction.hasSameLetters || !isAreaName(correction.word),
+    )
     .filter(({ keepsLetters }) => allowsSubstitution || keepsLetters)
     .filter(
       ({ hasSameLetters, keepsInitial, editCount }) =>

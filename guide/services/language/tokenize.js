@@ -14,11 +14,13 @@ import { splitSentence } from './words';
  * @property {string} [text] the typed words
  * @property {number} [start] index of the first word
  * @property {number} [end] index after the last word
+ * @property {string} [previousWord]
  * @property {object} [clause]
  */
 
 const MAX_PHRASE_WORD_COUNT = 8;
 const MAX_NAME_WORD_COUNT = 5;
+const MAX_CORRECTED_WORD_COUNT = 6;
 const UNKNOWN_WORD_COST = 10;
 const CORRECTION_COST = 0.5;
 const WORDS_BEFORE_TOWNS = ['near', 'around', 'round', 'from', 'in', 'to', 'of', 'at', 'by', 'for'];
@@ -65,8 +67,13 @@ function matchSpans(sentence, maxWordCount, matchSpan) {
 
 function matchVocabulary(sentence, today) {
   const { words, clauses } = sentence;
-  const isComparison = words.some((word) => /^(compar|difference)/.test(word));
-  const hasThisPeriod = /\bthis (week|month|year)/.test(words.join(' '));
+  const sentenceText = words.join(' ');
+  const periodOptions = {
+    today,
+    isComparison: /\b(compar|difference)/.test(sentenceText),
+    isCumulative: /\b(had|total|tally|was i on)\b/.test(sentenceText),
+    hasThisPeriod: /\bthis (week|month|year)/.test(sentenceText),
+  };
   const valueMatches = words.flatMap((word, start) => {
     const text = words.slice(start).join(' ');
     // "Morning, how high is…" opens with a greeting.
@@ -74,7 +81,7 @@ function matchVocabulary(sentence, today) {
       start === 0 && clauses[0] !== clauses[1] && /^(morning|afternoon|evening) /.test(text);
     const results = isGreeting
       ? [{ wordCount: 1, value: [] }]
-      : [...matchPeriods(text, { today, isComparison, hasThisPeriod }), ...matchQuantities(text)];
+      : [...matchPeriods(text, periodOptions), ...matchQuantities(text)];
     return results.map(({ wordCount, value }) => ({
       tokens: value,
       cost: 0.98 - wordCount / 100,
@@ -96,29 +103,43 @@ function matchNames(sentence, database) {
   ];
 }
 
-function matchMisspellings(sentence, unknownIndexes, today) {
-  const countUnknownWords = (start, end) =>
-    unknownIndexes.filter((index) => index >= start && index < end).length;
+const selectIndexesInSpan = (indexes, { start, end }) =>
+  indexes.filter((index) => index >= start && index < end);
+
+function matchMisspeltWords(sentence, unknownIndexes, today) {
   const words = sentence.words.map((word, index) =>
     unknownIndexes.includes(index) ? correctWord(sentence.words, index) : word,
   );
-  const correctedMatches = matchVocabulary({ ...sentence, words }, today).map((match) => ({
+  return matchVocabulary({ ...sentence, words }, today).map((match) => ({
     ...match,
-    cost: match.cost + CORRECTION_COST * countUnknownWords(match.start, match.end),
+    cost: match.cost + CORRECTION_COST * selectIndexesInSpan(unknownIndexes, match).length,
   }));
-  const hillMatches = matchSpans(sentence, MAX_NAME_WORD_COUNT, ({ typedWords }, start, end) => {
-    const hasNameEdges = ![typedWords[0], typedWords.at(-1)].some((word) =>
-      NON_NAME_EDGE_PATTERN.test(word),
+}
+
+const mayBeHillName = (typedWords) =>
+  ![typedWords[0], typedWords.at(-1)].some((word) => NON_NAME_EDGE_PATTERN.test(word)) &&
+  typedWords.at(-1).length > 1 &&
+  !/\d/.test(typedWords.join(''));
+
+function matchMisspeltHills(sentence, unknownIndexes, exactMatches) {
+  const hillIndexes = exactMatches
+    .filter(({ tokens }) => tokens[0]?.type === 'hill')
+    .map(({ start }) => start);
+  return matchSpans(sentence, MAX_NAME_WORD_COUNT, ({ typedWords }, start, end) => {
+    const unknownWords = selectIndexesInSpan(unknownIndexes, { start, end }).map(
+      (index) => sentence.words[index],
     );
+    // "Depth Cairngorm" is a real word beside a real name, and not a typo of Derry Cairngorm.
+    const isWordBesideName =
+      selectIndexesInSpan(hillIndexes, { start, end }).length > 0 &&
+      unknownWords.every(isCommonWord);
     return (
-      hasNameEdges &&
-      typedWords.at(-1).length > 1 &&
-      !/\d/.test(typedWords.join('')) &&
-      countUnknownWords(start, end) > 0 &&
+      unknownWords.length > 0 &&
+      !isWordBesideName &&
+      mayBeHillName(typedWords) &&
       matchApproximateHill(typedWords)
     );
   });
-  return [...correctedMatches, ...hillMatches];
 }
 
 /** The cheapest run of matches that covers every word. A word with no match is 'unknown'. */
@@ -138,8 +159,6 @@ function selectMatches(matches, wordCount) {
   return paths[wordCount].matches;
 }
 
-const MAX_CORRECTED_WORD_COUNT = 6;
-
 /** Rare words first, since those are the likely typos. */
 function listUnknownIndexes(matches, words) {
   return matches
@@ -155,9 +174,13 @@ export function tokenize(text, { database, today }) {
   const sentence = splitSentence(text);
   const { words, typedWords, clauses } = sentence;
   const matches = [...matchVocabulary(sentence, today), ...matchNames(sentence, database)];
-  const unknownIndexes = listUnknownIndexes(selectMatches(matches, words.length), words);
+  const exactMatches = selectMatches(matches, words.length);
+  const unknownIndexes = listUnknownIndexes(exactMatches, words);
   if (unknownIndexes.length > 0) {
-    matches.push(...matchMisspellings(sentence, unknownIndexes, today));
+    matches.push(
+      ...matchMisspeltWords(sentence, unknownIndexes, today),
+      ...matchMisspeltHills(sentence, unknownIndexes, exactMatches),
+    );
   }
   return selectMatches(matches, words.length).flatMap(({ tokens, start, end }) =>
     tokens.map((token) => ({
@@ -165,6 +188,7 @@ export function tokenize(text, { database, today }) {
       start,
       end,
       text: typedWords.slice(start, end).join(' '),
+      previousWord: words[start - 1],
       clause: clauses[start],
     })),
   );

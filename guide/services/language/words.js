@@ -48,13 +48,13 @@ const REPLACEMENTS = [
 const LEAD_IN =
   '(?:(?:hi|hello|hey|hiya|so|and|but|ok|okay|right|well|oh|please|sorry|also|now|anyway|just|roughly|exactly) )*';
 const QUESTION_WORD = 'what|whats|which|when|whens|where|wheres|how|hows';
-const EMBEDDED_QUESTION = `${QUESTION_WORD}|(?:i was |was |im |i )?(?:wonder|wondering|wondered|curious)|(?:id |i )?(?:want|wanted|like|need|love) to know|(?:i )?(?:cant|dont) (?:remember|recall|mind)|(?:tell|remind|show|give) me|(?:is|will) (?:it|there)|(?:have|did|am|will|can|should|do) (?:i|we|you)|could you`;
+const EMBEDDED_QUESTION = `${QUESTION_WORD}|(?:i was |was |im |i )?(?:wonder|wondering|wondered|curious)|(?:id |i )?(?:want|wanted|like|need|love) to know|(?:i )?(?:cant|dont) (?:remember|recall|mind)|(?:tell|remind|show|give) me|find out|look up|(?:needs?|wants?)(?= to know| the (?:height|grid|number|distance|date))|(?:is|will) (?:it|there)|(?:have|did|am|will|can|should|do) (?:i|we|you)|could you`;
 const STATEMENT_OPENER =
   'i|im|ive|id|ill|we|weve|were|my|our|me and|its|theres|there is|thats|that|this is|off|got|been|had|did(?! i| we)|back|not sure|[a-z]{2,}ing';
 
 const EMBEDDED_QUESTION_PATTERN = new RegExp(`^(?:${EMBEDDED_QUESTION})\\b`);
 const QUESTION_PATTERN = new RegExp(
-  `^${LEAD_IN}(?:${EMBEDDED_QUESTION}|is|are|was|has|does|any|anything|list|name|find|suggest|recommend)\\b`,
+  `^${LEAD_IN}(?:${EMBEDDED_QUESTION}|is|are|was|has|does|will|would|who|whos|why|any|anything|list|name|find|suggest|recommend|write|sing|explain|convert)\\b`,
 );
 const STATEMENT_PATTERN = new RegExp(`^${LEAD_IN}(?:${STATEMENT_OPENER})\\b`);
 

@@ -9,7 +9,7 @@ const PLACE_TYPES = ['hill', 'namedRoute', 'area', 'here'];
 const WHERE_AND_WHEN = ['hill', 'namedRoute', 'area', 'period', 'clock', 'dayPart'];
 
 /** What an aside may add to each intent. "Next week" changes a forecast, but not a height. */
-const BORROWED_TYPES_BY_INTENT = {
+const INHERITED_TYPES_BY_INTENT = {
   forecast: WHERE_AND_WHEN,
   forecastBestDay: ['period'],
   forecastBestHill: ['area', 'period'],
@@ -27,7 +27,7 @@ const BORROWED_TYPES_BY_INTENT = {
   milestone: ['list'],
 };
 
-const hasMeaning = (tokens) => tokens.some(({ type }) => !isOptionalTerm(type));
+const hasRequiredTerm = (tokens) => tokens.some(({ type }) => !isOptionalTerm(type));
 
 function isAside(clauseTokens, questionStart) {
   const { clause, start } = clauseTokens[0];
@@ -35,7 +35,7 @@ function isAside(clauseTokens, questionStart) {
     RESTRICTION_PATTERN.test(clause.typedWords[0]) ||
     hasToken(clauseTokens, ['exclude', 'followUp']);
   // In "I've done how many?", the statement is the question's own verb.
-  const isOnlyVerb = !hasMeaning(omitTokens(clauseTokens, ['done', 'remaining']));
+  const isOnlyVerb = !hasRequiredTerm(omitTokens(clauseTokens, ['done', 'remaining']));
   if (
     clause.kind === 'question' ||
     isRestriction ||
@@ -56,11 +56,16 @@ export function splitAsides(tokens) {
     .filter((group) => isAside(group, questionStart))
     .flat();
   const main = tokens.filter((token) => !asides.includes(token));
-  const hasQuestion = hasMeaning(main) || hasToken(main, ['haveI', 'it']);
-  return hasQuestion ? { main, asides } : { main: tokens, asides: [] };
+  const hasQuestion = hasRequiredTerm(main) || hasToken(main, ['haveI', 'it']);
+  // In "my first Munro, and when?", the statement is the subject of the question.
+  const isSubjectInAside =
+    !hasRequiredTerm(omitTokens(main, ['when', 'location'])) &&
+    !hasToken(main, ['me', 'it', 'them']) &&
+    !hasToken(asides, ['unknown', 'topic']);
+  return hasQuestion && !isSubjectInAside ? { main, asides } : { main: tokens, asides: [] };
 }
 
-function listRivalTypes(type) {
+function listConflictingTypes(type) {
   if (type === 'list') {
     return ['list', 'hillNoun', 'walk', 'distance', 'ascent', 'distanceUnit', 'days'];
   }
@@ -78,16 +83,17 @@ function listReferencedTypes(main, today) {
 }
 
 /** Adds what the question leaves to its asides: the hill behind "it", or the day of a forecast. */
-export function borrowFromAsides({ main, asides }, today) {
-  function borrowType(tokens, type) {
+export function inheritFromAsides({ main, asides }, today) {
+  function inheritType(tokens, type) {
     const extended = [...tokens, ...selectTokens(asides, [type])];
-    const isNeeded = extended.length > tokens.length && !hasToken(tokens, listRivalTypes(type));
+    const isNeeded =
+      extended.length > tokens.length && !hasToken(tokens, listConflictingTypes(type));
     return isNeeded && buildQuery(extended, today).intent ? extended : tokens;
   }
   if (asides.length === 0) {
     return main;
   }
-  const referenced = listReferencedTypes(main, today).reduce(borrowType, main);
+  const referenced = listReferencedTypes(main, today).reduce(inheritType, main);
   const { intent } = buildQuery(referenced, today);
-  return (BORROWED_TYPES_BY_INTENT[intent] ?? []).reduce(borrowType, referenced);
+  return (INHERITED_TYPES_BY_INTENT[intent] ?? []).reduce(inheritType, referenced);
 }

@@ -54,6 +54,7 @@ function listValueTerms(tokens, today) {
       listValues(tokens, 'hill').flatMap((name) => (name.isResolved ? name.hills : [name])).length >
       1,
     routePair: listValues(tokens, 'namedRoute').length > 1,
+    listIntersection: !isUnion(tokens, 'list'),
     periodPair: readings.length > 1,
     pastPeriod: readings.some(({ past }) => past.from <= today),
     futureOnly: readings.some(({ past }) => past.from > today),

@@ -69,13 +69,14 @@ export function matchChoices(text, tokens, choices) {
   if (exact.length > 0) {
     return exact.slice(0, 1);
   }
-  if (hasToken(tokens, ['which', 'count', 'how', 'haveI', 'plural'])) {
+  const isQuestion = tokens.some(({ clause }) => clause.kind === 'question');
+  if (isQuestion || hasToken(tokens, ['which', 'count', 'how', 'haveI', 'plural'])) {
     return [];
   }
-  const clues = omitTokens(tokens, ['near', 'hillNoun']).filter(
+  const filterTokens = omitTokens(tokens, ['near', 'hillNoun']).filter(
     ({ type }) => !isOptionalTerm(type),
   );
-  return clues.length > 0 || hasToken(tokens, ['both', 'all'])
-    ? clues.reduce(narrowChoices, choices)
+  return filterTokens.length > 0 || hasToken(tokens, ['both', 'all'])
+    ? filterTokens.reduce(narrowChoices, choices)
     : [];
 }

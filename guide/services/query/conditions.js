@@ -1,6 +1,6 @@
 import { splitOnSpaces } from '../vocabulary/phrases';
 
-/** Parses 'hill height|drop !logged': a hill, and a height or a drop, and not logged. */
+/** A space is AND, '|' is OR and '!' is NOT, as in 'hill height|drop !logged'. */
 export function parseCondition(text) {
   const parts = splitOnSpaces(text);
   return {

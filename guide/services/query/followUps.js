@@ -1,8 +1,7 @@
-import { createFixedReading } from '../language/calendarRules';
-import { addDaysTo, countDays, getCalendarPeriod, isWholeUnit, shiftDay } from '../periods';
 import { buildQuery } from './buildQuery';
 import { hasToken, omitTokens, selectTokens } from './conditions';
 import { isOptionalTerm } from './impliedTerms';
+import { inheritYear } from './relativePeriods';
 import { GROUND, HILL_FIELDS, HILL_ORDERS, MEASURES, WEATHER_FIELDS } from './termGroups';
 
 /**
@@ -10,11 +9,12 @@ import { GROUND, HILL_FIELDS, HILL_ORDERS, MEASURES, WEATHER_FIELDS } from './te
  * @typedef {object} ChatContext
  * @property {object[]} tokens the last question, with everything that it inherited
  * @property {object[]} focusTokens what "it" now means: the hills, route or day of the last answer
+ * @property {object[]} earlierFocusTokens the `focusTokens` of the answer before the last
  * @property {import('./choices').Choice[]} choices
  */
 
 /** @type {ChatContext} */
-export const EMPTY_CONTEXT = { tokens: [], focusTokens: [], choices: [] };
+export const EMPTY_CONTEXT = { tokens: [], focusTokens: [], earlierFocusTokens: [], choices: [] };
 
 const parseTypes = (text) => text.split(/[\s|]+/);
 
@@ -33,7 +33,8 @@ const ORDERS = parseTypes(
 const SET_FILTERS = parseTypes(
   'list hillNoun plural area excludedList excludedArea heightBound dropBound period season new',
 );
-const COMPARISONS = parseTypes('higher lower longer compare nearer compass from');
+const PAIR_COMPARISONS = parseTypes('higher lower longer compare nearer compass');
+const COMPARISONS = [...PAIR_COMPARISONS, 'from'];
 const LINKS = parseTypes('followUp and or it there them then any greeting thanks');
 const BARE_QUESTION_TYPES = [
   ...LINKS,
@@ -42,6 +43,7 @@ const BARE_QUESTION_TYPES = [
   ...parseTypes(`${MEASURES} hillNoun plural walk walks days`),
 ];
 const SET_INTENTS = parseTypes('progress hillSearch totals nthAscent milestone listProjection');
+const PARTITIVE_WORDS = ['which', 'any', 'either', 'both', 'all'];
 const LOCATED_TERMS = ['weather', 'daylight', 'reports'];
 const LOCATED_INTENTS = ['forecast', 'daylight', 'reports'];
 
@@ -65,63 +67,16 @@ const REPLACEMENTS = [
     .map((types) => [types, types]),
 ];
 
-function shiftPeriod(period, { unit, offset }) {
-  const ownUnit = ['year', 'month'].find((candidate) => isWholeUnit(period, candidate));
-  if (unit === 'one' && !ownUnit) {
-    const dayCount = countDays(period) * offset;
-    return { from: addDaysTo(period.from, dayCount), to: addDaysTo(period.to, dayCount) };
-  }
-  // "The year before" March 2026 is March 2025.
-  if (unit === 'year' && ownUnit === 'month') {
-    return getCalendarPeriod(shiftDay(period.from, 'year', offset), 'month');
-  }
-  return getCalendarPeriod(period.from, unit === 'one' ? ownUnit : unit, offset);
-}
-
-/** Turns "the month before" into a period, counting from this question's, the last one's or today. */
-export function resolvePeriodShifts(tokens, context, today) {
-  const [anchor] = selectTokens([...tokens, ...context.tokens, ...context.focusTokens], ['period']);
-  // In "the week before Christmas", the period is only where the count starts.
-  const isOnlyAnchor = selectTokens(tokens, ['periodShift']).some(
-    ({ text, end }) => /(before|after)$/.test(text) && end === anchor?.start,
-  );
-  return tokens
-    .filter((token) => !(isOnlyAnchor && token === anchor))
-    .map((token) => {
-      if (
-        token.type !== 'periodShift' ||
-        (token.value.unit === 'one' && !hasToken([...tokens, ...context.tokens], ['period']))
-      ) {
-        return token;
-      }
-      const { past, future } = anchor?.value ?? createFixedReading({ from: today, to: today });
-      return {
-        ...token,
-        type: 'period',
-        value: { past: shiftPeriod(past, token.value), future: shiftPeriod(future, token.value) },
-      };
-    });
-}
-
-/** After "March 2025", "and April?" stays in 2025. */
-function inheritYear(token, previousTokens) {
-  const [previous] = selectTokens(previousTokens, ['period']);
-  const year =
-    /\b(19|20)\d\d\b/.test(previous?.text) && Number(previous.value.past.from.slice(0, 4));
-  const period = year && token.value?.getPeriodInYear?.(year);
-  return period
-    ? { ...token, text: `${token.text} ${year}`, value: createFixedReading(period) }
-    : token;
-}
-
-function replaceInPrevious(tokens, previousTokens) {
+function replaceInPrevious(tokens, previousTokens, today) {
   const replacedTypes = REPLACEMENTS.filter(([types]) => hasToken(tokens, types)).flatMap(
     ([, types]) => types,
   );
   const kept = omitTokens(previousTokens, [...replacedTypes, ...tokens.map(({ type }) => type)]);
   return [
     ...kept,
-    ...omitTokens(tokens, ['followUp', 'any']).map((token) => inheritYear(token, previousTokens)),
+    ...omitTokens(tokens, ['followUp', 'any']).map((token) =>
+      inheritYear(token, previousTokens, today),
+    ),
   ];
 }
 
@@ -146,18 +101,20 @@ function changesSubject(tokens, previousTokens) {
   );
 }
 
+const isOwnQuestion = (tokens) =>
+  hasToken(tokens, ['me', 'my']) ||
+  selectTokens(tokens, SUBJECTS).some(({ clause }) => clause.kind === 'question') ||
+  (hasToken(tokens, ['total']) && countParts(tokens) > 0) ||
+  (hasToken(tokens, ['any']) && hasToken(tokens, ['period']));
+
 /** A fragment changes part of the last question: "and Corbetts?", "in feet". */
 function isFragment(tokens, previousTokens) {
   if (hasToken(tokens, [...QUESTIONS, 'define', 'about', 'it', 'them', 'haveI', 'past'])) {
     return false;
   }
-  const isOwnQuestion =
-    hasToken(tokens, ['me', 'my']) ||
-    (hasToken(tokens, ['total']) && countParts(tokens) > 0) ||
-    (hasToken(tokens, ['any']) && hasToken(tokens, ['period']));
   return (
     isMarked(tokens) ||
-    (countParts(tokens) <= 1 && !isOwnQuestion && !changesSubject(tokens, previousTokens))
+    (countParts(tokens) <= 1 && !isOwnQuestion(tokens) && !changesSubject(tokens, previousTokens))
   );
 }
 
@@ -207,6 +164,14 @@ function inheritFocus(tokens, { tokens: previousTokens, focusTokens }) {
   ].filter(Boolean);
 }
 
+/** "How many times?" asks about the last hill, and "how many times was I out?" about the log. */
+function lacksSubject(tokens, intent) {
+  const isBareCount =
+    hasToken(tokens, ['times']) && !hasToken(tokens, ['me', 'out', 'total', 'area', 'plural']);
+  const isBareLists = intent === 'listOverview' && !hasToken(tokens, ['me', 'count']);
+  return isBareLists || ((!intent || isBareCount) && !hasToken(tokens, NOUNS));
+}
+
 function refersToFocus(tokens, intent) {
   if (hasToken(tokens, SUBJECTS)) {
     const lacksSecondHill =
@@ -216,10 +181,18 @@ function refersToFocus(tokens, intent) {
   const needsPlace =
     LOCATED_INTENTS.includes(intent) &&
     !hasToken(tokens, [...PLACES, 'near', 'beforeDark', 'remaining']);
-  const lacksSubject = !intent && !hasToken(tokens, NOUNS);
   // In "where is it calmest?", "it" is only the weather.
   const hasPronoun = intent !== 'forecastBestHill' && hasToken(tokens, ['it', 'then', 'together']);
-  return lacksSubject || needsPlace || hasPronoun;
+  return lacksSubject(tokens, intent) || needsPlace || hasPronoun;
+}
+
+/** "Which have I done?" and "have I done either?" mean "of them". */
+function addImpliedReference(tokens) {
+  const isElliptical =
+    tokens.some(({ text }) => PARTITIVE_WORDS.includes(text)) &&
+    hasToken(tokens, ['done', 'remaining', 'toDo']) &&
+    omitTokens(tokens, STATUSES).every(({ type }) => isOptionalTerm(type));
+  return isElliptical ? [...tokens, { type: 'them' }] : tokens;
 }
 
 /** "How many left?" and "which is highest?" leave out the noun of the last question. */
@@ -233,7 +206,7 @@ function omitsNoun(tokens, intent) {
   if (hasOwnNoun || (intent && !SET_INTENTS.includes(intent))) {
     return false;
   }
-  if (hasToken(tokens, parseTypes(HILL_ORDERS))) {
+  if (hasToken(tokens, parseTypes(`${HILL_ORDERS} ordered first last`))) {
     return !hasToken(tokens, ['area', 'me']);
   }
   const isSelfContained = hasToken(tokens, ['area']) && hasToken(tokens, ['me']);
@@ -257,13 +230,27 @@ function refersToNamedHills(tokens, previousTokens) {
   return namedHills && hasToken(tokens, ['them']) && !hasToken(tokens, SUBJECTS);
 }
 
+/** After a question on each of two hills, "which is higher?" compares them. */
+function listPairReadings(tokens, { focusTokens, earlierFocusTokens }) {
+  const hillTokens = selectTokens([...earlierFocusTokens, ...focusTokens], ['hill']);
+  const isPair =
+    selectTokens(focusTokens, ['hill']).length === 1 &&
+    hillTokens.length === 2 &&
+    hillTokens[0].value.hills[0] !== hillTokens[1].value.hills[0];
+  const refersToPair =
+    (hasToken(tokens, PAIR_COMPARISONS) || tokens.some(({ text }) => text?.endsWith('apart'))) &&
+    !hasToken(tokens, [...PLACES, ...NOUNS, 'it', 'any', 'period']);
+  return isPair && refersToPair ? [[...hillTokens, ...tokens]] : [];
+}
+
 function listFocusReadings(tokens, intent, context) {
   const usesFocus = refersToNamedHills(tokens, context.tokens) || refersToFocus(tokens, intent);
   return usesFocus ? inheritFocus(tokens, context) : [];
 }
 
-/** The ways to read `tokens` after the last question, likeliest first. */
-export function listReadings(tokens, context, today) {
+/** The ways to read `typedTokens` after the last question, likeliest first. */
+export function listReadings(typedTokens, context, today) {
+  const tokens = context.tokens.length > 0 ? addImpliedReference(typedTokens) : typedTokens;
   const { intent } = buildQuery(tokens, today);
   const { tokens: previousTokens } = context;
   const focusReadings = listFocusReadings(tokens, intent, context);
@@ -281,8 +268,9 @@ export function listReadings(tokens, context, today) {
     refersToSet(tokens, intent) ||
     (!intent && omitTokens(tokens, BARE_QUESTION_TYPES).length === 0);
   return [
+    ...listPairReadings(tokens, context),
     ...(isFragment(tokens, previousTokens)
-      ? [replaceInPrevious(tokens, previousTokens), extended]
+      ? [replaceInPrevious(tokens, previousTokens, today), extended]
       : []),
     ...focusReadings,
     ...(usesSet ? [inheritSet(tokens, context, today)] : []),

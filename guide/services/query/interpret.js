@@ -1,56 +1,20 @@
 import { MAX_QUESTION_LENGTH } from '../collections';
 import { tokenize } from '../language/tokenize';
-import { addDaysTo } from '../periods';
-import { borrowFromAsides, splitAsides } from './asides';
+import { inheritFromAsides, splitAsides } from './asides';
 import { buildQuery } from './buildQuery';
 import { chooseHills, matchChoices } from './choices';
-import { hasToken, omitTokens, selectTokens } from './conditions';
-import { EMPTY_CONTEXT, listReadings, resolvePeriodShifts } from './followUps';
+import { hasToken, omitTokens } from './conditions';
+import { isEmergency, mayBeEmergency } from './emergencyDetection';
+import { EMPTY_CONTEXT, listReadings } from './followUps';
 import { isOptionalTerm } from './impliedTerms';
-import { applyModifiers } from './modifiers';
+import { applyModifiers, markPersonNames } from './modifiers';
+import { resolvePeriods } from './relativePeriods';
 
-const PRESENT_TENSE_PATTERN =
-  /^(im|ive|am|is|are|were|weve|has|have|hes|shes|its|cant|cannot|wont|isnt|someones)$/;
-const LIST_INTENTS = ['progress', 'listOverview', 'listDefinition'];
+const INTENTS_WITHOUT_PRONOUN = ['progress', 'listOverview', 'listDefinition', 'hillsNear'];
+const UNANSWERED_INTENTS = ['notUnderstood', 'unsupportedTopic', 'missingHill'];
 const PLACEHOLDER_HILL = { type: 'hill', value: {} };
 
-/** Any word of an emergency counts, unless it is in an aside about a time well past. */
-function isEmergency({ main, asides }, today) {
-  const isLongAgo = ({ clause }) =>
-    selectTokens(asides, ['period']).some(
-      (period) => period.clause === clause && period.value.past.to < addDaysTo(today, -2),
-    );
-  const isCallForHelp =
-    hasToken(main, ['help']) && hasToken([...main, ...asides], ['unknown', 'topic']);
-  return (
-    isCallForHelp ||
-    hasToken(main, ['emergency']) ||
-    !selectTokens(asides, ['emergency']).every(isLongAgo)
-  );
-}
-
-/** A statement about someone that was not understood, with no question or only "what do I do?". */
-function mayBeEmergency(tokens) {
-  const questionTokens = tokens.filter(({ clause }) => clause.kind === 'question');
-  const isAboutPerson = selectTokens(tokens, ['topic']).some(
-    ({ value }) => value === 'otherPerson',
-  );
-  const statementTokens = tokens.filter(
-    ({ clause: { kind } }) => kind === 'statement' || (kind === 'fragment' && isAboutPerson),
-  );
-  const isPresentTense = ({ clause }) =>
-    clause.typedWords.some((word) => PRESENT_TENSE_PATTERN.test(word));
-  return (
-    omitTokens(questionTokens, ['which', 'me', 'go', 'suggest', 'now']).length === 0 &&
-    selectTokens(statementTokens, ['unknown', 'not', 'topic']).some(isPresentTense) &&
-    !hasToken(statementTokens, ['list', 'period'])
-  );
-}
-
-function selectFixedIntent(main, tokens) {
-  if (mayBeEmergency(tokens)) {
-    return 'possibleEmergency';
-  }
+function selectFixedIntent(main) {
   if (hasToken(main, ['topic'])) {
     return 'unsupportedTopic';
   }
@@ -78,12 +42,12 @@ function readChoice(text, tokens, context) {
 /** With no hill to refer to, "is it a Munro?" must not be read as "Munros". */
 const hasUnresolvedPronoun = (query) =>
   query.has('it') &&
-  !query.has('hill', 'namedRoute', 'me', 'count', 'period', 'there') &&
-  LIST_INTENTS.includes(query.intent);
+  !query.has('hill', 'namedRoute', 'me', 'count', 'period', 'there', 'meaning') &&
+  INTENTS_WITHOUT_PRONOUN.includes(query.intent);
 
 function readQuestion({ main, asides }, context, today) {
-  const ownTokens = borrowFromAsides(
-    { main: resolvePeriodShifts(applyModifiers(main), context, today), asides },
+  const ownTokens = inheritFromAsides(
+    { main: resolvePeriods(applyModifiers(main), context, today), asides },
     today,
   );
   // In "I was up Mont Blanc, how high is it?", "it" is not the hill of the last answer.
@@ -106,9 +70,29 @@ function readQuestion({ main, asides }, context, today) {
   };
 }
 
+function readRequest(parts, context, today) {
+  const intent = selectFixedIntent(parts.main);
+  return intent
+    ? { ...buildQuery(parts.main, today), intent }
+    : readQuestion(parts, context, today);
+}
+
+/** "Can you help" is a call for help unless it comes with a question that has an answer. */
+function escalateIntent({ intent }, tokens) {
+  const isUnanswered = UNANSWERED_INTENTS.includes(intent);
+  const hasNoRequest = intent === 'pleasantry' && !hasToken(tokens, ['thanks']);
+  if (
+    hasToken(tokens, ['help']) ||
+    (hasToken(tokens, ['politeHelp']) && (isUnanswered || hasNoRequest))
+  ) {
+    return 'help';
+  }
+  return isUnanswered && mayBeEmergency(tokens) ? 'possibleEmergency' : intent;
+}
+
 /** @returns {import('./buildQuery').Query} always with an intent, if only 'notUnderstood' */
 export function interpretQuestion(text, context, { database, today }) {
-  const tokens = tokenize(text.slice(0, MAX_QUESTION_LENGTH), { database, today });
+  const tokens = markPersonNames(tokenize(text.slice(0, MAX_QUESTION_LENGTH), { database, today }));
   const parts = splitAsides(tokens);
   if (isEmergency(parts, today)) {
     return { ...buildQuery([], today), intent: 'emergency' };
@@ -120,8 +104,10 @@ export function interpretQuestion(text, context, { database, today }) {
   if (chosenTokens) {
     return buildQuery(chosenTokens, today);
   }
-  const intent = selectFixedIntent(parts.main, tokens);
-  return intent
-    ? { ...buildQuery(parts.main, today), intent }
-    : readQuestion(parts, context, today);
+  const query = readRequest(
+    { ...parts, main: omitTokens(parts.main, ['politeHelp']) },
+    context,
+    today,
+  );
+  return { ...query, intent: escalateIntent(query, tokens) };
 }

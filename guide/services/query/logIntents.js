@@ -13,6 +13,7 @@ import {
 
 /** @type {import('./intents').IntentRow[]} questions about the log, a list or a set of hills */
 export const LOG_INTENTS = [
+  ['longestGap', 'longestGap', `${LOG} times days howLong when`],
   [
     'streak',
     'streak',
@@ -35,8 +36,13 @@ export const LOG_INTENTS = [
     'lists|listNoun !list',
     'done complete progress percent count near nearest most best furthest start remaining hillNoun each least fewer',
   ],
+  ['listOverview', 'complete haveI !list !it !them', ''],
   ['listOverview', 'nearest complete me !list', 'near'],
-  ['listDefinition', 'list define|meaning|about|compare|height !logged', 'drop hillNoun listNoun'],
+  [
+    'listDefinition',
+    'list define|meaning|about|compare|height !logged !total',
+    'drop hillNoun listNoun',
+  ],
 
   [
     'nextHill',
@@ -55,11 +61,14 @@ export const LOG_INTENTS = [
     'period periodPair|more|fewer|compare|nearer !future',
     `${TOTALS} year month progress`,
   ],
+  ['areaProgress', 'region complete|progress !hill', `${PROGRESS} location each near nearest most`],
+  ['areaProgress', 'region each list !remaining', `${PROGRESS} location`],
   [
     'areaRanking',
-    'region|location most|each logged|remaining',
+    'region|location most|each logged|remaining|list',
     `${FILTERS} done count times period`,
   ],
+  ['areaRanking', 'regions logged', `${FILTERS} region location done count period`],
   [
     'average',
     'average|speed',
@@ -70,12 +79,14 @@ export const LOG_INTENTS = [
   ['average', 'each walk|day|week', TOTALS],
   [
     'record',
-    `most|least|longest|shortest|furthest|records|best|worst walk|day|days|week|month|year|${MEASURES}|out`,
+    `most|least|longest|shortest|furthest|records|best|worst walk|day|days|weekend|week|month|year|${MEASURES}|out`,
     `${TOTALS} number ordinal when location`,
     'most|least|longest|shortest|furthest|records|logged|week|month|year',
-    'logged|terse|day|week|month|year',
+    'logged|terse|day|weekend|week|month|year',
   ],
   ['record', 'longest|furthest logged !list !hillNoun', 'done period'],
+  ['totals', 'repeat period count', TOTALS],
+  ['hillSearch', 'repeat period', LOG],
   [
     'repeatedHills',
     'most|repeat|countBound logged|times',
@@ -92,6 +103,11 @@ export const LOG_INTENTS = [
   ['walkList', `${WALK_BOUNDS} walk|days|day|done logged`, `${LOG} count when times first last`],
 
   ['hillSearch', `${HILL_ORDERS} !near`, `${SEARCH} rank compare ordinal period season new when`],
+  [
+    'hillSearch',
+    `${FILTERS} height|drop|gridRef them|with !hill !near !distanceBound`,
+    `${SEARCH} period season new`,
+  ],
   ['hillSearch', 'hill higher|lower list|hillNoun|any|which !highest !lowest', SEARCH],
   [
     'hillsNear',
@@ -105,6 +121,7 @@ export const LOG_INTENTS = [
     `${LOG} when year month number location height times ascent`,
   ],
 
+  ['progress', 'progress summary', PROGRESS],
   [
     'totals',
     `count|howMuch|${MEASURES}|summary|times|total|days logged|total|summary !list !area !heightBound !future`,
@@ -119,11 +136,13 @@ export const LOG_INTENTS = [
     `${FILTERS}|progress|remaining|percent|percentage`,
     'count|howMuch|percent|progress|percentage|complete|summary|rank|more|compare|terse',
   ],
+  ['progress', `all done ${FILTERS} !which !my`, PROGRESS],
+  ['progress', 'area total terse', 'hillNoun'],
   ['progress', 'remaining !them !any', ''],
   ['progress', 'list my|how|all !any', PROGRESS, 'total|how|haveI', 'my|terse'],
   [
     'progress',
-    'list terse !area !heightBound !dropBound !excludedArea !excludedList !count !all',
+    'list terse !area !heightBound !dropBound !excludedArea !excludedList !count !all !listIntersection',
     PROGRESS,
   ],
   ['totals', `count|howMuch|${MEASURES}|summary|times|days|progress logged !future`, TOTALS],

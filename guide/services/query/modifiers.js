@@ -1,11 +1,23 @@
-import { createCircle } from '../vocabulary/areas';
+import { createCircle, createHalfPlane, findTown } from '../vocabulary/areas';
 import { toStandardWord } from '../vocabulary/standardWords';
+import { hasToken } from './conditions';
 import { isOptionalTerm } from './impliedTerms';
 
 const MIN_HEIGHT_HINT_M = 300;
+const SUMMIT_FEATURES = ['trig point', 'cairn', 'shelter'];
+const FIRST_NAME_TYPES = ['unknown', 'area', 'period', 'hillNoun'];
 const NEGATED_VERBS = ['done', 'go', 'complete', 'walk'];
 
 const retypeToken = (token, type) => ({ ...token, type });
+
+/** The position of a town, or of a hill with no namesake. */
+function getTokenPoint(token) {
+  const { center, countyKey, hills } = token?.value ?? {};
+  if (countyKey) {
+    return findTown(countyKey)?.center;
+  }
+  return hills?.length === 1 ? hills[0] : center;
+}
 
 // Each turns two neighbouring tokens into one.
 const PAIR_RULES = {
@@ -58,8 +70,8 @@ function joinPairs(tokens) {
   return result;
 }
 
-/** Reads "Carn Dearg 1034 m" and "Ben More near Crianlarich" as names, and "within 500 m" as a radius. */
-function applyNeighbours(token, index, tokens) {
+/** Reads "Carn Dearg 1034 m" and "Ben More near Crianlarich" as names. */
+function applyNameQualifier(token, index, tokens) {
   const types = [-1, 0, 1].map((offset) => tokens[index + offset]?.type).join(' ');
   if (types === 'hill heightBound impliedBound') {
     return [retypeToken(token, 'heightHint')];
@@ -67,13 +79,48 @@ function applyNeighbours(token, index, tokens) {
   if (types.startsWith('hill number') && token.value >= MIN_HEIGHT_HINT_M) {
     return [{ ...token, type: 'heightHint', value: { min: token.value } }];
   }
-  if (token.type === 'heightBound' && token.text.startsWith('within')) {
-    return [retypeToken(token, 'distanceBound')];
-  }
-  // "Have I done it before?" asks no more than "have I done it?".
-  const isTrailingBefore = token.text === 'before' && index === tokens.length - 1;
-  return types === 'hill near area' || isTrailingBefore ? [] : [token];
+  return types === 'hill near area' ? [] : [token];
 }
+
+/** "Within 500 m" is a radius. No intent accepts "closest to 1000 m", which is not a minimum. */
+function applyHeightPreposition(token, index, tokens) {
+  if (token.type !== 'heightBound') {
+    return token;
+  }
+  if (token.text.startsWith('within')) {
+    return retypeToken(token, 'distanceBound');
+  }
+  const isTarget = token.previousWord === 'to' && hasToken(tokens, ['near']);
+  return isTarget ? retypeToken(token, 'targetHeight') : token;
+}
+
+/** "Round Seathwaite" is a place, and "my Munro round" a list. */
+function applyRoundAsNear(token, index, tokens) {
+  const isPreposition =
+    token.text === 'round' &&
+    tokens[index + 1]?.type === 'area' &&
+    tokens[index + 1].previousWord !== 'in';
+  return isPreposition ? retypeToken(token, 'near') : token;
+}
+
+/** In a search, "with a trig point" is a filter. */
+function applyFeatureFilter(token, index, tokens) {
+  const featureName =
+    token.type === 'feature' &&
+    SUMMIT_FEATURES.find((name) => token.text.includes(name.split(' ')[0]));
+  const isSearch =
+    hasToken(tokens, ['near', 'list', 'plural', 'area', 'with']) &&
+    !hasToken(tokens, ['hill', 'it']);
+  if (!featureName || !isSearch) {
+    return token;
+  }
+  const contains = (hill) => hill.feature.includes(featureName);
+  return { ...token, type: 'area', value: { label: `with a ${featureName}`, contains } };
+}
+
+/** "Have I done it before?" asks no more than "have I done it?". */
+const removeTrailingBefore = (tokens) =>
+  tokens.at(-1)?.text === 'before' ? tokens.slice(0, -1) : tokens;
 
 /** "The Ben Lawers Munros" are those around it, unless the name is a mountain of several summits. */
 function applyHillAsPlace(token, index, tokens) {
@@ -97,14 +144,82 @@ function applyHillAsQualifier(token, index, tokens) {
     : token;
 }
 
+/** "North of Ullapool" is an area. After a named hill, "north of" asks for a direction. */
+function applyCompassSide(tokens) {
+  const index = tokens.findIndex(({ type }) => type === 'compassSide');
+  if (index < 0) {
+    return tokens;
+  }
+  const tokensBefore = tokens.slice(0, index);
+  const [side, place, ...tokensAfter] = tokens.slice(index);
+  if (hasToken(tokensBefore, ['hill'])) {
+    return tokens.map((token) => (token === side ? retypeToken(side, 'compass') : token));
+  }
+  const point = getTokenPoint(place);
+  if (!point) {
+    return tokens;
+  }
+  const area = createHalfPlane(side.value, point);
+  return [...tokensBefore, { ...place, type: 'area', value: area }, ...tokensAfter];
+}
+
+/** In "Blencathra Saddleback", the first name adds nothing to the second. */
+function isRepeatedName(token, next) {
+  return (
+    token.type === 'hill' &&
+    next?.type === 'hill' &&
+    next.start === token.end &&
+    next.value.hills.every((hill) => token.value.hills.includes(hill))
+  );
+}
+
+/** "Snowdon to Tryfan" asks for the distance. */
+function applyFromTo(tokens) {
+  const [first, second, ...others] = tokens.filter(({ type }) => !isOptionalTerm(type));
+  const isFromTo =
+    others.length === 0 &&
+    second?.previousWord === 'to' &&
+    [first, second].every(({ type }) => ['hill', 'area'].includes(type));
+  return isFromTo ? [...tokens, { type: 'distance' }] : tokens;
+}
+
 /** "List Munros on Mull" is a request, and not about lists. */
 const applyOpeningVerb = (token) =>
   token.text === 'list' && token.start === 0 ? retypeToken(token, 'which') : token;
 
-/** Applies the few rules that depend on word order. Everything after this ignores it. */
+const MODIFIERS = [
+  applyFromTo,
+  applyCompassSide,
+  applyNegation,
+  joinPairs,
+  removeTrailingBefore,
+  (tokens) => tokens.filter((token, index) => !isRepeatedName(token, tokens[index + 1])),
+  (tokens) => tokens.map(applyHillAsQualifier).flatMap(applyNameQualifier),
+  (tokens) => tokens.map(applyHeightPreposition).map(applyRoundAsNear).map(applyFeatureFilter),
+  (tokens) => tokens.flatMap(applyHillAsPlace).map(applyOpeningVerb),
+];
+
+/** Applies the rules that depend on word order. Everything after this ignores it. */
 export const applyModifiers = (tokens) =>
-  joinPairs(applyNegation(tokens))
-    .map(applyHillAsQualifier)
-    .flatMap(applyNeighbours)
-    .flatMap(applyHillAsPlace)
-    .map(applyOpeningVerb);
+  MODIFIERS.reduce((result, applyModifier) => applyModifier(result), tokens);
+
+function isPersonName(token, nextToken) {
+  const isOneWord = /^[a-z]+$/.test(token.text);
+  const isBeforeVerb = ['done', 'go'].includes(nextToken.type) && nextToken.start === token.end;
+  if (token.type === 'list' && token.previousWord === 'whats') {
+    return isBeforeVerb;
+  }
+  const isSubject =
+    token.type === 'list'
+      ? nextToken.type !== 'plural'
+      : FIRST_NAME_TYPES.includes(token.type) && isBeforeVerb;
+  return isSubject && isOneWord && ['has', 'did'].includes(token.previousWord);
+}
+
+/** In "has Graham done it" and "did June climb it", the list and the month are people. */
+export const markPersonNames = (tokens) =>
+  tokens.map((token, index) =>
+    isPersonName(token, tokens[index + 1] ?? {})
+      ? { ...token, type: 'topic', value: 'otherPerson' }
+      : token,
+  );

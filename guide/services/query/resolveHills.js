@@ -1,20 +1,27 @@
+import { getDistanceM } from '../../../common/geo/distance';
 import { selectTokens } from './conditions';
 
 // A namesake is a real candidate unless it is both obscure and far less known than the first.
 const MAX_FAMILIAR_RANK = 1500;
 const MAX_RANK_RATIO = 6;
 const HEIGHT_TOLERANCE_M = 2;
+const MAX_TWIN_TOP_DISTANCE_M = 1000;
 // In these, a list or area filters other hills and says nothing about the named one.
 const FILTERING_INTENTS = ['hillSearch', 'hillsNear', 'nextHill', 'findWalks'];
 
 const getMassifName = (hill) => hill.name.includes(' - ') && hill.name.split(' - ')[0];
 
-/** True for the summits of one mountain, such as Liathach's two Munros. */
-const isOneMassif = (hills) =>
-  hills.every((hill) => getMassifName(hill) && getMassifName(hill) === getMassifName(hills[0]));
+/** True for the summits of one mountain, such as Liathach's two Munros or High Stile's two tops. */
+function isOneMassif([first, ...others]) {
+  const sharesMassifName = (hill) =>
+    getMassifName(hill) && getMassifName(hill) === getMassifName(first);
+  return others.every(
+    (hill) => sharesMassifName(hill) || getDistanceM(first, hill) <= MAX_TWIN_TOP_DISTANCE_M,
+  );
+}
 
-function narrowHills(hills, isWanted) {
-  const narrowed = hills.filter(isWanted);
+function narrowHills(hills, predicate) {
+  const narrowed = hills.filter(predicate);
   return narrowed.length > 0 ? narrowed : hills;
 }
 

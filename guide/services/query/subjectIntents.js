@@ -15,15 +15,17 @@ import {
 
 /** @type {import('./intents').IntentRow[]} questions about a named hill or route, the weather, gear or the guide itself */
 export const SUBJECT_INTENTS = [
-  ['capabilities', 'capabilities', 'help'],
-  ['help', 'help', ''],
+  ['capabilities', 'capabilities', ''],
+  ['dropDefinition', 'drop meaning', ''],
+  ['conversion', 'heightBound impliedBound heightUnit !logged', 'count'],
+  ['conversion', 'distanceBound impliedBound distanceUnit !logged', 'count distance'],
   ['privacy', 'privacy', 'not location saved'],
   ['position', 'gridRef|coordinates|location|height me|here !past !haveI !go !toDo', 'region'],
 
   [
     'gear',
     'gear|weight|gearList|gearItem|gearCategory',
-    'heaviest lightest item count howMuch number unpacked saved lists listNoun each remaining summary',
+    'heaviest lightest item count howMuch number unpacked saved lists listNoun each remaining summary day',
   ],
 
   [
@@ -41,7 +43,7 @@ export const SUBJECT_INTENTS = [
   [
     'reports',
     'reports|snow|conditions !weather',
-    `flooding bridgeOut pathClosed ${ROUTE} ${NEAR} ${PLANNED} path ground last count howMuch about age location new remaining done out back`,
+    `flooding bridgeOut pathClosed ${ROUTE} ${NEAR} ${PLANNED} ${GROUND} last count howMuch about age location new remaining done out back`,
   ],
   [
     'forecastBestDay',
@@ -58,7 +60,7 @@ export const SUBJECT_INTENTS = [
   ],
   ['forecastBestHill', `weather hillPair ${RANKING}|more|fewer`, `${FORECAST} ${NAMED}`],
   ['forecast', 'weather', `${FORECAST} ${ROUTE} near here compare when reports`],
-  ['forecast', 'hill futurePeriod !past !haveI', `${PLANNED} ${NAMED} suggest good day`],
+  ['forecast', 'hill futurePeriod !past !haveI', `${PLANNED} ${NAMED} hillPair suggest good day`],
 
   [
     'routeEfforts',
@@ -73,6 +75,8 @@ export const SUBJECT_INTENTS = [
     'namedRoute',
     `${ROUTE_FACTS} routePair remaining new highest start location longer compare more`,
   ],
+
+  ['routeFacts', 'area route my|saved !plural !any !hill !past !done', ROUTE_FACTS],
 
   [
     'hillCompare',
@@ -91,9 +95,11 @@ export const SUBJECT_INTENTS = [
     'hill nearest area here',
   ],
   ['hillDistance', 'hill progress remaining !list', 'hillPair area here'],
-  ['hillDistance', 'hill near how', 'area here'],
+  ['hillDistance', 'hill near how|here !list !hillNoun', 'area'],
+  ['hillHistory', 'hill when past|terse !future !go', 'hillPair'],
   ['hillHistory', 'hill when past', 'hillPair'],
-  ['hillFacts', 'hill height go !me', ''],
+  ['routeFacts', 'hill start location !past', ROUTE],
+  ['hillFacts', 'hill height|heightBound go !me', ''],
   ['namesakes', 'hill namesakes', 'count other more'],
   ['hillRank', 'hill location list plural !logged', 'height compare area'],
   ['hillRank', 'hill rank|highest|lowest !logged', `${NAMED} height ordinal listNoun location`],
@@ -133,15 +139,15 @@ export const SUBJECT_INTENTS = [
   [
     'findWalks',
     'walk|route|multiSummit|together|day|days|durationBound number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|most|which !past !haveI !done !my',
-    `${NAMED} ${NEAR} ${PLANNED} hillPair best next other start location count`,
+    `${NAMED} ${NEAR} ${PLANNED} ascentBound hillPair best next other start location count`,
     'walk|route|multiSummit|day|days|durationBound|suggest|go|me',
     'number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|area',
   ],
   ['findWalks', 'hill with|together suggest|go|together !near', `${NAMED} other remaining`],
   [
     'savedRoutes',
-    `route|saved !hill !past`,
-    `${WALK_BOUNDS} ${MEASURES} ${GROUND} walk count longest shortest fastest most least last first`,
+    'route|saved !hill !past',
+    `${WALK_BOUNDS} ${MEASURES} ${GROUND} list hillNoun remaining walk count longest shortest fastest most least last first`,
   ],
   [
     'routeFacts',

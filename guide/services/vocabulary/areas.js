@@ -2,9 +2,10 @@ import guideWords from '../../../assets/guideWords.json';
 import { normalizeText } from '../../../common/format/text';
 import { getDistanceM } from '../../../common/geo/distance';
 import { splitAlternativeNames, toNameKey } from '../../../hills/services/hillNames';
-import { getAllHills } from '../../../hills/services/hillTable';
-import { COUNTY_ALIASES, NAMED_AREAS, WALKING_BASES } from './areaDefinitions';
+import { getHillByRank, HILL_COUNT } from '../../../hills/services/hillTable';
+import { APPROXIMATE_AREAS, COUNTY_ALIASES, EXACT_AREAS } from './areaDefinitions';
 import { expandPhrases } from './phrases';
+import { WALKING_BASES } from './walkingBases';
 
 /**
  * @typedef {object} Area
@@ -12,6 +13,7 @@ import { expandPhrases } from './phrases';
  * @property {(hill: object) => boolean} contains
  * @property {{ name: string, lat: number, lon: number }} [center] set for a town or valley
  * @property {number} [radiusM] set when the area is only a circle around `center`
+ * @property {boolean} [isApproximate] set for a range that has no agreed boundary
  * @property {string} [countyKey] a county's normalised name, which a town may share
  */
 
@@ -26,6 +28,17 @@ export function createCircle(center, radiusM = TOWN_RADIUS_M) {
   return { label: `around ${center.name}`, center, radiusM, contains };
 }
 
+/** The area on one `side` of `point`: north, south, east or west. */
+export function createHalfPlane(side, point) {
+  const predicates = {
+    north: (hill) => hill.lat > point.lat,
+    south: (hill) => hill.lat < point.lat,
+    east: (hill) => hill.lon > point.lon,
+    west: (hill) => hill.lon < point.lon,
+  };
+  return { label: `${side} of ${point.name}`, contains: predicates[side] };
+}
+
 /** @returns {?Area} the most populous town whose normalised name is `key` */
 export function findTown(key) {
   const { towns } = guideWords;
@@ -37,10 +50,8 @@ export function findTown(key) {
   return createCircle({ name, lat: Number(lat), lon: Number(lon) });
 }
 
-function createBaseEntry(row) {
-  const [, name, lat, lon, radiusKm] = /^(.+) (\S+) (\S+) (\S+)$/.exec(row);
-  const center = { name, lat: Number(lat), lon: Number(lon) };
-  return [`${normalizeText(name)} (valley|)`, createCircle(center, radiusKm * 1000)];
+function createBaseEntry([name, lat, lon, radiusKm]) {
+  return [`${normalizeText(name)} (valley|)`, createCircle({ name, lat, lon }, radiusKm * 1000)];
 }
 
 function createCountyEntry(county) {
@@ -55,7 +66,10 @@ function createCountyEntry(county) {
 
 function createIslandEntry(island) {
   const contains = (hill) => hill.island === island;
-  return [`(isle of|) ${toNameKey(island)}`, { label: `on ${island}`, contains }];
+  return [
+    `(isle of|) ${toNameKey(island)}`,
+    { label: `on ${island.replace(/^Isle of /, 'the $&')}`, contains },
+  ];
 }
 
 function createRangeEntry(fullName) {
@@ -64,31 +78,37 @@ function createRangeEntry(fullName) {
   return [toNameKey(name), { label: `in ${name.replace(/^The /, 'the ')}`, contains }];
 }
 
-function collectTableNames() {
+/** Returns the hill table's range, county and island names. Yields after decoding each row. */
+export function* collectAreaNames() {
   const names = { ranges: new Set(), counties: new Set(), islands: new Set() };
-  getAllHills().forEach((hill) => {
+  for (let rank = 0; rank < HILL_COUNT; rank += 1) {
+    const hill = getHillByRank(rank);
     names.ranges.add(hill.area).add(hill.sectionName);
     names.counties.add(hill.counties[0] ?? '');
     names.islands.add(hill.island);
-  });
+    yield;
+  }
   AREAS_NAMED_AFTER_HILLS.forEach((name) => names.ranges.delete(name));
   Object.values(names).forEach((group) => group.delete(''));
   return names;
 }
 
 /** @returns {[string, Area][]} phrase patterns with their area. A later entry overrides an earlier. */
-export function listAreaEntries() {
-  const { ranges, counties, islands } = collectTableNames();
+export function listAreaEntries({ ranges, counties, islands }) {
   return [
     ...[...ranges].map(createRangeEntry),
     ['glyderau', createRangeEntry('The Glyders')[1]],
     ...[...counties].map(createCountyEntry),
     ...[...islands].map(createIslandEntry),
-    ...expandPhrases(WALKING_BASES).map(createBaseEntry),
+    ...WALKING_BASES.map(createBaseEntry),
     ...COUNTY_ALIASES.map(([label, phrases, contains]) => [
       phrases,
       { label, contains, countyKey: expandPhrases(phrases).at(-1) },
     ]),
-    ...NAMED_AREAS.map(([label, phrases, contains]) => [phrases, { label, contains }]),
+    ...EXACT_AREAS.map(([label, phrases, contains]) => [phrases, { label, contains }]),
+    ...APPROXIMATE_AREAS.map(([label, phrases, contains]) => [
+      phrases,
+      { label, contains, isApproximate: true },
+    ]),
   ];
 }

@@ -3,7 +3,7 @@ export const FILLER_PHRASES = `where (i was|we were), mostly, mainly, in the (da
   properly, successfully, simply, if (you dont mind|possible|any|anything), excuse me, tell, think, reckon, guess, suppose, believe, seem, seems,
   confirm, double check, offhand, off hand, standing, sitting, expect, expecting, predicted, happen, happened, happening, listed, (a|one|another) (more|last|) question, question,
   (am i|are we|be) able to, (is it|) possible, is it true, (is that|is this) (right|correct|true), the (hell|heck), on earth is, man, mate, ever so, so it is, now then,
-  kinda, absolute, whereas, lets, go on, come on, hang on, wait, ken, (do you|dont) ken, since you ask, fellmark, app, according to, measure, measures, anyhow, as the crow flies, (in a|) straight line, a, an, the, of, in, on, at, to, for, by, as, up, off, into, onto, over,
+  kinda, absolute, whereas, lets, go on, come on, hang on, wait, ken, (do you|dont) ken, since you ask, fellmark, app, according to, measure, measures, anyhow, a, an, the, of, in, on, at, to, for, by, as, up, off, into, onto, over,
   about, across, along, during, through, throughout, within, among, amongst, out of, is, are, am, be,
   being, has, have, having, does, will, would, could, can, may, might, shall, that, thats, this, if, so,
   then, than, but, though, (is|are|was|were|will) there, there (is|are|was|were|be), theres, got, get,
@@ -11,20 +11,20 @@ export const FILLER_PHRASES = `where (i was|we were), mostly, mainly, in the (da
   lie, lies, like, look, looks, looking, say, says, saying, know, see, check, find out, look up, need to know,
   (can|could|would|will|do) you, you, your, (tell|give|remind|get|gets|let) (me|us), let me know, gimme,
   (can|could|may) i (ask|see|have|check), (i|id|i would) (want|wanted|like|love|need) to know,
-  (i was|i am|im|was|i|) (just|) (wondering|wondered|wonder|curious), any (idea|clue|chance),
+  (i was|i am|im|was|i|) (just|) (wondering|wondered|wonder|curious), any (idea|clue|chance), (chance|chances|likelihood|odds|risk) of,
   (i|) (cant|dont|can never) (for the life of me|seem to|quite|honestly|) (remember|recall|mind), (i|ive|i have|) (forget|forgot|forgotten),
   (ive|i have|i|) lost (count|track), happen to, remember, (do|would) you (think|reckon|say), i (think|reckon),
   please, kindly, sorry, ok, okay, right, well, oh, och, um, er, erm, hmm, eh, hey, yo, aye, yes, yeah, yep, sure,
-  (thanks|cheers|hi|hey|alright) (mate|pal|buddy|guide), pal, lol, btw, anyway, again, actually, really, exactly,
+  (thanks|cheers|hi|hey|alright) (mate|pal|buddy|guide), pal, lol, haha, x, xx, xxx, btw, anyway, again, actually, really, exactly,
   exact, precisely, precise, roughly, approximately, approx, rough, officially, official, actual, technically,
-  very, quite, too, even, at all, or not, (isnt|is not) it, (havent|didnt) i ever, quick (question|one), quickly,
+  very, quite, too, even, at all, or not, (isnt|is not) it, (havent|didnt) i ever, quick (question|one|), quickly, brief, briefly, basic,
   out of (interest|curiosity), by (the way|any chance), wee, bloody, damn, feckin, flipping, old, single, itself,
   called, named, located, situated, found, exist, exists, available, expected, likely, due, meant to, supposed to,
   (kind|sort|type) of, classed, classified, considered, (count|counts|counted|qualify|qualifies) as,
   belong, belongs, part of, member of, appear, appears, contain, contains, include, includes, included, involve,
   involves, involved, cover, covers, covering, above sea level, asl, (on|in) (the app|fellmark|this phone|my phone),
   stored, cached, downloaded, figure, figures, value, amount, worth, some, thing, things, stuff, just, only, yet,
-  already, spent, spend, one, bit, a bit, mate please, level, use, buy, bring, carry on, end up, national park, work out, dear, guide`;
+  already, spent, spend, one, bit, a bit, mate please, level, use, buy, bring, carry on, end up, national park, work out, convert, on holiday, dear, guide`;
 
 /** Terms that steer the choice of intent, and that any intent may ignore. */
 export const WEAK_TERMS = {
@@ -95,8 +95,8 @@ export const QUESTION_TERMS = {
   best: 'best, nicest, finest',
   worst: 'worst',
   first:
-    '(start|started|begin|began) (using|walking|recording hills), first, earliest, very first, first time, oldest, (start|started|begin|began) (bagging|climbing|logging|doing|hillwalking)',
-  last: 'last, latest, most (recent|recently), last time, newest, previous',
+    '(start|started|begin|began) (using|walking|recording hills), first, earliest, very first, (first|earliest) time, oldest, (start|started|begin|began) (bagging|climbing|logging|doing|hillwalking)',
+  last: 'last, latest, most (recent|recently), (last|latest|most recent) time, newest, previous',
   'last plural': 'recent, recently, lately',
   next: '(closest|nearest|near|close) (to|) (the ones|those|what|where|hills) ive (already|) (done|been|climbed), next, upcoming',
   higher: 'higher, taller, bigger, larger, above, (as high|as tall|as big) as',
@@ -104,8 +104,8 @@ export const QUESTION_TERMS = {
   longer: 'longer, shorter, quicker, faster',
   nearer: 'nearer, closer, further, farther, further away',
   compass: '(further|farther|more) (north|south|east|west)',
-  more: 'on (track|course) to beat, improve, improved, improving, more, better, ahead, busier, up on, beat, beaten, beating',
-  fewer: 'fewer, less, worse, behind, down on',
+  more: 'on (track|course) to beat, improve, improved, improving, more, better, ahead, busier, beat, beaten, beating',
+  fewer: 'fewer, less, worse, behind',
   compare:
     'same, gap, similar, compare, compared, compares, comparison, versus, against, difference, differ, stack up',
   near: `in the area, round about here, doorstep, near, nearby, near by, close (to|by), close, around, round about, next to, beside, in the vicinity, neighbours,
@@ -123,11 +123,15 @@ export const QUESTION_TERMS = {
   'each week': '(by|every|a) week, weekly',
   day: 'day, in (a|one|a single) day, in one go',
   week: 'week, weeks, in (a|one|a single) week',
+  weekend: 'in (a|one|a single) weekend',
+  'weekend most': '(best|biggest|busiest) weekend',
   month: 'month, months, in (a|one|a single) month',
   year: 'year, years, in (a|one|a single|a calendar) year',
 };
 
-export const UNIT_PHRASES = [
+/** Each row: a token's type, its value and its phrases. */
+export const VALUE_PHRASES = [
+  ...['north', 'south', 'east', 'west'].map((side) => ['compassSide', side, `${side} of`]),
   ['heightUnit', { height: 'ft' }, 'feet, old money'],
   ['heightUnit', { height: 'm' }, 'metres'],
   ['distanceUnit', { distance: 'mi' }, 'miles'],

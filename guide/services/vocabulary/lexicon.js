@@ -1,10 +1,12 @@
 import guideWords from '../../../assets/guideWords.json';
 import { groupBy } from '../../../common/arrays';
 import { normalizeText } from '../../../common/format/text';
+import { createLazyIndex } from '../../../common/lazyIndex';
 import { findHillsByName } from '../../../hills/services/hillSearch';
 import { getHill, HILL_LISTS } from '../../../hills/services/hillTable';
-import { listAreaEntries } from './areas';
-import { FILLER_PHRASES, QUESTION_TERMS, UNIT_PHRASES, WEAK_TERMS } from './grammarTerms';
+import { collectAreaNames, listAreaEntries } from './areas';
+import { EMERGENCY_TERMS } from './emergencyTerms';
+import { FILLER_PHRASES, QUESTION_TERMS, VALUE_PHRASES, WEAK_TERMS } from './grammarTerms';
 import { HILL_GROUPS, HILL_NICKNAMES, LIST_NICKNAMES } from './nicknames';
 import { expandPhrases } from './phrases';
 import { toStandardWord } from './standardWords';
@@ -19,9 +21,8 @@ const TERM_TABLES = [
   PLAN_TERMS,
   WEATHER_TERMS,
   GUIDE_TERMS,
+  EMERGENCY_TERMS,
 ];
-
-let lexicon;
 
 function createListEntries({ id, name, memberName }) {
   const token = { type: 'list', value: id };
@@ -33,9 +34,9 @@ function createListEntries({ id, name, memberName }) {
 }
 
 /** Each entry is phrase patterns with their tokens. A later entry overrides an earlier one. */
-function listEntries() {
+function listEntries(areaNames) {
   return [
-    ...listAreaEntries().map(([phrases, value]) => [phrases, [{ type: 'area', value }]]),
+    ...listAreaEntries(areaNames).map(([phrases, value]) => [phrases, [{ type: 'area', value }]]),
     ...HILL_LISTS.flatMap(createListEntries),
     [FILLER_PHRASES, []],
     ...Object.entries(UNSUPPORTED_TOPICS).map(([value, { phrases }]) => [
@@ -46,7 +47,7 @@ function listEntries() {
       phrases,
       terms.split(' ').map((type) => ({ type })),
     ]),
-    ...UNIT_PHRASES.map(([type, value, phrases]) => [phrases, [{ type, value }]]),
+    ...VALUE_PHRASES.map(([type, value, phrases]) => [phrases, [{ type, value }]]),
     ...Object.entries(HILL_NICKNAMES).map(([name, phrases]) => [
       phrases,
       [{ type: 'hill', value: { hills: findHillsByName(name) } }],
@@ -58,23 +59,25 @@ function listEntries() {
   ];
 }
 
-function buildLexicon() {
+function* buildLexicon() {
+  const areaNames = yield* collectAreaNames();
   const tokensByPhrase = new Map();
   const words = new Set();
-  for (const [patterns, tokens] of listEntries()) {
+  for (const [patterns, tokens] of listEntries(areaNames)) {
     for (const phrase of expandPhrases(patterns)) {
       const phraseWords = phrase.split(' ').map(toStandardWord);
       phraseWords.forEach((word) => words.add(word));
       tokensByPhrase.set(phraseWords.join(' '), tokens);
     }
+    yield;
   }
   return { tokensByPhrase, words, wordsByLength: groupBy(words, (word) => word.length) };
 }
 
-export function getLexicon() {
-  lexicon ??= buildLexicon();
-  return lexicon;
-}
+const lexicon = createLazyIndex(buildLexicon);
+
+export const getLexicon = lexicon.getIndex;
+export const prepareLexicon = lexicon.prepareIndex;
 
 /** Lower for a more frequent English word, and Infinity for a word that is not in the list. */
 export function getWordRank(word) {

@@ -16,6 +16,7 @@ export const HILL_NICKNAMES = {
   'Creag Meagaidh': '(creag|craig|) (meggy|meggie|meagaidh)',
   'Inaccessible Pinnacle': '(in|inn) (pin|pinn), innpin, inpin, inaccessible pin',
   'Sgor an Lochain Uaine': 'angels peak',
+  'Pap of Glencoe': 'the pap, sgorr na ciche',
   'Stac Pollaidh': '(stac|stack) polly',
   'Ladhar Bheinn': 'larven',
   'Meall nan Tarmachan': 'tarmachan',
@@ -41,6 +42,12 @@ export const HILL_NICKNAMES = {
 export const HILL_GROUPS = [
   { phrases: '(national|uk|) 3 peaks', hillIds: ['278', '2359', '1963'] },
   { phrases: 'yorkshire 3 peaks, y3p', hillIds: ['2783', '2779', '2780'] },
+  { phrases: 'langdale pikes', hillIds: ['2406', '2417', '2423', '2430'] },
+  { phrases: '5 sisters (of kintail|)', hillIds: ['815', '825', '827', '844', '3210'] },
+  {
+    phrases: 'south (glen shiel|glenshiel|shiel|cluanie) (ridge|)',
+    hillIds: ['700', '692', '685', '693', '687', '690', '708'],
+  },
 ];
 
 export const LIST_NICKNAMES = {

@@ -1,3 +1,6 @@
+/** Topics that a walker in trouble might mention. */
+export const HAZARD_TOPICS = ['avalanche', 'riverLevel', 'judgement', 'otherPerson'];
+
 /** Subjects on which the phone holds no data. The first topic that a question names is declined. */
 export const UNSUPPORTED_TOPICS = {
   avalanche: {
@@ -7,7 +10,7 @@ export const UNSUPPORTED_TOPICS = {
   },
   riverLevel: {
     phrases:
-      'river, rivers, burn, stream, spate, wade, ford, crossable, fordable, water level, stepping stones, tide, tides',
+      'river, rivers, (the|a|this) burn, stream, spate, wade, ford, crossable, fordable, water level, stepping stones, tide, tides',
     reply:
       'I hold no river levels or tides, so I can’t tell you whether you can cross. Water rises fast after rain or a thaw: if in doubt, stay on your side.',
   },
@@ -20,7 +23,7 @@ export const UNSUPPORTED_TOPICS = {
   abroad: {
     phrases: `(mont|mount|monte) blanc, mont, everest, k2, kilimanjaro, matterhorn, eiger, denali, elbrus, aconcagua, fuji, toubkal, etna, teide, olympus,
       vesuvius, annapurna, zugspitze, kosciuszko, alps, pyrenees, himalayas, himalaya, dolomites, andes, rockies, world, earth, europe, africa, asia, america,
-      usa, canada, australia, new zealand, france, spain, italy, germany, switzerland, austria, norway, iceland, nepal, japan, abroad, overseas, moon, mars`,
+      usa, canada, australia, new zealand, france, spain, italy, germany, switzerland, austria, norway, iceland, nepal, japan, abroad, overseas, pikes peak, mars`,
     reply: 'I only know the hills of Britain, Ireland, the Isle of Man and the Channel Islands.',
   },
   travel: {
@@ -38,6 +41,7 @@ export const UNSUPPORTED_TOPICS = {
   otherPerson: {
     phrases: `brother, brothers, sister, sisters, wife, wifes, husband, husbands, partner, partners, girlfriend, boyfriend, friend, friends, (my|our) (mate|mates|pal|pals|buddy),
       dad, dads, father, mum, mums, mam, mother, son, sons, daughter, daughters, uncle, aunt, cousin, grandad, granny, missus, other half, neighbour, boss, family,
+      (has|did) (will|ken|heather|dawn|max) (done|do|climbed|climb|bagged|bag|been|ticked|walked),
       been climbed, someones, somebody, he, hes, she, shes, his, her, him, who, whos, whose, people, person, anyone, anybody, someone, everyone, everybody, other (walkers|users), fkt,
       (world|course) record, fastest known`,
     reply:

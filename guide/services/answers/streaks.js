@@ -1,0 +1,50 @@
+import { formatPartialDate, isFullDate } from '../../../common/format/dates';
+import { formatCount } from '../../../common/format/text';
+import { getDayIndex } from '../../../profile/services/calendar';
+import { getHistory } from '../../../profile/services/history';
+import { getStreaks } from '../../../profile/services/streaks';
+import { describeHills, listHillTests } from './hillFilters';
+import { describeImprecise, describeWhen, isLogEmpty, selectLog } from './logSelection';
+import { selectGreatest } from './ranking';
+import { citeScreen, createAnswer, createEmptyLogReply, createMissing } from './replies';
+import { formatSentence } from './wording';
+
+export function answerStreak(query, sources) {
+  if (isLogEmpty(sources)) {
+    return createEmptyLogReply();
+  }
+  const askedUnits = ['day', 'week', 'month'].filter((unit) => query.has(unit, `${unit}s`));
+  const lines = (askedUnits.length > 0 ? askedUnits : ['week', 'month']).map((unit) => {
+    const { current, longest } = getStreaks(getHistory(sources.database), unit, sources.today);
+    return `Your streak is ${formatCount(current, unit)} in a row, and your longest is ${formatCount(longest, unit)}.`;
+  });
+  return createAnswer(lines, { citations: [citeScreen('achievements', 'Achievements')] });
+}
+
+export function answerLongestGap(query, sources) {
+  const { dateGroups, uncertaintyNote } = selectLog(query, sources);
+  const days = dateGroups.map(({ date }) => date).filter(isFullDate);
+  const subject = listHillTests(query).length > 0 ? describeHills(query) : 'days out';
+  if (days.length < 2) {
+    return createMissing(
+      formatSentence('Your log has too few dated', subject, describeWhen(query)),
+    );
+  }
+  const gaps = days.slice(1).map((to, index) => ({
+    from: days[index],
+    to,
+    dayCount: getDayIndex(to) - getDayIndex(days[index]),
+  }));
+  const [{ from, to, dayCount }] = selectGreatest(gaps, (gap) => gap.dayCount, 1);
+  return createAnswer(
+    formatSentence(
+      `Your longest gap between ${subject}`,
+      describeWhen(query),
+      `was ${formatCount(dayCount, 'day')}, from ${formatPartialDate(from)} to ${formatPartialDate(to)}`,
+    ),
+    {
+      citations: [citeScreen('logbook', 'Your logbook')],
+      notes: [uncertaintyNote, describeImprecise(dateGroups, 'day')],
+    },
+  );
+}

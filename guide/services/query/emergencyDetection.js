@@ -1,0 +1,69 @@
+import { addDaysTo } from '../periods';
+import { DISTRESS_WORDS } from '../vocabulary/emergencyTerms';
+import { splitOnSpaces } from '../vocabulary/phrases';
+import { hasToken, selectTokens } from './conditions';
+
+const MAX_INCIDENT_AGE_DAYS = 2;
+const MAX_NAME_WORD_COUNT = 2;
+const LOOKUP_TERMS = splitOnSpaces(`list lists about count height gridRef highest lowest biggest
+  best fastest percent progress plural records period top`);
+const ACCIDENT_TOPICS = ['avalanche', 'riverLevel', 'otherPerson'];
+const SUBJECT_OR_VERB_PATTERN =
+  /\b(i|im|ive|we|were|weve|us|my|our|hes|shes|its|is|are|has|have|was|cant|wont|isnt)\b/;
+// A question with its verb in mid-clause, or a short follow-up such as "and my wife?".
+const INDIRECT_QUESTION_PATTERN = /\b(did|have) (i|we)\b|^and( \w+){1,2}$/;
+// Elsewhere, "fell" is a hill.
+const FALL_PATTERN = /^fell (on|in|from|at|near|while|coming|going|badly|\d)/;
+const ADVICE_REQUEST_PATTERN =
+  /\b(what now|now what|what (to|(do|should|can|shall) (i|we|you)) do|get (down|off|out of)|way (down|off|out)|(move|leave|carry|give|keep) (him|her))\b/;
+
+const matchesClause = (tokens, pattern) =>
+  tokens.some(({ clause }) => pattern.test(clause.typedWords.join(' ')));
+
+/** Any emergency term counts, unless it is in an aside dated more than two days ago. */
+export function isEmergency({ main, asides }, today) {
+  const earliestDay = addDaysTo(today, -MAX_INCIDENT_AGE_DAYS);
+  const isHistorical = ({ clause }) =>
+    selectTokens(asides, ['period']).some(
+      (period) => period.clause === clause && period.value.past.to < earliestDay,
+    );
+  return (
+    hasToken(main, ['emergency']) ||
+    matchesClause([...main, ...asides], FALL_PATTERN) ||
+    !selectTokens(asides, ['emergency']).every(isHistorical)
+  );
+}
+
+/** A search typed as keywords: an unknown name, or a subject such as "campsites near Keswick". */
+function isKeywordSearch(tokens) {
+  const topics = selectTokens(tokens, ['topic']).map(({ value }) => value);
+  if (
+    matchesClause(tokens, SUBJECT_OR_VERB_PATTERN) ||
+    topics.some((topic) => ACCIDENT_TOPICS.includes(topic))
+  ) {
+    return false;
+  }
+  return (
+    !hasToken(tokens, ['unknown']) ||
+    topics.length > 0 ||
+    hasToken(tokens, LOOKUP_TERMS) ||
+    tokens.at(-1).end <= MAX_NAME_WORD_COUNT
+  );
+}
+
+/**
+ * For text that the guide cannot answer. No vocabulary lists every accident, so any statement is
+ * treated as one unless it is clearly a search.
+ */
+export function mayBeEmergency(tokens) {
+  // A word inside a name, as in Dale Head, is not a token by itself.
+  const hasDistressWord = tokens.some(({ text }) => DISTRESS_WORDS.has(text.replace(/s$/, '')));
+  if (hasDistressWord || matchesClause(tokens, ADVICE_REQUEST_PATTERN)) {
+    return true;
+  }
+  const hasQuestion =
+    tokens.some(({ clause }) => clause.kind === 'question') ||
+    matchesClause(tokens, INDIRECT_QUESTION_PATTERN);
+  const isAboutList = hasToken(tokens, ['list']) && hasToken(tokens, ['plural']);
+  return !hasQuestion && !isAboutList && !isKeywordSearch(tokens);
+}

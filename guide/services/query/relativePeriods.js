@@ -1,0 +1,109 @@
+import { formatDay } from '../../../conditions/services/forecast/weatherFormatters';
+import { createFixedReading } from '../language/calendarRules';
+import { addDaysTo, countDays, getCalendarPeriod, isWholeUnit, shiftDay } from '../periods';
+import { hasToken, selectTokens } from './conditions';
+
+// "March 2025", "Aug 24" and "two years ago".
+const STATED_YEAR_PATTERN = /\b(19|20)\d\d\b|\d\d$|\b(years?|yrs?)\b/;
+
+function shiftPeriod(period, { unit, offset }) {
+  const ownUnit = ['year', 'month'].find((candidate) => isWholeUnit(period, candidate));
+  if (unit === 'one' && !ownUnit) {
+    const dayCount = countDays(period) * offset;
+    return { from: addDaysTo(period.from, dayCount), to: addDaysTo(period.to, dayCount) };
+  }
+  // "The year before" March 2026 is March 2025.
+  if (unit === 'year' && ownUnit === 'month') {
+    return getCalendarPeriod(shiftDay(period.from, 'year', offset), 'month');
+  }
+  return getCalendarPeriod(period.from, unit === 'one' ? ownUnit : unit, offset);
+}
+
+/** Turns "the month before" into a period, counting from this question's, the last one's or today. */
+function resolvePeriodShifts(tokens, context, today) {
+  const [anchor] = selectTokens([...tokens, ...context.tokens, ...context.focusTokens], ['period']);
+  // In "the week before Christmas", the period is only where the count starts.
+  const isOnlyAnchor = selectTokens(tokens, ['periodShift']).some(
+    ({ text, end }) => /(before|after)$/.test(text) && end === anchor?.start,
+  );
+  return tokens
+    .filter((token) => !(isOnlyAnchor && token === anchor))
+    .map((token) => {
+      if (
+        token.type !== 'periodShift' ||
+        (token.value.unit === 'one' && !hasToken([...tokens, ...context.tokens], ['period']))
+      ) {
+        return token;
+      }
+      const { past, future } = anchor?.value ?? createFixedReading({ from: today, to: today });
+      return {
+        ...token,
+        type: 'period',
+        value: { past: shiftPeriod(past, token.value), future: shiftPeriod(future, token.value) },
+      };
+    });
+}
+
+/** In January, "this December" and "last December" read as one month, so "last" is the one before. */
+function separateThisAndLast(tokens) {
+  const periodTokens = selectTokens(tokens, ['period']);
+  const current = periodTokens.find(({ text }) => text.startsWith('this '));
+  const previous = periodTokens.find(({ text }) => text.startsWith('last '));
+  if (!current || current.value.past.from !== previous?.value.past.from) {
+    return tokens;
+  }
+  const { past, yearBefore } = previous.value;
+  const period = yearBefore ?? { from: addDaysTo(past.from, -7), to: addDaysTo(past.to, -7) };
+  return tokens.map((token) =>
+    token === previous ? { ...token, value: createFixedReading(period) } : token,
+  );
+}
+
+/** After "March 2025", "and April?" stays in 2025. */
+export function inheritYear(token, previousTokens, today) {
+  const [previous] = selectTokens(previousTokens, ['period']);
+  if (!token.value?.getPeriodInYear || !STATED_YEAR_PATTERN.test(previous?.text ?? '')) {
+    return token;
+  }
+  const year = Number(previous.value.past.from.slice(0, 4));
+  const period = token.value.getPeriodInYear(year);
+  return period?.from <= today
+    ? { ...token, text: `${token.text} ${year}`, value: createFixedReading(period) }
+    : token;
+}
+
+/** "Have I ever climbed in February" means every February. */
+function generaliseMonth(tokens) {
+  const isAllTime = tokens.some(({ text }) => text === 'ever');
+  return tokens.map((token) => {
+    if (!isAllTime || !token.value?.getPeriodInYear || !isWholeUnit(token.value.past, 'month')) {
+      return token;
+    }
+    const { from } = token.value.past;
+    const value = {
+      label: `in any ${formatDay(from, 'MMMM')}`,
+      months: [Number(from.slice(5, 7))],
+    };
+    return { ...token, type: 'season', value };
+  });
+}
+
+/** "What did I climb in spring" means the last one, and "have I climbed in spring" any. */
+function specialiseSeason(tokens) {
+  const isOneOccasion =
+    hasToken(tokens, ['past']) &&
+    !hasToken(tokens, ['total', 'period', 'hill', 'first', 'last', 'most']);
+  return tokens.map((token) =>
+    isOneOccasion && token.value?.latestReading
+      ? { ...token, type: 'period', value: token.value.latestReading }
+      : token,
+  );
+}
+
+/** Settles the periods whose meaning depends on the rest of the question or chat. */
+export const resolvePeriods = (tokens, context, today) =>
+  resolvePeriodShifts(
+    separateThisAndLast(generaliseMonth(specialiseSeason(tokens))),
+    context,
+    today,
+  );
