@@ -1,9 +1,10 @@
 const path = require('path');
 const { getDefaultConfig } = require('expo/metro-config');
-const { resolver } = require('../metro.config');
+const { resolver, transformer } = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts = resolver.assetExts;
+config.transformer.getTransformOptions = transformer.getTransformOptions;
 
 module.exports = config;
