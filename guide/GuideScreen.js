@@ -18,13 +18,17 @@ export default function GuideScreen({ route }) {
   const suggestions = hill ? HILL_SUGGESTIONS : listSuggestions({ database, progress });
   const hasMessages = hill ? Boolean(chat.activeMessageId) : chat.messages.length > 0;
   const showsChat = hasMessages || Boolean(chat.pendingQuestion);
+  const needsResponse = chat.messages.some(
+    ({ id, isEmergency, kind }) =>
+      id === chat.activeMessageId && (isEmergency || kind === 'clarify'),
+  );
 
   return (
     <Screen
       isScrollable={!showsChat}
       footer={
         <QuestionForm
-          suggestions={showsChat ? suggestions : []}
+          suggestions={showsChat && !needsResponse ? suggestions : []}
           onAsk={chat.askQuestion}
           onSuggestion={chat.askSuggestion}
         />

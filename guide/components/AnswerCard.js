@@ -4,19 +4,23 @@ import AppText from '../../common/components/AppText';
 import Button from '../../common/components/Button';
 import Card from '../../common/components/Card';
 import { colors, spacing } from '../../common/theme';
+import ChoiceList from './ChoiceList';
 import CitationChips from './CitationChips';
 
-const GRID_REFERENCE_PATTERN = /\b([A-Z]{1,2}) (\d{3}) (\d{3})\b/g;
+// A grid reference, or a number with its unit.
+const FIGURE_PATTERN = /\b[A-Z]{1,2} \d{3} \d{3}\b|\d (m|ft|km|mi|mph|h|min)\b/g;
+
+const preventBreaksInFigures = (text) =>
+  text.replace(FIGURE_PATTERN, (figure) => figure.replaceAll(' ', '\u00a0'));
 
 function AnswerLines({ lines, variant }) {
   return lines.map((line, index) => (
     <AppText key={index} selectable variant={variant}>
-      {line.replace(GRID_REFERENCE_PATTERN, '$1\u00a0$2\u00a0$3')}
+      {preventBreaksInFigures(line)}
     </AppText>
   ));
 }
 
-/** Choices are shown disabled unless `onChoose` is given. */
 export default function AnswerCard({
   message: { answer, notes, choices, citations, isEmergency },
   onChoose,
@@ -37,15 +41,7 @@ export default function AnswerCard({
           {notes.join(' ')}
         </AppText>
       )}
-      {choices.map((label, index) => (
-        <Button
-          key={index}
-          variant="secondary"
-          label={label}
-          disabled={!onChoose}
-          onPress={() => onChoose(label)}
-        />
-      ))}
+      {choices.length > 0 && <ChoiceList labels={choices} onChoose={onChoose} />}
       {citations.length > 0 && <CitationChips citations={citations} />}
     </Card>
   );

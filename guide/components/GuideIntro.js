@@ -19,8 +19,8 @@ export default function GuideIntro({ hill, suggestions, onAsk }) {
           {hill ? `Ask about ${hill.name}` : 'Ask about the hills'}
         </AppText>
         <AppText color="muted" align="center">
-          Answers come from the hill lists, your log and what you have saved. No signal is needed,
-          and nothing you ask leaves this phone.
+          Answers from the hill lists and your own log, with no signal. Nothing you ask leaves this
+          phone.
         </AppText>
       </Column>
       <Card isList>

@@ -16,7 +16,7 @@ function groupByRegion(hills, query) {
     if (/countr(y|ies)/.test(regionText)) {
       return countries[0];
     }
-    return (/count(y|ies)/.test(regionText) && counties[0]) || area;
+    return (/count(y|ies)/.test(regionText) && counties[0]) || area.replace('Lake District - ', '');
   }
   return [...groupBy(hills, getRegionName)];
 }

@@ -204,7 +204,7 @@ export function answerHillCompare(query, { formatters: { formatHeight, units } }
 /** "Which is further north, A or B?" */
 function describeCompassOrder({ tokens, hills }) {
   const [side] = selectTokens(tokens, ['compass']).map(
-    ({ text }) => /north|south|east|west/.exec(text)[0],
+    ({ text }) => /north|south|east|west/.exec(text)?.[0],
   );
   if (!side || hills.length !== 2) {
     return null;

@@ -132,7 +132,10 @@ const RULES = compileRules([
     `${NUMBER}${UNIT} (?:max|(?:or|and) (?:less|under|below|lower|fewer))`,
     (groups) => createBound('atMost', groups),
   ],
-  [`(?:between |from )?${NUMBER}${UNIT} (?:and|to|or) ${NUMBER}${UNIT}${SUFFIX}`, createRange],
+  [
+    `(?!(?:999|112) \\w+ (?:999|112))(?:between |from )?${NUMBER}${UNIT} (?:and|to|or) ${NUMBER}${UNIT}${SUFFIX}`,
+    createRange,
+  ],
   [`${NUMBER}${UNIT}${SUFFIX}`, createImpliedBound],
   [
     '([1-4]000)(?:ers|s| footers?)',

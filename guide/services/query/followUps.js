@@ -58,6 +58,7 @@ const REPLACEMENTS = [
   [FIELDS, [...FIELDS, ...UNITS]],
   [parseTypes(MEASURES), parseTypes('list hillNoun walks days')],
   [ORDERS, [...ORDERS, 'ordinal']],
+  [['times'], ['first', 'last']],
   [STATUSES, STATUSES],
   [['remaining'], ['period']],
   [QUESTIONS, QUESTIONS],
@@ -172,6 +173,15 @@ function lacksSubject(tokens, intent) {
   return isBareLists || ((!intent || isBareCount) && !hasToken(tokens, NOUNS));
 }
 
+/** In "where is it calmest?" and "how many Munros is that I've done?", the pronoun has no referent. */
+function hasReferringPronoun(tokens, intent) {
+  const isListCount =
+    intent === 'progress' && hasToken(tokens, ['list']) && hasToken(tokens, ['count']);
+  return (
+    intent !== 'forecastBestHill' && !isListCount && hasToken(tokens, ['it', 'then', 'together'])
+  );
+}
+
 function refersToFocus(tokens, intent) {
   if (hasToken(tokens, SUBJECTS)) {
     const lacksSecondHill =
@@ -181,9 +191,7 @@ function refersToFocus(tokens, intent) {
   const needsPlace =
     LOCATED_INTENTS.includes(intent) &&
     !hasToken(tokens, [...PLACES, 'near', 'beforeDark', 'remaining']);
-  // In "where is it calmest?", "it" is only the weather.
-  const hasPronoun = intent !== 'forecastBestHill' && hasToken(tokens, ['it', 'then', 'together']);
-  return lacksSubject(tokens, intent) || needsPlace || hasPronoun;
+  return lacksSubject(tokens, intent) || needsPlace || hasReferringPronoun(tokens, intent);
 }
 
 /** "Which have I done?" and "have I done either?" mean "of them". */

@@ -98,7 +98,7 @@ function applyHeightPreposition(token, index, tokens) {
 function applyRoundAsNear(token, index, tokens) {
   const isPreposition =
     token.text === 'round' &&
-    tokens[index + 1]?.type === 'area' &&
+    ['area', 'hill'].includes(tokens[index + 1]?.type) &&
     tokens[index + 1].previousWord !== 'in';
   return isPreposition ? retypeToken(token, 'near') : token;
 }

@@ -8,7 +8,7 @@ export const FILLER_PHRASES = `where (i was|we were), mostly, mainly, in the (da
   being, has, have, having, does, will, would, could, can, may, might, shall, that, thats, this, if, so,
   then, than, but, though, (is|are|was|were|will) there, there (is|are|was|were|be), theres, got, get,
   gets, getting, gotten, give, gives, make, makes, made, put, puts, come, comes, stand, stands, sit, sits,
-  lie, lies, like, look, looks, looking, say, says, saying, know, see, check, find out, look up, need to know,
+  lie, lies, like, look, looks, looking, say, says, saying, know, see, check, find out, look up, (need|needs|want|wants) to know, wants,
   (can|could|would|will|do) you, you, your, (tell|give|remind|get|gets|let) (me|us), let me know, gimme,
   (can|could|may) i (ask|see|have|check), (i|id|i would) (want|wanted|like|love|need) to know,
   (i was|i am|im|was|i|) (just|) (wondering|wondered|wonder|curious), any (idea|clue|chance), (chance|chances|likelihood|odds|risk) of,
@@ -24,7 +24,7 @@ export const FILLER_PHRASES = `where (i was|we were), mostly, mainly, in the (da
   belong, belongs, part of, member of, appear, appears, contain, contains, include, includes, included, involve,
   involves, involved, cover, covers, covering, above sea level, asl, (on|in) (the app|fellmark|this phone|my phone),
   stored, cached, downloaded, figure, figures, value, amount, worth, some, thing, things, stuff, just, only, yet,
-  already, spent, spend, one, bit, a bit, mate please, level, use, buy, bring, carry on, end up, national park, work out, convert, on holiday, dear, guide`;
+  already, spent, spend, one, bit, a bit, mate please, level, use, buy, bring, carry on, end up, national park, work out, convert, on holiday, next door, dear, guide`;
 
 /** Terms that steer the choice of intent, and that any intent may ignore. */
 export const WEAK_TERMS = {

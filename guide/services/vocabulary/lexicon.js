@@ -26,8 +26,11 @@ const TERM_TABLES = [
 
 function createListEntries({ id, name, memberName }) {
   const token = { type: 'list', value: id };
+  const singular = normalizeText(memberName.replace('&', 'and'));
+  // "Dodd" is a hill, and "a Dodd" a member of the list.
+  const isHillName = findHillsByName(memberName).length > 1;
   return [
-    [normalizeText(memberName.replace('&', 'and')), [token]],
+    [isHillName ? `a ${singular}` : singular, [token]],
     [LIST_NICKNAMES[id] ?? '', [token]],
     [normalizeText(name.replace('&', 'and')), [token, { type: 'plural' }]],
   ];

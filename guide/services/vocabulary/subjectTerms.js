@@ -25,7 +25,7 @@ export const HILL_TERMS = {
     part of the (country|world), (what|which) part, book`,
   otherNames: `(other|another|alternative|gaelic|welsh|irish|english|proper|real|full) (name|names), also (known|called), aka,
     in (gaelic|welsh|irish|english)`,
-  about: `what (do|can) you (know|tell me) about, (you can|can you) tell me (on|re), (special|known) about, so special, (tell|tell me|tell us|know|more|tell me more|something|anything) about, info, information, details, facts, describe,
+  about: `what (do|can) you (know|tell me) about, (you can|can you) tell me (on|re), (special|known) about, so special, (tell|tell me|tell us|know|more|tell me more|something|anything|a bit|a little|all) about, info, information, details, facts, describe,
     lowdown, tell me more, (story|craic|crack) with`,
   'count my': 'tally, score',
   namesakes:
@@ -63,7 +63,8 @@ export const LOG_TERMS = {
   new: 'new, fresh, for the first time, first ascents',
   distinct: 'different, distinct, unique, separate, individual',
   repeat: 'repeat, repeats, repeated, reclimbed, revisited, duplicates',
-  times: 'times, how often, visits, (including|counting|with) repeats',
+  times:
+    'time before (that|), (only|other) time, times, how often, visits, (including|counting|with) repeats',
   'times plural': 'ascents, climbs',
   walk: 'big (day|walk), wander, stroll, plod, session, expedition, walk, hike, outing, trip, day out, hill day, hillwalk, hill walk, trek, day walk, ramble, activity',
   'walk walks plural': 'walks, hikes, outings, trips, hillwalks, hill walks, treks, activities',

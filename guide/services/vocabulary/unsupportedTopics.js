@@ -15,7 +15,7 @@ export const UNSUPPORTED_TOPICS = {
       'I hold no river levels or tides, so I can’t tell you whether you can cross. Water rises fast after rain or a thaw: if in doubt, stay on your side.',
   },
   judgement: {
-    phrases: `safe, safely, safest, safer, unsafe, dangerous, danger, risky, advisable, wise, suitable, doable, crampons, microspikes, spikes,
+    phrases: `(scared|frightened|terrified|afraid) of (heights|exposure|cows|the dark), safe, safely, safest, safer, unsafe, dangerous, danger, risky, advisable, wise, suitable, doable, crampons, microspikes, spikes,
       need (an|my|) (ice|) axe, (ok|okay|alright|fine) (to|for|in), be (ok|okay|alright), trainers`,
     reply:
       'I can’t make that call: it depends on the day, the party and your experience. I can give you a saved forecast, walkers’ reports and the daylight to help you decide.',
