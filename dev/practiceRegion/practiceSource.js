@@ -64,6 +64,7 @@ const AREAS = [
 
 const NODES = [
   [{ amenity: 'parking', name: 'Practice car park' }, 'carPark'],
+  [{ amenity: 'parking', name: 'Grasmere car park' }, 'grasmere'],
   [{ place: 'town', name: 'Ambleside' }, 'ambleside'],
   [{ place: 'hamlet', name: 'Rydal' }, 'rydal'],
   [{ place: 'village', name: 'Grasmere' }, 'grasmere'],

@@ -110,6 +110,12 @@ describeWithPack('snowdonia', (routing) => {
   });
 });
 
+describeWithPack('torridon', (routing) => {
+  test('Ruadh-stac Mor, beyond a narrow col, has a proposed route', async () => {
+    expect((await routing.proposeRoute(getHill('955'))).hillIds).toContain('955');
+  });
+});
+
 describeWithPack('kerry', (routing) => {
   test('Carrauntoohil to Beenkeragh does not cross the pinnacles of Na Cnamha', async () => {
     const points = await routeSnapped(routing, getHill('20001'), getHill('20002'));

@@ -11,8 +11,13 @@ const STEEP_PATH_WEIGHT = 1.3;
 const CRAG_PATH_WEIGHT = 1.4;
 const VERY_STEEP_PATH_WEIGHT = 4;
 const SCRAMBLING_TOP_RADIUS_M = 50;
-const SUMMIT_CONE_RADIUS_M = 150;
+const ARETE_EXEMPTION_RADIUS_M = 150;
 const PROMINENT_DROP_M = 100;
+// Ordinary walkers' ridges whose flanks are as steep as an arete's.
+const WALKERS_RIDGES = [
+  { lat: 57.5866, lon: -5.4282 }, // Beinn Eighe, the col below Ruadh-stac Mor
+  { lat: 56.8104, lon: -4.8956 }, // The Grey Corries, south-west of Stob Coire Easain
+];
 // Except on a crest, a path that meets a cliff at a shallower angle runs along its foot or top.
 const MIN_CLIFF_CROSSING_DEG = 25;
 const GROUNDS_THAT_SLOW_A_PATH = ['bog', 'scree', 'forestry'];
@@ -24,7 +29,7 @@ function getPathGround(terrain, way, from, to) {
 
 /** A surveyed grade overrules the height data, which cannot resolve a zigzag or a ledge. */
 function isScrambleStep(context, { way, from, to, assessment }) {
-  const { crossesCliff, findScramblingTop, findProminentSummit } = context;
+  const { crossesCliff, findScramblingTop, findAreteExemption } = context;
   const middle = interpolatePoint(from, to, 0.5);
   if (way.isScramble || findScramblingTop(middle, SCRAMBLING_TOP_RADIUS_M)) {
     return true;
@@ -32,8 +37,7 @@ function isScrambleStep(context, { way, from, to, assessment }) {
   if (way.isGraded) {
     return false;
   }
-  // The ground falls away on both sides of a pointed summit, as it does on an arete.
-  const isArete = assessment.isArete && !findProminentSummit(middle, SUMMIT_CONE_RADIUS_M);
+  const isArete = assessment.isArete && !findAreteExemption(middle, ARETE_EXEMPTION_RADIUS_M);
   const minAngleDeg = assessment.isOnCrest ? 0 : MIN_CLIFF_CROSSING_DEG;
   return isArete || assessment.isTooSteepToWalk || crossesCliff(from, to, minAngleDeg);
 }
@@ -68,9 +72,11 @@ export function createStepDescriber({ region, source, terrain, fordNodeIds }) {
     terrain,
     crossesCliff: createCrossingTest(source.ways.filter(({ tags }) => isCliff(tags))),
     findScramblingTop: createNearestFinder(listScramblingTops()),
-    findProminentSummit: createNearestFinder(
-      findHillsInBox(region.bbox).filter(({ dropM }) => dropM >= PROMINENT_DROP_M),
-    ),
+    // The ground falls away on both sides of a pointed summit, as it does on an arete.
+    findAreteExemption: createNearestFinder([
+      ...findHillsInBox(region.bbox).filter(({ dropM }) => dropM >= PROMINENT_DROP_M),
+      ...WALKERS_RIDGES,
+    ]),
   };
   const crossesRiver = createCrossingTest(source.ways.filter(({ tags }) => isRiver(tags)));
 
