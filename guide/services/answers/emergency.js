@@ -71,7 +71,7 @@ export async function declinePossibleEmergency(query, sources) {
 export async function answerPosition(query, sources) {
   const position = await sources.getPosition();
   if (!position) {
-    return createNoPositionReply();
+    return { ...createNoPositionReply(), ...EMERGENCY_DETAILS };
   }
   return createAnswer(
     [

@@ -47,7 +47,7 @@ function isKeywordSearch(tokens) {
     !hasToken(tokens, ['unknown']) ||
     topics.length > 0 ||
     hasToken(tokens, LOOKUP_TERMS) ||
-    tokens.at(-1).end <= MAX_NAME_WORD_COUNT
+    (tokens.at(-1).end <= MAX_NAME_WORD_COUNT && selectTokens(tokens, ['unknown']).length === 1)
   );
 }
 
@@ -64,6 +64,7 @@ export function mayBeEmergency(tokens) {
   const hasQuestion =
     tokens.some(({ clause }) => clause.kind === 'question') ||
     matchesClause(tokens, INDIRECT_QUESTION_PATTERN);
-  const isAboutList = hasToken(tokens, ['list']) && hasToken(tokens, ['plural']);
+  const isAboutList =
+    hasToken(tokens, ['list']) && hasToken(tokens, ['plural']) && !hasToken(tokens, ['topic']);
   return !hasQuestion && !isAboutList && !isKeywordSearch(tokens);
 }

@@ -78,16 +78,23 @@ function readRequest(parts, context, today) {
 }
 
 /** "Can you help" is a call for help unless it comes with a question that has an answer. */
-function escalateIntent({ intent }, tokens) {
-  const isUnanswered = UNANSWERED_INTENTS.includes(intent);
+function isCallForHelp(intent, tokens) {
   const hasNoRequest = intent === 'pleasantry' && !hasToken(tokens, ['thanks']);
-  if (
-    hasToken(tokens, ['help']) ||
-    (hasToken(tokens, ['politeHelp']) && (isUnanswered || hasNoRequest))
-  ) {
+  const isUnanswered = UNANSWERED_INTENTS.includes(intent) || hasNoRequest;
+  return hasToken(tokens, ['help']) || (hasToken(tokens, ['politeHelp']) && isUnanswered);
+}
+
+function escalateIntent({ intent }, tokens, { asides }) {
+  if (isCallForHelp(intent, tokens)) {
     return 'help';
   }
-  return isUnanswered && mayBeEmergency(tokens) ? 'possibleEmergency' : intent;
+  // A statement beside "where are we?" may be the reason for asking.
+  if (intent === 'position' && asides.length > 0 && mayBeEmergency(asides)) {
+    return 'help';
+  }
+  return UNANSWERED_INTENTS.includes(intent) && mayBeEmergency(tokens)
+    ? 'possibleEmergency'
+    : intent;
 }
 
 /** @returns {import('./buildQuery').Query} always with an intent, if only 'notUnderstood' */
@@ -109,5 +116,5 @@ export function interpretQuestion(text, context, { database, today }) {
     context,
     today,
   );
-  return { ...query, intent: escalateIntent(query, tokens) };
+  return { ...query, intent: escalateIntent(query, tokens, parts) };
 }

@@ -3,7 +3,8 @@ import { splitOnSpaces } from './phrases';
 const CALLS = `emergency, 999, 112, 911, sos, mayday, rescue, rescued, rescuing, mrt, ambulance, paramedic, paramedics, police, gardai,
   helicopter, airlift, airlifted, coastguard, (send|get|call|call for|phone for|ring for) help, urgent, urgently,
   (please|) (come|help) (quick|quickly), need a (doctor|medic|stretcher), first aid for, cymorth, cabhair, cuidich, cuideachadh,
-  who (do|should|can) (i|we) (call|ring|phone), come (and|) get (me|us), get (me|us) (off|down|out of here),
+  (who|what number|which number) (do|should|can) (i|we) (call|ring|phone|dial), is (anyone|anybody|someone) coming,
+  come (and|) get (me|us), get (me|us) (off|down|out of here),
   (shouting|calling|crying) for help, whistle, whistling, distress, in (serious|real|big|) (trouble|danger|difficulty|bother)`;
 
 const ACCIDENTS = `accident, casualty, man down, fallen, (had|taken|took) a (fall|tumble), (bad|big|nasty|serious) (fall|tumble),
