@@ -25,6 +25,7 @@ export default function PlannerScreen({ route: { params }, navigation }) {
   const [openedStart, setOpenedStart] = useState(null);
   if (!openedStart && start && !start.explanation) {
     setOpenedStart(start);
+    return null;
   }
 
   if (openedStart) {
