@@ -29,18 +29,33 @@ export const toDeviceDay = (timestamp) => format(timestamp, 'yyyy-MM-dd');
 
 export const getToday = () => toDeviceDay(Date.now());
 
-let britishDayFormat;
+/** Returns `format(timestamp)`. An Intl.DateTimeFormat is slow to construct, so it is lazy. */
+function createBritishFormatter(options) {
+  let dateTimeFormat;
+  return (timestamp) => {
+    dateTimeFormat ??= new Intl.DateTimeFormat('en-GB', { timeZone: 'Europe/London', ...options });
+    return dateTimeFormat.format(timestamp);
+  };
+}
+
+const formatBritishDate = createBritishFormatter({
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
 
 /** The calendar day in Britain and Ireland, whatever the time zone of the device or server. */
-export function toBritishDay(timestamp) {
-  britishDayFormat ??= new Intl.DateTimeFormat('en-GB', {
-    timeZone: 'Europe/London',
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-  });
-  return britishDayFormat.format(timestamp).split('/').reverse().join('-');
-}
+export const toBritishDay = (timestamp) =>
+  formatBritishDate(timestamp).split('/').reverse().join('-');
+
+/** "17:40" in Britain and Ireland, whatever the time zone of the device or server. */
+export const formatBritishTime = createBritishFormatter({
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
+
+export const formatBritishWeekday = createBritishFormatter({ weekday: 'long' });
 
 /** Ascending. Undated sorts first, and a bare year before the months in it. */
 export function comparePartialDates(first, second) {

@@ -33,3 +33,10 @@ export function normalizeText(text) {
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 }
+
+/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
+export const truncateText = (text, maxLength) =>
+  text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+
+/** "54.45421, -3.21165", which is precise to about a metre. */
+export const formatCoordinates = ({ lat, lon }) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;

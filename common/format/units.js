@@ -5,6 +5,7 @@ export const METRES_PER_MILE = 1609.344;
 export const GRAMS_PER_OUNCE = 28.349523125;
 export const GRAMS_PER_POUND = 16 * GRAMS_PER_OUNCE;
 const METRES_PER_YARD = 3 * METRES_PER_FOOT;
+const SECONDS_PER_HOUR = 3600;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
 /**
@@ -39,6 +40,13 @@ function formatDistance(distanceM, unit) {
   return `${formatNumber(longDistance, longDistance < 100 ? 1 : 0)} ${unit}`;
 }
 
+function formatSpeed(speedMps, distanceUnit) {
+  const metresPerHour = speedMps * SECONDS_PER_HOUR;
+  return distanceUnit === 'mi'
+    ? `${formatNumber(metresPerHour / METRES_PER_MILE, 1)} mph`
+    : `${formatNumber(metresPerHour / 1000, 1)} km/h`;
+}
+
 function formatWeight(weightG, unit) {
   if (unit === 'oz') {
     return weightG < GRAMS_PER_POUND
@@ -68,6 +76,7 @@ export function createUnitFormatters(units = DEFAULT_UNITS) {
   return {
     units,
     formatDistance: allowUnknown((distanceM) => formatDistance(distanceM, units.distance)),
+    formatSpeed: allowUnknown((speedMps) => formatSpeed(speedMps, units.distance)),
     formatWeight: allowUnknown((weightG) => formatWeight(weightG, units.weight)),
     formatHeight: allowUnknown(
       (heightM) =>

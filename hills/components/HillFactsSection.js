@@ -3,17 +3,17 @@ import AppText from '../../common/components/AppText';
 import Card from '../../common/components/Card';
 import Row from '../../common/components/Row';
 import Section from '../../common/components/Section';
+import { formatCoordinates } from '../../common/format/text';
 import { HILL_DATA_VERSION } from '../services/hillTable';
-
-const formatSheets = (sheets) => sheets.map((sheet) => sheet.replace(/^0+/, '')).join(', ');
+import { listMapSheets25k, listMapSheets50k } from '../services/mapSheets';
 
 export default function HillFactsSection({ hill }) {
   const facts = [
     ['At the top', hill.feature],
-    ['Position', `${hill.lat.toFixed(5)}, ${hill.lon.toFixed(5)}`],
+    ['Position', formatCoordinates(hill)],
     ['Accuracy', hill.isPositionCoarse && 'Known only to a 100 m square'],
-    ['1:50,000 map', formatSheets(hill.mapSheets50k)],
-    ['1:25,000 map', formatSheets(hill.mapSheets25k)],
+    ['1:50,000 map', listMapSheets50k(hill).join(', ')],
+    ['1:25,000 map', listMapSheets25k(hill).join(', ')],
     ['County', hill.counties.join(', ')],
     ['Island', hill.island],
   ].filter(([, value]) => value);

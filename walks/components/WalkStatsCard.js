@@ -1,24 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../common/components/AppText';
 import Card from '../../common/components/Card';
-import { formatNumber } from '../../common/format/text';
-import { formatDuration, METRES_PER_MILE } from '../../common/format/units';
+import { formatDuration } from '../../common/format/units';
 import useFormatters from '../../common/hooks/useFormatters';
 
-function formatSpeed(speedMps, unit) {
-  const metresPerHour = speedMps * 3600;
-  return unit === 'mi'
-    ? `${formatNumber(metresPerHour / METRES_PER_MILE, 1)} mph`
-    : `${formatNumber(metresPerHour / 1000, 1)} km/h`;
-}
-
-function listStats(walk, totals, { formatDistance, formatHeight, units }) {
+function listStats(walk, totals, { formatDistance, formatHeight, formatSpeed }) {
   const movingS = totals?.movingS || NaN;
   return [
     ['Distance', walk.distanceM, formatDistance],
     ['Ascent', walk.ascentM, formatHeight],
     ['Time', walk.durationS, formatDuration],
-    ['Speed', walk.distanceM / movingS, (speedMps) => formatSpeed(speedMps, units.distance)],
+    ['Speed', walk.distanceM / movingS, formatSpeed],
     ['Descent', walk.ascentM === null ? null : totals?.descentM, formatHeight],
     ['Moving', movingS, formatDuration],
   ]

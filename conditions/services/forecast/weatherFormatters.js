@@ -4,18 +4,7 @@ import { formatNumber } from '../../../common/format/text';
 import { formatCompassPoint, METRES_PER_MILE, UNKNOWN_VALUE } from '../../../common/format/units';
 import { isMostlySnow } from './descriptions';
 
-let britishTimeFormat;
-
-/** The time on the hill, also for a walker who plans from another time zone. */
-export function formatBritishTime(timestamp) {
-  britishTimeFormat ??= new Intl.DateTimeFormat('en-GB', {
-    timeZone: 'Europe/London',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
-  return britishTimeFormat.format(timestamp);
-}
+export { formatBritishTime } from '../../../common/format/dates';
 
 /** Formats a 'yyyy-MM-dd' date with a date-fns pattern. */
 export const formatDay = (date, pattern) => format(parseISO(date), pattern);

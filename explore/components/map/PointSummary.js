@@ -1,12 +1,12 @@
 import Button from '../../../common/components/Button';
 import Icon from '../../../common/components/Icon';
 import Slot from '../../../common/components/Slot';
-import { joinDetails } from '../../../common/format/text';
+import { formatCoordinates, joinDetails } from '../../../common/format/text';
 import useAsyncAction from '../../../common/hooks/useAsyncAction';
 import useFeedback from '../../../common/hooks/useFeedback';
 import useRuntime from '../../../common/hooks/useRuntime';
 import { PLACE_KIND_LABELS } from '../../../map/services/places';
-import { formatCoordinates, formatPosition } from '../../services/positionText';
+import { formatPosition } from '../../services/positionText';
 import SelectionLayout from './SelectionLayout';
 
 export default function PointSummary({ point, place, direction, onClose }) {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { truncateText } from '../../../common/format/text';
 import { createSegmentBuilder } from '../../../common/trackFiles/segmentBuilder';
 import { MAX_WALK_NAME_LENGTH } from '../../../walks/services/collections';
 
@@ -45,13 +46,6 @@ const eventSchema = v.object({
   owner_id: numericIdSchema,
 });
 
-/** Drops a surrogate that the cut separates from its pair. */
-const truncateName = (name) =>
-  name
-    .trim()
-    .slice(0, MAX_WALK_NAME_LENGTH)
-    .replace(/\p{Surrogate}$/u, '');
-
 /**
  * @typedef {object} Activity
  * @property {string} id
@@ -74,7 +68,7 @@ export function parseActivity(payload) {
   return {
     id: fields.id,
     athleteId: fields.athlete.id,
-    name: truncateName(fields.name),
+    name: truncateText(fields.name.trim(), MAX_WALK_NAME_LENGTH),
     description: fields.description,
     isOnFoot: ON_FOOT_SPORTS.includes(fields.sport_type) && !fields.trainer,
     hasTrack: fields.start_latlng.length > 0,

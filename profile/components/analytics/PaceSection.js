@@ -3,20 +3,10 @@ import Card from '../../../common/components/Card';
 import Notice from '../../../common/components/Notice';
 import ProgressBar from '../../../common/components/ProgressBar';
 import Section from '../../../common/components/Section';
-import { formatCount, formatNumber } from '../../../common/format/text';
-import { METRES_PER_MILE } from '../../../common/format/units';
+import { formatCount } from '../../../common/format/text';
 import useFormatters from '../../../common/hooks/useFormatters';
 import usePaceByGradient from '../../hooks/usePaceByGradient';
 import BarRows from './BarRows';
-
-const SECONDS_PER_HOUR = 3600;
-
-function formatSpeed(speedMps, distanceUnit) {
-  const metresPerHour = speedMps * SECONDS_PER_HOUR;
-  return distanceUnit === 'mi'
-    ? `${formatNumber(metresPerHour / METRES_PER_MILE, 1)} mph`
-    : `${formatNumber(metresPerHour / 1000, 1)} km/h`;
-}
 
 function getCaption({ bands, progress }) {
   if (progress) {
@@ -28,12 +18,12 @@ function getCaption({ bands, progress }) {
 }
 
 export default function PaceSection() {
-  const { units } = useFormatters();
+  const { formatSpeed } = useFormatters();
   const { bands, progress, errorMessage } = usePaceByGradient();
   const rows = bands.map(({ label, speedMps }) => ({
     label,
     value: speedMps,
-    text: formatSpeed(speedMps, units.distance),
+    text: formatSpeed(speedMps),
   }));
   return (
     <Section title="Pace by gradient">

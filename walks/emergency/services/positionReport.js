@@ -1,3 +1,4 @@
+import { formatCoordinates } from '../../../common/format/text';
 import { createUnitFormatters, formatCompassPoint } from '../../../common/format/units';
 import { getBearingDeg, getDistanceM } from '../../../common/geo/distance';
 import { formatGridReference, getGridLabel } from '../../../common/geo/gridReference';
@@ -38,7 +39,7 @@ export function buildPositionReport(position) {
   return {
     gridReference,
     gridLabel: gridReference && getGridLabel(position),
-    coordinates: `${lat.toFixed(5)}, ${lon.toFixed(5)}`,
+    coordinates: formatCoordinates({ lat, lon }),
     accuracy: accuracyM > 0 ? `within ${formatDistance(Math.ceil(accuracyM))}` : null,
     height: Number.isFinite(eleM) ? formatHeight(eleM) : null,
     nearestHill: hill ? describeOffset(hill, position) : null,

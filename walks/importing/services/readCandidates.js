@@ -1,6 +1,7 @@
 import CRC32 from 'crc-32';
 import { CancelledError, createTimeSlicer } from '../../../common/async';
 import { UserFacingError } from '../../../common/errors';
+import { truncateText } from '../../../common/format/text';
 import { readTrackFile } from '../../../common/trackFiles/readTrackFile';
 import { MAX_NOTES_LENGTH } from '../../../hills/services/collections';
 import { analyseCleanTrack } from '../../services/analyseTrack';
@@ -21,8 +22,6 @@ import { splitIntoOutings } from './outings';
 // A name that a device made up says less than the hills do.
 const DEVICE_NAME_PATTERN =
   /^((current )?track|active log|(new )?route|untitled( path)?)?[\d\s:./#_+TZ-]*$/i;
-
-const truncateText = (text, maxLength) => text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
 
 // Computed from the track, so that the same file imported on two phones syncs to one walk.
 const getImportedWalkId = ({ startedAt, outline }) =>

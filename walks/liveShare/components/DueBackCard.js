@@ -6,7 +6,7 @@ import Column from '../../../common/components/Column';
 import Notice from '../../../common/components/Notice';
 import Row from '../../../common/components/Row';
 import SwitchRow from '../../../common/components/SwitchRow';
-import { HOUR_MS } from '../../../common/format/dates';
+import { formatBritishTime, formatBritishWeekday, HOUR_MS } from '../../../common/format/dates';
 import { joinDetails } from '../../../common/format/text';
 import { formatDuration } from '../../../common/format/units';
 import useAsyncAction from '../../../common/hooks/useAsyncAction';
@@ -14,7 +14,6 @@ import useRuntime from '../../../common/hooks/useRuntime';
 import { spacing, TOUCH_TARGET_SIZE } from '../../../common/theme';
 import { findRoute } from '../../../routes/sharing/services/collections';
 import { DUE_BACK_STEP_MS, suggestDueBackAt } from '../services/dueBack';
-import { formatBritishClock, formatBritishWeekday } from '../services/shareTime';
 
 const SHIFTS = [
   { label: '−1 h', shiftMs: -HOUR_MS },
@@ -60,7 +59,7 @@ export default function DueBackCard({ share, now }) {
         <Column style={styles.block}>
           <Column accessible aria-live="polite" gap={0}>
             <AppText variant="figure" align="center">
-              {formatBritishClock(dueBackAt)}
+              {formatBritishTime(dueBackAt)}
             </AppText>
             <AppText variant="caption" color="muted" align="center">
               {describeDueBack(share, now)}

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import Notice from '../../../common/components/Notice';
-import { formatClockTime } from '../../../common/format/dates';
+import { formatBritishTime, formatClockTime } from '../../../common/format/dates';
 import useIsAppActive from '../../../common/hooks/useIsAppActive';
 import useRuntime from '../../../common/hooks/useRuntime';
 import { MAX_CLOCK_ERROR_MS } from '../services/limits';
-import { formatBritishClock, formatTimeAndDay } from '../services/shareTime';
+import { formatTimeAndDay } from '../services/shareTime';
 
 /** Warns of a wrong clock or time zone, and of reminders that cannot be shown. */
 export default function PhoneSettingsNotices({ share, now }) {
@@ -19,7 +19,7 @@ export default function PhoneSettingsNotices({ share, now }) {
 
   const isClockDifferent =
     Math.abs(share.clockOffsetMs) > MAX_CLOCK_ERROR_MS ||
-    formatClockTime(now) !== formatBritishClock(now);
+    formatClockTime(now) !== formatBritishTime(now);
   return (
     <>
       {isClockDifferent && (

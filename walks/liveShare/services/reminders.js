@@ -1,8 +1,7 @@
 import { createSerialQueue } from '../../../common/async';
-import { MINUTE_MS } from '../../../common/format/dates';
+import { formatBritishTime, MINUTE_MS } from '../../../common/format/dates';
 import { getServerTime, hasUnsentChange, liveShares } from './collections';
 import { DUE_BACK_WARNING_MS, EXPIRY_WARNING_MS } from './limits';
-import { formatBritishClock } from './shareTime';
 
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const UNSENT_END_DELAYS_MINUTES = [10, 30, 60, 120];
@@ -24,7 +23,7 @@ function listReminders(share) {
     {
       name: 'expiring',
       at: isOn ? expiresAt - EXPIRY_WARNING_MS : null,
-      title: `Your live share expires at ${formatBritishClock(expiresAt)}`,
+      title: `Your live share expires at ${formatBritishTime(expiresAt)}`,
       body: 'Still out? Renew it in Fellmark and the same link keeps working.',
     },
     {
