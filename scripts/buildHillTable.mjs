@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 import KDBush from 'kdbush';
 import Papa from 'papaparse';
-import { groupBy, removeDuplicates } from '../common/arrays';
+import { groupBy, removeDuplicates, sumBy } from '../common/arrays';
 import { listNameKeys, splitAlternativeNames } from '../hills/services/hillNames';
 import { encodeHillRow } from '../hills/services/hillRows';
 import { LIST_DEFINITIONS } from '../hills/services/listDefinitions';
@@ -79,7 +79,7 @@ function toHill(row) {
 }
 
 function getPopularity({ listIds, heightM, dropM }) {
-  const listScore = listIds.reduce((sum, listId) => sum + (POPULARITY_BY_LIST_ID[listId] ?? 10), 0);
+  const listScore = sumBy(listIds, (listId) => POPULARITY_BY_LIST_ID[listId] ?? 10);
   return listIds.length > 0 ? listScore + heightM + dropM : 0;
 }
 

@@ -6,6 +6,7 @@ import { formatClockTime } from '../format/dates';
 import { joinDetails } from '../format/text';
 import { findSampleAtDistance } from '../geo/profile';
 import useFormatters from '../hooks/useFormatters';
+import { clampValue } from '../numbers';
 import { colors, spacing } from '../theme';
 import AppText from './AppText';
 import Column from './Column';
@@ -109,7 +110,7 @@ function ProfileChart({ profile, marks = NO_ITEMS, spans = NO_ITEMS, onScrub, he
   const cursor = cursorM === null ? null : findSampleAtDistance(profile, cursorM);
 
   function moveCursor(distanceM) {
-    setCursorM(Math.min(Math.max(distanceM, 0), scale.totalM));
+    setCursorM(clampValue(distanceM, 0, scale.totalM));
     onScrub?.(findSampleAtDistance(profile, distanceM));
   }
 

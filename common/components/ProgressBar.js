@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { clampValue } from '../numbers';
 import { colors } from '../theme';
 
 /** `fraction` runs from 0 to 1. `marks` are percentages at which the bar is notched. */
 export default function ProgressBar({ fraction, label, color = 'primary', marks = [] }) {
-  const percentage = Math.min(Math.max(fraction, 0), 1) * 100;
+  const percentage = clampValue(fraction, 0, 1) * 100;
   return (
     <View
       role="progressbar"

@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import { sumBy } from '../arrays';
 
 /**
  * The app's only coordinate shape.
@@ -40,7 +41,7 @@ export function offsetPoint(point, { eastM = 0, northM = 0 }) {
 }
 
 export function getCentroid(points) {
-  const getMean = (key) => points.reduce((sum, point) => sum + point[key], 0) / points.length;
+  const getMean = (key) => sumBy(points, (point) => point[key]) / points.length;
   return { lat: getMean('lat'), lon: getMean('lon') };
 }
 

@@ -1,3 +1,5 @@
+import { clampValue, interpolateValue } from '../numbers';
+
 const SOUTH_LAT = 49;
 const WEST_LON = -11;
 const GRID_MARGIN_DEG = 4;
@@ -22,11 +24,11 @@ const GEOID_HEIGHTS_M = [
 const isNearGrid = (values, position) =>
   position >= -GRID_MARGIN_DEG && position <= values.length - 1 + GRID_MARGIN_DEG;
 
-function interpolateValue(items, position, getValue) {
-  const clampedPosition = Math.min(Math.max(position, 0), items.length - 1);
+function interpolateItems(items, position, getValue) {
+  const clampedPosition = clampValue(position, 0, items.length - 1);
   const lowerValue = getValue(items[Math.floor(clampedPosition)]);
   const upperValue = getValue(items[Math.ceil(clampedPosition)]);
-  return lowerValue + (upperValue - lowerValue) * (clampedPosition % 1);
+  return interpolateValue(lowerValue, upperValue, clampedPosition % 1);
 }
 
 /** Subtract this from an ellipsoid height for sea level. It is 0 far from Britain and Ireland. */
@@ -36,7 +38,7 @@ export function getGeoidHeightM({ lat, lon }) {
   if (!isNearGrid(GEOID_HEIGHTS_M, row) || !isNearGrid(GEOID_HEIGHTS_M[0], column)) {
     return 0;
   }
-  return interpolateValue(GEOID_HEIGHTS_M, row, (heightsM) =>
-    interpolateValue(heightsM, column, Number),
+  return interpolateItems(GEOID_HEIGHTS_M, row, (heightsM) =>
+    interpolateItems(heightsM, column, Number),
   );
 }

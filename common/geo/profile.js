@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '../arrays';
+import { removeDuplicates, splitIntoChunks } from '../arrays';
 import { getDistanceM } from './distance';
 
 const BUCKET_COUNT = 300;
@@ -32,7 +32,7 @@ export function buildProfile(segments, { totalDistanceM } = {}) {
   }
   const buckets = splitIntoChunks(samples, Math.ceil(samples.length / BUCKET_COUNT));
   const scale = totalDistanceM ? totalDistanceM / distanceM : 1;
-  return [...new Set([samples[0], ...buckets.flatMap(selectExtremes), samples.at(-1)])].map(
+  return removeDuplicates([samples[0], ...buckets.flatMap(selectExtremes), samples.at(-1)]).map(
     (sample) => ({ ...sample, distanceM: sample.distanceM * scale }),
   );
 }

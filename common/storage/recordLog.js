@@ -1,4 +1,4 @@
-import { removeDuplicates, splitIntoChunks } from '../arrays';
+import { removeDuplicates, splitIntoChunks, sumBy } from '../arrays';
 import { createStorageError, UserFacingError } from '../errors';
 import { decodeSegment, encodeEntry, LOG_FORMAT_VERSION } from './logEntries';
 
@@ -110,7 +110,7 @@ class RecordLog {
   }
 
   isMostlyObsolete() {
-    const recordCount = [...this.tables.values()].reduce((sum, table) => sum + table.size, 0);
+    const recordCount = sumBy([...this.tables.values()], (table) => table.size);
     return (
       this.writeCount - recordCount > Math.max(recordCount / 2, MIN_OBSOLETE_WRITES_TO_COMPACT)
     );

@@ -1,4 +1,5 @@
 import { getDistanceM } from '../../common/geo/distance';
+import { clampValue } from '../../common/numbers';
 import { getLatestDueBackAt } from '../../walks/liveShare/services/dueBack';
 import {
   MAX_CLOCK_ERROR_MS,
@@ -51,7 +52,7 @@ function resolveFinish(stored, update, now) {
   if (stored.finish && stored.walkId === update.walkId) {
     return stored.finish;
   }
-  return { at: Math.min(Math.max(update.endedAt, stored.heardAt), now), heardAt: now };
+  return { at: clampValue(update.endedAt, stored.heardAt, now), heardAt: now };
 }
 
 function resolveWalk(stored, update, now) {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../common/arrays';
 import { sleep } from '../../common/async';
 import { createEmitter } from '../../common/emitter';
 import { UserFacingError } from '../../common/errors';
@@ -48,7 +49,7 @@ export function createPackStore({ files, releaseDelayMs = DEFAULT_RELEASE_DELAY_
     const sizes = await Promise.all(
       pack.files.map(({ name }) => files.getSize(getPackFilePath(pack, name))),
     );
-    return sizes.reduce((sum, size) => sum + (size ?? 0), 0);
+    return sumBy(sizes, (size) => size ?? 0);
   }
 
   /** Deletes a region's files, apart from the installed version and `keptVersion`. */

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../../common/arrays';
+import { groupBy, removeDuplicates, sumBy } from '../../common/arrays';
 import { isFullDate } from '../../common/format/dates';
 import { ascents } from '../../hills/services/collections';
 import { compareAscents } from '../../hills/services/progress';
@@ -33,7 +33,7 @@ export function buildHistory(records) {
   const walksByDate = groupBy(finishedWalks, getDateKey);
   const ascentsByDate = groupBy(records.ascents, getDateKey);
   // Sorting the distinct dates natively is several times faster than comparing every record.
-  const dateKeys = [...new Set([...walksByDate.keys(), ...ascentsByDate.keys()])].sort();
+  const dateKeys = removeDuplicates([...walksByDate.keys(), ...ascentsByDate.keys()]).sort();
   const dateGroups = dateKeys.map((dateKey) => {
     const groupWalks = walksByDate.get(dateKey)?.sort(compareWalks) ?? [];
     return {

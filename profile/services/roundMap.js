@@ -2,6 +2,7 @@ import polyline from '@mapbox/polyline';
 import simplify from 'simplify-js';
 import coastline from '../../assets/coastline.json';
 import { getBoundingBox } from '../../common/geo/distance';
+import { clampValue } from '../../common/numbers';
 import { latToY, lonToX } from '../../map/services/mercator';
 
 const MARGIN = 22;
@@ -27,13 +28,14 @@ function createProjection(positions, { width, height }) {
 
 const formatPoint = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
-const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
-
 function buildLandPath(project, { width, height }) {
   // Points outside the picture move to just past its edge, where simplifying removes most of them.
   function projectCorner([lat, lon]) {
     const { x, y } = project({ lat, lon });
-    return { x: clamp(x, -MARGIN, width + MARGIN), y: clamp(y, -MARGIN, height + MARGIN) };
+    return {
+      x: clampValue(x, -MARGIN, width + MARGIN),
+      y: clampValue(y, -MARGIN, height + MARGIN),
+    };
   }
   return coastline.rings
     .map((ring) =>
@@ -47,7 +49,7 @@ function buildLandPath(project, { width, height }) {
 function buildHillsPath(points) {
   const getCell = ({ x, y }) => `${Math.round(x / GRID_SIZE)} ${Math.round(y / GRID_SIZE)}`;
   const marks = [...new Map(points.map((point) => [getCell(point), point])).values()];
-  const size = clamp(Math.round(55 / Math.sqrt(points.length)), 1, 6);
+  const size = clampValue(Math.round(55 / Math.sqrt(points.length)), 1, 6);
   return marks
     .map(({ x, y }) => `M${formatPoint({ x, y: y - size })}l${size} ${size * 1.75}h${-2 * size}z`)
     .join('');

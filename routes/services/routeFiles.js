@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../common/arrays';
 import { UserFacingError } from '../../common/errors';
 import { getDistanceM } from '../../common/geo/distance';
 import { readTrackFile } from '../../common/trackFiles/readTrackFile';
@@ -40,7 +41,7 @@ function splitAtSummits(points, type) {
   ]);
   // A loop needs a second waypoint even if it crosses no summit.
   const middleIndexes = namesByIndex.size < 3 && type === 'loop' ? [Math.floor(lastIndex / 2)] : [];
-  const indexes = [...new Set([...namesByIndex.keys(), ...middleIndexes, lastIndex])].sort(
+  const indexes = removeDuplicates([...namesByIndex.keys(), ...middleIndexes, lastIndex]).sort(
     (a, b) => a - b,
   );
   const waypoints = indexes.map((index) => ({ ...points[index], name: namesByIndex.get(index) }));

@@ -4,6 +4,7 @@ import { pairs, range } from 'd3-array';
 import opentype from 'opentype.js';
 import { PbfWriter } from 'pbf';
 import { groupBy } from '../../common/arrays';
+import { clampValue } from '../../common/numbers';
 import { FONTS, GLYPH_RANGES } from '../../map/services/style/fonts';
 import { resolvePackageFile } from './packageFiles.mjs';
 
@@ -23,9 +24,9 @@ const FACES_BY_FONT = {
 function flattenCurve([fromX, fromY], { x1, y1, x, y }) {
   return range(1, CURVE_STEP_COUNT + 1).map((step) => {
     const t = step / CURVE_STEP_COUNT;
-    const blend = (from, control, to) =>
+    const evaluateBezier = (from, control, to) =>
       (1 - t) ** 2 * from + 2 * t * (1 - t) * control + t ** 2 * to;
-    return [blend(fromX, x1, x), blend(fromY, y1, y)];
+    return [evaluateBezier(fromX, x1, x), evaluateBezier(fromY, y1, y)];
   });
 }
 
@@ -52,7 +53,7 @@ function getSignedDistance(edges, x, y) {
     const deltaX = toX - fromX;
     const deltaY = toY - fromY;
     const projection = ((x - fromX) * deltaX + (y - fromY) * deltaY) / (deltaX ** 2 + deltaY ** 2);
-    const fraction = Math.min(1, Math.max(0, projection || 0));
+    const fraction = clampValue(projection || 0, 0, 1);
     distance = Math.min(
       distance,
       Math.hypot(fromX + fraction * deltaX - x, fromY + fraction * deltaY - y),

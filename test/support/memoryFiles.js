@@ -1,3 +1,5 @@
+import { removeDuplicates } from '../../common/arrays';
+
 const toBytes = (content) =>
   typeof content === 'string' ? new TextEncoder().encode(content) : Uint8Array.from(content);
 
@@ -68,7 +70,7 @@ export function createMemoryFiles() {
     async list(directory) {
       const prefix = `${directory}/`;
       const paths = [...chunksByPath.keys()].filter((path) => path.startsWith(prefix));
-      return [...new Set(paths.map((path) => path.slice(prefix.length).split('/')[0]))];
+      return removeDuplicates(paths.map((path) => path.slice(prefix.length).split('/')[0]));
     },
 
     listAllPaths: () => [...chunksByPath.keys()],

@@ -1,6 +1,6 @@
 import { getDistanceM } from '../../common/geo/distance';
+import { getMedian } from '../../common/numbers';
 import { createClockCorrector } from './clockCorrector';
-import { getMedian } from './median';
 
 const POSITION_ERROR_M = 20;
 const MAX_FOOT_SPEED_MPS = 5;

@@ -1,6 +1,8 @@
 import { getBoundingBox, getDistanceM, getRuler } from '../../common/geo/distance';
+import { clampValue, interpolateValue } from '../../common/numbers';
 import { needsRockClimb } from '../../hills/services/climbingTops';
 import { findHillsInBox } from '../../hills/services/hillTable';
+import { isPointInBox } from '../../map/services/boxes';
 
 export const SUMMIT_RADIUS_M = 50;
 export const SUMMIT_HEIGHT_TOLERANCE_M = 20;
@@ -13,23 +15,18 @@ const MAX_INTERPOLATION_M = 250;
 const MAX_LEG_M = 5000;
 const SEARCH_MARGIN_M = 300;
 
-const isInBox = ({ lat, lon }, box) =>
-  lon >= box[0] && lat >= box[1] && lon <= box[2] && lat <= box[3];
-
-const clampFraction = (fraction) => Math.min(Math.max(fraction, 0), 1);
-
-function interpolateValue(from, to, fraction) {
+function interpolateNullable(from, to, fraction) {
   if (from === null || to === null) {
     return fraction < 0.5 ? from : to;
   }
-  return from + (to - from) * fraction;
+  return interpolateValue(from, to, fraction);
 }
 
 const interpolatePoint = ({ from, to }, fraction) => ({
   lat: interpolateValue(from.lat, to.lat, fraction),
   lon: interpolateValue(from.lon, to.lon, fraction),
-  eleM: interpolateValue(from.eleM, to.eleM, fraction),
-  t: interpolateValue(from.t, to.t, fraction),
+  eleM: interpolateNullable(from.eleM, to.eleM, fraction),
+  t: interpolateNullable(from.t, to.t, fraction),
 });
 
 /** Where the leg's line, extended both ways, is closest to the hill: 0 at its start, 1 at its end. */
@@ -76,8 +73,8 @@ export function createSummitDetector({ onSummit } = {}) {
 
   function addDwellTime(pass, leg, projection) {
     const reach = SUMMIT_RADIUS_M / leg.lengthM;
-    const start = clampFraction(projection - reach);
-    const span = clampFraction(projection + reach) - start;
+    const start = clampValue(projection - reach, 0, 1);
+    const span = clampValue(projection + reach, 0, 1) - start;
     const sampleCount = Math.max(Math.ceil((span * leg.lengthM) / SAMPLE_SPACING_M), 1);
     for (let index = 0; index < sampleCount && pass.reachedAt === null; index += 1) {
       const fraction = start + (span * (index + 0.5)) / sampleCount;
@@ -112,7 +109,7 @@ export function createSummitDetector({ onSummit } = {}) {
 
   function checkHill(hill, leg) {
     const projection = projectOntoLeg(leg, hill);
-    const closestPoint = interpolatePoint(leg, clampFraction(projection));
+    const closestPoint = interpolatePoint(leg, clampValue(projection, 0, 1));
     const distanceM = getDistanceM(closestPoint, hill);
     if (distanceM > NEAR_MISS_RADIUS_M) {
       return;
@@ -132,7 +129,7 @@ export function createSummitDetector({ onSummit } = {}) {
       const stepM = lastPoint ? getDistanceM(lastPoint, to) : Infinity;
       const leg =
         stepM <= MAX_LEG_M ? { from: lastPoint, to, lengthM: stepM } : { from: to, to, lengthM: 0 };
-      if (!isInBox(to, searchedBox)) {
+      if (!isPointInBox(to, searchedBox)) {
         searchAround(leg.from, to);
       }
       nearbyHills.forEach((hill) => checkHill(hill, leg));

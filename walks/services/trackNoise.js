@@ -1,5 +1,6 @@
 // Noise is measured as the mean distance of a point from the line between its two neighbours.
 import { getDistanceM } from '../../common/geo/distance';
+import { interpolateValue } from '../../common/numbers';
 
 const INITIAL_SAMPLE_COUNT = 4;
 const MAX_SAMPLE_COUNT = 40;
@@ -10,8 +11,6 @@ const MAX_POSITION_SPAN_MS = 12_000;
 const MAX_HEIGHT_SPAN_M = 120;
 // Heights closer together than this share their error.
 const MIN_HEIGHT_SPACING_M = 15;
-
-const interpolateValue = (from, to, fraction) => from + (to - from) * fraction;
 
 function createMovingMean() {
   let meanM = 0;

@@ -1,7 +1,7 @@
 import { getDistanceM } from '../../common/geo/distance';
+import { getMedian } from '../../common/numbers';
 import { createClimbTotals } from './climbTotals';
 import { forEachPoint } from './forEachPoint';
-import { getMedian } from './median';
 import { createPositionNoiseMeter } from './trackNoise';
 
 // Movement counts in legs. A leg ends once the walker is MIN_LEG_M from its start, which the drift

@@ -1,11 +1,11 @@
 // Invented weather. It is a smooth function of position and time, so neighbouring hills agree,
 // fronts cross from west to east, and the same hour always has the same weather.
 import { DAY_MS, HOUR_MS } from '../../../common/format/dates';
+import { clampValue } from '../../../common/numbers';
 
 const LAPSE_RATE_C_PER_M = 0.0065;
 const SNOW_BELOW_C = 0.7;
 
-const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
 const roundToTenth = (value) => Math.round(value * 10) / 10;
 const roundToStep = (value, step) => Math.round(value / step) * step;
 

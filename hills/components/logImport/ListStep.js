@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../../common/arrays';
 import ChipGroup from '../../../common/components/ChipGroup';
 import ProgressBar from '../../../common/components/ProgressBar';
 import WizardStep from '../../../common/components/WizardStep';
@@ -6,7 +7,7 @@ import { POPULAR_LIST_IDS } from '../../services/nextHill';
 
 const LIST_OPTIONS = [
   { value: null, label: 'A mixture' },
-  ...[...new Set([...POPULAR_LIST_IDS.map(getHillList), ...HILL_LISTS])].map((list) => ({
+  ...removeDuplicates([...POPULAR_LIST_IDS.map(getHillList), ...HILL_LISTS]).map((list) => ({
     value: list.id,
     label: list.name,
   })),

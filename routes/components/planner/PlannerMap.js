@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import Slot from '../../../common/components/Slot';
+import { clampValue } from '../../../common/numbers';
 import { colors } from '../../../common/theme';
 import HillsLayer from '../../../hills/layers/HillsLayer';
 import MapView from '../../../map/components/MapView';
@@ -33,7 +34,7 @@ export default function PlannerMap({
 
   function placeWaypoint(point, edit) {
     const radiusM = SNAP_RADIUS_PX * getMetresPerPixel(point.lat, camera.zoom);
-    const toleranceM = Math.min(Math.max(radiusM, MIN_SNAP_RADIUS_M), MAX_SNAP_RADIUS_M);
+    const toleranceM = clampValue(radiusM, MIN_SNAP_RADIUS_M, MAX_SNAP_RADIUS_M);
     planner.placeWaypoint(point, { toleranceM, ...edit });
   }
 

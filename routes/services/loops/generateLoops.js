@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../../common/arrays';
 import { createTimeSlicer } from '../../../common/async';
 import { getSummitStop } from '../search/approach';
 import { buildLoopRoute } from './loopRoute';
@@ -63,7 +64,7 @@ function selectVariedTours(rankedTours) {
  */
 export async function generateLoops(graph, { newHills, requiredHill, maxMinutes, signal }) {
   const timeSlicer = createTimeSlicer({ signal });
-  const hills = [...new Set(requiredHill ? [requiredHill, ...newHills] : newHills)];
+  const hills = removeDuplicates(requiredHill ? [requiredHill, ...newHills] : newHills);
   const stops = hills.flatMap((hill) => getSummitStop(graph, hill) ?? []);
   if (requiredHill && stops[0]?.hillId !== requiredHill.id) {
     return [];

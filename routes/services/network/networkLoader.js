@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../../common/arrays';
 import { createSerialQueue } from '../../../common/async';
 import { isPointInBox } from '../../../map/services/boxes';
 import { GRAPH_FILE_NAME, openGraph } from './graph';
@@ -49,7 +50,7 @@ export function createNetworkLoader(regions) {
         key,
         network: await openNetwork(await Promise.all(packs.map(readPackFiles))),
       };
-      cache = [...new Set([entry, ...cache])].slice(0, MAX_CACHED_NETWORK_COUNT);
+      cache = removeDuplicates([entry, ...cache]).slice(0, MAX_CACHED_NETWORK_COUNT);
       return entry.network;
     });
 }

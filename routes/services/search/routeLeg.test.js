@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { CancelledError, createTimeSlicer } from '../../../common/async';
+import { toRadians } from '../../../common/numbers';
 import { createRoutingForPacks } from '../../../dev/routing/memoryPacks';
 import { createCrossingTest } from '../../../scripts/regions/routing/pathHazards';
 import {
@@ -172,7 +173,7 @@ describe('open hill', () => {
     [32, false],
     [37, true],
   ])('an unbroken slope of %i° has unrouted=%s', async (degrees, expected) => {
-    const gradient = Math.tan((degrees * Math.PI) / 180);
+    const gradient = Math.tan(toRadians(degrees));
     const getHeightM = ([eastM]) => 400 + Math.min(Math.max(eastM - 400, 0), 200) * gradient;
     expect(hasFlag(await routeAcross({ getHeightM }), STEP_FLAGS.unrouted)).toBe(expected);
   });

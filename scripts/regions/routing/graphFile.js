@@ -2,6 +2,7 @@ import Flatbush from 'flatbush';
 import { groupBy, removeDuplicates, sumBy } from '../../../common/arrays';
 import { encodeText } from '../../../common/format/bytes';
 import { getBoundingBox } from '../../../common/geo/distance';
+import { clampValue } from '../../../common/numbers';
 import { isPointInAnyBox } from '../../../map/services/boxes';
 import { GROUND_TYPES } from '../../../routes/services/ground';
 import {
@@ -39,7 +40,7 @@ function createDirectedEdges({ vertices, steps }, edgeIndex) {
       from: vertices.at(-direction),
       to: vertices.at(direction - 1),
       time: Math.min(Math.ceil(sumSteps(getMinutesFrom) * TIME_UNITS_PER_MINUTE), MAX_UINT16),
-      cost: Math.min(Math.max(cost, 1), MAX_UINT16),
+      cost: clampValue(cost, 1, MAX_UINT16),
       isScramble: steps.some(isScramble),
     };
   });

@@ -1,4 +1,5 @@
 import FlatQueue from 'flatqueue';
+import { sumBy } from '../../../common/arrays';
 
 const LANDMARK_COUNT = 4;
 // The cosine of the latitude, near enough for choosing landmarks anywhere in Britain and Ireland.
@@ -29,7 +30,7 @@ function selectLandmarks({ nodeLats, nodeLons }, nodes) {
   return Array.from({ length: LANDMARK_COUNT }, (_, index) => {
     const angle = (2 * Math.PI * index) / LANDMARK_COUNT;
     const [east, north] = [Math.cos(angle) * LONGITUDE_SCALE, Math.sin(angle)];
-    const getMean = (values) => nodes.reduce((sum, node) => sum + values[node], 0) / nodes.length;
+    const getMean = (values) => sumBy(nodes, (node) => values[node]) / nodes.length;
     const [centreLat, centreLon] = [getMean(nodeLats), getMean(nodeLons)];
     // Subtracting the sideways offset stops several directions from choosing the same corner.
     function getScore(node) {

@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import { getBearingDeg, getBoundingBox, offsetPoint } from '../../../common/geo/distance';
+import { toRadians } from '../../../common/numbers';
 import { interpolatePoint } from '../../../routes/services/geometry';
 import {
   getCellSlope,
@@ -8,7 +9,7 @@ import {
   toGridPosition,
 } from '../../../routes/services/network/grid';
 
-export const toGradient = (degrees) => Math.tan((degrees * Math.PI) / 180);
+export const toGradient = (degrees) => Math.tan(toRadians(degrees));
 
 // Along the path, over this distance.
 const CLIMB_BASELINE_M = 80;
@@ -49,8 +50,8 @@ export function createCrossingTest(ways) {
 }
 
 function measureGradients(terrain, centre, bearingDeg) {
-  const east = Math.sin((bearingDeg * Math.PI) / 180);
-  const north = Math.cos((bearingDeg * Math.PI) / 180);
+  const east = Math.sin(toRadians(bearingDeg));
+  const north = Math.cos(toRadians(bearingDeg));
   function getHeightM(aheadM, rightM) {
     const eastM = east * aheadM + north * rightM;
     const northM = north * aheadM - east * rightM;

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { cross, range } from 'd3-array';
 import { UserFacingError } from '../../../common/errors';
+import { interpolateValue } from '../../../common/numbers';
 
 const VOID_SAMPLE = -32768;
 
@@ -37,8 +38,6 @@ function getSample({ side, view }, row, column) {
   return sample === VOID_SAMPLE ? NaN : sample;
 }
 
-const interpolate = (from, to, fraction) => from + (to - from) * fraction;
-
 /** Returns `getHeightM(lat, lon)` over a directory of one-degree tiles. No data gives NaN. */
 export function createHeightSampler(directory) {
   const tilesByKey = new Map();
@@ -63,8 +62,12 @@ export function createHeightSampler(directory) {
     const column = Math.min(Math.floor(x), tile.side - 2);
     const row = Math.min(Math.floor(y), tile.side - 2);
     const sampleRow = (index) =>
-      interpolate(getSample(tile, index, column), getSample(tile, index, column + 1), x - column);
+      interpolateValue(
+        getSample(tile, index, column),
+        getSample(tile, index, column + 1),
+        x - column,
+      );
     // Some sources include the sea bed.
-    return Math.max(0, interpolate(sampleRow(row), sampleRow(row + 1), y - row));
+    return Math.max(0, interpolateValue(sampleRow(row), sampleRow(row + 1), y - row));
   };
 }

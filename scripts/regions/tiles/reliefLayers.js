@@ -1,6 +1,7 @@
 import { extent, range } from 'd3-array';
 import { contours } from 'd3-contour';
 import simplify from 'simplify-js';
+import { toRadians } from '../../../common/numbers';
 import { BAND_HEIGHTS_M, SHORE_HEIGHT_M } from '../../../map/services/style/palette';
 import {
   getEastGradient,
@@ -15,7 +16,7 @@ const CELL_COUNT = 128;
 const CELL_EXTENT = TILE_EXTENT / CELL_COUNT;
 const LINE_BUFFER_CELLS = 2;
 const SIMPLIFY_TOLERANCE = 2;
-const STEEP_GRADIENT = Math.tan((40 * Math.PI) / 180);
+const STEEP_GRADIENT = Math.tan(toRadians(40));
 const STEEP_MIN_ZOOM = 12;
 const CONTOUR_SPACING_BY_ZOOM = {
   10: { intervalM: 50, indexIntervalM: 150 },

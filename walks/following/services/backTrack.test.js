@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { getDistanceM, offsetPoint } from '../../../common/geo/distance';
+import { toRadians } from '../../../common/numbers';
 import { addGpsError, SHAPES, toPoint, walkCorners } from '../../../test/support/courseWalks';
 import { createBackTrack, getTurnDeg } from './backTrack';
 import { buildReturnTree } from './returnTree';
@@ -36,7 +37,7 @@ async function followArrow(track) {
     if (hasArrived) {
       break;
     }
-    const radians = (bearingDeg * Math.PI) / 180;
+    const radians = toRadians(bearingDeg);
     position = offsetPoint(position, {
       eastM: STRIDE_M * Math.sin(radians),
       northM: STRIDE_M * Math.cos(radians),

@@ -1,3 +1,4 @@
+import { clampValue } from '../../../common/numbers';
 import { advanceTiming, INITIAL_TIMING } from '../../ghosts/services/effortTiming';
 import { createLineMatcher } from './lineMatcher';
 import { createPaceEstimator } from './paceEstimator';
@@ -79,7 +80,7 @@ class CourseTracker {
       previous.alongM - match.alongM,
       Math.abs(match.walkedM - previous.walkedM),
     );
-    this.reversedM = Math.min(Math.max(this.reversedM + lostM, 0), WRONG_WAY_DISTANCE_M);
+    this.reversedM = clampValue(this.reversedM + lostM, 0, WRONG_WAY_DISTANCE_M);
     this.isWrongWay =
       this.reversedM >= WRONG_WAY_DISTANCE_M - (this.isWrongWay ? WRONG_WAY_RECOVERY_M : 0);
   }

@@ -1,3 +1,5 @@
+import { clampValue } from '../../../common/numbers';
+
 /** The index of the interval of the ascending `keys` that holds `key`, and how far through it is. */
 export function locateInSeries(keys, key) {
   let low = 0;
@@ -12,7 +14,7 @@ export function locateInSeries(keys, key) {
   }
   const span = keys[high] - keys[low];
   const fraction = span > 0 ? (key - keys[low]) / span : 1;
-  return { index: low, fraction: Math.min(Math.max(fraction, 0), 1) };
+  return { index: low, fraction: clampValue(fraction, 0, 1) };
 }
 
 /** Linear interpolation over at least two ascending `keys`, clamped at both ends. */

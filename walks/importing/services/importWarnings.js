@@ -1,5 +1,5 @@
 import { getDistanceM } from '../../../common/geo/distance';
-import { getMedian } from '../../services/median';
+import { getMedian } from '../../../common/numbers';
 
 const NOT_ON_FOOT_PATTERN =
   /rid(e\b|ing)|cycl|bik(e|ing)|swim|row|kayak|canoe|paddl|sail|surf|boat|driv|motor|fly|virtual/i;
