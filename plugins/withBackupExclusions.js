@@ -1,9 +1,9 @@
-// Keeps the session token and the maps, which can be fetched again, out of iCloud backups.
+// Keeps the session token, local records such as the guide's chat, and the maps out of iCloud backups.
 // expo-file-system cannot set this attribute.
 const { withAppDelegate } = require('expo/config-plugins');
 
 // Paths of the files driver.
-const EXCLUDED_DIRECTORIES = ['auth', 'overview', 'regions', 'starterPacks'];
+const EXCLUDED_DIRECTORIES = ['auth', 'local', 'overview', 'regions', 'starterPacks'];
 
 // Runs at each launch, because a directory that the app replaces loses the attribute.
 const EXCLUSION_STATEMENTS = `

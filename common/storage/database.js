@@ -14,8 +14,14 @@ const activePartition = defineCollection({
   fields: { partitionId: idSchema },
 });
 
-export const getPartitionDirectory = (partitionId) =>
-  `partitions/${v.parse(idSchema, partitionId)}`;
+// plugins/withBackupExclusions.js keeps the `local` directory out of the phone's own backups.
+const ROOT_DIRECTORIES_BY_SCOPE = { account: 'partitions', local: 'local' };
+
+/** The scopes that have a record log in each partition. */
+export const PARTITION_SCOPES = Object.keys(ROOT_DIRECTORIES_BY_SCOPE);
+
+export const getPartitionDirectory = (partitionId, scope = 'account') =>
+  `${ROOT_DIRECTORIES_BY_SCOPE[scope]}/${v.parse(idSchema, partitionId)}`;
 
 export const getBlobDirectory = (partitionId) => `${getPartitionDirectory(partitionId)}/blobs`;
 
@@ -27,7 +33,7 @@ function getReleasedBlobIds({ collection, previous, next }) {
 
 /**
  * The phone's records. Reads are synchronous and from memory; a write is visible only once it is
- * on disk. Account-scoped collections live in the active partition, one for each account.
+ * on disk. Account and local collections live in the active partition, one for each account.
  */
 class Database {
   /** @type {import('./recordLog').StorageProblem[]} */
@@ -52,7 +58,7 @@ class Database {
     await this.enqueue(async () => {
       this.logsByScope.device = await this.openLog('device');
       this.partitionId = this.get(activePartition, 'active')?.partitionId ?? INITIAL_PARTITION_ID;
-      this.activatePartition(await this.openLog(getPartitionDirectory(this.partitionId)));
+      this.activatePartition(await this.openPartitionLogs(this.partitionId));
     });
     return this;
   }
@@ -60,13 +66,21 @@ class Database {
   /** Makes another partition active, now and after a restart. The previous one stays on disk. */
   switchPartition(partitionId) {
     return this.enqueue(async () => {
-      const log = await this.openLog(getPartitionDirectory(partitionId));
+      const logs = await this.openPartitionLogs(partitionId);
       await this.runTransaction((transaction) =>
         transaction.put(activePartition, { id: 'active', partitionId }),
       );
       this.partitionId = partitionId;
-      this.activatePartition(log);
+      this.activatePartition(logs);
     });
+  }
+
+  async openPartitionLogs(partitionId) {
+    const logsByScope = {};
+    for (const scope of PARTITION_SCOPES) {
+      logsByScope[scope] = await this.openLog(getPartitionDirectory(partitionId, scope));
+    }
+    return logsByScope;
   }
 
   openLog(parentDirectory) {
@@ -82,8 +96,8 @@ class Database {
     this.emitter.emit({ type: 'problem', problem });
   }
 
-  activatePartition(log) {
-    this.logsByScope.account = log;
+  activatePartition(logsByScope) {
+    Object.assign(this.logsByScope, logsByScope);
     this.liveRecordCache.clear();
     this.emitter.emit({ type: 'load' });
   }
@@ -141,9 +155,9 @@ class Database {
     return this.transact((transaction) => transaction.remove(collection, id));
   }
 
-  /** Erases superseded and purged account records from disk. */
-  compact() {
-    return this.enqueue(() => this.logsByScope.account.compact());
+  /** Erases the scope's superseded and purged records from disk. */
+  compact(scope) {
+    return this.enqueue(() => this.logsByScope[scope].compact());
   }
 
   async runTransaction(stageWrites) {
@@ -162,9 +176,10 @@ class Database {
 
   async commitChanges(changes) {
     const { scope } = changes[0].collection;
-    if (changes.some((change) => change.collection.scope !== scope)) {
+    const otherChange = changes.find((change) => change.collection.scope !== scope);
+    if (otherChange) {
       throw new Error(
-        'A transaction cannot write both scope=account and scope=device collections.',
+        `A transaction cannot write both scope=${scope} and scope=${otherChange.collection.scope}.`,
       );
     }
     await this.logsByScope[scope].append(

@@ -66,6 +66,16 @@ describe('records', () => {
     expect(listTexts(await openDatabase(files))).toEqual([]);
   });
 
+  test('with the local scope are stored apart from the account’s', async () => {
+    const files = createMemoryFiles();
+    const drafts = defineCollection({ name: 'drafts', scope: 'local', fields: {} });
+    await (await openDatabase(files)).put(drafts, { id: 'a' });
+    expect(files.listAllPaths()).toEqual([
+      'local/initial/records/1.primary',
+      'local/initial/records/1.mirror',
+    ]);
+  });
+
   test('from a newer format are refused and left untouched', async () => {
     const files = createMemoryFiles();
     const text = encodeEntry(1, []).replace('"version":1', '"version":2');
@@ -103,7 +113,7 @@ describe('a kill at each step', () => {
 
   test('of a compaction loses nothing', () =>
     forEachKillPoint(
-      (database) => database.compact(),
+      (database) => database.compact('account'),
       (reopened) => expect(listTexts(reopened)).toEqual(['Sgùrr', 'Tryfan']),
     ));
 });
@@ -176,7 +186,7 @@ test('acknowledged writes survive any series of full disks, compactions and rest
       const handlers = {
         put: ({ id, text }) => database.put(notes, { id, text }).then(() => expected.set(id, text)),
         remove: ({ id }) => database.remove(notes, id).then(() => expected.delete(id)),
-        compact: () => database.compact(),
+        compact: () => database.compact('account'),
         restart: async () => (database = await openDatabase(files)),
       };
       for (const operation of operations) {

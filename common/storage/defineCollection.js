@@ -21,7 +21,8 @@ export const idSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w.-]{0,159}$/)
  * @param {object} definition
  * @param {string} definition.name
  * @param {object} definition.fields valibot schemas by field name, without `id`
- * @param {'account'|'device'} [definition.scope] account records are hidden from other accounts
+ * @param {'account'|'local'|'device'} [definition.scope] account records are hidden from other
+ *   accounts; local ones are too, and never leave this device; device ones belong to no account
  * @param {boolean} [definition.isSynced]
  * @param {boolean} [definition.isBackedUp]
  * @param {(record: object) => string[]} [definition.getBlobIds] blobs that the record alone owns

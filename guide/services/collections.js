@@ -25,7 +25,7 @@ const citationSchema = v.object({
  */
 export const guideMessages = defineCollection({
   name: 'guideMessages',
-  isSynced: false,
+  scope: 'local',
   fields: {
     createdAt: v.number(),
     question: v.string(),

@@ -48,7 +48,7 @@ export function createGuide({ createId, ...sources }) {
       await database.transact((transaction) =>
         database.list(guideMessages).forEach(({ id }) => transaction.remove(guideMessages, id)),
       );
-      await database.compact();
+      await database.compact(guideMessages.scope);
     },
   };
 }

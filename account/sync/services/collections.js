@@ -27,4 +27,4 @@ export const syncCursors = defineCollection({
 });
 
 /** One record, whose random id marks this partition's edits. */
-export const syncWriters = defineCollection({ name: 'syncWriters', isSynced: false, fields: {} });
+export const syncWriters = defineCollection({ name: 'syncWriters', scope: 'local', fields: {} });

@@ -1,5 +1,9 @@
 import isEqual from 'fast-deep-equal';
-import { getBlobDirectory, getPartitionDirectory } from '../../../common/storage/database';
+import {
+  getBlobDirectory,
+  getPartitionDirectory,
+  PARTITION_SCOPES,
+} from '../../../common/storage/database';
 import { isLive, omitMetadata } from '../../../common/storage/transaction';
 import { partitionOwners } from './collections';
 import { mergeFields } from './mergeFields';
@@ -30,19 +34,21 @@ function mergeRecord(transaction, collection, record) {
 }
 
 async function mergeIntoActivePartition({ database, collections }, partitionId) {
-  const log = await database.openLog(getPartitionDirectory(partitionId));
+  const logsByScope = await database.openPartitionLogs(partitionId);
   const [source, target] = [partitionId, database.partitionId].map(getBlobDirectory);
   for (const fileName of await database.files.list(source)) {
     if ((await database.files.getSize(`${target}/${fileName}`)) === null) {
       await database.files.move(`${source}/${fileName}`, `${target}/${fileName}`);
     }
   }
-  await database.transact((transaction) => {
-    for (const collection of collections.filter(({ scope }) => scope === 'account')) {
-      const records = [...log.getTable(collection.name).values()].filter(isLive);
-      records.forEach((record) => mergeRecord(transaction, collection, record));
-    }
-  });
+  for (const scope of PARTITION_SCOPES) {
+    await database.transact((transaction) => {
+      for (const collection of collections.filter((candidate) => candidate.scope === scope)) {
+        const records = [...logsByScope[scope].getTable(collection.name).values()].filter(isLive);
+        records.forEach((record) => mergeRecord(transaction, collection, record));
+      }
+    });
+  }
   await database.update(partitionOwners, partitionId, { state: 'deleting' });
 }
 
@@ -94,7 +100,9 @@ export async function finishPartitionWork({ database, collections }) {
     }
   }
   for (const { id } of listPartitions(database, 'deleting')) {
-    await database.files.remove(getPartitionDirectory(id));
+    for (const scope of PARTITION_SCOPES) {
+      await database.files.remove(getPartitionDirectory(id, scope));
+    }
     await database.remove(partitionOwners, id);
   }
 }
