@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { createTextSchema } from './schemas';
 
 export const MAX_FRAME_COUNT = 30;
 export const MAX_FRAME_LENGTH = 200;
@@ -12,12 +13,9 @@ export const crashReportSchema = v.strictObject({
   name: errorLabelSchema,
   code: v.nullable(errorLabelSchema),
   message: v.pipe(v.string(), v.maxLength(MAX_MESSAGE_LENGTH), v.regex(/^\D*$/)),
-  stack: v.pipe(
-    v.array(v.pipe(v.string(), v.maxLength(MAX_FRAME_LENGTH))),
-    v.maxLength(MAX_FRAME_COUNT),
-  ),
+  stack: v.pipe(v.array(createTextSchema(MAX_FRAME_LENGTH)), v.maxLength(MAX_FRAME_COUNT)),
   isFatal: v.boolean(),
-  appVersion: v.pipe(v.string(), v.maxLength(40)),
-  platform: v.pipe(v.string(), v.maxLength(40)),
+  appVersion: createTextSchema(40),
+  platform: createTextSchema(40),
   occurredAt: v.number(),
 });

@@ -3,15 +3,15 @@ import { writeFileSync } from 'node:fs';
 import polyline from '@mapbox/polyline';
 import polygonClipping from 'polygon-clipping';
 import simplify from 'simplify-js';
-import { getRuler } from '../common/geo/distance';
 import { readPackageJson } from './overview/packageFiles.mjs';
+import { getAreaM2 } from './regions/polygonArea';
 
 const COUNTRY_PATTERN = /^(GBR|IRL|IMN|JEY|GGY)$/;
 const MIN_AREA_M2 = 2e6;
 const TOLERANCE_DEGREES = 0.005;
 const PRECISION = 3;
 
-const isLargeRing = (ring) => getRuler(ring[0][1]).area([ring]) >= MIN_AREA_M2;
+const isLargeRing = (ring) => getAreaM2([ring]) >= MIN_AREA_M2;
 
 function encodeRing(ring) {
   const corners = simplify(

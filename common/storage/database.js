@@ -6,7 +6,7 @@ import { defineCollection, idSchema } from './defineCollection';
 import { openRecordLog } from './recordLog';
 import { createTransaction, isLive } from './transaction';
 
-export const INITIAL_PARTITION_ID = 'initial';
+const INITIAL_PARTITION_ID = 'initial';
 
 const activePartition = defineCollection({
   name: 'activePartition',

@@ -16,6 +16,8 @@ const METADATA_FIELDS = new Set([
 
 export const isLive = (record) => Boolean(record) && !record.deletedAt;
 
+export const getRecordKey = (collection, id) => `${collection.name}/${id}`;
+
 /** A record's own fields, including those that only a newer version of the app declares. */
 export function omitMetadata(record) {
   const fields = {};
@@ -64,10 +66,9 @@ function createSyncedEdit({ collection, previous, fields, deletedAt, now }) {
 /** Collects writes in memory. Reads see the transaction's own writes. */
 export function createTransaction({ getTable, now }) {
   const changesByKey = new Map();
-  const getKey = (collection, id) => `${collection.name}/${id}`;
 
   function getStored(collection, id) {
-    const change = changesByKey.get(getKey(collection, id));
+    const change = changesByKey.get(getRecordKey(collection, id));
     return change ? change.next : (getTable(collection).get(id) ?? null);
   }
 
@@ -78,7 +79,7 @@ export function createTransaction({ getTable, now }) {
 
   function stageChange(collection, id, next) {
     const previous = getTable(collection).get(id) ?? null;
-    changesByKey.set(getKey(collection, id), { collection, id, previous, next });
+    changesByKey.set(getRecordKey(collection, id), { collection, id, previous, next });
     return next;
   }
 

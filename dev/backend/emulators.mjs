@@ -15,7 +15,7 @@ const EMULATOR_NAMES = ['auth', 'firestore', 'functions', 'hub', 'logging', 'eve
 const getProjectDirectory = (stack) => path.resolve('build/backend', stack.projectId);
 
 /** Bundles the functions and writes their settings. A running emulator reloads them. */
-export async function writeFunctionsSource(stack, servers) {
+async function writeFunctionsSource(stack, servers) {
   const directory = path.join(getProjectDirectory(stack), 'functions');
   const settings = Object.assign(
     { WEB_URL: stack.webUrl, FUNCTIONS_URL: stack.functionsUrl },

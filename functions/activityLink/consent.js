@@ -3,6 +3,7 @@
 // intercepts the return URL nor someone who sends a victim their own consent URL has both.
 import * as v from 'valibot';
 import { MINUTE_MS } from '../../common/format/dates';
+import { createTextSchema } from '../../common/schemas';
 import { createRandomToken, hashText } from '../account/tokens';
 import { firestore } from '../common/admin';
 import { html, sendPage } from '../common/html';
@@ -12,7 +13,7 @@ import { buildAuthorizationUrl } from './strava/oauth';
 
 const REQUEST_LIFETIME_MS = 15 * MINUTE_MS;
 
-const parameterSchema = v.pipe(v.string(), v.maxLength(512));
+const parameterSchema = createTextSchema(512);
 const callbackSchema = v.object({
   state: parameterSchema,
   code: v.optional(parameterSchema),

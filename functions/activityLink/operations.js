@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { HOUR_MS } from '../../common/format/dates';
+import { createTextSchema } from '../../common/schemas';
 import { isAllowedReturnUrl } from '../account/returnUrl';
 import { enforceRateLimit } from '../common/rateLimit';
 import { connectAthlete } from './connect';
@@ -13,7 +14,7 @@ import { requestUnlink } from './unlink';
 // Each spends part of a rate limit that every walker shares.
 const HOURLY_LIMITS = { startLink: 20, startScan: 10, updateDescription: 20 };
 
-const tokenSchema = v.pipe(v.string(), v.maxLength(128));
+const tokenSchema = createTextSchema(128);
 
 const enforceHourlyLimit = (uid, { operation }) =>
   enforceRateLimit({

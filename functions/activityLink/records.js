@@ -3,7 +3,7 @@ import { getPreference } from '../../common/storage/preferences';
 import { isLive } from '../../common/storage/transaction';
 import { activityImports } from '../../walks/activityLink/services/collections';
 import { hashText } from '../account/tokens';
-import { firestore } from '../common/admin';
+import { readDocument } from '../common/admin';
 
 const IMPORT_ID_PREFIX = 'activity.';
 
@@ -15,7 +15,7 @@ export const isImportId = (id) => Boolean(id?.startsWith(IMPORT_ID_PREFIX));
 
 /** A walker's live synced record, or null. */
 export async function readRecord(uid, collection, id) {
-  const record = (await firestore.doc(getRecordPath(uid, collection, id)).get()).data();
+  const record = await readDocument(getRecordPath(uid, collection, id));
   return isLive(record) ? { ...record, id } : null;
 }
 

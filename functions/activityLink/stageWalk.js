@@ -3,8 +3,8 @@ import { isLive } from '../../common/storage/transaction';
 import { ascents } from '../../hills/services/collections';
 import { summitOffers } from '../../walks/activityLink/services/collections';
 import { TRACK_FIELDS, walks } from '../../walks/services/collections';
-import { planMerge } from '../../walks/services/trackedWalks';
-import { buildWalkRecords, getWalkAscentId, isSameWalk } from '../../walks/services/walkRecords';
+import { planMerge, stageNewWalk } from '../../walks/services/trackedWalks';
+import { getWalkAscentId, isSameWalk } from '../../walks/services/walkRecords';
 import { addTrackSummits } from '../../walks/services/walkSummits';
 
 const SERVICE_FIELDS = [...TRACK_FIELDS, 'source', 'externalActivityId'];
@@ -32,12 +32,6 @@ async function createAscentWriter(transaction, walk) {
     getHillAscents: (hillId) => storedAscents.filter((ascent) => ascent.hillId === hillId),
     putAscent: (ascent) => ascentIds.push(transaction.put(ascents, ascent).id),
   };
-}
-
-function stageNewWalk(transaction, { walk, ascentWriter }) {
-  const records = buildWalkRecords({ walk, getHillAscents: ascentWriter.getHillAscents });
-  records.ascents.forEach(ascentWriter.putAscent);
-  return transaction.put(walks, records.walk);
 }
 
 /** Adds the summits that `stored` lacks, such as those after its phone's battery ran out. */

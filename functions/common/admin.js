@@ -6,3 +6,6 @@ const app = getApps()[0] ?? initializeApp();
 
 export const auth = getAuth(app);
 export const firestore = getFirestore(app);
+
+/** Resolves to the document's fields, or to undefined if it does not exist. */
+export const readDocument = async (path) => (await firestore.doc(path).get()).data();

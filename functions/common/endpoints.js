@@ -14,7 +14,7 @@ const DEFAULT_OPTIONS = { region: REGION, maxInstances: 10 };
  * Google's front end appends the peer's address to X-Forwarded-For; earlier entries are the
  * caller's own claim. A request that did not pass through it shares its address with no other.
  */
-export function getClientAddress(request) {
+function getClientAddress(request) {
   return request.headers['x-forwarded-for']?.split(',').at(-1).trim() ?? randomUUID();
 }
 

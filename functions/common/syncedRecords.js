@@ -10,12 +10,11 @@ import {
   createRecordWrite,
   getCollectionPath,
   getHeadPath,
-  getRecordKey,
   getRecordPath,
 } from '../../account/sync/services/documents';
 import { parseRecordFields } from '../../common/storage/defineCollection';
-import { isLive } from '../../common/storage/transaction';
-import { firestore } from './admin';
+import { getRecordKey, isLive } from '../../common/storage/transaction';
+import { firestore, readDocument } from './admin';
 import { assertAccountExists } from './deletedAccounts';
 
 const SERVER_WRITER_ID = 'server';
@@ -124,6 +123,5 @@ export async function writeBlob(uid, { collection, recordId, blobId, bytes }) {
 }
 
 export function readBlob(uid, blobId) {
-  const getDocument = async (path) => (await firestore.doc(path).get()).data();
-  return fetchBlob({ uid, blobId, getDocument });
+  return fetchBlob({ uid, blobId, getDocument: readDocument });
 }

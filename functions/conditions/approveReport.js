@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../account/services/session';
 import { DAY_MS } from '../../common/format/dates';
+import { createTextSchema } from '../../common/schemas';
 import { idSchema } from '../../common/storage/defineCollection';
 import { isAbusiveText } from '../../conditions/services/reports/abusiveText';
 import { getApprovalPath, MAX_NOTE_LENGTH } from '../../conditions/services/reports/collections';
@@ -12,8 +13,8 @@ const MAX_REPORTS_PER_DAY = 20;
 
 const schema = v.object({
   reportId: idSchema,
-  authorName: v.pipe(v.string(), v.maxLength(MAX_DISPLAY_NAME_LENGTH)),
-  note: v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH)),
+  authorName: createTextSchema(MAX_DISPLAY_NAME_LENGTH),
+  note: createTextSchema(MAX_NOTE_LENGTH),
 });
 
 /**

@@ -4,12 +4,10 @@ import { createUnitFormatters } from '../../common/format/units';
 import { unitsPreference } from '../../common/storage/preferences';
 import { gearLists } from '../../gear/services/collections';
 import { getSharedListPath, isShareToken } from '../../gear/services/sharing';
-import { firestore } from '../common/admin';
+import { readDocument } from '../common/admin';
 import { defineHttpEndpoint } from '../common/endpoints';
 import { sendPage } from '../common/html';
 import { buildGearListPage, NOT_SHARED_PAGE } from './pageContent';
-
-const readDocument = async (path) => (await firestore.doc(path).get()).data();
 
 async function readSharedList(token) {
   const share = isShareToken(token) && (await readDocument(getSharedListPath(token)));

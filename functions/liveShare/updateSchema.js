@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../account/services/session';
+import { createRangeSchema, createTextSchema } from '../../common/schemas';
 import { idSchema } from '../../common/storage/defineCollection';
 import { unitsPreference } from '../../common/storage/preferences';
 import { MAX_ROUTE_NAME_LENGTH } from '../../routes/services/collections';
@@ -11,9 +12,6 @@ import { HEX_ID_PATTERN } from '../../walks/liveShare/services/token';
 const MAX_ENCODED_POINT_LENGTH = 12;
 // Wide enough for any wrong clock, and narrow enough that sums of times stay valid dates.
 const MAX_TIME_MS = 1e14;
-
-const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-const createTextSchema = (maxLength) => v.pipe(v.string(), v.maxLength(maxLength));
 
 const timeSchema = createRangeSchema(0, MAX_TIME_MS);
 const metresSchema = v.nullish(createRangeSchema(-1e8, 1e8), null);

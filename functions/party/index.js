@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { HOUR_MS } from '../../common/format/dates';
+import { createIntegerSchema } from '../../common/schemas';
 import { PARTY_DURATION_MS } from '../../party/services/limits';
 import { partyCodeSchema } from '../../party/services/partyCode';
 import { defineCallable } from '../common/endpoints';
@@ -11,8 +12,6 @@ const MAX_JOINS_PER_ACCOUNT = 20;
 // Mobile networks put many phones behind one address.
 const MAX_JOINS_PER_ADDRESS = 200;
 
-const createIntegerSchema = (min, max) =>
-  v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 const uint32Schema = createIntegerSchema(0, 2 ** 32 - 1);
 
 export const joinParty = defineCallable(

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { createOptionalTextSchema, createRangeSchema } from '../../common/schemas';
 import { defineCollection, idSchema } from '../../common/storage/defineCollection';
 import { MAX_QUANTITY, MAX_WEIGHT_G, WEIGHT_UNIT_IDS } from './amounts';
 import { GEAR_CATEGORIES, OTHER_CATEGORY_ID } from './categories';
@@ -13,8 +14,6 @@ export const MAX_TEXT_LENGTHS = {
   price: 40,
 };
 
-const createTextSchema = (maxLength) => v.optional(v.pipe(v.string(), v.maxLength(maxLength)), '');
-const createAmountSchema = (max) => v.pipe(v.number(), v.minValue(0), v.maxValue(max));
 const flagSchema = v.optional(v.boolean(), false);
 
 /**
@@ -35,21 +34,21 @@ const flagSchema = v.optional(v.boolean(), false);
  */
 const gearItemSchema = v.object({
   id: idSchema,
-  name: createTextSchema(MAX_TEXT_LENGTHS.name),
+  name: createOptionalTextSchema(MAX_TEXT_LENGTHS.name),
   category: v.picklist(GEAR_CATEGORIES.map((category) => category.id)),
-  importedCategory: createTextSchema(MAX_TEXT_LENGTHS.importedCategory),
-  weightG: v.pipe(createAmountSchema(MAX_WEIGHT_G), v.integer()),
+  importedCategory: createOptionalTextSchema(MAX_TEXT_LENGTHS.importedCategory),
+  weightG: v.pipe(createRangeSchema(0, MAX_WEIGHT_G), v.integer()),
   exactWeight: v.nullish(
-    v.object({ amount: createAmountSchema(MAX_WEIGHT_G), unit: v.picklist(WEIGHT_UNIT_IDS) }),
+    v.object({ amount: createRangeSchema(0, MAX_WEIGHT_G), unit: v.picklist(WEIGHT_UNIT_IDS) }),
     null,
   ),
-  quantity: v.optional(createAmountSchema(MAX_QUANTITY), 1),
+  quantity: v.optional(createRangeSchema(0, MAX_QUANTITY), 1),
   isWorn: flagSchema,
   isConsumable: flagSchema,
   isPacked: flagSchema,
-  description: createTextSchema(MAX_TEXT_LENGTHS.description),
-  url: createTextSchema(MAX_TEXT_LENGTHS.url),
-  price: createTextSchema(MAX_TEXT_LENGTHS.price),
+  description: createOptionalTextSchema(MAX_TEXT_LENGTHS.description),
+  url: createOptionalTextSchema(MAX_TEXT_LENGTHS.url),
+  price: createOptionalTextSchema(MAX_TEXT_LENGTHS.price),
 });
 
 export const createBlankItem = (fields) =>

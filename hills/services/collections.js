@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { partialDateSchema } from '../../common/format/dates';
+import { createOptionalTextSchema, createTextSchema } from '../../common/schemas';
 import { defineCollection, idSchema } from '../../common/storage/defineCollection';
 import { definePreference } from '../../common/storage/preferences';
 
@@ -7,7 +8,7 @@ export const MAX_NOTES_LENGTH = 10_000;
 export const ASCENT_SOURCES = ['gps', 'manual', 'import', 'watch'];
 
 export const hillIdSchema = v.pipe(v.string(), v.regex(/^[1-9]\d{0,5}$/));
-export const notesSchema = v.optional(v.pipe(v.string(), v.maxLength(MAX_NOTES_LENGTH)), '');
+export const notesSchema = createOptionalTextSchema(MAX_NOTES_LENGTH);
 
 /**
  * @typedef {object} Ascent
@@ -65,7 +66,7 @@ export const logImports = defineCollection({
   name: 'logImports',
   label: 'Log import',
   fields: {
-    name: v.pipe(v.string(), v.maxLength(200)),
+    name: createTextSchema(200),
     importedAt: v.number(),
     ascentCount: v.number(),
   },

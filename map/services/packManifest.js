@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { MEGABYTE } from '../../common/format/bytes';
+import { createIntegerSchema } from '../../common/schemas';
 
 export const PACK_FORMAT_VERSION = 1;
 const MAX_PACK_BYTES = 500 * MEGABYTE;
@@ -12,7 +13,7 @@ export const PLACES_FILE_NAME = 'places.json';
 
 // Ids, versions and file names become path segments.
 const segmentSchema = v.pipe(v.string(), v.regex(/^[a-z0-9][\w.-]{0,63}$/i));
-const sizeSchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_PACK_BYTES));
+const sizeSchema = createIntegerSchema(1, MAX_PACK_BYTES);
 const boxSchema = v.pipe(v.array(v.number()), v.length(4));
 
 /**

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { createOptionalTextSchema, createRangeSchema } from '../../common/schemas';
 import { defineCollection } from '../../common/storage/defineCollection';
 import { hillIdSchema } from '../../hills/services/collections';
 import { indexSchema, routeLineSchema } from './routeLine';
@@ -14,7 +15,6 @@ export const ROUTE_TYPE_LABELS = {
 };
 
 const amountSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
-const createRangeSchema = (limit) => v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
 
 export const routeNameSchema = v.pipe(
   v.string(),
@@ -24,10 +24,10 @@ export const routeNameSchema = v.pipe(
 );
 
 const waypointSchema = v.object({
-  lat: createRangeSchema(90),
-  lon: createRangeSchema(180),
+  lat: createRangeSchema(-90, 90),
+  lon: createRangeSchema(-180, 180),
   pointIndex: indexSchema,
-  name: v.optional(v.pipe(v.string(), v.maxLength(MAX_ROUTE_NAME_LENGTH)), ''),
+  name: createOptionalTextSchema(MAX_ROUTE_NAME_LENGTH),
 });
 
 /**

@@ -2,7 +2,7 @@ import { pairs } from 'd3-array';
 import { clipPolygon } from 'lineclip';
 import polygonClipping from 'polygon-clipping';
 import simplify from 'simplify-js';
-import { getRuler } from '../../common/geo/distance';
+import { getAreaM2 } from '../regions/polygonArea';
 import { createTileFeature } from '../regions/tiles/mapFeatures';
 import { readPackageJson } from './packageFiles.mjs';
 
@@ -12,7 +12,6 @@ const MIN_FOREIGN_ISLAND_M2 = 20e6;
 const MIN_LAKE_M2 = 100_000;
 const LARGE_LAKE_M2 = 3e6;
 
-const getRingAreaM2 = (ring) => getRuler(ring[0][1]).area([ring]);
 const isHome = ({ properties }) => HOME_COUNTRY_CODES.includes(properties.A3);
 const listPolygons = ({ geometry }) =>
   geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
@@ -20,7 +19,7 @@ const listPolygons = ({ geometry }) =>
 function createForeignLand([outerRing], bbox) {
   const points = clipPolygon(outerRing, bbox).map(([x, y]) => ({ x, y }));
   const ring = simplify(points, FOREIGN_TOLERANCE_DEGREES).map(({ x, y }) => [x, y]);
-  if (ring.length < 4 || getRingAreaM2(ring) < MIN_FOREIGN_ISLAND_M2) {
+  if (ring.length < 4 || getAreaM2([ring]) < MIN_FOREIGN_ISLAND_M2) {
     return [];
   }
   return createTileFeature({ layer: 'abroad', minZoom: 0 }, 'Polygon', [[...ring, ring[0]]]);
@@ -38,9 +37,9 @@ function cutCorners(ring) {
 
 function createHomeLand([outerRing, ...holes]) {
   const lakes = holes
-    .filter((ring) => getRingAreaM2(ring) >= MIN_LAKE_M2)
+    .filter((ring) => getAreaM2([ring]) >= MIN_LAKE_M2)
     .map((ring) => {
-      const minZoom = getRingAreaM2(ring) >= LARGE_LAKE_M2 ? 0 : 7;
+      const minZoom = getAreaM2([ring]) >= LARGE_LAKE_M2 ? 0 : 7;
       return createTileFeature({ layer: 'water', minZoom }, 'Polygon', [
         cutCorners(cutCorners(ring)),
       ]);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { partialDateSchema } from '../../common/format/dates';
+import { createOptionalTextSchema } from '../../common/schemas';
 import { defineCollection, idSchema } from '../../common/storage/defineCollection';
 import { definePreference } from '../../common/storage/preferences';
 import { ASCENT_SOURCES, hillIdSchema, notesSchema } from '../../hills/services/collections';
@@ -53,7 +54,7 @@ export const walks = defineCollection({
   label: 'Walk',
   linkedFields: TRACK_FIELDS,
   fields: {
-    name: v.optional(v.pipe(v.string(), v.maxLength(MAX_WALK_NAME_LENGTH)), ''),
+    name: createOptionalTextSchema(MAX_WALK_NAME_LENGTH),
     date: partialDateSchema,
     source: v.picklist(ASCENT_SOURCES),
     state: v.optional(v.picklist(['recording', 'paused', 'finished']), 'finished'),
@@ -69,7 +70,7 @@ export const walks = defineCollection({
     trackBlobId: v.nullish(idSchema, null),
     photoBlobIds: v.optional(v.array(idSchema), []),
     offeredHillIds: v.optional(v.array(hillIdSchema), []),
-    outline: v.optional(v.pipe(v.string(), v.maxLength(1000)), ''),
+    outline: createOptionalTextSchema(1000),
     sharedSummits: v.optional(v.array(summitSchema), []),
   },
   getBlobIds: (walk) => [walk.trackBlobId, ...walk.photoBlobIds].filter(Boolean),

@@ -79,7 +79,7 @@ function mergeWalk(transaction, { stored, walk, ascentWriter }) {
   });
 }
 
-function putWalk(transaction, { walk, ascentWriter }) {
+export function stageNewWalk(transaction, { walk, ascentWriter }) {
   const records = buildWalkRecords({ walk, getHillAscents: ascentWriter.getHillAscents });
   records.ascents.forEach(ascentWriter.putAscent);
   return transaction.put(walks, records.walk);
@@ -98,7 +98,7 @@ function stageWalks(transaction, { database, progress, trackedWalks }) {
       });
     }
     knownWalks.push(walk);
-    return putWalk(transaction, { walk, ascentWriter });
+    return stageNewWalk(transaction, { walk, ascentWriter });
   });
 }
 

@@ -5,8 +5,8 @@ import {
   fetchBlob,
   getChunkCount,
 } from './blobDocuments';
-import { isLive } from '../../../common/storage/transaction';
-import { getCollectionPath, getRecordKey } from './documents';
+import { getRecordKey, isLive } from '../../../common/storage/transaction';
+import { getCollectionPath } from './documents';
 
 const CHUNK_REQUEST_OPTIONS = { timeoutMs: 120_000 };
 const PARALLEL_DOWNLOAD_COUNT = 4;

@@ -6,7 +6,6 @@ const MAX_EDIT_ID_COUNT = 8;
 /** The head document holds the server time of the last write to each of the walker's collections. */
 export const getHeadPath = (uid) => `users/${uid}`;
 export const getCollectionPath = (uid, collectionName) => `${getHeadPath(uid)}/${collectionName}`;
-export const getRecordKey = (collection, id) => `${collection.name}/${id}`;
 export const getRecordPath = (uid, collection, id) =>
   `${getCollectionPath(uid, collection.name)}/${id}`;
 

@@ -46,7 +46,7 @@ function resolveConflict({ collection, local, remote }) {
 }
 
 /** The record to store, given the server's copy. Returns `local` itself if that is up to date. */
-export function reconcileRecord({ collection, local, remote, writerId }) {
+function reconcileRecord({ collection, local, remote, writerId }) {
   if (local && remote.revision <= local.revision) {
     return local;
   }

@@ -1,5 +1,5 @@
+import { getRecordKey } from '../../../common/storage/transaction';
 import { syncCursors } from './collections';
-import { getRecordKey } from './documents';
 import { outboxJobs } from './outbox';
 import { getActiveOwner } from './partitions';
 

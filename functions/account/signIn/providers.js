@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { createTextSchema } from '../../../common/schemas';
 import { createRefusal } from '../../common/refusal';
 import { getSetting } from '../../common/settings';
 import { isAllowedReturnUrl } from '../returnUrl';
@@ -80,8 +81,8 @@ export function forwardProviderResult(request, response) {
 export const finishProviderSignIn = {
   input: {
     provider: providerSchema,
-    code: v.pipe(v.string(), v.maxLength(2048)),
-    verifier: v.pipe(v.string(), v.maxLength(128)),
+    code: createTextSchema(2048),
+    verifier: createTextSchema(128),
   },
   async handle({ data: { provider, code, verifier } }) {
     const client = requireClient(provider);

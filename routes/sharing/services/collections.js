@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../../account/services/session';
+import { createTextSchema } from '../../../common/schemas';
 import { defineCollection, idSchema } from '../../../common/storage/defineCollection';
 import { routes } from '../../services/collections';
 
@@ -18,7 +19,7 @@ export const cachedSharedRoutes = defineCollection({
   fields: {
     ...routes.schema.entries,
     userId: v.string(),
-    authorName: v.pipe(v.string(), v.maxLength(MAX_DISPLAY_NAME_LENGTH)),
+    authorName: createTextSchema(MAX_DISPLAY_NAME_LENGTH),
   },
 });
 

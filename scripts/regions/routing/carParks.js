@@ -1,7 +1,7 @@
 import { getCentroid, getDistanceM } from '../../../common/geo/distance';
 import { findNearestHills } from '../../../hills/services/hillTable';
 import { createNearestFinder } from './pointIndex';
-import { findComponent } from './stepGraph';
+import { findComponent, isOnRoad } from './stepGraph';
 
 const MAX_DISTANCE_TO_ROAD_M = 120;
 const MIN_SPACING_M = 400;
@@ -15,8 +15,6 @@ const isPublicCarPark = ({ tags }) =>
   tags.amenity === 'parking' &&
   PUBLIC_ACCESS.includes(tags.access) &&
   !PRIVATE_NAME.test(tags.name);
-
-const isDrivable = (vertex) => vertex.steps.some((step) => step.kind === 'road');
 
 function getCarParkName(site, place) {
   const { name = '' } = site.tags;
@@ -46,7 +44,7 @@ export function findCarParks({ source, findNearestVertex }) {
 
   const carParks = [];
   for (const site of namedFirst) {
-    const vertex = findNearestVertex(site, MAX_DISTANCE_TO_ROAD_M, isDrivable);
+    const vertex = findNearestVertex(site, MAX_DISTANCE_TO_ROAD_M, isOnRoad);
     const isDuplicate = (other) =>
       getDistanceM(other.vertex, vertex) < MIN_SPACING_M &&
       findComponent(other.vertex) === findComponent(vertex);

@@ -8,7 +8,7 @@ import {
 } from '../../../routes/services/search/openHillCost';
 import OpenHillSearch from '../../../routes/services/search/openHillSearch';
 import GraphCosts from './graphCosts';
-import { findComponent, getOtherEnd, isScramble } from './stepGraph';
+import { findComponent, getOtherEnd, isOnRoad, isScramble } from './stepGraph';
 import VertexGrid from './vertexGrid';
 
 // A link is added where the existing graph costs more than `link cost * detour + MIN_SAVING`.
@@ -34,7 +34,6 @@ const UNREACHED_SUMMIT_PASSES = [
 
 const LINK_FLAGS = STEP_FLAGS.offPath | STEP_FLAGS.steep;
 
-const isRoad = (vertex) => vertex.steps.some((step) => step.kind === 'road');
 const isUpland = (vertex) => vertex.eleM >= MIN_UPLAND_HEIGHT_M;
 const hasCarPark = (vertex) => findComponent(vertex).hasCarPark;
 
@@ -94,7 +93,7 @@ class LinkBuilder {
     if (!isUpland(start)) {
       return !hasCarPark(start) && hasCarPark(target);
     }
-    const detour = isUpland(target) && !isRoad(target) ? UPLAND_DETOUR : LOWLAND_DETOUR;
+    const detour = isUpland(target) && !isOnRoad(target) ? UPLAND_DETOUR : LOWLAND_DETOUR;
     return !graphCosts.isWithin(target, linkCost * detour + MIN_SAVING_MINUTES);
   }
 

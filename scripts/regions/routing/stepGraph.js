@@ -8,6 +8,7 @@ const FORD_PENALTY_MINUTES = 10;
 const roundTo = (value, scale) => Math.round(value * scale) / scale;
 
 export const isScramble = (step) => (step.flags & STEP_FLAGS.scramble) !== 0;
+export const isOnRoad = (vertex) => vertex.steps.some((step) => step.kind === 'road');
 export const getOtherEnd = (step, vertex) => (step.from === vertex ? step.to : step.from);
 
 export function getMinutesFrom(step, vertex) {

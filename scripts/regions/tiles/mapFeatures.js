@@ -2,12 +2,12 @@ import { greatest } from 'd3-array';
 import { clipPolygon, clipPolyline } from 'lineclip';
 import polylabel from 'polylabel';
 import { sumBy } from '../../../common/arrays';
-import { getRuler } from '../../../common/geo/distance';
 import { getHillLabel } from '../../../hills/layers/hillFeatures';
 import { findHillsInBox, findNearestHills } from '../../../hills/services/hillTable';
 import { isPointInAnyBox } from '../../../map/services/boxes';
 import { getMetresPerPixel } from '../../../map/services/mercator';
 import { toMapLabel } from '../../../map/services/style/fonts';
+import { getAreaM2 } from '../polygonArea';
 import { classifyArea, classifyPoint, classifyWay } from './featureRules';
 
 export const MAX_VECTOR_ZOOM = 13;
@@ -24,8 +24,6 @@ export function createTileFeature({ layer, minZoom, name, ...properties }, type,
   }
   return { type: 'Feature', properties, geometry: { type, coordinates }, layer, minZoom };
 }
-
-const getAreaM2 = (polygon) => getRuler(polygon[0][0][1]).area(polygon);
 
 /** The zoom from which `polygons` cover a square of `sidePx`. */
 function getZoomForSize(polygons, sidePx) {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { createTextSchema } from '../../../common/schemas';
 import { idSchema } from '../../../common/storage/defineCollection';
 import { MAX_CHUNK_LENGTH } from './chunks';
 
@@ -33,7 +34,7 @@ const chunkSchema = v.pipe(
     checksum: v.number(),
     chunkCount: chunkCountSchema,
     index: countSchema,
-    data: v.pipe(v.string(), v.maxLength(MAX_CHUNK_LENGTH)),
+    data: createTextSchema(MAX_CHUNK_LENGTH),
   }),
   v.check(({ index, chunkCount }) => index < chunkCount),
 );
