@@ -44,10 +44,15 @@ async function renderBackTrack() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('the arrow follows the compass, and the course over the ground without one', async () => {
+test('the arrow follows the compass', async () => {
   const { compass } = await renderBackTrack();
   act(() => compass.emit(180));
   expect(screen.getByLabelText('Arrow at 3 o’clock')).toBeVisible();
+});
+
+test('the arrow falls back to the GPS course when the compass becomes unreliable', async () => {
+  const { compass } = await renderBackTrack();
+  act(() => compass.emit(180));
   act(() => compass.emit(null));
   expect(screen.getByLabelText('Arrow at 6 o’clock')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { gpx as gpxToGeoJson } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
 import fc from 'fast-check';
 import { gzipSync } from 'node:zlib';
+import { createScaledArbitrary } from '../../test/support/arbitraries';
 import { createPickedFile } from '../../test/support/hillLog';
 import { encodeFit } from '../../test/support/walkTracks';
 import { UserFacingError } from '../errors';
@@ -67,12 +68,10 @@ describe('GPX', () => {
 });
 
 describe('writeGpx', () => {
-  const createDecimals = (min, max, scale) =>
-    fc.integer({ min: min * scale, max: max * scale }).map((value) => value / scale);
   const points = fc.record({
-    lat: createDecimals(1, 89, 1e6),
-    lon: createDecimals(-179, 179, 1e6),
-    eleM: fc.option(createDecimals(-400, 8000, 10)),
+    lat: createScaledArbitrary(1, 89, 1e6),
+    lon: createScaledArbitrary(-179, 179, 1e6),
+    eleM: fc.option(createScaledArbitrary(-400, 8000, 10)),
     t: fc.option(fc.integer({ min: 1, max: 2e12 })),
   });
 

@@ -6,18 +6,12 @@ import { createDatabase } from '../../common/storage/database';
 import { ascents } from '../../hills/services/collections';
 import { createPickedFile, openHillLog } from '../../test/support/hillLog';
 import { createMemoryFiles } from '../../test/support/memoryFiles';
+import { writeBackupText } from '../../test/support/writeBackupText';
 import { walks } from '../../walks/services/collections';
 import { restoreBackup, writeBackup } from './backup';
 
 const collections = [ascents, walks, entitlementCache];
 const TRACK_BYTES = Uint8Array.of(0, 10, 255);
-
-async function writeBackupText(database) {
-  const lines = [];
-  const append = (line) => lines.push(line);
-  await writeBackup({ database, collections, readBlob: database.blobs.read, append });
-  return lines.join('');
-}
 
 async function createBackup(trackBytes = TRACK_BYTES) {
   const { database, logAscents } = await openHillLog();
@@ -29,7 +23,7 @@ async function createBackup(trackBytes = TRACK_BYTES) {
     trackBlobId: 'track',
   });
   await logAscents([{ id: 'ascent', hillId: '278', walkId: 'walk', notes: 'Ceò\nand rain' }]);
-  return { database, text: await writeBackupText(database) };
+  return { database, text: await writeBackupText(database, collections) };
 }
 
 const restoreText = (database, text) =>
@@ -67,7 +61,7 @@ test('an edit made after the backup is kept', async () => {
 test('a newer backup replaces records restored from an older one', async () => {
   const source = await createBackup();
   await source.database.update(ascents, 'ascent', { notes: 'Edited' });
-  const newerText = await writeBackupText(source.database);
+  const newerText = await writeBackupText(source.database, collections);
   const getNow = () => Date.now() + DAY_MS;
   const database = await createDatabase({ files: createMemoryFiles(), getNow }).open();
   await restoreText(database, source.text);

@@ -1,10 +1,8 @@
 import fc from 'fast-check';
+import { createScaledArbitrary } from '../../test/support/arbitraries';
 import { GROUND_TYPES } from './ground';
 import { encodeRouteLine, getRoutePoints, reversePoints } from './routeLine';
 import { getLineMinutes } from './timing';
-
-const createScaledArbitrary = (min, max, scale) =>
-  fc.integer({ min: min * scale, max: max * scale }).map((value) => value / scale);
 
 const pointArbitrary = fc.record({
   lat: createScaledArbitrary(49, 61, 1e6),

@@ -4,6 +4,7 @@ import {
   callTestApi,
   expect,
   expectAccessible,
+  getRow,
   getVisibleText,
   goBack,
   openApp,
@@ -17,7 +18,6 @@ const HELVELLYN_ASCENT = { id: 'ascent-1', hillId: '2515', date: '2024-05-04', s
 
 const fillField = (page, label, text) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-const getRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
 const expectSignedInAs = (page, address) =>
   expect(getVisibleText(page, `Signed in${address}`)).toBeVisible();
 

@@ -4,6 +4,7 @@ import { firestore, getServerUrl } from '../support/backend';
 import { signInFreshAccount } from './support/account';
 import {
   callTestApi,
+  chooseFiles,
   expect,
   expectAccessible,
   getVisibleText,
@@ -23,9 +24,7 @@ const getPhoto = (page) => page.getByRole('img', { name: 'Photo of the condition
 
 async function submitFloodingReport(page, note) {
   await pressButton(page, 'Report conditions');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Take a photo');
-  await (await fileChooser).setFiles('assets/icon.png');
+  await chooseFiles(page, 'Take a photo', 'assets/icon.png');
   await expect(page.getByRole('button', { name: 'Retake' })).toBeEnabled();
   await page.getByRole('radio', { name: 'Flooding' }).click();
   await page.getByLabel('Note (optional)').fill(note);

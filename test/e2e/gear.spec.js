@@ -1,7 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { signInFreshAccount } from './support/account';
 import {
   callTestApi,
+  chooseFiles,
+  downloadFile,
   expect,
   expectAccessible,
   getVisibleText,
@@ -70,11 +71,7 @@ test('a shared list opens signed out, shows markup as text, follows edits and ca
 
 test('a LighterPack file is imported, packed and exported unchanged', async ({ page }) => {
   await openApp(page, { path: '/gear' });
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Import CSV'),
-  ]);
-  await chooser.setFiles({
+  await chooseFiles(page, 'Import CSV', {
     name: 'Wild_camp.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(CSV_TEXT),
@@ -87,11 +84,8 @@ test('a LighterPack file is imported, packed and exported unchanged', async ({ p
   await expectAccessible(page);
 
   await pressButton(page, 'List options');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Export LighterPack CSV'),
-  ]);
-  expect(await readFile(await download.path(), 'utf8')).toBe(`\ufeff${CSV_TEXT}`);
+  const csvBytes = await downloadFile(page, 'Export LighterPack CSV');
+  expect(csvBytes.toString()).toBe(`\ufeff${CSV_TEXT}`);
 });
 
 test('a list is copied to a walk', async ({ page }) => {

@@ -1,10 +1,12 @@
-import { readFileSync } from 'node:fs';
 import { getListHills } from '../../hills/services/hillTable';
 import { FILES_CONTRACT } from '../support/filesContract';
 import {
   callTestApi,
+  chooseFiles,
+  downloadFile,
   expect,
   expectAccessible,
+  getRow,
   getVisibleText,
   goBack,
   openApp,
@@ -13,16 +15,13 @@ import {
   test,
 } from './support/fixtures';
 
-const getListButton = (page, listName) =>
-  page.getByRole('button', { name: new RegExp(`^${listName} `) });
+const getListRow = (page, listName) => getRow(page, `${listName} `);
 
-async function chooseFile(page, buttonName, content) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'log.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
+const createTextFile = (content) => ({
+  name: 'log.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from(content),
+});
 
 async function tickHills(page, hillNames) {
   await pressButton(page, 'Tick many');
@@ -50,8 +49,8 @@ test('with no account, one summit counts in two lists and survives a reload', as
   await expect.poll(() => callTestApi(page, 'listRecords', 'ascents')).toHaveLength(1);
 
   await openApp(page, { skipsOnboarding: false });
-  await expect(getListButton(page, 'Wainwrights')).toContainText('1 of 214');
-  await expect(getListButton(page, 'Birketts')).toContainText('1 of 541');
+  await expect(getListRow(page, 'Wainwrights')).toContainText('1 of 214');
+  await expect(getListRow(page, 'Birketts')).toContainText('1 of 541');
 });
 
 test('check 2: crossing 25% awards one badge, and a duplicate does not award it again', async ({
@@ -86,39 +85,37 @@ test('a spreadsheet of 200 Munros imports as 70%, and can be undone', async ({ p
   );
   await openApp(page);
   await pressButton(page, 'Import a log');
-  await chooseFile(
+  await chooseFiles(
     page,
-    'Choose a CSV',
-    ['My Munros', 'No.;Name;Height;Climbed', ...rows].join('\r\n'),
+    'Choose a CSV or TSV file',
+    createTextFile(['My Munros', 'No.;Name;Height;Climbed', ...rows].join('\r\n')),
   );
   await pressButton(page, 'Next');
   await pressButton(page, 'Match hills');
   await expect(getVisibleText(page, '2 hills are called “Carn nan Gobhar”.')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Killilan to Inverness' }).click();
   await pressButton(page, 'Import 200 ascents');
-  await expect(getListButton(page, 'Munros')).toContainText(/200 of 282.*70%/);
-  await expect(getListButton(page, 'Marilyns')).toContainText(/1\d\d of 2,009/);
+  await expect(getListRow(page, 'Munros')).toContainText(/200 of 282.*70%/);
+  await expect(getListRow(page, 'Marilyns')).toContainText(/1\d\d of 2,009/);
 
   await openApp(page, { path: '/import-log' });
   await pressButton(page, 'Undo log.csv');
   await pressButton(page, 'Undo import');
   await goBack(page);
-  await expect(getListButton(page, 'Munros')).toContainText(/Munros0 of 282/);
+  await expect(getListRow(page, 'Munros')).toContainText(/Munros0 of 282/);
 });
 
 test('a backup restores the log on another phone', async ({ page, createDevicePage }) => {
   await openApp(page, { path: '/your-data' });
   await callTestApi(page, 'loadSampleLog');
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Save a backup' }).click();
-  const backup = readFileSync(await (await download).path());
+  const backup = await downloadFile(page, 'Save a backup');
 
   const newPhone = await createDevicePage();
   await openApp(newPhone, { path: '/your-data' });
-  await chooseFile(newPhone, 'Restore a backup', backup);
+  await chooseFiles(newPhone, 'Restore a backup', createTextFile(backup));
   await expect(getVisibleText(newPhone, '278 ascents as a CSV file')).toBeVisible();
   await goBack(newPhone);
-  await expect(getListButton(newPhone, 'Munros')).toContainText('200 of 282');
+  await expect(getListRow(newPhone, 'Munros')).toContainText('200 of 282');
 });
 
 test('the browser’s files driver meets the files contract', async ({ page }) => {

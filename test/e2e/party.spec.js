@@ -7,6 +7,7 @@ import {
   callTestApi,
   expect,
   expectAccessible,
+  getRow,
   getVisibleText,
   openApp,
   openTab,
@@ -20,8 +21,6 @@ const FIREBASE_ORIGINS = [BASE_PORTS.auth, BASE_PORTS.firestore, BASE_PORTS.func
   getServerUrl(port),
 );
 const WITHIN_60_S = { timeout: 60_000 };
-
-const getMemberRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 
 async function openWithNoNetwork(page, { path, position }) {
   await page.route(
@@ -62,11 +61,8 @@ test('check 9: two phones in a party with no network show each other within 60 s
   await joinParty(otherPage, { name: 'Walker B', code: code.toLowerCase() });
 
   await Promise.all([
-    expect(getMemberRow(page, 'Walker B')).toHaveAccessibleName(
-      /Seen just now.* 40 m N$/,
-      WITHIN_60_S,
-    ),
-    expect(getMemberRow(otherPage, 'Walker A')).toHaveAccessibleName(
+    expect(getRow(page, 'Walker B')).toHaveAccessibleName(/Seen just now.* 40 m N$/, WITHIN_60_S),
+    expect(getRow(otherPage, 'Walker A')).toHaveAccessibleName(
       /Seen just now.* 40 m S$/,
       WITHIN_60_S,
     ),
@@ -94,7 +90,7 @@ test('with Bluetooth off, signal carries a member’s position and departure', a
   const otherPage = await createDevicePage();
   await Promise.all([joinFromLink(page, 'Walker A'), joinFromLink(otherPage, 'Walker B')]);
   await expect(getVisibleText(page, 'Bluetooth is off', { exact: true })).toBeVisible();
-  await expect(getMemberRow(page, 'Walker B')).toBeVisible(WITHIN_60_S);
+  await expect(getRow(page, 'Walker B')).toBeVisible(WITHIN_60_S);
 
   await pressButton(otherPage, 'Leave party');
   await pressButton(otherPage, 'Leave');

@@ -1,14 +1,13 @@
-import { readFile } from 'node:fs/promises';
 import { decode } from 'fast-png';
 import { deleteCompletions } from '../support/deleteCompletions';
 import { makePremium, signInFreshAccount } from './support/account';
 import {
   callTestApi,
+  downloadFile,
   expect,
   expectAccessible,
   getVisibleText,
   openApp,
-  pressButton,
   test,
 } from './support/fixtures';
 
@@ -66,11 +65,7 @@ test('a signed-out walker shares a completion card as an image', async ({ page }
   }
   await expectAccessible(page);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Share image'),
-  ]);
-  const image = decode(await readFile(await download.path()));
+  const image = decode(await downloadFile(page, 'Share image'));
   expect(image.width).toBeGreaterThan(300);
   expect(new Set(image.data).size).toBeGreaterThan(100);
 });

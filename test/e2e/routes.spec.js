@@ -1,6 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import {
   callTestApi,
+  chooseFiles,
+  downloadFile,
   expect,
   expectAccessible,
   getVisibleText,
@@ -109,19 +110,15 @@ test('a Premium walker exports a route as GPX and imports it again', async ({ pa
   await callTestApi(page, 'putRecords', 'entitlementCache', [PREMIUM]);
   await callTestApi(page, 'saveLevelRoutes', ['path']);
   await page.getByRole('button', { name: /Level path/ }).click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Export GPX'),
-  ]);
+  const buffer = await downloadFile(page, 'Export GPX');
   await pressButton(page, 'Delete route');
   await pressButton(page, 'Delete');
 
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Import GPX'),
-  ]);
-  const buffer = await readFile(await download.path());
-  await chooser.setFiles({ name: 'route.gpx', mimeType: 'application/gpx+xml', buffer });
+  await chooseFiles(page, 'Import GPX', {
+    name: 'route.gpx',
+    mimeType: 'application/gpx+xml',
+    buffer,
+  });
 
   await expect
     .poll(() => listRoutes(page))

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { writeGpx } from '../../common/trackFiles/writeGpx';
 import {
   callTestApi,
+  chooseFiles,
   expect,
   expectAccessible,
   getVisibleText,
@@ -20,12 +21,6 @@ const getRecorderState = (page) =>
 function readListHillIds(listId) {
   const table = JSON.parse(readFileSync('assets/hills.json'));
   return table.ranksByListId[listId].map((rank) => String(table.numbers[rank]));
-}
-
-async function chooseFiles(page, buttonName, files) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles(files);
 }
 
 test('check 12: deleting a walk removes its ascents and keeps the completion badge', async ({

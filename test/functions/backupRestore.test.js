@@ -1,8 +1,9 @@
+import { writeBackupText } from '../support/writeBackupText';
 import { createTestUser, firestore } from './support/backend';
 import { ENTITLEMENT_ID, entitlementCache } from '../../account/services/entitlementCache';
 import { gearLists } from '../../gear/services/collections';
 import { ascents } from '../../hills/services/collections';
-import { restoreBackup, writeBackup } from '../../profile/services/backup';
+import { restoreBackup } from '../../profile/services/backup';
 import { routes } from '../../routes/services/collections';
 import { walks } from '../../walks/services/collections';
 import { createTestRoute } from '../support/createTestRoute';
@@ -43,10 +44,7 @@ async function createSourceDevice() {
 }
 
 async function createBackupFile({ database }) {
-  const lines = [];
-  const append = (line) => lines.push(line);
-  await writeBackup({ database, collections, readBlob: database.blobs.read, append });
-  return createPickedFile(lines.join(''));
+  return createPickedFile(await writeBackupText(database, collections));
 }
 
 describe.each(['signed in', 'signed out'])('a backup restored %s on the free plan', (state) => {

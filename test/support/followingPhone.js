@@ -6,11 +6,7 @@ import { createFollowing } from '../../walks/following/services/following';
 import { listSplitBoundariesM } from '../../walks/ghosts/services/splits';
 import { createRecorder } from '../../walks/recording/services/recorder';
 import { saveTrack } from '../../walks/services/trackedWalks';
-import { openHillLog } from './hillLog';
-
-function throwError(error) {
-  throw error;
-}
+import { openHillLog, rethrowError } from './hillLog';
 
 /** A recorder with following attached, as in the app. Opening the same `files` again is a restart. */
 export async function openFollowingPhone(files) {
@@ -27,13 +23,13 @@ export async function openFollowingPhone(files) {
     createId: randomUUID,
     saveRecording: ({ walkId, ...track }) =>
       saveTrack({ database, progress, id: walkId, source: 'gps', ...track }),
-    onError: throwError,
+    onError: rethrowError,
   });
   const following = createFollowing({
     database,
     recorder,
     hillProgress: progress,
-    onError: throwError,
+    onError: rethrowError,
   });
   const speech = { speak: (text) => output.spokenTexts.push(text) };
   const haptics = {

@@ -4,7 +4,7 @@ import { watchMilestones } from '../../hills/services/milestones';
 import { createProgress } from '../../hills/services/progress';
 import { createMemoryFiles } from './memoryFiles';
 
-function rethrowError(error) {
+export function rethrowError(error) {
   throw error;
 }
 

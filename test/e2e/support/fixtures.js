@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { test as base, expect } from '@playwright/test';
 import axe from 'axe-core';
 
@@ -40,6 +41,22 @@ export const goBack = (page) =>
     .getByLabel(/(^Go|,) back$/)
     .filter({ visible: true })
     .click();
+
+/** A list row's accessible name starts with its title and continues with its details. */
+export const getRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
+
+export async function chooseFiles(page, buttonName, files) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(files);
+}
+
+/** Presses the button and resolves to a Buffer of the file that it downloads. */
+export async function downloadFile(page, buttonName) {
+  const download = page.waitForEvent('download');
+  await pressButton(page, buttonName);
+  return readFile(await (await download).path());
+}
 
 export async function expectAccessible(page) {
   await page.evaluate(axe.source);

@@ -200,8 +200,11 @@ describe('after a finish with no signal', () => {
     await phone.runCommand(phone.recorder.finish());
   });
 
-  test('the walker is told, and reminded once the app is closed', () => {
+  test('the status is unsentFinish', () => {
     expect(phone.getStatus().code).toBe('unsentFinish');
+  });
+
+  test('a reminder is scheduled for 10 minutes later', () => {
     expect(phone.listNotifications()).toContainEqual({
       title: 'Your live share has not been updated',
       at: phone.getTrueTime() + 10 * MINUTE_MS,
