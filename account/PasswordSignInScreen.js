@@ -43,7 +43,7 @@ export default function PasswordSignInScreen({ navigation, route }) {
   const password = useValidatedField({ schema: mode.schema });
   const passwordRef = useRef(null);
 
-  async function register(credentials) {
+  async function registerAccount(credentials) {
     await authentication.register(credentials);
     await authentication.sendEmailVerification();
     showToast({ message: 'Account created. We have e-mailed you a link to confirm the address.' });
@@ -54,7 +54,8 @@ export default function PasswordSignInScreen({ navigation, route }) {
     async action() {
       const credentials = { email: email.validate(), password: password.validate() };
       if (credentials.email && credentials.password) {
-        const signIn = modeValue === 'register' ? register : authentication.signInWithPassword;
+        const signIn =
+          modeValue === 'register' ? registerAccount : authentication.signInWithPassword;
         await signIn(credentials);
       }
     },

@@ -31,17 +31,17 @@ export default function NewReportScreen({ route, navigation }) {
   const [photo, setPhoto] = useState(null);
   const [category, setCategory] = useState(null);
   const [note, setNote] = useState('');
-  const [hasTriedToSend, setHasTriedToSend] = useState(false);
+  const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false);
   const { allowLeaving } = useDiscardGuard({ hasChanges: Boolean(photo || note) });
 
   const draft = { photo, category, note, point: position.location };
   const draftErrors = getDraftErrors(draft);
-  const errors = hasTriedToSend ? draftErrors : { note: draftErrors.note };
+  const errors = hasAttemptedSubmit ? draftErrors : { note: draftErrors.note };
 
   const sendAction = useAsyncAction({
     showsErrorInline: true,
     async action() {
-      setHasTriedToSend(true);
+      setHasAttemptedSubmit(true);
       if (Object.keys(draftErrors).length === 0) {
         const id = drivers.random.createUuid();
         await submitReport(database, { ...draft, id, hillId: position.location.hillId });

@@ -20,7 +20,7 @@ test.each([
   expect(network.isOnline()).toBe(expected);
 });
 
-test('a listener hears each change once', () => {
+test('a listener is called once for each change', () => {
   const listener = jest.fn();
   createNetworkDriver().subscribe(listener);
   [false, false, true].forEach((isConnected) => emitNetworkState({ isConnected }));

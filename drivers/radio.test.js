@@ -9,7 +9,8 @@ const LONGEST_NAME = '山'.repeat(40);
 let devices;
 
 const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
-const getSeenPosition = (observer, subject) => observer.getMember(subject.relay.memberId)?.position;
+const getReceivedPosition = (observer, subject) =>
+  observer.getMember(subject.relay.memberId)?.position;
 
 async function startPhone({ serviceUuid = SERVICE_UUID, ...deviceOptions }) {
   const device = new MockDevice({ devices, ...deviceOptions });
@@ -61,7 +62,7 @@ describe('exchanging positions', () => {
     const second = await startPhone({ os: secondOs });
     second.relay.recordFix(SUMMIT);
     await advanceSeconds(15);
-    expect([getSeenPosition(first, second), getSeenPosition(second, first)]).toEqual([
+    expect([getReceivedPosition(first, second), getReceivedPosition(second, first)]).toEqual([
       SUMMIT,
       CAR_PARK,
     ]);
@@ -80,7 +81,7 @@ describe('exchanging positions', () => {
     iphone.device.pendingQueueFullCount = 2;
     iphone.relay.recordFix(SUMMIT);
     await advanceSeconds(5);
-    expect(getSeenPosition(android, iphone)).toEqual(SUMMIT);
+    expect(getReceivedPosition(android, iphone)).toEqual(SUMMIT);
   });
 
   test('Android does not keep a link whose MTU would truncate packets', async () => {
@@ -90,7 +91,7 @@ describe('exchanging positions', () => {
     expect(android.device).toMatchObject({ peakLinkCount: 1, links: new Map() });
   });
 
-  test('a late arrival is heard by seven phones that have all six links in use', async () => {
+  test('a late joiner’s packets reach seven phones that have all six links in use', async () => {
     const phones = [];
     while (phones.length < 7) {
       phones.push(await startPhone({ os: phones.length % 2 ? 'ios' : 'android' }));
@@ -98,7 +99,7 @@ describe('exchanging positions', () => {
     await advanceSeconds(20);
     const lateArrival = await startPhone({ os: 'android' });
     await advanceSeconds(30);
-    expect(phones.map((phone) => getSeenPosition(phone, lateArrival))).toEqual(
+    expect(phones.map((phone) => getReceivedPosition(phone, lateArrival))).toEqual(
       Array(7).fill(CAR_PARK),
     );
     expect(Math.max(...devices.map((device) => device.peakLinkCount))).toBe(6);
@@ -117,7 +118,7 @@ describe('reconnection', () => {
   async function expectExchangeWithin(seconds, { android, iphone }) {
     [android, iphone].forEach((phone) => phone.relay.recordFix(SUMMIT));
     await advanceSeconds(seconds);
-    expect([getSeenPosition(android, iphone), getSeenPosition(iphone, android)]).toEqual([
+    expect([getReceivedPosition(android, iphone), getReceivedPosition(iphone, android)]).toEqual([
       SUMMIT,
       SUMMIT,
     ]);

@@ -27,7 +27,7 @@ describe.each([
 ])('%s', (name, createRadio) => {
   let sender;
   let member;
-  let stranger;
+  let nonMember;
 
   async function openEndpoint(serviceUuid) {
     const radio = createRadio();
@@ -40,7 +40,7 @@ describe.each([
   beforeAll(async () => {
     const serviceUuid = randomUUID();
     sender = await openEndpoint(serviceUuid);
-    stranger = await openEndpoint(randomUUID());
+    nonMember = await openEndpoint(randomUUID());
     member = await openEndpoint(serviceUuid);
     while (member.packets.length === 0) {
       await sender.channel.broadcast([PACKET]);
@@ -48,7 +48,7 @@ describe.each([
     }
   });
 
-  afterAll(() => [sender, member, stranger].forEach(({ channel }) => channel.close()));
+  afterAll(() => [sender, member, nonMember].forEach(({ channel }) => channel.close()));
 
   test('reports that it is on', () => {
     expect(sender.status).toBe('on');
@@ -59,6 +59,6 @@ describe.each([
   });
 
   test('delivers nothing to the sender or to another service UUID', () => {
-    expect([...sender.packets, ...stranger.packets]).toEqual([]);
+    expect([...sender.packets, ...nonMember.packets]).toEqual([]);
   });
 });

@@ -45,7 +45,7 @@ function MapContent({ params }) {
     }
   }, [regions, selection, sheetHeight]);
 
-  function select(nextSelection) {
+  function showSelection(nextSelection) {
     if (nextSelection) {
       setIsFollowing(false);
       setSelection(nextSelection);
@@ -66,12 +66,12 @@ function MapContent({ params }) {
         onCameraChange={setCamera}
         onPan={() => setIsFollowing(false)}
         onPress={() => setSelection(null)}
-        onLongPress={(point) => select({ point, zoom: camera.zoom })}
+        onLongPress={(point) => showSelection({ point, zoom: camera.zoom })}
       >
         <SelectableLayers
           hills={filter.hills}
           selection={selection}
-          onPressHill={(hill) => select({ hill, point: hill, zoom: camera.zoom })}
+          onPressHill={(hill) => showSelection({ hill, point: hill, zoom: camera.zoom })}
         />
         {camera && <Slot name="map.layers" camera={camera} center={camera.center} />}
         <PositionLayer position={location.position} />
@@ -81,7 +81,7 @@ function MapContent({ params }) {
         camera={camera}
         filter={filter}
         showsChips={!selection || screenHeight - sheetHeight >= MIN_HEIGHT_FOR_CHIPS}
-        onSearch={async () => select(await requestSearch())}
+        onSearch={async () => showSelection(await requestSearch())}
       />
       {camera && (
         <MapActions

@@ -30,7 +30,7 @@ export default function PointPickerScreen() {
   const point = camera?.center;
   const movePin = (target) => target && mapRef.current.centerOn(target);
 
-  // From far out a tap is only a rough aim, so each one closes in by a step.
+  // A tap is imprecise at low zoom, so each tap zooms in by one step.
   function zoomTowards(target) {
     const zoom = camera.zoom < MIN_AIMING_ZOOM ? camera.zoom + ZOOM_STEP : camera.zoom;
     mapRef.current.centerOn(target, { zoom });

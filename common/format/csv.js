@@ -24,7 +24,7 @@ function escapeStrayQuotes(text, delimiter) {
   );
 }
 
-// Papa Parse's own guess is thrown by a title above the header. Here, a delimiter scores by the
+// Papa Parse's detection fails on a title above the header. Here, a delimiter is scored by the
 // largest group of rows that it splits into the same number of cells.
 function scoreDelimiter(text, delimiter) {
   const { data } = Papa.parse(text, { delimiter, preview: DELIMITER_SAMPLE_ROW_COUNT });

@@ -33,7 +33,7 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-test('useNow stands still in the background and catches up on return', () => {
+test('useNow updates only in the foreground', () => {
   const { result } = renderHook(() => useNow({ intervalMs: 1000 }));
   act(() => jest.advanceTimersByTime(1000));
   setAppState('background');

@@ -187,7 +187,7 @@ class Database {
     );
     changes.forEach((change) => this.liveRecordCache.delete(change.collection.name));
     this.emitter.emit({ type: 'commit', changes });
-    // The commit stands even if a blob cannot be deleted; the file is then only unused space.
+    // The commit succeeds even if a blob cannot be deleted, which leaves an orphaned file.
     await Promise.allSettled(changes.flatMap(getReleasedBlobIds).map(this.blobs.remove));
   }
 }

@@ -148,7 +148,7 @@ describe('a damaged file', () => {
     expect((await openDatabase(files)).problems).toEqual([]);
   });
 
-  test('is reported as a loss when both copies are hit', async () => {
+  test('is reported as a loss when both copies are corrupted', async () => {
     const { files } = await createSeededDatabase();
     await Promise.all([PRIMARY_PATH, MIRROR_PATH].map((path) => files.write(path, 'garbage')));
     expect((await openDatabase(files)).problems).toMatchObject([{ kind: 'lossy' }]);

@@ -149,7 +149,7 @@ class RecordLog {
     }
   }
 
-  /** Writes the current tables to a new segment, then retires the older segments. */
+  /** Writes the current tables to a new segment, then discards the older segments. */
   async compact() {
     const oldSegmentNumbers = [...this.segmentNumbers];
     this.activeSegmentNumber += 1;
@@ -157,12 +157,12 @@ class RecordLog {
     try {
       await this.writeSnapshot();
     } catch (error) {
-      await this.retireSegment(snapshotSegmentNumber);
+      await this.discardSegment(snapshotSegmentNumber);
       throw error;
     }
     // Oldest first, or a kill could keep a record and lose the later entry that removes it.
     for (const segmentNumber of oldSegmentNumbers) {
-      await this.retireSegment(segmentNumber);
+      await this.discardSegment(segmentNumber);
     }
   }
 
@@ -178,7 +178,7 @@ class RecordLog {
     }
   }
 
-  async retireSegment(segmentNumber) {
+  async discardSegment(segmentNumber) {
     const isDamaged = this.damagedSegmentNumbers.includes(segmentNumber);
     for (const path of this.getSegmentPaths(segmentNumber)) {
       if (isDamaged && (await this.files.getSize(path)) !== null) {

@@ -59,23 +59,23 @@ function getPersistenceArguments(stack) {
 function waitUntilReady({ child, exited }, logPath) {
   const log = createWriteStream(logPath);
   return new Promise((resolve, reject) => {
-    const fail = (reason) => reject(new Error(`${reason}\nSee ${logPath}`));
+    const rejectWithReason = (reason) => reject(new Error(`${reason}\nSee ${logPath}`));
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (line) => {
         log.write(`${line}\n`);
         if (line.includes('All emulators ready')) {
           resolve();
         } else if (/^Error:|Failed to load function definition/.test(line)) {
-          fail(line);
+          rejectWithReason(line);
         }
       });
     }
     exited.then(
-      (exitCode) => fail(`The Firebase CLI exited with code=${exitCode}.`),
+      (exitCode) => rejectWithReason(`The Firebase CLI exited with code=${exitCode}.`),
       () => reject(new Error('The Firebase CLI (`firebase`) is not on PATH.')),
     );
     sleep(START_TIMEOUT_MS, null, { ref: false }).then(() =>
-      fail(`The emulators were not ready after ${START_TIMEOUT_MS} ms.`),
+      rejectWithReason(`The emulators were not ready after ${START_TIMEOUT_MS} ms.`),
     );
   });
 }

@@ -11,7 +11,7 @@ const PACK_SERVER_PORT = 8701;
 async function copyAssetInBrowser(assetModule, path) {
   const response = await fetch(Asset.fromModule(assetModule).uri);
   if (!response.ok) {
-    throw new Error(`Metro answered ${response.status} for ${response.url}.`);
+    throw new Error(`Metro responded to url=${response.url} with status=${response.status}.`);
   }
   await browserFiles.write(path, new Uint8Array(await response.arrayBuffer()));
 }

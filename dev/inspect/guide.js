@@ -5,7 +5,7 @@ import { UserFacingError } from '../../common/errors';
 import { answerQuestion, formatMessageText } from '../../guide/services/answerQuestion';
 import { applyImport } from '../../hills/services/logImport/applyImport';
 import { readLogFile } from '../../hills/services/logImport/logTable';
-import { guessImportOptions, matchRows } from '../../hills/services/logImport/matchRows';
+import { inferImportOptions, matchRows } from '../../hills/services/logImport/matchRows';
 import { awardBadges } from '../../profile/services/achievements/awardBadges';
 import { createGuideSources } from '../../test/support/guideSources';
 import { openHillLog } from '../../test/support/hillLog';
@@ -25,7 +25,7 @@ function parseOptions(args) {
 async function importLog(log, filePath) {
   const file = await openPickedFile(filePath);
   const table = await readLogFile(file);
-  const rows = await matchRows(table, guessImportOptions(table));
+  const rows = await matchRows(table, inferImportOptions(table));
   await applyImport({
     ...log,
     importId: 'inspect',

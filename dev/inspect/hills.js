@@ -1,6 +1,6 @@
 import { HILL_LISTS } from '../../hills/services/hillTable';
 import { readLogFile } from '../../hills/services/logImport/logTable';
-import { guessImportOptions, matchRows } from '../../hills/services/logImport/matchRows';
+import { inferImportOptions, matchRows } from '../../hills/services/logImport/matchRows';
 import { openPickedFile, printJson } from './io';
 
 export default {
@@ -10,7 +10,7 @@ export default {
 
   async log([filePath]) {
     const table = await readLogFile(await openPickedFile(filePath));
-    const rows = await matchRows(table, guessImportOptions(table));
+    const rows = await matchRows(table, inferImportOptions(table));
     printJson({
       ascents: rows.filter((row) => row.hillId).map(({ hillId, date }) => ({ hillId, date })),
       unmatched: rows

@@ -7,7 +7,7 @@ import useRuntime from '../../common/hooks/useRuntime';
 import { routes } from '../../routes/services/collections';
 import { prefetchRouteConditions } from './services/prefetch';
 
-// Keeps clear of start-up, and lets a burst of synced routes share one request.
+// Defers the prefetch past start-up, and batches a burst of synced routes into one request.
 const PREFETCH_DELAY_MS = 3000;
 
 /** Draws nothing. Prefetches when routes change, the signal returns or the app is opened. */

@@ -42,7 +42,7 @@ export function searchMap(query, places) {
     }),
   );
 
-  // Hill search forgives typing errors, so a place that matches outranks a hill that nearly does.
+  // Hill search is fuzzy, so a matching place outranks a hill that matches only approximately.
   const queryKey = toNameKey(query);
   function getRank({ hill, place }) {
     const keys = (hill ? [hill.name, ...hill.alternativeNames] : [place.name]).map(toNameKey);

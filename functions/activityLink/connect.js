@@ -32,7 +32,7 @@ function saveLink(uid, { tokens, ...fields }) {
 async function applyGrant(uid, grant) {
   const athleteLink = await findAthleteLink(grant.athleteId);
   if (athleteLink && athleteLink.uid !== uid) {
-    // The exchange may have invalidated the tokens of the link that stands.
+    // The exchange may have invalidated the tokens of the existing link.
     await getTokensReference(athleteLink.uid).set(grant.tokens);
     throw createConflict(
       'That Strava account is connected to another Fellmark account. Disconnect it there, or revoke Fellmark in Strava’s settings, then try again.',

@@ -17,8 +17,8 @@ const clearSummitTime = (summit) => ({ ...summit, reachedAt: null });
 /** Reduces an imported walk to its date, its summits and whatever the walker added. */
 async function stageServiceDataRemoval(transaction, walk, reason) {
   const walkAscents = await transaction.list(ascents, [['walkId', '==', walk.id]]);
-  const isKeptUnasked = walk.name !== '' || hasOwnContent(walk, walkAscents);
-  if (!isKeptUnasked && walkAscents.length + walk.sharedSummits.length === 0) {
+  const hasUserContent = walk.name !== '' || hasOwnContent(walk, walkAscents);
+  if (!hasUserContent && walkAscents.length + walk.sharedSummits.length === 0) {
     transaction.remove(walks, walk.id);
     return;
   }
@@ -31,7 +31,7 @@ async function stageServiceDataRemoval(transaction, walk, reason) {
   walkAscents.forEach((ascent) =>
     transaction.put(ascents, { ...clearSummitTime(ascent), source: 'manual' }),
   );
-  if (!isKeptUnasked) {
+  if (!hasUserContent) {
     transaction.put(summitOffers, { id: walk.id, reason });
   }
 }

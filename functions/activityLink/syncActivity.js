@@ -15,7 +15,7 @@ const enqueueSync = ({ athleteId }, input) =>
 
 const isWalkSource = ({ walkId, isDuplicate }) => walkId !== null && !isDuplicate;
 
-/** A name that the walker gave the walk in the app stands. */
+/** A name that was edited in the app is not overwritten. */
 async function renameActivity({ link }, { activity, importRecord }) {
   await transactRecords(link.uid, async (transaction) => {
     const walk = isWalkSource(importRecord)

@@ -37,7 +37,7 @@ async function storeEvent(request, response) {
 
 /**
  * The service allows 2 s, so an event is only stored. Events are unsigned: the secret that ends the
- * path keeps strangers from spending the rate limit, and the worker confirms each with the API.
+ * path stops third parties from using up the rate limit, and the worker verifies each by API.
  */
 export async function handleWebhook(request, response) {
   if (!isWebhookSecret(request.path.split('/').at(-1))) {

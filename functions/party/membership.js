@@ -35,7 +35,7 @@ function assertCanJoin(party, { uid, isCreator }) {
 }
 
 /**
- * Whoever finds signal first creates the document, so `userId` is null until the creator arrives.
+ * The first member online creates the document, so `userId` is null until the creator connects.
  * Resolves to the party's fields.
  */
 export function addMember({ code, uid, isCreator, remainingMs }) {

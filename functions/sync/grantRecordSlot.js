@@ -15,7 +15,7 @@ const requestSchema = v.object({
 
 /**
  * Lets one revision of one record add to a limited collection. A grant replaces the one before it,
- * so grants cannot be collected while there is room and used together.
+ * so a client cannot accumulate grants below the limit and later exceed it.
  */
 export const grantRecordSlot = defineCallable({ schema: requestSchema }, ({ data, uid }) => {
   const { collectionName, recordId, revision } = data;

@@ -2,7 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import useAsyncAction from '../../common/hooks/useAsyncAction';
 import useRuntime from '../../common/hooks/useRuntime';
 import { parseLogTable, readLogFile } from '../services/logImport/logTable';
-import { guessImportOptions, matchRows, suggestListId } from '../services/logImport/matchRows';
+import { inferImportOptions, matchRows, suggestListId } from '../services/logImport/matchRows';
 
 export const IMPORT_STEPS = ['source', 'columns', 'list', 'review'];
 
@@ -18,7 +18,7 @@ export default function useLogImport() {
   const abortControllerRef = useRef(null);
 
   function openTable(name, table) {
-    const guessedOptions = guessImportOptions(table);
+    const guessedOptions = inferImportOptions(table);
     setSource({ name, table });
     setOptions({ ...guessedOptions, listId: suggestListId(table, guessedOptions.roles) });
     setStep('columns');

@@ -7,7 +7,7 @@ import { getHillByRank } from './hillTable';
 // The index is one string with a line of "|key|key|" for each hill, best known first, so a search
 // is a few native indexOf scans and there is no index to build at run time.
 const MAX_QUERY_LENGTH = 100;
-const MAX_SPELLINGS_TRIED = 100;
+const MAX_SPELLING_CANDIDATE_COUNT = 100;
 const MAX_CORRECTED_QUERIES = 24;
 const MAX_EDITS = 3;
 // English and Gaelic forms that are too far apart to pass as typos.
@@ -126,7 +126,7 @@ function listCorrectedQueries(key) {
       )
       .filter((query) => query.editCount <= MAX_EDITS)
       .sort((a, b) => a.editCount - b.editCount)
-      .slice(0, MAX_SPELLINGS_TRIED)
+      .slice(0, MAX_SPELLING_CANDIDATE_COUNT)
       .filter((query) => unspaced.text.includes(removeSpaces(query.key)));
   }
   return queries.filter((query) => query.editCount > 0).slice(0, MAX_CORRECTED_QUERIES);
@@ -142,7 +142,7 @@ const MATCHERS = [
 const PENALTY_PER_EDIT = 40;
 const RANK_OFFSET = 100;
 
-/** Hills whose names match the typed text, forgiving case, accents, spacing and typos. */
+/** Hills whose names match the typed text, tolerating case, accents, spacing and typos. */
 export function searchHills(text, { maxCount = 30, filter } = {}) {
   const typedKey = toNameKey(text.slice(0, MAX_QUERY_LENGTH));
   if (!typedKey) {

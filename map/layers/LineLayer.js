@@ -37,7 +37,7 @@ export default function LineLayer({
   ];
   return (
     <OverlayLayer
-      // Native layers keep a property that is no longer given.
+      // A native layer retains a property's previous value when the property is omitted.
       key={String(isDotted)}
       data={data}
       layers={paints.map((paint) => ({ type: 'line', layout: LAYOUT, paint }))}

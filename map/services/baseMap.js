@@ -5,7 +5,7 @@ import { SHADING_FILE_NAME, VECTOR_FILE_NAME } from './packManifest';
 export const RESOURCES_FILE_NAME = 'resources.zip';
 const ROOT_DIRECTORY = 'overview';
 
-async function install({ files, bundledMaps }) {
+async function installBaseMap({ files, bundledMaps }) {
   const directory = `${ROOT_DIRECTORY}/${bundledMaps.getOverviewVersion()}`;
   const markerPath = `${directory}/complete`;
   if ((await files.getSize(markerPath)) !== null) {
@@ -29,7 +29,7 @@ export function createBaseMap({ files, bundledMaps }) {
   return {
     /** Copies them to disk once, and resolves to their directory. A failure can be retried. */
     prepare() {
-      installation ??= install({ files, bundledMaps }).catch((error) => {
+      installation ??= installBaseMap({ files, bundledMaps }).catch((error) => {
         installation = null;
         throw createStorageError(error);
       });

@@ -65,7 +65,7 @@ async function checkFreeSpace({ files, store, pack }) {
 /** Downloads, resumes or copies a pack, verifies what reached the disk, and only then uses it. */
 export async function installPack({ files, store, server, bundledMaps, pack, signal, onProgress }) {
   try {
-    // A damaged copy still has its manifest, which would pass off the repair as verified.
+    // A damaged copy still has its manifest, which would mark an unverified repair as installed.
     await files.remove(getPackFilePath(pack, MANIFEST_FILE_NAME));
     await store.prune(pack.id, pack.version);
     await checkFreeSpace({ files, store, pack });

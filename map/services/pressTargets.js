@@ -6,10 +6,10 @@ import { OVERLAY_LEVELS } from './style/createStyle';
 const PRESS_RADIUS_PX = (TOUCH_TARGET_SIZE - 20) / 2;
 
 function findNearestFeature(features, point) {
-  const measure = ({ geometry: { type, coordinates } }) =>
+  const getFeatureDistanceM = ({ geometry: { type, coordinates } }) =>
     type === 'Point' ? getDistanceM(point, { lon: coordinates[0], lat: coordinates[1] }) : 0;
   return features.reduce((nearest, feature) =>
-    measure(feature) < measure(nearest) ? feature : nearest,
+    getFeatureDistanceM(feature) < getFeatureDistanceM(nearest) ? feature : nearest,
   );
 }
 

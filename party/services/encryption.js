@@ -11,7 +11,7 @@ export const ENCRYPTION_OVERHEAD_BYTES = NONCE_BYTES + TAG_BYTES;
 
 // The salt carries the packet format's version, so phones with different formats never connect.
 const SALT = 'fellmark-party-v1';
-// As costly as a phone with no JIT can bear while the walker waits to join.
+// The highest scrypt cost that keeps joining responsive on a phone with no JIT.
 const SCRYPT_OPTIONS = { N: 2 ** 12, r: 8, p: 1, dkLen: KEY_BYTES + UUID_BYTES };
 
 /** @returns {Promise<{ keyHex: string, serviceUuid: string }>} */

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 const CODE_LENGTH = 6;
 const ALPHABET = '23456789ACDEFHJKMNPQRTVWXY';
-// The alphabet has one character of each similar pair, so the other can only mean that one.
-const LOOK_ALIKES = { Z: '2', S: '5', G: '6', B: '8', U: 'V' };
+// The alphabet has one character of each confusable pair, so the other maps to it.
+const CONFUSABLE_CHARACTERS = { Z: '2', S: '5', G: '6', B: '8', U: 'V' };
 const UNBIASED_BYTE_LIMIT = 256 - (256 % ALPHABET.length);
 const LINK_PREFIX = 'fellmark://party/';
 
@@ -27,7 +27,7 @@ function normalizeCode(text) {
     .at(-1)
     .toUpperCase()
     .replace(/[\s.-]/g, '');
-  return [...characters].map((character) => LOOK_ALIKES[character] ?? character).join('');
+  return [...characters].map((character) => CONFUSABLE_CHARACTERS[character] ?? character).join('');
 }
 
 /** Parses a typed code, or a pasted invitation that ends with the link. */

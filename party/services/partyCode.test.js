@@ -6,7 +6,7 @@ const generatedCode = fc
   .infiniteStream(fc.noBias(fc.integer({ min: 0, max: 255 })))
   .map((bytes) => generatePartyCode(() => [bytes.next().value]));
 
-test('a generated code has six characters and no look-alikes', () => {
+test('a generated code has six characters and no confusable ones', () => {
   fc.assert(fc.property(generatedCode, (code) => /^[^01ILOZSGBU]{6}$/.test(code)));
 });
 

@@ -42,7 +42,7 @@ export const getRadioStatusLabel = (radioStatus) =>
   ({ on: 'On', starting: 'Starting', off: 'Off' })[radioStatus] ?? 'Not working';
 
 export function summariseParty({ members, radioStatus }) {
-  const company =
+  const memberCountText =
     members.length > 0 ? `With ${formatCount(members.length, 'other')}` : 'Waiting for the others';
-  return RADIO_PROBLEMS[radioStatus]?.title ?? company;
+  return RADIO_PROBLEMS[radioStatus]?.title ?? memberCountText;
 }

@@ -30,7 +30,7 @@ test('a recording left running overnight does not count', async () => {
   expect(await getPaceFactor([120, 120, 120, 120, 1000])).toBeNull();
 });
 
-test('a damaged track is passed over', async () => {
+test('a damaged track is skipped', async () => {
   const readTrack = jest
     .fn()
     .mockRejectedValueOnce(new Error('damaged'))

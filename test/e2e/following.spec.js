@@ -97,8 +97,8 @@ test('a walker who strays is warned, and back-track leads to the start', async (
   await pressButton(page, 'Follow route');
   await startWalk(page);
   const onRoute = buildStretch({ toM: 300 }).map(({ lat, lon }) => ({ lat, lon }));
-  const astray = [-3.199, -3.198, -3.197].map((lon) => ({ ...onRoute.at(-1), lon }));
-  await callTestApi(page, 'emitFixes', [...onRoute, ...astray]);
+  const offRoute = [-3.199, -3.198, -3.197].map((lon) => ({ ...onRoute.at(-1), lon }));
+  await callTestApi(page, 'emitFixes', [...onRoute, ...offRoute]);
   await expect(page.getByRole('alert').filter({ hasText: 'Off route' })).toContainText(
     '193 m west',
   );
@@ -106,7 +106,7 @@ test('a walker who strays is warned, and back-track leads to the start', async (
   await pressButton(page, 'Walk options');
   await page.getByRole('button', { name: /^Back-track/ }).click();
   await expect(getVisibleText(page, 'Turn round, to the west')).toBeVisible();
-  await callTestApi(page, 'emitFixes', [...onRoute, ...astray].reverse());
+  await callTestApi(page, 'emitFixes', [...onRoute, ...offRoute].reverse());
   await expect(getVisibleText(page, 'Back at the start')).toBeVisible();
   await finishWalk(page);
   await expect(getVisibleText(page, 'No route time')).toBeVisible();

@@ -8,7 +8,7 @@ import { routes } from '../../routes/services/collections';
 import { walks } from '../../walks/services/collections';
 import { createTestRoute } from '../support/createTestRoute';
 import { createPickedFile } from '../support/hillLog';
-import { createSyncDevice, syncInTurn } from '../support/syncDevice';
+import { createSyncDevice, syncSequentially } from '../support/syncDevice';
 
 const collections = [entitlementCache, gearLists, ascents, routes, walks];
 const BLOBS = { track: Uint8Array.of(1, 2, 3), photo: Uint8Array.of(4, 5) };
@@ -63,7 +63,7 @@ describe.each(['signed in', 'signed out'])('a backup restored %s on the free pla
     const file = await createBackupFile(source);
     await restoreBackup({ database: first.database, collections, file });
     await first.sync.activateAccount(uid);
-    await syncInTurn(first, second);
+    await syncSequentially(first, second);
   });
 
   test('reaches a second phone with its walks and ascents', () => {
@@ -100,10 +100,10 @@ test('a route renamed on one phone and redrawn on another keeps both edits', asy
   const first = await createSyncDevice({ cloud, collections, uid });
   const second = await createSyncDevice({ cloud, collections, uid });
   const { id } = await first.database.put(routes, createTestRoute({ points: POINTS }));
-  await syncInTurn(first, second);
+  await syncSequentially(first, second);
   const redrawnRoute = createTestRoute({ points: POINTS.slice(1) });
   await first.database.update(routes, id, { name: 'Renamed' });
   await second.database.put(routes, redrawnRoute);
-  await syncInTurn(first, second, first);
+  await syncSequentially(first, second, first);
   expect(first.listFields(routes)).toMatchObject([{ ...redrawnRoute, name: 'Renamed' }]);
 });

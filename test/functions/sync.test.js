@@ -4,7 +4,7 @@ import { gearLists } from '../../gear/services/collections';
 import { readBlob, transactRecords, writeBlob } from '../../functions/common/syncedRecords';
 import { ascents } from '../../hills/services/collections';
 import { walks } from '../../walks/services/collections';
-import { createSyncDevice, syncInTurn } from '../support/syncDevice';
+import { createSyncDevice, syncSequentially } from '../support/syncDevice';
 
 const ASCENT = { hillId: '278', date: '2019-05-03', source: 'manual' };
 const WALK = { id: 'walk', date: '2019-05-03', source: 'import', trackBlobId: 'track' };
@@ -30,15 +30,15 @@ describe('two devices', () => {
     });
     const second = await createDevice();
     await second.database.put(ascents, { ...ASCENT, id: 'own' });
-    await syncInTurn(second, first, second);
+    await syncSequentially(second, first, second);
     expect(second.listFields(ascents)).toHaveLength(521);
     expect(second.listFields(ascents)).toEqual(first.listFields(ascents));
   });
 
-  test('simultaneous edits of one record merge unprompted', async () => {
+  test('simultaneous edits of one record merge automatically', async () => {
     const second = await createDevice();
     await first.database.put(ascents, { ...ASCENT, id: 'a' });
-    await syncInTurn(first, second);
+    await syncSequentially(first, second);
     await first.database.update(ascents, 'a', { notes: 'Clear.' });
     await second.database.update(ascents, 'a', { date: '2020' });
     const getCopies = () => [first, second].map(({ database }) => database.get(ascents, 'a'));

@@ -75,7 +75,7 @@ export async function createSyncDevice({
   return device;
 }
 
-export async function syncInTurn(...devices) {
+export async function syncSequentially(...devices) {
   for (const device of devices) {
     await device.sync.syncNow();
   }

@@ -42,7 +42,7 @@ describe('distance', () => {
     });
   });
 
-  test('leaves out a wild first fix', async () => {
+  test('drops an outlier as the first fix', async () => {
     const points = walkKilometre((index) => ({ northM: index === 0 ? 2000 : 0 }));
     expect((await summariseTrack(points)).distanceM).toBe(990);
   });

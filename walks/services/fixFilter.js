@@ -15,7 +15,7 @@ const getMinSpeedMps = (from, to) =>
   Math.max(getDistanceM(from, to) - POSITION_ERROR_M, 0) / getDurationS(from, to);
 
 /**
- * Passes usable fixes to `onAccept(fix, startsSegment)` and drops repeated, out-of-order and wild
+ * Passes usable fixes to `onAccept(fix, startsSegment)` and drops repeated, out-of-order and outlier
  * ones. A fix too far from the last is held until later fixes contradict or confirm it. A confirmed
  * jump starts a new segment; confirmed fast travel continues the line.
  */
@@ -67,7 +67,7 @@ export function createFixFilter({ onAccept }) {
   }
 
   return {
-    /** A point with no time cannot be judged, and passes. */
+    /** A point with no timestamp has no speed to check, so it is accepted. */
     addPoint(point) {
       const fix = point.t === null ? point : correctTime(point);
       if (fix.t === null) {

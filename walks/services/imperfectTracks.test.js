@@ -24,7 +24,7 @@ const addNoise = (points, maxErrorM) =>
   });
 
 /** Ten minutes northwards from `start`, gaining 120 m. */
-const travelFrom = (start, speedMps) =>
+const createTravelPoints = (start, speedMps) =>
   placePoints(
     start,
     Array.from({ length: 120 }, (_, index) => {
@@ -86,12 +86,18 @@ describe('travel after a walk', () => {
   const points = walkOverHill();
 
   test('is left out at the speed of a car', async () => {
-    const { distanceM } = await summariseTrack([...points, ...travelFrom(points.at(-1), 20)]);
+    const { distanceM } = await summariseTrack([
+      ...points,
+      ...createTravelPoints(points.at(-1), 20),
+    ]);
     expect(distanceM).toBeCloseTo(4000, -2);
   });
 
   test('is kept at the speed of a bicycle', async () => {
-    const { distanceM } = await summariseTrack([...points, ...travelFrom(points.at(-1), 8)]);
+    const { distanceM } = await summariseTrack([
+      ...points,
+      ...createTravelPoints(points.at(-1), 8),
+    ]);
     expect(distanceM).toBeCloseTo(8800, -2);
   });
 });

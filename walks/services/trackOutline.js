@@ -1,7 +1,7 @@
 import polyline from '@mapbox/polyline';
 
 const OUTLINE_POINT_COUNT = 40;
-const DECIMAL_PLACES = 4;
+const POLYLINE_PRECISION = 4;
 
 /** A rough shape, small enough for the walk's record, so that the logbook reads no tracks. */
 export function encodeOutline(points) {
@@ -11,8 +11,8 @@ export function encodeOutline(points) {
     samples.push(points[index]);
   }
   const coordinates = [...samples, points.at(-1)].map(({ lat, lon }) => [lat, lon]);
-  return polyline.encode(coordinates, DECIMAL_PLACES);
+  return polyline.encode(coordinates, POLYLINE_PRECISION);
 }
 
 export const decodeOutline = (outline) =>
-  polyline.decode(outline, DECIMAL_PLACES).map(([lat, lon]) => ({ lat, lon }));
+  polyline.decode(outline, POLYLINE_PRECISION).map(([lat, lon]) => ({ lat, lon }));

@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 const savePoints = (id, source, points = crossHill(FAIRFIELD_ID), fields = {}) =>
   saveTrack({ ...stores, id, source, segments: [points], ...fields });
-const logByHand = (walkId, hillIds, date = DATE) =>
+const saveManualWalk = (walkId, hillIds, date = DATE) =>
   saveWalk({ ...stores, walkId, hillIds, fields: { date } });
 const listWalkIds = () => log.database.list(walks).map((walk) => walk.id);
 const listAscents = () => log.database.list(ascents);
@@ -84,7 +84,7 @@ describe('a summit already logged by hand', () => {
   let imported;
 
   beforeEach(async () => {
-    await logByHand('manual', [FAIRFIELD_ID]);
+    await saveManualWalk('manual', [FAIRFIELD_ID]);
     imported = await savePoints('file', 'import');
   });
 
@@ -105,7 +105,7 @@ describe('a summit already logged by hand', () => {
   });
 
   test('passes to the imported walk when the manual one moves to another day', async () => {
-    await logByHand('manual', [FAIRFIELD_ID], '2019');
+    await saveManualWalk('manual', [FAIRFIELD_ID], '2019');
     expect(log.progress.getHillAscents(FAIRFIELD_ID).map((ascent) => ascent.date)).toEqual([
       '2019',
       DATE,
@@ -115,14 +115,14 @@ describe('a summit already logged by hand', () => {
 
 describe('editing', () => {
   test('changing the hills corrects the ascents', async () => {
-    await logByHand('manual', [FAIRFIELD_ID]);
-    await logByHand('manual', [HART_CRAG_ID]);
+    await saveManualWalk('manual', [FAIRFIELD_ID]);
+    await saveManualWalk('manual', [HART_CRAG_ID]);
     expect(listAscents()).toMatchObject([{ hillId: HART_CRAG_ID }]);
   });
 
   test('changing the date moves the ascents', async () => {
     await savePoints('file', 'import');
-    await logByHand('file', [FAIRFIELD_ID], '2018-03');
+    await saveManualWalk('file', [FAIRFIELD_ID], '2018-03');
     expect(listAscents()).toMatchObject([{ date: '2018-03', reachedAt: null }]);
   });
 
@@ -148,9 +148,9 @@ describe('list gains', () => {
     });
 
   test('count first ascents, and the list as it stood on the day', async () => {
-    await logByHand('earlier', [FAIRFIELD_ID], '2019');
-    const walk = await logByHand('middle', [FAIRFIELD_ID, HART_CRAG_ID]);
-    await logByHand('later', ['2533'], '2021');
+    await saveManualWalk('earlier', [FAIRFIELD_ID], '2019');
+    const walk = await saveManualWalk('middle', [FAIRFIELD_ID, HART_CRAG_ID]);
+    await saveManualWalk('later', ['2533'], '2021');
     expect(getGains(walk)[0]).toMatchObject({
       list: { id: 'wainwrights' },
       gainedCount: 1,

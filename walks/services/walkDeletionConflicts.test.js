@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { CloudError } from '../../common/cloudError';
 import { ascents } from '../../hills/services/collections';
-import { syncInTurn } from '../../test/support/syncDevice';
+import { syncSequentially } from '../../test/support/syncDevice';
 import { createDevicePair } from '../../test/support/syncFixtures';
 import { efforts } from '../ghosts/services/collections';
 import { addEffortWithdrawalHook } from '../ghosts/services/publicEfforts';
@@ -49,7 +49,7 @@ async function createSyncedDevices() {
     transaction.put(efforts, EFFORT);
     ASCENTS.forEach((ascent) => transaction.put(ascents, ascent));
   });
-  await syncInTurn(deleter, editor, deleter);
+  await syncSequentially(deleter, editor, deleter);
   return { deleter, editor };
 }
 
@@ -62,7 +62,7 @@ const renameWalk = ({ database }) => database.update(walks, WALK.id, { name: 'Re
 const editAscent = ({ database }) => database.update(ascents, ASCENTS[0].id, { sequence: 9 });
 
 /** Syncs until the connection fails after `requestCount` requests. */
-function syncPartly(device, requestCount) {
+function syncUntilOffline(device, requestCount) {
   let remainingCount = requestCount;
   return device.syncThrough((request, respond) => {
     remainingCount -= 1;
@@ -79,9 +79,9 @@ function assertAfterConflict(editLog, checkDevice) {
     await deleteWalk(deleter);
     await editLog(editor);
     for (const [deviceName, requestCount] of attempts) {
-      await syncPartly(devices[deviceName], requestCount);
+      await syncUntilOffline(devices[deviceName], requestCount);
     }
-    await syncInTurn(deleter, editor, deleter, editor);
+    await syncSequentially(deleter, editor, deleter, editor);
     await Promise.all([deleter, editor].map(checkDevice));
   });
   return fc.assert(property, { numRuns: 40 });
@@ -108,7 +108,7 @@ describe('a walk edited on one phone and deleted on another', () => {
     const devices = await createSyncedDevices();
     await deleteWalk(devices.deleter);
     await renameWalk(devices.editor);
-    await syncInTurn(devices[deviceName], devices.editor, devices.deleter);
+    await syncSequentially(devices[deviceName], devices.editor, devices.deleter);
     expect(devices.deleter.listFields(efforts)).toMatchObject([EFFORT]);
   });
 
@@ -118,7 +118,7 @@ describe('a walk edited on one phone and deleted on another', () => {
     await editor.database.blobs.remove(WALK.trackBlobId);
     await deleteWalk(deleter);
     await renameWalk(editor);
-    await syncInTurn(deleter, editor, editor, deleter);
+    await syncSequentially(deleter, editor, editor, deleter);
     expect(deleter.listFields(walks)).toMatchObject([{ name: 'Renamed', trackBlobId: null }]);
   });
 
@@ -127,7 +127,7 @@ describe('a walk edited on one phone and deleted on another', () => {
     await deleter.database.remove(ascents, ASCENTS[0].id);
     await deleteWalk(deleter);
     await renameWalk(editor);
-    await syncInTurn(deleter, editor, deleter);
+    await syncSequentially(deleter, editor, deleter);
     expect(deleter.listFields(ascents)).toMatchObject([ASCENTS[1]]);
   });
 });

@@ -53,7 +53,7 @@ function isSameArea(first, second) {
   return isMostlyShared(a.lon, b.lon) && isMostlyShared(a.lat, b.lat);
 }
 
-function isSameOccasion(a, b) {
+function hasMatchingTime(a, b) {
   if (a.startedAt && b.startedAt) {
     return (
       a.startedAt < b.endedAt &&
@@ -69,4 +69,4 @@ function isSameOccasion(a, b) {
 
 /** True for two tracks of one outing: the same ground at the same time. */
 export const isSameWalk = (a, b) =>
-  Boolean(a.outline && b.outline) && isSameOccasion(a, b) && isSameArea(a, b);
+  Boolean(a.outline && b.outline) && hasMatchingTime(a, b) && isSameArea(a, b);

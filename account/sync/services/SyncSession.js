@@ -38,7 +38,7 @@ function addsBlob({ collection, previous, next }) {
   return isLive(next) && collection.getBlobIds(next).some((id) => !previousIds.includes(id));
 }
 
-const mayLiftLimit = ({ collection, previous, next }) =>
+const mayFreeQuota = ({ collection, previous, next }) =>
   collection === entitlementCache || (collection.limitAction && isLive(previous) && !isLive(next));
 
 /**
@@ -183,7 +183,7 @@ export default class SyncSession {
     if (changes.some(addsBlob)) {
       this.blobLoop.schedule(START_DELAY_MS);
     }
-    if (changes.some(mayLiftLimit)) {
+    if (changes.some(mayFreeQuota)) {
       this.requeueRecordsOverLimit().catch(this.handleError);
     }
     this.onChange();

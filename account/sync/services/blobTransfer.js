@@ -94,7 +94,7 @@ export async function downloadMissingBlobs(session) {
   } finally {
     session.setProgress('files', null);
   }
-  // A record that was deleted during the download could not take its blob with it.
+  // If the record was deleted during the download, the blob is orphaned.
   session.assertIsActive();
   const ownedIds = new Set(listOwnedBlobIds(session));
   await Promise.all(missingIds.filter((blobId) => !ownedIds.has(blobId)).map(blobs.remove));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { CloudError } from '../../../common/cloudError';
 import { decodeText, encodeText } from '../../../common/format/bytes';
-import { syncInTurn } from '../../../test/support/syncDevice';
+import { syncSequentially } from '../../../test/support/syncDevice';
 import { createDevicePair, outings, UID } from '../../../test/support/syncFixtures';
 
 // Every edit adds a unique token to a record's notes or photos. A token may be lost only if a
@@ -81,7 +81,7 @@ async function runUntilSynced(steps) {
     now = step.clock;
     await ACTIONS[step.action]({ ...step, device: devices[step.deviceIndex], devices, model });
   }
-  await syncInTurn(first, second, first);
+  await syncSequentially(first, second, first);
   const keptTokens = model.addedTokens.filter((token) => !model.deletedTokens.has(token));
   return { server, first, second, keptTokens };
 }
@@ -120,7 +120,7 @@ describe('two devices with random edits, outages, restarts and clocks', () => {
     assertForRandomHistories(async ({ server, first, second }) => {
       const photoIds = first.listFields(outings).flatMap(outings.getBlobIds);
       await Promise.all(['a', 'b'].map((id) => second.database.remove(outings, id)));
-      await syncInTurn(second, first);
+      await syncSequentially(second, first);
       expect(first.listFields(outings)).toEqual([]);
       expect(photoIds.filter((id) => server.getDocument(`users/${UID}/blobs/${id}`))).toEqual([]);
     }));

@@ -118,7 +118,7 @@ export function createSync(dependencies) {
 
     /** Resolves, and never rejects, after one attempt to send and fetch everything. */
     syncNow: async () => session?.runLoops(),
-    /** A blob's bytes, fetched now if the phone lacks them. Null if they cannot be had. */
+    /** A blob's bytes, fetched now if the phone lacks them. Null if they are unavailable. */
     readBlob,
     retryJob: (kind, id) =>
       database.transact((transaction) => requeueJobs(transaction, [getJob(transaction, kind, id)])),

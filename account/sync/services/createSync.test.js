@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { CloudError } from '../../../common/cloudError';
 import { defineCollection } from '../../../common/storage/defineCollection';
-import { dropAcknowledgement, syncInTurn } from '../../../test/support/syncDevice';
+import { dropAcknowledgement, syncSequentially } from '../../../test/support/syncDevice';
 import { createDevicePair, OUTING_FIELDS, outings } from '../../../test/support/syncFixtures';
 
 let first;
@@ -11,7 +11,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   ({ first, second } = await createDevicePair());
   await first.database.put(outings, { id: 'a', name: 'Skiddaw', notes: 'Windy.' });
-  await syncInTurn(first, second, first);
+  await syncSequentially(first, second, first);
 });
 
 const getOuting = (device, id = 'a') => device.database.get(outings, id);
@@ -35,7 +35,7 @@ describe('conflicts', () => {
   test('edits to different fields are both kept', async () => {
     await editOuting(first, { name: 'Skiddaw by Ullock Pike' });
     await editOuting(second, { season: 'winter' });
-    await syncInTurn(first, second, first);
+    await syncSequentially(first, second, first);
     expect(getOuting(first)).toMatchObject({ name: 'Skiddaw by Ullock Pike', season: 'winter' });
   });
 
@@ -44,15 +44,15 @@ describe('conflicts', () => {
     async (earlier) => {
       await first.database.remove(outings, 'a');
       await editOuting(second, { season: 'winter' });
-      await syncInTurn(earlier === 'deletion' ? first : second, second, first);
+      await syncSequentially(earlier === 'deletion' ? first : second, second, first);
       expect(getOuting(first)).toMatchObject({ name: 'Skiddaw', season: 'winter' });
     },
   );
 
-  test('of two records with the same derived id, the first to arrive stands', async () => {
+  test('of two records with the same derived id, the first to sync is kept', async () => {
     await first.database.put(outings, { id: 'derived', name: 'first' });
     await second.database.put(outings, { id: 'derived', name: 'second' });
-    await syncInTurn(first, second);
+    await syncSequentially(first, second);
     expect(getOuting(second, 'derived')).toMatchObject({ name: 'first', revision: 1 });
   });
 });
@@ -63,7 +63,7 @@ describe('a lost acknowledgement', () => {
     await first.syncThrough(dropAcknowledgement);
     await second.sync.syncNow();
     await editOuting(second, { name: 'later' });
-    await syncInTurn(second, first);
+    await syncSequentially(second, first);
     expect(getOuting(first).name).toBe('later');
   });
 
@@ -72,7 +72,7 @@ describe('a lost acknowledgement', () => {
     await first.syncThrough(dropAcknowledgement);
     await second.sync.syncNow();
     await second.database.remove(outings, 'a');
-    await syncInTurn(second, first);
+    await syncSequentially(second, first);
     expect(getOuting(first)).toBeNull();
   });
 
@@ -80,7 +80,7 @@ describe('a lost acknowledgement', () => {
     await editOuting(first, { name: 'edited' });
     await first.syncThrough(dropAcknowledgement);
     await first.database.remove(outings, 'a');
-    await syncInTurn(first, second);
+    await syncSequentially(first, second);
     expect(getOuting(second)).toBeNull();
   });
 });
@@ -112,11 +112,11 @@ describe('failures', () => {
     await editOuting(first, { name: 'edited' });
     await first.syncThrough(failCommits('refused'));
     await first.sync.retryFailures();
-    await syncInTurn(first, second);
+    await syncSequentially(first, second);
     expect(getOuting(second).name).toBe('edited');
   });
 
-  test('an edit is sent unprompted after an outage', async () => {
+  test('an edit is retried automatically after an outage', async () => {
     await editOuting(first, { name: 'edited' });
     await first.syncThrough(failCommits('offline'));
     await jest.advanceTimersByTimeAsync(2000);
@@ -135,7 +135,7 @@ describe('failures', () => {
 describe('reading', () => {
   test('after a restart only changed records are read', async () => {
     await putOutings(first, 600);
-    await syncInTurn(first, second);
+    await syncSequentially(first, second);
     await editOuting(first, { name: 'edited' });
     await first.sync.syncNow();
     await second.restart();
@@ -150,7 +150,7 @@ describe('reading', () => {
 
   test('a record that cannot sync yet stays on its device', async () => {
     await first.database.put(outings, { id: 'b', name: 'draft' });
-    await syncInTurn(first, second);
+    await syncSequentially(first, second);
     expect(getOuting(second, 'b')).toBeNull();
   });
 });
@@ -167,15 +167,15 @@ describe('records from a newer version', () => {
 
   test('keep their unknown fields through an edit by the older version', async () => {
     await second.database.update(newerOutings, 'a', { companion: 'dog' });
-    await syncInTurn(second, first);
+    await syncSequentially(second, first);
     await editOuting(first, { name: 'edited' });
-    await syncInTurn(first, second);
+    await syncSequentially(first, second);
     expect(getOuting(second)).toMatchObject({ name: 'edited', companion: 'dog' });
   });
 
   test('are skipped if unreadable, until the app is updated', async () => {
     await second.database.put(newerOutings, { id: 'b', season: 'autumn' });
-    await syncInTurn(second, first);
+    await syncSequentially(second, first);
     expect([getOuting(first, 'b'), first.sync.getStatus().needsAppUpdate]).toEqual([null, true]);
     await updateApp(first);
     await first.sync.syncNow();

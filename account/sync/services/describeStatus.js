@@ -11,7 +11,7 @@ export const describeProgress = ({ transfer, doneCount, totalCount }) => ({
   message: `${formatNumber(doneCount)} of ${formatNumber(totalCount)}`,
 });
 
-const formatWaiting = (waitingCount) => `${formatCount(waitingCount, 'change')} waiting`;
+const formatPendingCount = (waitingCount) => `${formatCount(waitingCount, 'change')} waiting`;
 
 const SUMMARIES_BY_PHASE = {
   unavailable: () => ({
@@ -30,19 +30,19 @@ const SUMMARIES_BY_PHASE = {
   paused: ({ waitingCount }) => ({
     icon: 'pause-circle',
     color: 'warning',
-    title: waitingCount > 0 ? formatWaiting(waitingCount) : 'Sync is paused',
+    title: waitingCount > 0 ? formatPendingCount(waitingCount) : 'Sync is paused',
     message: 'Your log is safe on this phone, and will sync when you sign in again.',
   }),
   offline: ({ waitingCount }) => ({
     icon: 'cloud-offline',
     color: waitingCount > 0 ? 'warning' : 'muted',
-    title: waitingCount > 0 ? formatWaiting(waitingCount) : 'No signal',
+    title: waitingCount > 0 ? formatPendingCount(waitingCount) : 'No signal',
     message: 'Your log is safe on this phone, and will sync when you have signal.',
   }),
   retrying: ({ waitingCount, isDiskFull }) => ({
     icon: 'time',
     color: 'warning',
-    title: waitingCount > 0 ? formatWaiting(waitingCount) : 'Sync is paused',
+    title: waitingCount > 0 ? formatPendingCount(waitingCount) : 'Sync is paused',
     message: isDiskFull
       ? 'Your phone’s storage is full. Free some space and sync will carry on.'
       : 'The last try did not finish. Fellmark will keep trying.',
@@ -51,7 +51,7 @@ const SUMMARIES_BY_PHASE = {
     icon: 'sync',
     color: 'link',
     title: 'Syncing',
-    message: waitingCount > 0 ? formatWaiting(waitingCount) : 'Checking for changes',
+    message: waitingCount > 0 ? formatPendingCount(waitingCount) : 'Checking for changes',
     ...(progress && describeProgress(progress)),
   }),
   idle: ({ failures }) => ({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { CloudError } from '../../../common/cloudError';
-import { syncInTurn } from '../../../test/support/syncDevice';
+import { syncSequentially } from '../../../test/support/syncDevice';
 import { createDevicePair, outings, UID } from '../../../test/support/syncFixtures';
 
 const OTHER_UID = 'walker-b';
@@ -29,7 +29,7 @@ test('signed-out records merge with the account at the first sign-in', async () 
   await putWithPhoto(first, 'offline');
   await putWithPhoto(second, 'account');
   await first.sync.activateAccount(UID);
-  await syncInTurn(second, first, second);
+  await syncSequentially(second, first, second);
   expect([first, second].map(listIds)).toEqual([
     ['account', 'offline'],
     ['account', 'offline'],
@@ -69,7 +69,7 @@ test('records unsent at sign-out are sent at the next sign-in', async () => {
   await putWithPhoto(first, 'unsent');
   await first.restart({ uid: OTHER_UID });
   await first.sync.activateAccount(UID);
-  await syncInTurn(first, second);
+  await syncSequentially(first, second);
   expect(listIds(second)).toEqual(['unsent']);
 });
 

@@ -10,7 +10,7 @@ const MAX_BATCH_JSON_LENGTH = 200_000;
 
 const getCreationTime = (record) => record.createdAt ?? record.updatedAt;
 
-// Under a free limit, deletions make room first, and the oldest records take it.
+// Deletions sort first to free quota, then records from oldest to newest.
 const compareLimitedRecords = (first, second) =>
   isLive(first) - isLive(second) || getCreationTime(first) - getCreationTime(second);
 

@@ -2,7 +2,8 @@ import { sumBy } from '../../../common/arrays';
 import { isLive } from '../../../common/storage/transaction';
 
 const isUnsent = (record) => Boolean(record) && record.syncState !== 'sent';
-const isHeldBack = (collection, record) => isLive(record) && collection.canSync?.(record) === false;
+const isExcludedFromSync = (collection, record) =>
+  isLive(record) && collection.canSync?.(record) === false;
 
 /** An index of queued and failed records, so that a save costs the same in a log of any size. */
 export function createUnsentRecords({ database, collections }) {
@@ -18,7 +19,7 @@ export function createUnsentRecords({ database, collections }) {
 
   function* iterateQueued(collection) {
     for (const record of getTable(collection).values()) {
-      if (record.syncState === 'queued' && !isHeldBack(collection, record)) {
+      if (record.syncState === 'queued' && !isExcludedFromSync(collection, record)) {
         yield record;
       }
     }

@@ -16,7 +16,8 @@ const SATURDAY = '2027-01-09';
 
 const getSaturday = (weather, now = FRIDAY_EVENING) =>
   getForecastDay(createTestForecast({ fetchedAt: FRIDAY_EVENING, weather }), SATURDAY, now);
-const createSpell = (time, weather) => (at) => at === Date.parse(`${SATURDAY}T${time}Z`) && weather;
+const overrideWeatherAt = (time, weather) => (at) =>
+  at === Date.parse(`${SATURDAY}T${time}Z`) && weather;
 
 function listChartTimes({ fetchedAt, date }) {
   const forecast = createTestForecast({ fetchedAt });
@@ -81,11 +82,11 @@ describe('days', () => {
     ['12:00', 90],
     ['21:00', 10],
   ])('a gale at %s gives a daytime wind of %i km/h', (time, expected) => {
-    expect(getSaturday(createSpell(time, { windKmh: 90 })).windKmh).toBe(expected);
+    expect(getSaturday(overrideWeatherAt(time, { windKmh: 90 })).windKmh).toBe(expected);
   });
 
   test('snow in the night counts only toward the whole day', () => {
-    expect(getSaturday(createSpell('03:00', { snowfallCm: 12 }))).toMatchObject({
+    expect(getSaturday(overrideWeatherAt('03:00', { snowfallCm: 12 }))).toMatchObject({
       snowfallCm: 0,
       wholeDaySnowfallCm: 12,
     });
@@ -93,13 +94,14 @@ describe('days', () => {
 
   test('today leaves out the hours that have passed', () => {
     expect(
-      getSaturday(createSpell('09:00', { windKmh: 90 }), Date.parse(`${SATURDAY}T10:00Z`)).windKmh,
+      getSaturday(overrideWeatherAt('09:00', { windKmh: 90 }), Date.parse(`${SATURDAY}T10:00Z`))
+        .windKmh,
     ).toBe(10);
   });
 
   test('after dark, today covers the evening', () => {
     const day = getSaturday(
-      createSpell('21:00', { windKmh: 90 }),
+      overrideWeatherAt('21:00', { windKmh: 90 }),
       Date.parse(`${SATURDAY}T19:00Z`),
     );
     expect(day).toMatchObject({ windKmh: 90, isAfterDark: true });
@@ -145,7 +147,9 @@ describe('nulls', () => {
   });
 
   test('one null hour does not become the minimum', () => {
-    expect(getSaturday(createSpell('12:00', { freezingLevelM: null })).freezingLevelM).toBe(2500);
+    expect(getSaturday(overrideWeatherAt('12:00', { freezingLevelM: null })).freezingLevelM).toBe(
+      2500,
+    );
   });
 
   test('a figure that ends at noon is unknown for the day', () => {

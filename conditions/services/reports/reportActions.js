@@ -10,7 +10,7 @@ import {
 import { getDraftErrors } from './reportDraft';
 import { flagJobs, reportJobs } from './reportJobs';
 
-const MAX_REMEMBERED_FLAGS = 500;
+const MAX_STORED_FLAG_COUNT = 500;
 
 /** Stores the report with its photo, and queues it to be sent. */
 export async function submitReport(database, { id, hillId, ...draft }) {
@@ -49,7 +49,7 @@ export function deleteReport(database, reportId) {
 export async function flagReport(database, { reportId, reason }) {
   await database.transact((transaction) => queueJob(transaction, flagJobs, reportId, { reason }));
   await setPreference(database, flaggedReportIdsPreference, (reportIds) =>
-    [...reportIds, reportId].slice(-MAX_REMEMBERED_FLAGS),
+    [...reportIds, reportId].slice(-MAX_STORED_FLAG_COUNT),
   );
 }
 

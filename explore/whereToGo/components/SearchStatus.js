@@ -35,7 +35,7 @@ function ResultNotices({ destinations, errorMessage, retryAction, fairerDate, on
   );
 }
 
-/** What stands between the controls and the results. `search` is the result of useDestinations. */
+/** The status shown between the controls and the results. `search` is the result of useDestinations. */
 export default function SearchStatus({ search, distanceLabel, onSelectDate }) {
   const { destinations, hillCount, unrankedCount, isLoading, errorMessage, retryAction } = search;
   const listNames = joinNames(

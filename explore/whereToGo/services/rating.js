@@ -2,7 +2,7 @@ import { sumBy } from '../../../common/arrays';
 import { HOUR_MS } from '../../../common/format/dates';
 import { listHazards } from '../../../conditions/services/forecast/descriptions';
 
-const UNNOTICED_WIND_KMH = 12;
+const WIND_PENALTY_THRESHOLD_KMH = 12;
 const TYPICAL_GUST_FACTOR = 1.6;
 const FULL_DAY_HOURS = 8;
 const SEVERE_HAZARD_PENALTY = 100;
@@ -17,7 +17,7 @@ export const getRemainingDaylightMs = (day, now) =>
 
 function getWindPenalty({ windKmh, gustKmh }) {
   const speedKmh = Math.max(windKmh, (gustKmh ?? windKmh) / TYPICAL_GUST_FACTOR);
-  return Math.max(0, speedKmh - UNNOTICED_WIND_KMH) ** 1.5 / 4;
+  return Math.max(0, speedKmh - WIND_PENALTY_THRESHOLD_KMH) ** 1.5 / 4;
 }
 
 const getCloudPenalty = ({ lowCloudPercent }) =>

@@ -60,7 +60,7 @@ export function savePurchase({ store, subscription, checkedAt, chooseOwner }) {
   });
 }
 
-/** Unties a deleted account's purchases, so that their buyer can restore them to a new one. */
+/** Detaches a deleted account's purchases, so that their buyer can restore them to a new one. */
 export async function releasePurchases(uid) {
   const snapshot = await queryPurchases(uid).get();
   await Promise.all(snapshot.docs.map((document) => document.ref.update({ userId: null })));

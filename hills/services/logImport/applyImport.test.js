@@ -5,13 +5,13 @@ import { serializeAscents } from '../exportAscents';
 import { getHillByRank, HILL_COUNT } from '../hillTable';
 import { applyImport, undoImport } from './applyImport';
 import { readLogFile } from './logTable';
-import { guessImportOptions, matchRows } from './matchRows';
+import { inferImportOptions, matchRows } from './matchRows';
 
 const LOG_TEXT = 'Name,Date\nBen Nevis,3/5/2019\nSchiehallion,2020';
 
 async function importText(log, text, importId = 'first') {
   const table = await readLogFile(createPickedFile(text));
-  const rows = await matchRows(table, guessImportOptions(table));
+  const rows = await matchRows(table, inferImportOptions(table));
   return applyImport({
     ...log,
     importId,

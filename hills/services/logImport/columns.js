@@ -29,16 +29,17 @@ function sampleColumn({ headers, rows }, columnIndex) {
   return { header: headers[columnIndex], samples };
 }
 
-const holdsMostly = ({ samples }, predicate) => isMajority(samples, ({ text }) => predicate(text));
+const doMostSamplesMatch = ({ samples }, predicate) =>
+  isMajority(samples, ({ text }) => predicate(text));
 
-const holdsOnly = ({ samples }, pattern) =>
+const doAllSamplesMatch = ({ samples }, pattern) =>
   samples.length > 0 && samples.every(({ text }) => pattern.test(text));
 
 const holdsRanks = ({ samples }) =>
   samples.length > 1 && samples.every(({ text }, index) => Number(text) === index + 1);
 
 /** A "No." column is often the rank by height, so it counts only if it agrees with the names. */
-function holdsHillNumbers({ header, samples }, roles) {
+function isHillNumberColumn({ header, samples }, roles) {
   if (!roles.includes('name')) {
     return isNumberHeader(header) || getRoleForHeader(header) === 'number';
   }
@@ -49,7 +50,7 @@ function holdsHillNumbers({ header, samples }, roles) {
 }
 
 /** Tells a height of 1,970 ft from a year. */
-const holdsHillHeights = ({ samples }, roles) =>
+const isHeightColumn = ({ samples }, roles) =>
   !roles.includes('metres') &&
   isMajority(samples, ({ text, cells }) =>
     readHeightsM(text).some((heightM) =>
@@ -59,44 +60,45 @@ const holdsHillHeights = ({ samples }, roles) =>
     ),
   );
 
-function holdsTicks(column, roles) {
+function isTickColumn(column, roles) {
   const isTickOrDate = (text) => isTickOrCross(text) || isDate(text);
   // Beside dates, a labelled yes-or-no column is something else, such as "Solo".
   return roles.includes('date')
-    ? column.header === '' && holdsMostly(column, isTickOrCross)
+    ? column.header === '' && doMostSamplesMatch(column, isTickOrCross)
     : !isHillFlagHeader(column.header) &&
         column.samples.some(({ text }) => isTickOrCross(text)) &&
-        holdsMostly(column, isTickOrDate);
+        doMostSamplesMatch(column, isTickOrDate);
 }
 
-const holdsAscentCounts = (column, roles) =>
+const isAscentCountColumn = (column, roles) =>
   !roles.includes('date') &&
   !isHillFlagHeader(column.header) &&
-  (isAscentCountHeader(column.header) || holdsOnly(column, /^[01]$/));
+  (isAscentCountHeader(column.header) || doAllSamplesMatch(column, /^[01]$/));
 
 // Beside a "Climbed" column, other dates are something else, such as DoBIH's "Revision".
-const holdsAscentDates = (column, roles) =>
+const isAscentDateColumn = (column, roles) =>
   !roles.includes('climbed') &&
   !isOtherDateHeader(column.header) &&
-  (column.samples.length > 0 ? holdsMostly(column, isDate) : /\bdate/i.test(column.header));
+  (column.samples.length > 0 ? doMostSamplesMatch(column, isDate) : /\bdate/i.test(column.header));
 
 // In order of priority. Each role that no header names goes to the first free column that fits.
 const CONTENT_RULES = [
-  ['name', (column) => holdsMostly(column, isHillName)],
+  ['name', (column) => doMostSamplesMatch(column, isHillName)],
   ['name', ({ header, samples }) => header === '' && samples.some(({ text }) => isHillName(text))],
-  ['number', holdsHillNumbers],
-  ['gridRef', (column) => holdsMostly(column, parseGridReference)],
+  ['number', isHillNumberColumn],
+  ['gridRef', (column) => doMostSamplesMatch(column, parseGridReference)],
   ['date', ({ header }) => toHeaderKey(header).startsWith('year')],
-  ['height', holdsHillHeights],
-  ['date', holdsAscentDates],
+  ['height', isHeightColumn],
+  ['date', isAscentDateColumn],
   ['month', ({ header }) => toHeaderKey(header) === 'month'],
   ['day', ({ header }) => toHeaderKey(header) === 'day'],
   ['climbed', ({ header }) => isTickHeader(header)],
-  ['climbed', holdsTicks],
-  ['climbed', holdsAscentCounts],
+  ['climbed', isTickColumn],
+  ['climbed', isAscentCountColumn],
   [
     'height',
-    (column) => column.header === '' && holdsMostly(column, (text) => readHeightsM(text)[0] > 100),
+    (column) =>
+      column.header === '' && doMostSamplesMatch(column, (text) => readHeightsM(text)[0] > 100),
   ],
 ];
 
@@ -119,14 +121,14 @@ function getRolesFromHeaders(columns) {
     const chosenIndex = role === 'name' ? nameIndex : headerRoles.indexOf(role);
     return role === 'date' || index === chosenIndex ? role : null;
   });
-  const isRankColumn = (column) => holdsRanks(column) && !holdsHillNumbers(column, roles);
+  const isRankColumn = (column) => holdsRanks(column) && !isHillNumberColumn(column, roles);
   return roles.map((role, index) =>
     role === 'number' && isRankColumn(columns[index]) ? null : role,
   );
 }
 
 /** @returns {(?string)[]} each column's role id, or null to ignore it. Only 'date' can repeat */
-export function guessColumnRoles(table) {
+export function inferColumnRoles(table) {
   const columns = table.headers.map((header, index) => sampleColumn(table, index));
   const roles = getRolesFromHeaders(columns);
   for (const [role, fitsColumn] of CONTENT_RULES) {
@@ -141,7 +143,7 @@ export function guessColumnRoles(table) {
 }
 
 /** True when several dates make sense only month first, and none makes sense only day first. */
-export function guessIsMonthFirst({ rows }, roles) {
+export function inferIsMonthFirst({ rows }, roles) {
   const columnIndexes = [roles.indexOf('date'), roles.indexOf('climbed')];
   const numberPairs = rows
     .flatMap((row) =>

@@ -15,7 +15,7 @@ const SAME_HILL_DISTANCE_M = 1500;
 
 export const getHillByNumber = (text = '') => (/^\d+(\.0+)?$/.test(text) ? getHill(text) : null);
 
-function keepClosest(hills, getError, { maxError, tieMargin }) {
+function filterClosestHills(hills, getError, { maxError, tieMargin }) {
   const errors = hills.map(getError);
   const limit = Math.min(maxError, Math.min(...errors) + tieMargin);
   return hills.filter((hill, index) => errors[index] <= limit);
@@ -35,13 +35,13 @@ const getHeightErrorM = (hill, heightsM) =>
 function filterByMeasurements(hills, cells) {
   const position = parseGridReference(cells.gridRef ?? '');
   const nearHills = position
-    ? keepClosest(hills, (hill) => getDistanceM(position, hill), POSITION_LIMITS)
+    ? filterClosestHills(hills, (hill) => getDistanceM(position, hill), POSITION_LIMITS)
     : hills;
   const heightsM = listHeightsM(cells);
   if (heightsM.length === 0 || (position && nearHills.length === 1)) {
     return nearHills;
   }
-  return keepClosest(nearHills, (hill) => getHeightErrorM(hill, heightsM), HEIGHT_LIMITS);
+  return filterClosestHills(nearHills, (hill) => getHeightErrorM(hill, heightsM), HEIGHT_LIMITS);
 }
 
 function isDescribedBy(hill, hint) {
@@ -51,7 +51,7 @@ function isDescribedBy(hill, hint) {
   return hint !== '' && ` ${description} `.includes(` ${hint} `);
 }
 
-function narrowNamesakes(hills, { name, area = '' }, listId) {
+function disambiguateNamesakes(hills, { name, area = '' }, listId) {
   const hints = [/\(([^)]*)/.exec(name)?.[1] ?? '', area].map(normalizeText);
   const listed = preferHills(hills, (hill) => hill.listIds.includes(listId));
   const described = preferHills(listed, (hill) => hints.some((hint) => isDescribedBy(hill, hint)));
@@ -92,7 +92,7 @@ function matchByName(cells, listId) {
       candidates: namesakes,
     };
   }
-  const candidates = fitting.length > 1 ? narrowNamesakes(fitting, cells, listId) : fitting;
+  const candidates = fitting.length > 1 ? disambiguateNamesakes(fitting, cells, listId) : fitting;
   return candidates.length === 1
     ? { hill: candidates[0] }
     : { error: `${candidates.length} hills are called “${cells.name}”.`, candidates };

@@ -5,12 +5,12 @@ import { formatNumber } from '../../../common/format/text';
 import { MAX_NOTES_LENGTH } from '../collections';
 import { POPULAR_LIST_IDS } from '../nextHill';
 import { readAscentCells } from './cells';
-import { guessColumnRoles, guessIsMonthFirst } from './columns';
+import { inferColumnRoles, inferIsMonthFirst } from './columns';
 import { matchHill } from './matchHill';
 import { findNamesakes } from './names';
 import { createEntryReader } from './rowEntries';
 
-const LIST_GUESS = { sampleCount: 100, minCount: 10, minShare: 0.95 };
+const LIST_DETECTION = { sampleCount: 100, minCount: 10, minShare: 0.95 };
 
 /**
  * @typedef {object} MatchedRow has `error` unless it can be imported
@@ -24,11 +24,11 @@ const LIST_GUESS = { sampleCount: 100, minCount: 10, minShare: 0.95 };
  * @property {object[]} [candidates]
  */
 
-export function guessImportOptions(table) {
-  const roles = guessColumnRoles(table);
+export function inferImportOptions(table) {
+  const roles = inferColumnRoles(table);
   return {
     roles,
-    isMonthFirst: guessIsMonthFirst(table, roles),
+    isMonthFirst: inferIsMonthFirst(table, roles),
     countsUndatedRows: false,
     listId: null,
   };
@@ -37,14 +37,16 @@ export function guessImportOptions(table) {
 /** A list that holds nearly every name in the log, for the walker to confirm. */
 export function suggestListId({ rows }, roles) {
   const namesakeGroups = rows
-    .slice(0, LIST_GUESS.sampleCount)
+    .slice(0, LIST_DETECTION.sampleCount)
     .map((row) => findNamesakes(row.cells[roles.indexOf('name')] ?? ''))
     .filter((hills) => hills.length > 0);
   const getShare = (listId) =>
     namesakeGroups.filter((hills) => hills.some((hill) => hill.listIds.includes(listId))).length /
     namesakeGroups.length;
-  const listId = POPULAR_LIST_IDS.find((candidate) => getShare(candidate) >= LIST_GUESS.minShare);
-  return namesakeGroups.length >= LIST_GUESS.minCount && listId ? listId : null;
+  const listId = POPULAR_LIST_IDS.find(
+    (candidate) => getShare(candidate) >= LIST_DETECTION.minShare,
+  );
+  return namesakeGroups.length >= LIST_DETECTION.minCount && listId ? listId : null;
 }
 
 export const canIdentifyHills = (roles) =>

@@ -3,14 +3,14 @@ import { UserFacingError } from '../../../common/errors';
 import { createPickedFile } from '../../../test/support/hillLog';
 import { getHill, getListHills } from '../hillTable';
 import { parseLogTable, readLogFile } from './logTable';
-import { guessImportOptions, matchRows, suggestListId } from './matchRows';
+import { inferImportOptions, matchRows, suggestListId } from './matchRows';
 
 const BEN_NEVIS = { hillId: '278', date: '2019-05-03' };
 const SCHIEHALLION_ID = '103';
 
 async function matchLog(content, options) {
   const table = await readLogFile(createPickedFile(content));
-  return matchRows(table, { ...guessImportOptions(table), ...options });
+  return matchRows(table, { ...inferImportOptions(table), ...options });
 }
 
 test.each([

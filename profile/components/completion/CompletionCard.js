@@ -31,7 +31,7 @@ function Fact({ label, value }) {
 export default function CompletionCard({ ref, badge, timeTaken, standing }) {
   const { displayName } = useSession();
   const list = getHillList(badge.listId);
-  // With no dates, nothing says which hill was last.
+  // With no dates, the final hill is unknown.
   const finalHill = badge.earnedOn ? getHill(badge.hillId) : null;
   return (
     <View ref={ref} collapsable={false} style={styles.card}>

@@ -4,7 +4,7 @@ import { ascents, badges } from '../../../hills/services/collections';
 import { walks } from '../../../walks/services/collections';
 import { awardBadges } from './awardBadges';
 
-// An award pass reads the whole log, so it waits until a save, an import or a sync has gone quiet.
+// An award pass reads the whole log, so it is debounced across a save, an import or a sync.
 const LOCAL_EDIT_DELAY_MS = 900;
 const BACKGROUND_DELAY_MS = 4000;
 

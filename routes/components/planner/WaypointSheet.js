@@ -7,7 +7,7 @@ function listActions({ draft, dispatch, setPendingEdit }, index) {
   const { id, endsDay } = draft.waypoints[index];
   const isFirst = index === 0;
   const isLast = index === draft.waypoints.length - 1;
-  const reorder = (toIndex) => dispatch({ type: 'reorderWaypoint', fromIndex: index, toIndex });
+  const moveToIndex = (toIndex) => dispatch({ type: 'reorderWaypoint', fromIndex: index, toIndex });
   return [
     {
       icon: 'moon-outline',
@@ -27,8 +27,18 @@ function listActions({ draft, dispatch, setPendingEdit }, index) {
       isHidden: isLast,
       run: () => dispatch({ type: 'addWaypoint', position: draft.waypoints[index] }),
     },
-    { icon: 'arrow-up', title: 'Visit earlier', isHidden: isFirst, run: () => reorder(index - 1) },
-    { icon: 'arrow-down', title: 'Visit later', isHidden: isLast, run: () => reorder(index + 1) },
+    {
+      icon: 'arrow-up',
+      title: 'Visit earlier',
+      isHidden: isFirst,
+      run: () => moveToIndex(index - 1),
+    },
+    {
+      icon: 'arrow-down',
+      title: 'Visit later',
+      isHidden: isLast,
+      run: () => moveToIndex(index + 1),
+    },
     {
       icon: 'trash-outline',
       title: 'Delete waypoint',

@@ -3,7 +3,7 @@ import { applyInsertion, createTour, findCheapestInsertion, reorientTour } from 
 const NEIGHBOUR_COUNT = 16;
 const MAX_RUINED_TOUR_COUNT = 4;
 const MAX_STRING_LENGTH = 8;
-// Now and then the best insertion is passed over, which lets the search leave a local optimum.
+// The best insertion is skipped at random, which lets the search leave a local optimum.
 const SKIP_PROBABILITY = 0.03;
 export const NO_TOUR = -1;
 export const EMPTY_TOUR = { stops: [], minutes: 0 };

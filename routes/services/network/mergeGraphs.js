@@ -116,7 +116,7 @@ export async function mergeGraphs(graphs) {
       getArrays('firstSteps').map((steps, index) => steps.subarray(index === 0 ? 0 : 1)),
       getOffsets(graphs, (graph) => graph.stepLats.length),
     ),
-    // A pack's potentials do not know the short cuts through its neighbours.
+    // A pack's potentials are not valid lower bounds for paths through neighbouring packs.
     potentials: [],
     edgeIndexes: graphs.flatMap((graph, packIndex) =>
       graph.edgeIndexes.map(({ index }) => ({ index, firstEdge: edgeOffsets[packIndex] })),

@@ -22,7 +22,7 @@ import OpenHillSearch from './openHillSearch';
  * @property {() => object[]} [getApproach] the open-hill line from the waypoint to the edge
  */
 
-// Entries that cost more than the cheapest one times this, plus the margin, are not worth having.
+// Entries that cost more than the cheapest one times this, plus the margin, are discarded.
 const APPROACH_COST_RATIO = 1.5;
 const APPROACH_COST_MARGIN_MINUTES = 6;
 const NEGLIGIBLE_MINUTES = 0.1;

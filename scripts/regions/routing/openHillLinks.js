@@ -86,7 +86,7 @@ class LinkBuilder {
     return from;
   }
 
-  isWorthLinking(start, target, { linkCost, graphCosts }) {
+  shouldAddLink(start, target, { linkCost, graphCosts }) {
     if (!hasCarPark(target) && !this.summitVertices.has(target)) {
       return false;
     }
@@ -109,7 +109,7 @@ class LinkBuilder {
     const graphCosts = new GraphCosts(start);
     search.run((index, linkCost) => {
       const target = this.getCellVertex(search, index);
-      if (target && this.isWorthLinking(start, target, { linkCost, graphCosts })) {
+      if (target && this.shouldAddLink(start, target, { linkCost, graphCosts })) {
         graphCosts.reopenVertex(this.linkToCell(search, index, graphCosts));
         return !(stopsAtCarPark && hasCarPark(start));
       }

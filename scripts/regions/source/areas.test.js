@@ -21,11 +21,11 @@ test('members assemble in any order and direction', () => {
   const orders = fc.shuffledSubarray(MEMBERS, { minLength: MEMBERS.length });
   fc.assert(
     fc.property(orders, fc.subarray(MEMBERS), (members, reversedMembers) => {
-      const orient = (member) =>
+      const orientMember = (member) =>
         reversedMembers.includes(member)
           ? { ...member, nodeIds: member.nodeIds.toReversed() }
           : member;
-      expect(listRingAreas(members.map(orient))).toEqual([[100, 4]]);
+      expect(listRingAreas(members.map(orientMember))).toEqual([[100, 4]]);
     }),
   );
 });

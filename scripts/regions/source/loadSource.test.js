@@ -44,12 +44,12 @@ let handlersByPath;
 const serveFile = (urlPath, bytes) =>
   handlersByPath.set(urlPath, (response) => response.end(bytes));
 
-function download() {
+function downloadRegion() {
   const url = `http://127.0.0.1:${server.address().port}`;
   return downloadSources({ region, directory, osmUrl: url, heightsUrl: url, onProgress: () => {} });
 }
 
-const downloadAndLoad = () => download().then(() => loadSource({ region, directory }));
+const downloadAndLoad = () => downloadRegion().then(() => loadSource({ region, directory }));
 
 beforeEach(async () => {
   directory = mkdtempSync(path.join(tmpdir(), 'fellmark-sources-'));
@@ -101,7 +101,7 @@ test.each([
 });
 
 test('coverage.geojson limits the coverage to the extract', async () => {
-  await download();
+  await downloadRegion();
   const outline = createFeature('Polygon', [toBoxRing([-5, 54, -4.4, 55])], {
     file: 'isle-of-man.osm.pbf',
   });
@@ -117,23 +117,23 @@ test('coverage.geojson limits the coverage to the extract', async () => {
 });
 
 test('a dropped download keeps the earlier file', async () => {
-  await download();
+  await downloadRegion();
   handlersByPath.set(OSM_URL_PATH, (response) =>
     response.writeHead(200, { 'Content-Length': 1000 }).write('part', () => response.destroy()),
   );
-  await expect(download()).rejects.toThrow(/Could not download .*isle-of-man-latest/);
+  await expect(downloadRegion()).rejects.toThrow(/Could not download .*isle-of-man-latest/);
   expect((await loadSource({ region, directory })).ways).toHaveLength(1);
 });
 
 test('a file that has not changed is kept', async () => {
-  await download();
+  await downloadRegion();
   handlersByPath.set(OSM_URL_PATH, (response) => response.writeHead(304).end());
   expect((await downloadAndLoad()).ways).toHaveLength(1);
 });
 
 test('a refused download names the address and the status', async () => {
   handlersByPath.set(HEIGHTS_URL_PATH, (response) => response.writeHead(404).end());
-  await expect(download()).rejects.toThrow(/N54W005.hgt.gz: HTTP 404/);
+  await expect(downloadRegion()).rejects.toThrow(/N54W005.hgt.gz: HTTP 404/);
 });
 
 test.each([

@@ -12,10 +12,13 @@ const LON_STEP = 0.007;
 
 function createSquareFeatures(squareReference, bbox) {
   const [letters, easting, northing] = squareReference.split(' ');
-  const locate = (eastDigits, northDigits) =>
+  const getCoordinates = (eastDigits, northDigits) =>
     toLonLat(parseGridReference(`${letters} ${easting}${eastDigits} ${northing}${northDigits}`));
-  const southWest = locate('000', '000');
-  const edges = clipPolyline([locate('000', '999'), southWest, locate('999', '000')], bbox);
+  const southWest = getCoordinates('000', '000');
+  const edges = clipPolyline(
+    [getCoordinates('000', '999'), southWest, getCoordinates('999', '000')],
+    bbox,
+  );
   return [
     createTileFeature({ layer: 'grid', minZoom: 12 }, 'MultiLineString', edges),
     createTileFeature(

@@ -11,7 +11,7 @@ export async function makePremium(page) {
   expect(await callTestApi(page, 'buyPremium')).toBe(true);
 }
 
-/** Has the stand-in store refund the purchase, and waits until the phone has heard. */
+/** Has the stand-in store refund the purchase, and waits until the phone's entitlement updates. */
 export async function endPremium(page) {
   await callTestApi(page, 'endPremium');
   await expect

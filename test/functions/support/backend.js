@@ -7,7 +7,7 @@ import { auth, firestore, stack } from '../../support/backend';
 
 export * from '../../support/backend';
 
-// The SDK logs every refusal, and these tests provoke many.
+// The SDK logs every denied request, and these tests make many.
 setLogLevel('silent');
 afterAll(() => Promise.all([...getApps().map(deleteApp), firestore.terminate()]));
 

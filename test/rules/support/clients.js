@@ -5,7 +5,7 @@ import { BASE_PORTS } from '../../../dev/backend/addresses.mjs';
 import { getStack } from '../../../dev/backend/stack.mjs';
 import createCloudDriver from '../../../drivers/cloud';
 
-// The SDK logs every refusal, and these tests provoke many.
+// The SDK logs every denied request, and these tests make many.
 setLogLevel('silent');
 
 function createClient(mockUserToken) {

@@ -24,7 +24,7 @@ export function createTimedFix(position, receivedAt, previous) {
   };
 }
 
-/** The recorder filters out wild fixes, so its fix is preferred unless the other is clearly newer. */
+/** The recorder filters out outliers, so its fix is preferred unless the other is clearly newer. */
 export function selectBestFix({ recordedFix, watchedFix }) {
   if (!recordedFix || !watchedFix) {
     return recordedFix ?? watchedFix;

@@ -34,14 +34,14 @@ function LaterTargetChip({ name, distance }) {
 
 export default function NextTargetBanner({ targets: [next, later] }) {
   const { formatDistance, formatHeight } = useFormatters();
-  const hasRoomForChip = !isNearLatestSummit(useRecording());
+  const isChipVisible = !isNearLatestSummit(useRecording());
   return (
     <RecordBanner
       icon={next.hillId ? 'triangle' : 'flag'}
       title={`${next.name} in ${formatDistance(next.distanceM)}`}
       message={next.ascentM >= 1 && `${formatHeight(next.ascentM)} of ascent`}
     >
-      {later && hasRoomForChip && (
+      {later && isChipVisible && (
         <LaterTargetChip name={later.name} distance={formatDistance(later.distanceM)} />
       )}
     </RecordBanner>

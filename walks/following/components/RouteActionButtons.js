@@ -7,7 +7,7 @@ import { getCourse } from '../services/course';
 export default function RouteActionButtons({ route }) {
   const navigation = useNavigation();
   const followRoute = useFollowRoute();
-  // Looking at the route at home is enough to have its ghosts in the glen.
+  // Viewing the route online caches its ghosts for offline use.
   usePublicGhosts({ course: getCourse(route) });
   return (
     <>

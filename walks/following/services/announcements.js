@@ -36,8 +36,8 @@ const ANNOUNCEMENTS_BY_STATUS = {
   atStart: () => createCue('You are back at the start.'),
 };
 
-/** The day whose dusk the finish is after, or null. */
-function getLateDay(status, progress) {
+/** The date of `schedule.duskAt` if the estimated finish is after dusk, otherwise null. */
+function getMissedDuskDay(status, progress) {
   const isWalkingRoute = status === 'onRoute' || status === 'offRoute';
   return isWalkingRoute && progress.schedule.isAfterDusk
     ? toDeviceDay(progress.schedule.duskAt)
@@ -88,7 +88,7 @@ export function createGuidanceAnnouncer({ database, recorder, following, haptics
       }
       await recorder.setOptions({ metadata: { announcedStatus: status } });
     }
-    const lateDay = getLateDay(status, state.progress);
+    const lateDay = getMissedDuskDay(status, state.progress);
     if (lateDay && lateDay !== announcedLateDay) {
       await announce(createDuskWarning(state.progress.schedule));
       await recorder.setOptions({ metadata: { announcedLateDay: lateDay } });

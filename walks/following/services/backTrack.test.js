@@ -20,9 +20,9 @@ const CROSSING = [
   [300, -200],
 ];
 
-const guideAlong = (backTrack, fixes) => fixes.map((fix) => backTrack.updatePosition(fix));
+const collectGuidance = (backTrack, fixes) => fixes.map((fix) => backTrack.updatePosition(fix));
 const getGuidance = async (outward, back) =>
-  guideAlong(await createBackTrack(walkCorners(outward)), walkCorners(back)).at(-1);
+  collectGuidance(await createBackTrack(walkCorners(outward)), walkCorners(back)).at(-1);
 const getBearingErrorDeg = ({ bearingDeg }, expectedDeg) =>
   Math.abs(getTurnDeg(bearingDeg, expectedDeg));
 
@@ -104,7 +104,7 @@ test('at a crossing, the arrow turns for the start instead of repeating the loop
 
 test('a walker who retraces the loop anyway is never off the path', async () => {
   const track = walkCorners(CROSSING);
-  const guidances = guideAlong(await createBackTrack(track), [...track].reverse());
+  const guidances = collectGuidance(await createBackTrack(track), [...track].reverse());
   expect(Math.max(...guidances.map(({ offPathM }) => offPathM))).toBeLessThan(5);
 });
 
@@ -125,7 +125,7 @@ test('on a zigzag, the arrow keeps to its leg when GPS error puts the next leg n
     [0, 180],
     [56, 167.4],
   ]).map((fix) => offsetPoint(fix, { northM: -8 }));
-  expect(getBearingErrorDeg(guideAlong(backTrack, fixes).at(-1), 90)).toBeLessThan(45);
+  expect(getBearingErrorDeg(collectGuidance(backTrack, fixes).at(-1), 90)).toBeLessThan(45);
 });
 
 test('a gap in the track is reported as unrecorded', async () => {
@@ -139,7 +139,7 @@ test('a gap in the track is reported as unrecorded', async () => {
       [900, 0],
     ]),
   ];
-  const guidances = guideAlong(
+  const guidances = collectGuidance(
     await createBackTrack(track),
     [
       [800, 0],

@@ -38,7 +38,7 @@ describe.each(Object.entries(SHAPES))('on the shape %s', (name, shape) => {
     expect(trackLive(shape, walkCorners(shape)).maxErrorM).toBeLessThan(25);
   });
 
-  test('GPS error neither loses the place nor costs the effort', () => {
+  test('GPS error neither loses the match nor invalidates the effort', () => {
     fc.assert(
       fc.property(fc.nat(8), fc.nat(1000), (errorM, phase) => {
         const { tracker, maxErrorM } = trackLive(

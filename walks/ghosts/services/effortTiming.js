@@ -8,7 +8,7 @@ const MIN_COURSE_LENGTH_M = 3 * TOLERANCE_M;
 const MAX_BYPASSED_SHARE = 0.25;
 const MIN_WALKED_SHARE = 0.85;
 const MIN_MEAN_SPLIT_S = 10;
-// Slower progress than this near the start or the finish is standing about.
+// Below this speed, a walker near the start or the finish counts as stationary.
 const STANDING_MS_PER_M = 3000;
 // What was missed at either end is added at 4.5 km/h.
 const MISSED_MS_PER_M = 800;
@@ -93,7 +93,7 @@ function isCourseCompleted(course, timing) {
   return (
     arrival !== null &&
     isTimingValid(course, timing) &&
-    // Cutting every corner of a zigzag saves little at each.
+    // Many small short cuts can add up, as when every corner of a zigzag is cut.
     arrival.walkedM - departure.walkedM >= (arrival.alongM - departure.alongM) * MIN_WALKED_SHARE
   );
 }

@@ -19,7 +19,7 @@ import { splitIntoOutings } from './outings';
  * @property {?string} warning see findImportWarning
  */
 
-// A name that a device made up says less than the hills do.
+// Auto-generated track names are dropped, so that the walk is titled by its hills.
 const DEVICE_NAME_PATTERN =
   /^((current )?track|active log|(new )?route|untitled( path)?)?[\d\s:./#_+TZ-]*$/i;
 

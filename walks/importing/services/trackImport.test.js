@@ -46,7 +46,7 @@ test('logs nothing before the review', async () => {
   expect([...log.database.list(walks), ...log.database.list(ascents)]).toEqual([]);
 });
 
-test('sums up the review', async () => {
+test('summarises the review', async () => {
   const nearMiss = crossHill('278', { northM: 100 });
   const { candidates } = await prepareFiles([createGpxFile([TRACK]), createGpxFile([nearMiss])]);
   expect(describeCandidates(candidates)).toBe('2 walks, 9 summits, 1 near miss');
@@ -96,7 +96,7 @@ describe('a track with no times', () => {
       tickedHillIds: [FAIRFIELD_ID],
     });
 
-  test('is not logged unasked', async () => {
+  test('is not logged by default', async () => {
     expect(await importFiles([createGpxFile([UNTIMED_TRACK])])).toEqual([]);
   });
 

@@ -86,7 +86,7 @@ export default class ShareSender {
     }
   }
 
-  /** A rejected update corrects the clock offset and the sequence, so it is retried once at once. */
+  /** A rejected update corrects the clock offset and the sequence, so it is retried once. */
   async sendPosition(shareId) {
     const options = { lines: null, timeoutMs: POSITION_TIMEOUT_MS };
     const isAccepted =
@@ -139,7 +139,7 @@ export default class ShareSender {
     const update = { ...this.buildUpdate(share), batteryPercent, lines };
     const reply = await this.cloud.call('updateLiveShare', update, { timeoutMs });
     const repliedAt = Date.now();
-    // A reply that was held while the app was suspended says nothing about the clock.
+    // A reply delayed by app suspension cannot be used to measure the clock offset.
     const isPrompt = Math.abs(repliedAt - requestedAt) <= timeoutMs;
     this.sequence = Math.max(this.sequence, reply.sequence);
     await this.storeReply(

@@ -24,7 +24,7 @@ async function chooseRoute(name) {
   await phone.runCommand(phone.recorder.setOptions({ routeId: route.id }));
 }
 
-/** Moves the clock with no timer firing in between, then lets one update go. */
+/** Advances the clock without firing timers, then sends one update. */
 async function skipToTime(timestamp) {
   jest.setSystemTime(timestamp);
   await phone.liveShare.sendNow();

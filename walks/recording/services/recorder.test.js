@@ -180,7 +180,7 @@ describe.each([
   ['finish', { id: 'walk-1' }],
   ['discard', null],
 ])('%s', (command, expectedWalk) => {
-  test('tells listeners what was saved', async () => {
+  test('notifies listeners of the saved walk', async () => {
     const { recorder } = await startRecording(FIXES);
     const listener = jest.fn();
     recorder.subscribeToEnd(listener);
