@@ -2,7 +2,7 @@
 import { MINUTE_MS } from '../../common/format/dates';
 import { resumeDueJobs } from '../../functions/activityLink/jobs';
 import { startDueCatchUps } from '../../functions/activityLink/scanState';
-import { serveRoutes } from './account/router';
+import { serveRoutes } from '../backend/serveRoutes';
 import { API_ROUTES } from './activityLink/api';
 import { seedTestAthletes } from './activityLink/athletes';
 import { createCommands } from './activityLink/commands';
@@ -34,12 +34,12 @@ export default {
     const runCommand = async ({ params, body }) =>
       Response.json((await commands[params.name](body)) ?? null);
     const routes = [
-      [/^GET \/oauth\/(mobile\/)?authorize$/, showConsentPage],
-      [/^POST \/oauth\/(mobile\/)?authorize$/, answerConsent],
-      [/^POST \/oauth\/token$/, issueTokens],
-      [/^POST \/oauth\/revoke$/, revokeGrant],
-      [/^GET \/activities\/(?<id>\d+)$/, showActivityPage],
-      [/^POST \/control\/(?<name>\w+)$/, runCommand],
+      ['GET', '/oauth{/mobile}/authorize', showConsentPage],
+      ['POST', '/oauth{/mobile}/authorize', answerConsent],
+      ['POST', '/oauth/token', issueTokens],
+      ['POST', '/oauth/revoke', revokeGrant],
+      ['GET', '/activities/:id', showActivityPage],
+      ['POST', '/control/:name', runCommand],
       ...API_ROUTES,
     ];
     return serveRoutes(routes, context);

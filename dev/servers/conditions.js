@@ -1,14 +1,10 @@
 import http from 'node:http';
 import express from 'express';
 import { listen } from '../backend/listen';
+import { allowAnyOrigin } from '../backend/serveRoutes';
 import { CONDITIONS_PORT } from './conditions/control';
 import { createEmulatorDataRouter } from './conditions/emulatorData';
 import { createWeatherRouter } from './conditions/weatherService';
-
-function allowAnyOrigin(request, response, next) {
-  response.set('Access-Control-Allow-Origin', '*');
-  next();
-}
 
 export default {
   port: CONDITIONS_PORT,

@@ -1,9 +1,9 @@
 import { generateKeyPair, SignJWT } from 'jose';
 import { createRandomToken, hashText } from '../../functions/account/tokens';
 import { html } from '../../functions/common/html';
+import { createErrorResponse, createPageResponse, serveRoutes } from '../backend/serveRoutes';
 import { loadKeyPair } from './account/keys';
 import { IDENTITY_PORT } from './account/ports';
-import { createErrorResponse, createPageResponse, serveRoutes } from './account/router';
 import seedTestLogins from './account/seedTestLogins';
 
 // Google's and Apple's OpenID Connect endpoints. The consent page signs in any address typed in it.
@@ -135,14 +135,15 @@ export default {
   async start(context) {
     const { privateKey } = await generateKeyPair('RS256');
     const routes = [
-      [/^GET \/(?<provider>google|apple)\/auth\/authorize$/, showConsentPage],
-      [/^POST \/(?<provider>google|apple)\/auth\/authorize$/, answerConsent],
+      ['GET', '/:provider/auth/authorize', showConsentPage],
+      ['POST', '/:provider/auth/authorize', answerConsent],
       [
-        /^POST \/(?<provider>google|apple)\/auth\/token$/,
+        'POST',
+        '/:provider/auth/token',
         requireClient((request) => exchangeCode(request, privateKey)),
       ],
-      [/^POST \/(?<provider>apple)\/auth\/revoke$/, requireClient(revokeToken)],
-      [/^GET \/authorized-emails$/, () => Response.json([...emailsByRefreshToken.values()])],
+      ['POST', /^\/(?<provider>apple)\/auth\/revoke$/, requireClient(revokeToken)],
+      ['GET', '/authorized-emails', () => Response.json([...emailsByRefreshToken.values()])],
     ];
     return serveRoutes(routes, context);
   },

@@ -3,8 +3,8 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { html } from '../../functions/common/html';
 import { listen } from '../backend/listen';
+import { createErrorResponse, createPageResponse, serveRoutes } from '../backend/serveRoutes';
 import { INBOX_PORT, SMTP_PORT } from './account/ports';
-import { createErrorResponse, createPageResponse, serveRoutes } from './account/router';
 
 // An SMTP server and an SMS gateway that deliver to one inbox, beside the Auth emulator's e-mails.
 
@@ -87,9 +87,9 @@ export default {
   async start(context) {
     await listen(createSmtpServer(), { host: context.host, port: context.getPort(SMTP_PORT) });
     const routes = [
-      [/^POST \/sms$/, receiveSms],
-      [/^GET \/messages$/, (request) => listMessages(request, context)],
-      [/^GET \/links\/(?<id>.+)$/, followLink],
+      ['POST', '/sms', receiveSms],
+      ['GET', '/messages', (request) => listMessages(request, context)],
+      ['GET', '/links/:id', followLink],
     ];
     return serveRoutes(routes, context);
   },

@@ -1,7 +1,7 @@
+import { createErrorResponse, serveRoutes } from '../backend/serveRoutes';
 import appStoreApi from './account/appStoreApi';
 import playApi from './account/playApi';
 import { STORES_PORT } from './account/ports';
-import { createErrorResponse, serveRoutes } from './account/router';
 import {
   APPLICATION_ID,
   applyEvent,
@@ -46,17 +46,19 @@ export default {
     const routes = [
       ...appStoreApi.routes,
       ...playApi.routes,
-      [/^POST \/device\/offer$/, ({ body }) => Response.json(getOffer(body))],
+      ['POST', '/device/offer', ({ body }) => Response.json(getOffer(body))],
       [
-        /^POST \/device\/subscription$/,
+        'POST',
+        '/device/subscription',
         ({ body }) => Response.json(findActiveSubscription(body.storeAccountId)),
       ],
       [
-        /^POST \/device\/purchase$/,
+        'POST',
+        '/device/purchase',
         ({ body }) =>
           Response.json(findActiveSubscription(body.storeAccountId) ?? createSubscription(body)),
       ],
-      [/^POST \/device\/event$/, ({ body }) => triggerEvent(body, context)],
+      ['POST', '/device/event', ({ body }) => triggerEvent(body, context)],
     ];
     return serveRoutes(routes, context);
   },

@@ -1,7 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { decodeJwt, SignJWT } from 'jose';
+import { createErrorResponse } from '../../backend/serveRoutes';
 import { loadKeyPair } from './keys';
-import { createErrorResponse } from './router';
 import { APPLICATION_ID, findSubscription } from './subscriptions';
 
 const ISSUER_ID = 'stand-in-issuer';
@@ -75,9 +75,7 @@ async function getAllSubscriptionStatuses({ params, headers }) {
 
 export default {
   callbackName: 'app-store',
-  routes: [
-    [/^GET \/inApps\/v1\/subscriptions\/(?<transactionId>[^/]+)$/, getAllSubscriptionStatuses],
-  ],
+  routes: [['GET', '/inApps/v1/subscriptions/:transactionId', getAllSubscriptionStatuses]],
 
   getSettings: (url) => ({
     APP_STORE_API_URL: url,

@@ -1,6 +1,6 @@
 import { createRandomToken } from '../../../functions/account/tokens';
+import { createErrorResponse } from '../../backend/serveRoutes';
 import { loadKeyPair } from './keys';
-import { createErrorResponse } from './router';
 import { APPLICATION_ID, findSubscription } from './subscriptions';
 
 const CLIENT_EMAIL = 'billing@fellmark.example';
@@ -73,13 +73,11 @@ function acknowledgePurchase(subscription) {
 export default {
   callbackName: 'play-store',
   routes: [
-    [/^POST \/token$/, issueAccessToken],
+    ['POST', '/token', issueAccessToken],
+    ['GET', `${PURCHASES_PATH}/subscriptionsv2/tokens/:token`, requirePurchase(describePurchase)],
     [
-      new RegExp(`^GET ${PURCHASES_PATH}/subscriptionsv2/tokens/(?<token>[^/]+)$`),
-      requirePurchase(describePurchase),
-    ],
-    [
-      new RegExp(`^POST ${PURCHASES_PATH}/subscriptions/[^/]+/tokens/(?<token>[^/]+):acknowledge$`),
+      'POST',
+      `${PURCHASES_PATH}/subscriptions/:productId/tokens/:token\\:acknowledge`,
       requirePurchase(acknowledgePurchase),
     ],
   ],

@@ -115,6 +115,7 @@ const ENDPOINTS = [
 ];
 
 export const API_ROUTES = ENDPOINTS.map((endpoint) => [
-  new RegExp(`^${endpoint.method} /api/v3${endpoint.path.replace(':id', '(?<id>\\d+)')}$`),
-  ({ params = {}, ...request }) => handleRequest({ ...request, params }, endpoint),
+  endpoint.method,
+  `/api/v3${endpoint.path}`,
+  (request) => handleRequest(request, endpoint),
 ]);

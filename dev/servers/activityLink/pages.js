@@ -1,5 +1,5 @@
 import { html } from '../../../functions/common/html';
-import { createPageResponse } from '../account/router';
+import { createPageResponse } from '../../backend/serveRoutes';
 import { createEmptyResponse, createFault } from './responses';
 import { store } from './store';
 
