@@ -42,10 +42,3 @@ export function createAscentFilter({ thresholdM = DEFAULT_THRESHOLD_M } = {}) {
     getTotals: () => ({ ascentM, descentM }),
   };
 }
-
-/** Heights that are not finite numbers are skipped. */
-export function measureClimb(heightsM, options) {
-  const filter = createAscentFilter(options);
-  heightsM.filter(Number.isFinite).forEach(filter.addHeight);
-  return filter.getTotals();
-}

@@ -113,6 +113,12 @@ describe('ascent', () => {
     expect((await summariseTrack(points)).ascentM).toBe(0);
   });
 
+  test('skips missing heights', async () => {
+    const heightsByIndex = { 40: { eleM: null }, 41: { eleM: NaN } };
+    const points = walkKilometre((index) => heightsByIndex[index] ?? { eleM: 100 + index });
+    expect((await summariseTrack(points)).ascentM).toBe(100);
+  });
+
   test('leaves out height gained between segments', async () => {
     const points = walkKilometre((index) => ({ eleM: index < 50 ? 100 : 600 }));
     expect((await summariseTrack(points.slice(0, 50), points.slice(50))).ascentM).toBe(0);
