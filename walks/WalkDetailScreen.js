@@ -36,7 +36,7 @@ function formatTimeRange(startedAt, endedAt) {
   return endDay === toDeviceDay(startedAt) ? range : `${range} on ${formatPartialDate(endDay)}`;
 }
 
-function describeOccasion({ date, startedAt, endedAt, source, externalActivityId }) {
+function describeDateAndSource({ date, startedAt, endedAt, source, externalActivityId }) {
   const times = startedAt && endedAt && formatTimeRange(startedAt, endedAt);
   const sourceLabel = externalActivityId ? 'From Strava' : SOURCE_LABELS[source];
   return joinDetails(formatPartialDate(date), times, sourceLabel);
@@ -59,7 +59,7 @@ export default function WalkDetailScreen({ route, navigation }) {
       </ScreenHeader>
       <Column gap={2}>
         <AppText variant="title">{getWalkTitle(walk, summits)}</AppText>
-        <AppText color="muted">{describeOccasion(walk)}</AppText>
+        <AppText color="muted">{describeDateAndSource(walk)}</AppText>
       </Column>
       {walk.trackBlobId && (
         <WalkTrackSection

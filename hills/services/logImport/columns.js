@@ -35,7 +35,7 @@ const doMostSamplesMatch = ({ samples }, predicate) =>
 const doAllSamplesMatch = ({ samples }, pattern) =>
   samples.length > 0 && samples.every(({ text }) => pattern.test(text));
 
-const holdsRanks = ({ samples }) =>
+const hasRankValues = ({ samples }) =>
   samples.length > 1 && samples.every(({ text }, index) => Number(text) === index + 1);
 
 /** A "No." column is often the rank by height, so it counts only if it agrees with the names. */
@@ -121,7 +121,7 @@ function getRolesFromHeaders(columns) {
     const chosenIndex = role === 'name' ? nameIndex : headerRoles.indexOf(role);
     return role === 'date' || index === chosenIndex ? role : null;
   });
-  const isRankColumn = (column) => holdsRanks(column) && !isHillNumberColumn(column, roles);
+  const isRankColumn = (column) => hasRankValues(column) && !isHillNumberColumn(column, roles);
   return roles.map((role, index) =>
     role === 'number' && isRankColumn(columns[index]) ? null : role,
   );

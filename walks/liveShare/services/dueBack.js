@@ -3,7 +3,7 @@ import { DUE_BACK_MARGIN_MS } from './limits';
 
 export const DUE_BACK_STEP_MS = 15 * MINUTE_MS;
 const DEFAULT_WALK_MINUTES = 360;
-const SPARE_TIME_MS = HOUR_MS;
+const ESTIMATE_BUFFER_MS = HOUR_MS;
 
 const roundDownToStep = (timestamp) => Math.floor(timestamp / DUE_BACK_STEP_MS) * DUE_BACK_STEP_MS;
 const roundUpToStep = (timestamp) => Math.ceil(timestamp / DUE_BACK_STEP_MS) * DUE_BACK_STEP_MS;
@@ -20,7 +20,7 @@ export function getDueBackProblem({ dueBackAt, expiresAt, now }) {
 
 /** The route's estimate plus an hour, or the latest permitted time if that is sooner. */
 export function suggestDueBackAt({ estMinutes = DEFAULT_WALK_MINUTES, expiresAt, now }) {
-  const estimateAt = roundUpToStep(now + estMinutes * MINUTE_MS + SPARE_TIME_MS);
+  const estimateAt = roundUpToStep(now + estMinutes * MINUTE_MS + ESTIMATE_BUFFER_MS);
   const latestAt = roundDownToStep(getLatestDueBackAt(expiresAt));
   return latestAt > now ? Math.min(estimateAt, latestAt) : estimateAt;
 }
