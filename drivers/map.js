@@ -6,8 +6,23 @@ import {
   ViewAnnotation,
 } from '@maplibre/maplibre-react-native';
 import { Paths } from 'expo-file-system';
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { toLonLat } from '../common/geo/distance';
+import { TOUCH_TARGET_SIZE } from '../common/theme';
+
+// Long enough for the native view to receive the selection and its removal as separate updates.
+const DESELECTION_DELAY_MS = 250;
+
+/** The point of each mounted marker, by marker id. */
+const MarkerPointsContext = createContext(null);
 
 const toPoint = ([lon, lat]) => ({ lat, lon });
 const toViewState = ({ center, zoom }) => ({ center: toLonLat(center), zoom });
@@ -18,6 +33,24 @@ const toPress = ({ nativeEvent }) => ({
 
 // Android counts some of the app's own animations as user interaction.
 const isGesture = ({ userInteraction, animated }) => userInteraction && !animated;
+
+async function isPixelOnMarker([x, y], markerPoints, nativeMap) {
+  const markerPixels = await Promise.all(
+    [...markerPoints.values()].map((point) => nativeMap.project(toLonLat(point))),
+  );
+  return markerPixels.some(
+    ([markerX, markerY]) =>
+      Math.max(Math.abs(markerX - x), Math.abs(markerY - y)) <= TOUCH_TARGET_SIZE / 2,
+  );
+}
+
+// Android reads a constant icon-padding as an array, and a number throws on the UI thread.
+function toNativeLayer(layer) {
+  const iconPadding = layer.layout?.['icon-padding'];
+  return typeof iconPadding === 'number'
+    ? { ...layer, layout: { ...layer.layout, 'icon-padding': [iconPadding] } }
+    : layer;
+}
 
 function Renderer({
   ref,
@@ -38,13 +71,16 @@ function Renderer({
   const reportedZoomRef = useRef(null);
   const pendingCameraRef = useRef(initialCamera);
   const [initialViewState] = useState(() => toViewState(initialCamera));
+  const [markerPoints] = useState(() => new Map());
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 
   useImperativeHandle(ref, () => ({
     moveCamera(camera, durationMs) {
       // iOS turns a zoom into an altitude and back, which would drift while following a position.
       const { center, zoom } = toViewState(camera);
-      const stop = zoom === reportedZoomRef.current ? { center } : { center, zoom };
+      const isZoomUnchanged = zoom === reportedZoomRef.current;
+      const stop = isZoomUnchanged ? { center } : { center, zoom };
+      reportedZoomRef.current = isZoomUnchanged ? zoom : null;
       if (!isLoadedRef.current) {
         pendingCameraRef.current = camera;
       } else if (durationMs > 0) {
@@ -72,6 +108,13 @@ function Renderer({
     }
   }
 
+  // The native map also reports the hold with which a marker's drag starts.
+  async function handleLongPress({ point, pixel }) {
+    if (onLongPress && !(await isPixelOnMarker(pixel, markerPoints, mapRef.current))) {
+      onLongPress(point);
+    }
+  }
+
   return (
     <NativeMap
       ref={mapRef}
@@ -89,14 +132,14 @@ function Renderer({
       compass={false}
       logo={false}
       onPress={(event) => onPress(toPress(event))}
-      onLongPress={(event) => onLongPress?.(toPress(event).point)}
+      onLongPress={(event) => handleLongPress(toPress(event))}
       onRegionWillChange={({ nativeEvent }) => isGesture(nativeEvent) && onPan()}
       onRegionDidChange={handleRegionChange}
       onDidFinishLoadingStyle={handleStyleLoaded}
       onDidFinishLoadingMap={handleStyleLoaded}
     >
       <Camera ref={cameraRef} initialViewState={initialViewState} {...limits} />
-      {children}
+      <MarkerPointsContext value={markerPoints}>{children}</MarkerPointsContext>
     </NativeMap>
   );
 }
@@ -106,22 +149,45 @@ function Overlay({ id, data, layers, beforeId }) {
   return (
     <GeoJSONSource id={id} data={dataJson}>
       {layers.map((layer) => (
-        <Layer key={layer.id} beforeId={beforeId} {...layer} />
+        <Layer key={layer.id} beforeId={beforeId} {...toNativeLayer(layer)} />
       ))}
     </GeoJSONSource>
   );
 }
 
 function Marker({ id, point, onMove, onPress, children }) {
+  const markerPoints = useContext(MarkerPointsContext);
+  const [isSelected, setIsSelected] = useState(false);
+
+  useEffect(() => {
+    markerPoints.set(id, point);
+    return () => {
+      markerPoints.delete(id);
+    };
+  }, [markerPoints, id, point]);
+
+  // A press selects the native annotation, and iOS reports the removal of a selected annotation
+  // as a press on the map. A deselection through the `selected` prop reports nothing.
+  useEffect(() => {
+    if (!isSelected) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIsSelected(false), DESELECTION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isSelected]);
+
   function handlePress(event) {
     event.stopPropagation();
+    setIsSelected(true);
     onPress();
   }
+
   return (
     <ViewAnnotation
       id={id}
       lngLat={toLonLat(point)}
       draggable={Boolean(onMove)}
+      selected={isSelected}
       onDragEnd={(event) => onMove(toPress(event).point)}
       onPress={handlePress}
     >

@@ -30,13 +30,14 @@ const PRESS_AT_HART_CRAG = { lngLat: [-2.977, 54.4928], point: [100, 200] };
 
 const getNativeProps = (type) => screen.UNSAFE_getByType(type).props;
 const emitEvent = (type, handlerName, nativeEvent) =>
-  act(async () => getNativeProps(type)[handlerName]({ nativeEvent }));
+  act(async () => getNativeProps(type)[handlerName]({ nativeEvent, stopPropagation() {} }));
 const matchLonLat = ({ lat, lon }) => [expect.closeTo(lon, 6), expect.closeTo(lat, 6)];
 
 async function renderMap(props) {
   const nativeMethods = {
     jumpTo: jest.fn(),
     easeTo: jest.fn(),
+    project: jest.fn(),
     queryRenderedFeatures: jest.fn(async () => []),
   };
   const runtime = {
@@ -56,6 +57,8 @@ async function renderMap(props) {
   );
   return { ...nativeMethods, centerOn: (...values) => act(() => ref.current.centerOn(...values)) };
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('the style reads tiles and glyphs from files on the phone', async () => {
   await renderMap();
@@ -91,6 +94,15 @@ test('centring leaves the zoom that the walker chose', async () => {
   await emitEvent('Map', 'onRegionDidChange', { center: [-3, 54.5], zoom: 15.2 });
   centerOn(HART_CRAG);
   expect(easeTo).toHaveBeenCalledWith({ center: matchLonLat(HART_CRAG), duration: 400 });
+});
+
+test('a move back to the previous zoom overrides a zoom that is still animating', async () => {
+  const { centerOn, easeTo } = await renderMap();
+  await emitEvent('Map', 'onDidFinishLoadingStyle');
+  await emitEvent('Map', 'onRegionDidChange', { center: [-3, 54.5], zoom: 14 });
+  centerOn(HART_CRAG, { zoom: 12 });
+  centerOn(HART_CRAG, { zoom: 14 });
+  expect(easeTo).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 14 }));
 });
 
 test.each([
@@ -146,6 +158,37 @@ test('dragging a marker gives its new point', async () => {
   });
   await emitEvent('ViewAnnotation', 'onDragEnd', PRESS_AT_HART_CRAG);
   expect(onMove).toHaveBeenCalledWith(HART_CRAG);
+});
+
+test.each([
+  ['on a marker is ignored', [110, 215], 0],
+  ['beside a marker is reported', [100, 230], 1],
+])('a long press %s', async (name, markerPixel, expectedCount) => {
+  const onLongPress = jest.fn();
+  const { project } = await renderMap({
+    onLongPress,
+    children: <MovableMarker id="start" text="1" point={HART_CRAG} />,
+  });
+  project.mockResolvedValue(markerPixel);
+  await emitEvent('Map', 'onLongPress', PRESS_AT_HART_CRAG);
+  expect(onLongPress).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('a pressed marker is deselected through its prop', async () => {
+  await renderMap({ children: <MovableMarker id="start" text="1" point={HART_CRAG} /> });
+  jest.useFakeTimers();
+  await emitEvent('ViewAnnotation', 'onPress', PRESS_AT_HART_CRAG);
+  expect(getNativeProps('ViewAnnotation').selected).toBe(true);
+  act(() => jest.runOnlyPendingTimers());
+  expect(getNativeProps('ViewAnnotation').selected).toBe(false);
+});
+
+test('a numeric icon-padding reaches the native layer as an array', async () => {
+  const layers = [{ type: 'symbol', layout: { 'icon-image': 'summit', 'icon-padding': 0 } }];
+  await renderMap({
+    children: <OverlayLayer id="hills" data={createPointFeature(FAIRFIELD)} layers={layers} />,
+  });
+  expect(getNativeProps('Layer').layout).toEqual({ 'icon-image': 'summit', 'icon-padding': [0] });
 });
 
 test('the style stays valid with every kind of overlay added', async () => {
