@@ -1,6 +1,9 @@
 import { createSerialQueue } from '../../common/async';
 import { createEmitter } from '../../common/emitter';
-import { createBackTrackUpdater } from '../../walks/following/services/backTrack';
+import {
+  createBackTrackUpdater,
+  storeBackTracking,
+} from '../../walks/following/services/backTrack';
 
 /** Follows the recorder while back-track is on. The switch is journalled, so it survives a kill. */
 export function createBackTrackGuide({ recorder, haptics, onError }) {
@@ -44,7 +47,7 @@ export function createBackTrackGuide({ recorder, haptics, onError }) {
     getGuidance: () => guidance,
     refreshGuidance,
     async setBackTracking(isBackTracking) {
-      await recorder.setOptions({ metadata: { isBackTracking } });
+      await storeBackTracking(recorder, isBackTracking);
       await refreshGuidance();
     },
   };

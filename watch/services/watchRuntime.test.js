@@ -114,6 +114,15 @@ describe('back-track', () => {
     expect(remainingM).toBeCloseTo(200, -1);
   });
 
+  test('does not count a detour as the outward path after a kill', async () => {
+    const { files } = await startBackTrack([[400, 100]]);
+    const { backTrackGuide } = await openWatch({ files });
+    expect(await backTrackGuide.refreshGuidance()).toMatchObject({
+      isOffPath: true,
+      offPathM: expect.closeTo(200, -1),
+    });
+  });
+
   test('vibrates once on leaving the path', async () => {
     expect((await startBackTrack([[400, 100]])).vibrations).toEqual(['warning']);
   });

@@ -126,6 +126,19 @@ export async function createBackTrack(points) {
   return new BackTrack(await buildReturnTree(points));
 }
 
+/** Journals the switch with the length of the outward path, so that both survive a kill. */
+export function storeBackTracking(recorder, isBackTracking) {
+  const outwardPointCount = Math.max(recorder.getState().pointCount, 1);
+  return recorder.setOptions({ metadata: { isBackTracking, outwardPointCount } });
+}
+
+/** Points recorded after the switch may be a detour, so they set only the heading. */
+async function restoreBackTrack(points, outwardPointCount) {
+  const backTrack = await createBackTrack(points.slice(0, outwardPointCount));
+  points.slice(outwardPointCount).forEach((point) => backTrack.updateHeading(point));
+  return backTrack;
+}
+
 /**
  * Returns `updateGuidance()`, which resolves to the BackTrackGuidance at the recorder's position, or
  * to null while `metadata.isBackTracking` is off. Calls must not overlap.
@@ -140,7 +153,7 @@ export function createBackTrackUpdater(recorder) {
       backTrack = null;
       return null;
     }
-    backTrack ??= await createBackTrack(recorder.getPoints());
+    backTrack ??= await restoreBackTrack(recorder.getPoints(), metadata.outwardPointCount);
     return backTrack.updatePosition(position);
   };
 }

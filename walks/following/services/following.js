@@ -4,7 +4,7 @@ import { getActiveListIds } from '../../../hills/services/nextHill';
 import { findRoute } from '../../../routes/sharing/services/collections';
 import { getRace } from '../../ghosts/services/race';
 import { saveEffort } from '../../ghosts/services/saveEffort';
-import { createBackTrackUpdater } from './backTrack';
+import { createBackTrackUpdater, storeBackTracking } from './backTrack';
 import { getCourse } from './course';
 import { createCourseTracker } from './courseTracker';
 import { getRouteProgress } from './routeProgress';
@@ -88,7 +88,7 @@ class Following {
   };
 
   setBackTracking = async (isBackTracking) => {
-    await this.recorder.setOptions({ metadata: { isBackTracking } });
+    await storeBackTracking(this.recorder, isBackTracking);
     await this.refreshState();
   };
 

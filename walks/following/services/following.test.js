@@ -202,6 +202,19 @@ describe('an effort', () => {
   });
 });
 
+test('back-track does not count a detour as the outward path after a restart', async () => {
+  const { files, following, recorder } = await recordFixes(FIRST_HALF);
+  await following.setBackTracking(true);
+  const fixesWithDetour = walkCorners([
+    [0, 0],
+    [1000, 0],
+    [1000, 200],
+  ]);
+  await recorder.handleFixes(fixesWithDetour.slice(FIRST_HALF.length));
+  const restarted = await openFollowingPhone(files);
+  expect((await restarted.following.refreshState()).backTrack.offPathM).toBeCloseTo(200, -1);
+});
+
 test('back-track continues after a restart', async () => {
   const { files, following } = await recordFixes(FIRST_HALF);
   await following.setBackTracking(true);
