@@ -64,6 +64,7 @@ module.exports = {
     './plugins/withBackupExclusions',
     '@maplibre/maplibre-react-native',
     './plugins/withWatchLink',
+    'expo-background-task',
     ['expo-notifications', { icon: STATUS_BAR_ICON }],
     'expo-web-browser',
     [

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import createAuthDriver, { initializePhoneAuth } from './drivers/auth';
+import createBackgroundTaskDriver from './drivers/backgroundTask';
 import battery from './drivers/battery';
 import bundledMapContext from './drivers/bundledMapContext';
 import createBundledMaps from './drivers/bundledMaps';
@@ -35,11 +36,12 @@ const config = Constants.expoConfig.extra;
 const firebaseApp = config.firebase ? getFirebaseApp(config.firebase) : null;
 const network = createNetworkDriver();
 
-// Built at module level, because the location task runs with no screen mounted.
+// Built at module level, because the location and background tasks run with no screen mounted.
 const runtime = createRuntime({
   config,
   drivers: {
     auth: firebaseApp && createAuthDriver(initializePhoneAuth(firebaseApp, files)),
+    backgroundTask: createBackgroundTaskDriver(),
     battery,
     // A store adapter goes here: see BillingDriver in account/services/billing.js.
     billing: null,

@@ -20,5 +20,5 @@ export default function createNetworkDriver() {
   AppState.addEventListener('change', refreshState);
   refreshState();
 
-  return { isOnline: () => isOnline, subscribe: emitter.subscribe };
+  return { isOnline: () => isOnline, refreshState, subscribe: emitter.subscribe };
 }

@@ -1,7 +1,7 @@
 // Removes iOS capabilities that Expo's modules declare by default and the app does not use.
 const { withEntitlementsPlist, withInfoPlist } = require('expo/config-plugins');
 
-// expo-task-manager adds this mode, but the only task is the location task.
+// expo-task-manager adds this mode, but the app's tasks use the location and processing modes.
 const withoutBackgroundFetch = (config) =>
   withInfoPlist(config, (mod) => {
     const infoPlist = mod.modResults;

@@ -1,4 +1,5 @@
 import { createDevSetting } from '../devSetting';
+import { createSimulatedBackgroundTask } from './simulatedBackgroundTask';
 
 export const batteryLevel = createDevSetting('phone.batteryPercent', 80);
 export const notificationPermission = createDevSetting('phone.notificationPermission', 'granted');
@@ -11,6 +12,7 @@ const cancelNotification = async (id) => clearTimeout(timersById.get(id));
 
 /** Stand-ins for the browser. They can never reach an emergency number. */
 export const simulatedPhoneDrivers = {
+  backgroundTask: createSimulatedBackgroundTask(),
   battery: { getLevelPercent: async () => batteryLevel.get() },
   telephony: {
     openDialler: async (phoneNumber) => lastPhoneEvent.set(`Call to ${phoneNumber}`),

@@ -10,5 +10,5 @@ export function createSwitchableNetwork() {
   const emitter = createEmitter();
   const isOnline = () => realNetwork.isOnline() && !airplaneMode.get();
   [realNetwork, airplaneMode].forEach((source) => source.subscribe(() => emitter.emit(isOnline())));
-  return { isOnline, subscribe: emitter.subscribe };
+  return { isOnline, refreshState: realNetwork.refreshState, subscribe: emitter.subscribe };
 }

@@ -53,6 +53,10 @@ function PanelSection({ runtime }) {
       <PanelButton label="Expire the link" action={() => expireShare(runtime)} />
       {IS_BROWSER && (
         <>
+          <PanelButton
+            label="Run the background task"
+            action={simulatedPhoneDrivers.backgroundTask.runTask}
+          />
           <SegmentedControl
             label="Simulated battery"
             options={BATTERY_OPTIONS}
@@ -70,6 +74,7 @@ function PanelSection({ runtime }) {
 
 // Required on demand, because their libraries expect native modules.
 const createPhoneDrivers = () => ({
+  backgroundTask: require('../../drivers/backgroundTask').default(),
   battery: require('../../drivers/battery').default,
   notifications: require('../../drivers/notifications').default(),
   telephony: require('../../drivers/telephony').default,

@@ -11,22 +11,23 @@ import { createLiveShare } from '../../walks/liveShare/services/liveShare';
 export default {
   collections: [liveShares],
 
-  createServices({ database, drivers, services, reportError }) {
-    const { battery, cloud, network, notifications, random } = drivers;
+  createServices({ database, drivers, services, ready, reportError }) {
+    const { backgroundTask, battery, cloud, network, notifications, random } = drivers;
     const { recorder, session } = services;
-    return {
-      liveShare: createLiveShare({
-        battery,
-        cloud,
-        database,
-        network,
-        notifications,
-        random,
-        recorder,
-        session,
-        onError: reportError,
-      }),
-    };
+    const liveShare = createLiveShare({
+      backgroundTask,
+      battery,
+      cloud,
+      database,
+      network,
+      notifications,
+      random,
+      recorder,
+      session,
+      onError: reportError,
+    });
+    backgroundTask.setHandler(() => ready.then(liveShare.runBackgroundTask));
+    return { liveShare };
   },
 
   start: ({ services }) => services.liveShare.start(),

@@ -82,12 +82,19 @@ describe('iOS', () => {
     );
   });
 
-  test('the background modes are speech, the party radio and recording', () => {
+  test('the background modes are speech, the party radio, recording and deferred sending', () => {
     expect([...ios.infoPlist.UIBackgroundModes].sort()).toEqual([
       'audio',
       'bluetooth-central',
       'bluetooth-peripheral',
       'location',
+      'processing',
+    ]);
+  });
+
+  test('the background task’s identifier is permitted', () => {
+    expect(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual([
+      'com.expo.modules.backgroundtask.processing',
     ]);
   });
 

@@ -4,6 +4,7 @@ import { CloudError } from '../../common/cloudError';
 import { createEmitter } from '../../common/emitter';
 import { offsetPoint } from '../../common/geo/distance';
 import { createDatabase } from '../../common/storage/database';
+import { createSimulatedBackgroundTask } from '../../dev/drivers/simulatedBackgroundTask';
 import { applyUpdate } from '../../functions/liveShare/applyUpdate';
 import { updateSchema } from '../../functions/liveShare/updateSchema';
 import { getWatcherState } from '../../functions/liveShare/watcherState';
@@ -20,12 +21,15 @@ const FIX_SPACING_M = 12;
 /** The real recorder and live share, over the server's real logic. Needs Jest's fake timers. */
 class SharingPhone {
   files = createMemoryFiles();
+  backgroundTask = createSimulatedBackgroundTask();
   storedSharesById = new Map();
   notificationsById = new Map();
   updates = [];
   unexpectedErrors = [];
   /** 'online', 'offline', or 'oneWay', in which requests arrive and replies are lost. */
   signal = 'online';
+  /** What the network driver last saw. The cloud driver refuses requests while it is true. */
+  isKnownOffline = false;
   clockErrorMs = 0;
   position = WALKER_POSITION;
 
@@ -42,8 +46,12 @@ class SharingPhone {
     return describeShareStatus({ share, delivery, now: getServerTime(share) });
   }
 
+  refreshNetworkState = () => {
+    this.isKnownOffline = this.signal === 'offline';
+  };
+
   callServer = async (name, data) => {
-    if (this.signal === 'offline') {
+    if (this.signal === 'offline' || this.isKnownOffline) {
       throw new CloudError('offline');
     }
     const update = v.parse(updateSchema, data);
@@ -70,7 +78,8 @@ class SharingPhone {
   async launchApp() {
     this.stopTimers();
     const onError = (error) => error instanceof CloudError || this.unexpectedErrors.push(error);
-    this.network = createEmitter();
+    this.network = { ...createEmitter(), refreshState: this.refreshNetworkState };
+    this.refreshNetworkState();
     this.database = await createDatabase({ files: this.files }).open();
     this.recorder = createRecorder({
       files: this.files,
@@ -84,6 +93,7 @@ class SharingPhone {
       onError,
     });
     this.liveShare = createLiveShare({
+      backgroundTask: this.backgroundTask,
       battery: { getLevelPercent: async () => 64 },
       cloud: { call: this.callServer },
       database: this.database,
@@ -102,6 +112,7 @@ class SharingPhone {
       },
       onError,
     });
+    this.backgroundTask.setHandler(this.liveShare.runBackgroundTask);
     await this.recorder.restore();
     await this.liveShare.start();
     await this.advanceTime();
@@ -115,8 +126,16 @@ class SharingPhone {
 
   async setSignal(signal) {
     this.signal = signal;
+    this.refreshNetworkState();
     this.network.emit();
     await this.advanceTime();
+  }
+
+  /** The signal returns to a suspended app, which has no timers and gets no network event. */
+  runBackgroundTaskOnline() {
+    this.stopTimers();
+    this.signal = 'online';
+    return this.backgroundTask.runTask();
   }
 
   setClockError(clockErrorMs) {

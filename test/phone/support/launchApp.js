@@ -47,7 +47,7 @@ export function loadEntryPoint(extra) {
 
   const [, getRootComponent] = registerComponent.mock.lastCall;
   const runtime = createRuntimeSpy.mock.results[0].value;
-  const [, runLocationTask] = defineTask.mock.lastCall;
+  const [, runLocationTask] = defineTask.mock.calls.find(([name]) => name === 'fellmark-recording');
   return { runtime, runLocationTask, RootComponent: getRootComponent() };
 }
 

@@ -1,5 +1,6 @@
 import { UserFacingError } from '../../../common/errors';
 import { isLive } from '../../../common/storage/transaction';
+import { createBackgroundSending } from './backgroundSending';
 import {
   findCurrentShare,
   getServerTime,
@@ -30,6 +31,7 @@ class LiveShareService {
     this.walkSource = createWalkSource(dependencies);
     this.reminders = createReminders(dependencies);
     this.sender = new ShareSender({ ...dependencies, walkSource: this.walkSource });
+    this.backgroundSending = createBackgroundSending({ ...dependencies, sender: this.sender });
 
     // The recorder can end a restored walk before `start` runs.
     recorder.subscribeToEnd((event) => this.handleWalkEnd(event));
@@ -39,6 +41,7 @@ class LiveShareService {
   getDeliveries = () => this.sender.deliveries;
   subscribeToDeliveries = (listener) => this.sender.emitter.subscribe(listener);
   sendNow = () => this.sender.sendNow();
+  runBackgroundTask = () => this.backgroundSending.runTask();
   getCurrentShare = () => findCurrentShare(this.database.list(liveShares));
 
   /** Call once the recorder has restored its walk. */
@@ -55,6 +58,7 @@ class LiveShareService {
     this.session.subscribe((user) => user && this.attachToRecording().catch(this.onError));
     await this.database.transact((transaction) => this.removeObsoleteShares(transaction));
     await this.attachToRecording();
+    this.backgroundSending.updateRegistration();
   }
 
   startSharing = async () => {
@@ -161,9 +165,13 @@ class LiveShareService {
   }
 
   handleCommit(changes) {
-    changes
-      .filter(({ collection, next }) => collection === liveShares && isLive(next))
+    const shareChanges = changes.filter(({ collection }) => collection === liveShares);
+    shareChanges
+      .filter(({ next }) => isLive(next))
       .forEach(({ next }) => this.reminders.replaceReminders(next));
+    if (shareChanges.length > 0) {
+      this.backgroundSending.updateRegistration();
+    }
   }
 }
 

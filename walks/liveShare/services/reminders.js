@@ -6,7 +6,7 @@ import { DUE_BACK_WARNING_MS, EXPIRY_WARNING_MS } from './limits';
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const UNSENT_END_DELAYS_MINUTES = [10, 30, 60, 120];
 
-/** Once a walk ends the system suspends the app, which then sends nothing until it is opened. */
+/** The system may delay the background task that sends an ending, or never run it. */
 const listUnsentEndReminders = ({ endedAt }) =>
   UNSENT_END_DELAYS_MINUTES.map((minutes) => ({
     name: `unsentEnd${minutes}`,
