@@ -1,6 +1,7 @@
 import { removeDuplicates, sumBy } from '../../common/arrays';
 import { UserFacingError } from '../../common/errors';
 import { readCandidates } from '../../walks/importing/services/readCandidates';
+import { applyAnswers } from '../../walks/importing/services/review';
 import { openPickedFile, printJson } from './io';
 
 function printRefusal(message) {
@@ -8,11 +9,14 @@ function printRefusal(message) {
   process.exitCode = 1;
 }
 
+const listSummitIds = ({ summits }) => summits.map((summit) => summit.hillId);
+
+/** `bagged` is what the review logs by default. */
 function summariseCandidates(candidates) {
-  const bagged = removeDuplicates(
-    candidates.flatMap(({ summits }) => summits.map((summit) => summit.hillId)),
+  const bagged = removeDuplicates(applyAnswers(candidates, {}).flatMap(listSummitIds));
+  const offered = removeDuplicates(
+    candidates.flatMap((candidate) => [...listSummitIds(candidate), ...candidate.offeredHillIds]),
   );
-  const offered = removeDuplicates(candidates.flatMap((candidate) => candidate.offeredHillIds));
   return {
     distanceM: sumBy(candidates, (candidate) => candidate.distanceM),
     ascentM: sumBy(candidates, (candidate) => candidate.ascentM ?? 0),
