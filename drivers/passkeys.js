@@ -10,7 +10,8 @@ const MESSAGES_BY_PATTERN = [
     'This phone has no Fellmark passkey. Sign in another way, then add one in Settings.',
   ],
   [/InvalidState/, 'This phone already has a passkey for your account.'],
-  [/Biometric/i, 'Set up Face ID, a fingerprint or a screen lock on this phone first.'],
+  // Only iOS reports this: the library requires enrolled biometrics there, even with a passcode.
+  [/Biometric/i, 'Set up Face ID or Touch ID on this phone first, or use another way in.'],
 ];
 const DEFAULT_MESSAGE = 'This phone could not use a passkey. Try again, or use another way in.';
 

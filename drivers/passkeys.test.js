@@ -24,3 +24,8 @@ test('a phone with no passkey says how to get one', async () => {
   get.mockRejectedValue({ code: 'Passkey Get', message: 'NoCredentials' });
   await expect(passkeys.get({})).rejects.toThrow('add one in Settings');
 });
+
+test('an iPhone with no enrolled biometrics says what to set up', async () => {
+  create.mockRejectedValue({ code: 'ERR_BIOMETRIC', message: 'Biometrics must be enabled' });
+  await expect(passkeys.create({})).rejects.toThrow('Set up Face ID or Touch ID');
+});
