@@ -53,9 +53,8 @@ test('check 3: a downloaded region is drawn in airplane mode, and other ground s
   expect(await listDrawnValues(page, 'practice/paths-path', 'kind')).toEqual(['path']);
 
   await callTestApi(page, 'moveMap', SNOWDON, 12);
-  await expect(
-    getVisibleText(page, 'Download the Snowdonia (Eryri) map when you have a signal.'),
-  ).toBeVisible();
+  // The rest of the sentence depends on whether that pack has been built.
+  await expect(getVisibleText(page, 'the Snowdonia (Eryri) map')).toBeVisible();
   expect(await callTestApi(page, 'listStyleFeatures', 'overview/placeholder')).toHaveLength(1);
   await expectAccessible(page);
 });
