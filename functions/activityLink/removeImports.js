@@ -2,19 +2,14 @@ import { splitIntoChunks } from '../../common/arrays';
 import { isLive } from '../../common/storage/transaction';
 import { ascents } from '../../hills/services/collections';
 import { activityImports, summitOffers } from '../../walks/activityLink/services/collections';
-import { hasOwnContent } from '../../walks/activityLink/services/ownContent';
-import { TRACK_FIELDS, walks } from '../../walks/services/collections';
+import { getOwnName, hasOwnContent } from '../../walks/activityLink/services/ownContent';
+import { clearServiceData } from '../../walks/activityLink/services/serviceData';
+import { walks } from '../../walks/services/collections';
 import { transactRecords } from '../common/syncedRecords';
 
 const IMPORTS_PER_TRANSACTION = 20;
-// An undefined field takes the collection's default.
-const CLEARED_FIELDS = Object.fromEntries(
-  [...TRACK_FIELDS, 'externalActivityId', 'offeredHillIds'].map((name) => [name, undefined]),
-);
 
-const clearSummitTime = (summit) => ({ ...summit, reachedAt: null });
-
-/** Reduces an imported walk to its date, its summits and whatever the walker added. */
+/** Deletes the walk if it has nothing besides the service's data. */
 async function stageServiceDataRemoval(transaction, walk, reason) {
   const walkAscents = await transaction.list(ascents, [['walkId', '==', walk.id]]);
   const hasUserContent = walk.name !== '' || hasOwnContent(walk, walkAscents);
@@ -22,22 +17,14 @@ async function stageServiceDataRemoval(transaction, walk, reason) {
     transaction.remove(walks, walk.id);
     return;
   }
-  transaction.put(walks, {
-    ...walk,
-    ...CLEARED_FIELDS,
-    source: 'manual',
-    sharedSummits: walk.sharedSummits.map(clearSummitTime),
-  });
-  walkAscents.forEach((ascent) =>
-    transaction.put(ascents, { ...clearSummitTime(ascent), source: 'manual' }),
-  );
+  clearServiceData(transaction, walk, walkAscents);
   if (!hasUserContent) {
     transaction.put(summitOffers, { id: walk.id, reason });
   }
 }
 
 async function stageImportRemoval(transaction, importRecord, reason) {
-  const { id, activityId, walkId, name, isDuplicate } = importRecord;
+  const { id, activityId, walkId, isDuplicate } = importRecord;
   const walk = walkId && (await transaction.getStored(walks, walkId));
   if (walk && !isLive(walk)) {
     // The walker deleted this walk, and it must not return after they connect again.
@@ -48,7 +35,7 @@ async function stageImportRemoval(transaction, importRecord, reason) {
   if (!walk || isDuplicate) {
     return;
   }
-  const ownName = walk.name === name ? '' : walk.name;
+  const ownName = getOwnName(walk, importRecord);
   if (walk.externalActivityId === activityId) {
     await stageServiceDataRemoval(transaction, { ...walk, name: ownName }, reason);
   } else if (ownName !== walk.name) {

@@ -11,13 +11,15 @@ import {
 import { watchDuplicateWalks } from '../../walks/activityLink/services/duplicateWalks';
 import { createLinkClient } from '../../walks/activityLink/services/linkClient';
 import { assertNoLinkedWalkIsPublished } from '../../walks/activityLink/services/publicationGuard';
+import { clearRemovedImports } from '../../walks/activityLink/services/serviceData';
 
 export default {
   collections: [activityImports, summitOffers, activityLinkCache],
 
   createServices({ drivers, database, services: { progress, session, sync }, reportError }) {
     database.addBeforeCommitHook(assertNoLinkedWalkIsPublished);
-    watchDuplicateWalks({ database, progress, onError: reportError });
+    database.addBeforeCommitHook((transaction) => clearRemovedImports(transaction, progress));
+    watchDuplicateWalks({ database, progress, sync, onError: reportError });
     return { activityLink: createLinkClient({ drivers, database, session, sync }) };
   },
 

@@ -13,12 +13,16 @@ import { clearStagedTracks } from '../../walks/importing/services/trackImport';
 import { createRecorder } from '../../walks/recording/services/recorder';
 import { createSummitAnnouncer } from '../../walks/recording/services/summitAlerts';
 import { walks } from '../../walks/services/collections';
+import {
+  mergeSyncedAscents,
+  pendingAscentMerges,
+} from '../../walks/services/syncedAscentDuplicates';
 import { watchSyncedDuplicates } from '../../walks/services/syncedDuplicates';
 import { saveTrack } from '../../walks/services/trackedWalks';
 import { restoreSharedSummits } from '../../walks/services/walkSummits';
 
 export default {
-  collections: [walks],
+  collections: [walks, pendingAscentMerges],
 
   createServices({ database, collections, drivers, services, ready, reportError }) {
     const { files, haptics, location, random, speech } = drivers;
@@ -33,6 +37,7 @@ export default {
     });
     recorder.subscribeToFixes(createSummitAnnouncer({ database, progress, haptics, speech }));
     location.setTrackingHandler((fixes) => ready.then(() => recorder.handleFixes(fixes)));
+    database.addBeforeCommitHook((transaction) => mergeSyncedAscents(transaction, database));
     database.addBeforeCommitHook((transaction) =>
       restoreSharedSummits(transaction, { database, progress }),
     );

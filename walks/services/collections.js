@@ -52,7 +52,8 @@ const summitSchema = v.object({
 export const walks = defineCollection({
   name: 'walks',
   label: 'Walk',
-  linkedFields: TRACK_FIELDS,
+  // A linked service's track must keep the id that marks it for removal.
+  linkedFields: [...TRACK_FIELDS, 'externalActivityId'],
   fields: {
     name: createOptionalTextSchema(MAX_WALK_NAME_LENGTH),
     date: partialDateSchema,

@@ -4,7 +4,7 @@ import { TRACK_FIELDS, walks } from './collections';
 import { getWalkBlobId, isFullerTrack } from './trackedWalks';
 import { buildAscent } from './walkRecords';
 
-const joinNotes = (...notes) => removeDuplicates(notes.filter(Boolean)).join('\n\n');
+export const joinNotes = (...notes) => removeDuplicates(notes.filter(Boolean)).join('\n\n');
 
 function moveAscents(transaction, { progress, kept, duplicate }) {
   const keptAscents = progress.getWalkAscents(kept.id);
@@ -50,18 +50,25 @@ function moveLinkedRecords(transaction, { database, collections, kept, duplicate
   }
 }
 
+/** The notes and photos of both walks, as fields of `kept`. */
+export function mergeOwnContent({ kept, duplicate }, copyIdsByBlobId) {
+  const photoBlobIds = duplicate.photoBlobIds.map((blobId) => copyIdsByBlobId.get(blobId));
+  return {
+    notes: joinNotes(kept.notes, duplicate.notes),
+    photoBlobIds: removeDuplicates([...kept.photoBlobIds, ...photoBlobIds]),
+  };
+}
+
 function stageMerge(transaction, options, copyIdsByBlobId) {
   const { kept, duplicate } = options;
   const trackBlobId = copyIdsByBlobId.get(duplicate.trackBlobId);
   const trackFields = Object.fromEntries(TRACK_FIELDS.map((field) => [field, duplicate[field]]));
-  const photoBlobIds = duplicate.photoBlobIds.map((blobId) => copyIdsByBlobId.get(blobId));
   transaction.update(walks, kept.id, {
     ...(trackBlobId && { ...trackFields, trackBlobId }),
     ...mergeSummitFields(options),
+    ...mergeOwnContent(options, copyIdsByBlobId),
     name: kept.name || duplicate.name,
-    notes: joinNotes(kept.notes, duplicate.notes),
     routeId: kept.routeId ?? duplicate.routeId,
-    photoBlobIds: removeDuplicates([...kept.photoBlobIds, ...photoBlobIds]),
   });
   moveAscents(transaction, options);
   moveLinkedRecords(transaction, options);
@@ -69,22 +76,20 @@ function stageMerge(transaction, options, copyIdsByBlobId) {
 }
 
 /**
- * Moves the summits, notes, photos and, if it is fuller, the track of the stored walk `duplicate` to
- * `kept`, and deletes it. Changes nothing if any of that would be lost, or if either walk is edited
- * meanwhile. `readBlob(blobId)` resolves to the bytes, or to null if they are unavailable.
+ * Copies `blobIds` of the stored walk `duplicate` for `kept`, then commits
+ * `stageWrites(transaction, copyIdsByBlobId)`. Changes nothing if notes or a blob would be lost, or
+ * if either walk is edited meanwhile. `readBlob(blobId)` resolves to null for an unavailable blob.
  */
-export async function mergeWalks({ readBlob, ...options }) {
-  const { database, kept, duplicate } = options;
+export async function commitMerge({ database, readBlob, kept, duplicate, blobIds, stageWrites }) {
   if (joinNotes(kept.notes, duplicate.notes).length > MAX_NOTES_LENGTH) {
     return;
   }
   const isUnchanged = () =>
     [kept, duplicate].every((walk) => database.get(walks, walk.id) === walk);
-  const trackBlobIds = isFullerTrack(duplicate, kept) ? [duplicate.trackBlobId] : [];
   // A blob is deleted with the record that owns it, so `kept` needs copies.
   const copyIdsByBlobId = new Map();
   try {
-    for (const blobId of [...trackBlobIds, ...duplicate.photoBlobIds]) {
+    for (const blobId of blobIds) {
       const bytes = await readBlob(blobId);
       if (!bytes || !isUnchanged()) {
         return;
@@ -93,11 +98,23 @@ export async function mergeWalks({ readBlob, ...options }) {
       await database.blobs.write(copyIdsByBlobId.get(blobId), bytes);
     }
     await database.transact(
-      (transaction) => isUnchanged() && stageMerge(transaction, options, copyIdsByBlobId),
+      (transaction) => isUnchanged() && stageWrites(transaction, copyIdsByBlobId),
     );
   } finally {
     const usedBlobIds = walks.getBlobIds(database.get(walks, kept.id) ?? kept);
     const unusedBlobIds = [...copyIdsByBlobId.values()].filter((id) => !usedBlobIds.includes(id));
     await Promise.allSettled(unusedBlobIds.map(database.blobs.remove));
   }
+}
+
+/** Moves the summits, notes, photos and any fuller track of `duplicate` to `kept`, and deletes it. */
+export function mergeWalks(options) {
+  const { kept, duplicate } = options;
+  const trackBlobIds = isFullerTrack(duplicate, kept) ? [duplicate.trackBlobId] : [];
+  return commitMerge({
+    ...options,
+    blobIds: [...trackBlobIds, ...duplicate.photoBlobIds],
+    stageWrites: (transaction, copyIdsByBlobId) =>
+      stageMerge(transaction, options, copyIdsByBlobId),
+  });
 }

@@ -1,56 +1,26 @@
 import { ascents, badges } from '../../hills/services/collections';
-import { createProgress } from '../../hills/services/progress';
-import { createMemoryCloud, createMemoryServer } from '../../test/support/memoryCloud';
-import { createSyncDevice } from '../../test/support/syncDevice';
+import { createMemoryServer } from '../../test/support/memoryCloud';
+import { createWalkPhone, syncWalkPhones } from '../../test/support/walkPhones';
 import { crossHill, FAIRFIELD_ID, getSampleTrack } from '../../test/support/walkTracks';
 import { walks } from './collections';
-import { watchSyncedDuplicates } from './syncedDuplicates';
 import { readWalkTrack } from './trackCodec';
 import { saveTrack } from './trackedWalks';
 import { addWalkPhoto } from './walkEdits';
-import { restoreSharedSummits } from './walkSummits';
 
-const collections = [ascents, badges, walks];
 const TRACK = getSampleTrack();
 const PHOTO_BYTES = Uint8Array.of(1, 2, 3);
 
 let phones;
 
-async function createPhone(server) {
-  const cloud = createMemoryCloud(server);
-  const device = await createSyncDevice({ cloud, collections, uid: 'walker-a' });
-  const { database, sync, faults } = device;
-  const progress = createProgress(database);
-  const phone = { database, sync, progress, faults };
-  database.addBeforeCommitHook((transaction) => restoreSharedSummits(transaction, phone));
-  const onError = (error) => faults.push(error);
-  return { ...phone, ...watchSyncedDuplicates({ ...phone, collections, onError }) };
-}
-
 beforeEach(async () => {
   const server = createMemoryServer();
-  phones = [await createPhone(server), await createPhone(server)];
+  phones = [await createWalkPhone(server), await createWalkPhone(server)];
 });
 
 const savePoints = ({ database, progress }, fields, points = TRACK) =>
   saveTrack({ database, progress, source: 'gps', segments: [points], ...fields });
 
-async function syncPhone(phone) {
-  await phone.sync.syncNow();
-  await phone.waitUntilIdle();
-}
-
-async function syncPhones({ isConcurrent = false } = {}) {
-  for (let round = 0; round < 4; round += 1) {
-    if (isConcurrent) {
-      await Promise.all(phones.map(syncPhone));
-    } else {
-      await syncPhone(phones[0]);
-      await syncPhone(phones[1]);
-    }
-  }
-  expect(phones.flatMap((phone) => phone.faults)).toEqual([]);
-}
+const syncPhones = (options) => syncWalkPhones(phones, options);
 
 const listOnEachPhone = (collection, field) =>
   phones.map(({ database }) => database.list(collection).map((record) => record[field]));

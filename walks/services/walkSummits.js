@@ -51,7 +51,7 @@ export function addTrackSummits(ascentWriter, walk, summits) {
   return { sharedSummits, offeredHillIds };
 }
 
-const getSummitKey = ({ hillId, date }) => `${hillId}/${date}`;
+export const getSummitKey = ({ hillId, date }) => `${hillId}/${date}`;
 
 const isLocalRemoval = ({ collection, previous, next }) =>
   collection === ascents &&
@@ -59,13 +59,27 @@ const isLocalRemoval = ({ collection, previous, next }) =>
   next?.syncState === 'queued' &&
   next.date !== previous.date;
 
+/** The summits that a pulled walk has begun to share. */
+function listReceivedSharedSummits({ collection, previous, next }) {
+  if (collection !== walks || !isLive(next) || next.revision === (previous?.revision ?? 0)) {
+    return [];
+  }
+  const previousKeys = previous?.sharedSummits?.map(getSummitKey) ?? [];
+  return next.sharedSummits.filter((summit) => !previousKeys.includes(getSummitKey(summit)));
+}
+
 /**
  * A before-commit hook. When the only ascent behind a shared summit is deleted or redated, the walk
- * that shared it gets its own, so removing a duplicate never unbags the hill.
+ * that shared it gets its own, so removing a duplicate never unbags the hill. That includes a walk
+ * that another phone saved before it saw the deletion. Sync pulls walks after ascents.
  */
 export function restoreSharedSummits(transaction, { database, progress }) {
-  const removals = transaction.getChanges().filter(isLocalRemoval);
-  if (removals.length === 0) {
+  const affectedSummits = transaction
+    .getChanges()
+    .flatMap((change) =>
+      isLocalRemoval(change) ? change.previous : listReceivedSharedSummits(change),
+    );
+  if (affectedSummits.length === 0) {
     return;
   }
   const stagedChangesByHillId = groupBy(
@@ -77,11 +91,11 @@ export function restoreSharedSummits(transaction, { database, progress }) {
       ({ id }) => transaction.get(ascents, id) ?? [],
     );
   const unloggedKeys = new Set(
-    removals
-      .filter(({ previous }) => !isLoggedOnDay(previous, getLiveAscents))
-      .map(({ previous }) => getSummitKey(previous)),
+    affectedSummits.filter((summit) => !isLoggedOnDay(summit, getLiveAscents)).map(getSummitKey),
   );
-  for (const { id } of database.list(walks).filter((walk) => walk.sharedSummits.length > 0)) {
+  const sharingWalks = database.list(walks).filter((walk) => walk.sharedSummits.length > 0);
+  const walkChanges = transaction.getChanges().filter(({ collection }) => collection === walks);
+  for (const { id } of [...sharingWalks, ...walkChanges]) {
     const walk = transaction.get(walks, id);
     const restored = walk?.sharedSummits.filter((summit) =>
       unloggedKeys.delete(getSummitKey(summit)),
