@@ -8,7 +8,7 @@ import { joinReplies } from './answers/replies';
 import { createFixedReading } from './language/calendarRules';
 import { WELL_KNOWN_RANK } from './language/hillMatcher';
 import { toPeriod } from './periods';
-import { selectTokens } from './query/conditions';
+import { createHillToken, selectTokens } from './query/conditions';
 import { EMPTY_CONTEXT, removeLinks } from './query/followUps';
 import { interpretQuestion } from './query/interpret';
 import { resolveHills } from './query/resolveHills';
@@ -35,8 +35,6 @@ const INTENTS_WITHOUT_HILLS = [
 ];
 const MAX_PART_COUNT = 3;
 const QUESTION_BREAK_PATTERN = /\?|(?= and (?:how|what|when|where|which|is|are|have|did|will))/i;
-
-const createHillToken = (hills) => ({ type: 'hill', value: { hills, isResolved: true } });
 
 /** The context of a chat that opens on a hill, so that "it" is that hill. */
 export const createHillContext = (hill) => ({
@@ -72,6 +70,7 @@ function getNextContext(query, reply, context) {
         tokens: removeLinks(query.tokens),
         focusTokens: listFocusTokens(query, reply.focus),
         earlierFocusTokens: context.focusTokens,
+        listedHills: reply.focus?.listedHills ?? reply.focus?.subset ?? [],
         choices: reply.choices ?? [],
       };
 }

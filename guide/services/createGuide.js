@@ -1,7 +1,6 @@
-import { getHistory } from '../../profile/services/history';
 import { answerQuestion } from './answerQuestion';
 import { guideMessages, MAX_QUESTION_LENGTH } from './collections';
-import { prepareIndexes } from './prepareIndexes';
+import { prepareIndexes, prepareLogCaches } from './prepareIndexes';
 
 const MAX_MESSAGE_COUNT = 200;
 
@@ -26,10 +25,10 @@ export function createGuide({ createId, ...sources }) {
   return {
     saveMessage,
 
-    /** Builds the indexes and sorts a changed log while the walker is still typing. */
+    /** Builds the indexes and log caches while the walker is still typing. */
     async prepareAnswers() {
       await prepareIndexes();
-      getHistory(database);
+      await prepareLogCaches(database);
     },
 
     /** Resolves to an unsaved message, so that a full disk cannot hide an answer, and the next context. */

@@ -1,5 +1,7 @@
-import { createTimeSlicer } from '../../common/async';
+import { createTimeSlicer, sleep } from '../../common/async';
 import { prepareNameIndex } from '../../hills/services/hillSearch';
+import { getHistory } from '../../profile/services/history';
+import { listTotalsBy } from '../../profile/services/totals';
 import { prepareSoundIndex } from './language/hillMatcher';
 import { prepareLexicon } from './vocabulary/lexicon';
 
@@ -9,4 +11,12 @@ export async function prepareIndexes() {
   await prepareNameIndex(timeSlicer);
   await prepareLexicon(timeSlicer);
   await prepareSoundIndex(timeSlicer);
+}
+
+/** Fills the caches of the sorted log and its totals, which any change to the log invalidates. */
+export async function prepareLogCaches(database) {
+  const history = getHistory(database);
+  await sleep(0);
+  listTotalsBy(history, 'month');
+  listTotalsBy(history, 'year');
 }

@@ -2,7 +2,7 @@ import { groupBy } from '../../../common/arrays';
 import { formatNumber } from '../../../common/format/text';
 import { getHillList } from '../../../hills/services/hillTable';
 import { selectTokens } from '../query/conditions';
-import { describeHills, selectHills, withDefaultLists, withListIds } from './hillFilters';
+import { describeHills, selectHills, applyDefaultLists, replaceListIds } from './hillFilters';
 import { describeStatus, selectByStatus } from './hillSearch';
 import { citeRecord, createAnswer, createMissing } from './replies';
 import { formatLines, formatSentence } from './wording';
@@ -21,8 +21,10 @@ function groupByRegion(hills, query) {
   return [...groupBy(hills, getRegionName)];
 }
 
-export function answerAreaRanking(typedQuery, sources) {
-  const query = typedQuery.has('remaining') ? withDefaultLists(typedQuery, sources) : typedQuery;
+export function answerAreaRanking(parsedQuery, sources) {
+  const query = parsedQuery.has('remaining')
+    ? applyDefaultLists(parsedQuery, sources)
+    : parsedQuery;
   const areas = groupByRegion(selectByStatus(query, sources).hills, query).sort(
     ([, first], [, second]) => second.length - first.length,
   );
@@ -42,9 +44,9 @@ export function answerAreaRanking(typedQuery, sources) {
 }
 
 /** One list's progress in each of its areas, such as the seven Wainwright books. */
-export function answerAreaProgress(typedQuery, sources) {
-  const list = getHillList(withDefaultLists(typedQuery, sources).listIds[0]);
-  const query = withListIds(typedQuery, [list.id]);
+export function answerAreaProgress(parsedQuery, sources) {
+  const list = getHillList(applyDefaultLists(parsedQuery, sources).listIds[0]);
+  const query = replaceListIds(parsedQuery, [list.id]);
   const areas = groupByRegion(selectHills(query), query)
     .map(([name, hills]) => ({
       name,

@@ -3,8 +3,8 @@ import { getDistanceM } from '../../../common/geo/distance';
 import { rateDay } from '../../../explore/whereToGo/services/rating';
 import { getHill, HILL_COUNT } from '../../../hills/services/hillTable';
 import { addDaysTo, countDays, describePeriod, toPeriod } from '../periods';
-import { describeHills, formatHillCount, selectHills, withDefaultLists } from './hillFilters';
-import { findOrigin, withoutOriginArea } from './origin';
+import { describeHills, formatHillCount, selectHills, applyDefaultLists } from './hillFilters';
+import { findOrigin, removeOriginArea } from './origin';
 import { selectGreatest } from './ranking';
 import {
   citeRecord,
@@ -31,7 +31,7 @@ const WHERE_TO_GO_CITATION = citeScreen('whereToGo', 'Where to go');
 
 const citeForecast = (hill) => citeRecord('forecast', hill);
 
-function withDefaultPeriod(query, period) {
+function applyDefaultPeriod(query, period) {
   return query.period ? query : { ...query, period, periods: [period] };
 }
 
@@ -112,8 +112,8 @@ async function describeForecasts(hills, query, sources) {
   );
 }
 
-export async function answerForecast(typedQuery, sources) {
-  const query = withDefaultPeriod(typedQuery, toPeriod(sources.today));
+export async function answerForecast(parsedQuery, sources) {
+  const query = applyDefaultPeriod(parsedQuery, toPeriod(sources.today));
   if (query.has('namedRoute')) {
     const routeHills = query.routes
       .flatMap((route) => route.hillIds)
@@ -140,20 +140,20 @@ function rankEntries(entries, query, now) {
   const rated = entries
     .map((entry) => ({ ...entry, value: getValue(entry) }))
     .filter(({ value }) => value !== null);
-  const words = field
+  const [ascendingCriterion, descendingCriterion] = field
     ? [`lowest ${field.name}`, `highest ${field.name}`]
     : ['worst forecast', 'best forecast'];
   return {
-    criterion: words[Number(isDescending)],
+    criterion: isDescending ? descendingCriterion : ascendingCriterion,
     ranked: selectGreatest(rated, ({ value }) => (isDescending ? value : -value), RANKED_COUNT),
   };
 }
 
-export async function answerForecastBestDay(typedQuery, sources) {
-  if (typedQuery.periods.length === 1 && countDays(typedQuery.period) === 1) {
-    return answerForecast(typedQuery, sources);
+export async function answerForecastBestDay(parsedQuery, sources) {
+  if (parsedQuery.periods.length === 1 && countDays(parsedQuery.period) === 1) {
+    return answerForecast(parsedQuery, sources);
   }
-  const query = withDefaultPeriod(typedQuery, {
+  const query = applyDefaultPeriod(parsedQuery, {
     from: sources.today,
     to: addDaysTo(sources.today, 6),
   });
@@ -190,7 +190,7 @@ async function selectCandidates(query, sources) {
   }
   const radiusM = query.bounds.distance?.max ?? NEAR_RADIUS_M;
   const hills = selectHills(
-    withoutOriginArea(query.has('remaining') ? withDefaultLists(query, sources) : query, origin),
+    removeOriginArea(query.has('remaining') ? applyDefaultLists(query, sources) : query, origin),
   );
   const withStatus = query.has('remaining', 'done')
     ? hills.filter((hill) => sources.progress.isBagged(hill.id) === query.has('done'))
@@ -200,8 +200,8 @@ async function selectCandidates(query, sources) {
     : withStatus;
 }
 
-export async function answerForecastBestHill(typedQuery, sources) {
-  const query = withDefaultPeriod(typedQuery, toPeriod(sources.today));
+export async function answerForecastBestHill(parsedQuery, sources) {
+  const query = applyDefaultPeriod(parsedQuery, toPeriod(sources.today));
   const hills = await selectCandidates(query, sources);
   if (!hills) {
     return createNoPositionReply();

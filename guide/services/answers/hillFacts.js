@@ -1,7 +1,6 @@
 import { removeDuplicates } from '../../../common/arrays';
 import { formatCount, formatNumber, joinNames } from '../../../common/format/text';
-import { formatCompassPoint, METRES_PER_FOOT } from '../../../common/format/units';
-import { getBearingDeg, getDistanceM } from '../../../common/geo/distance';
+import { getDistanceM } from '../../../common/geo/distance';
 import { needsRockClimb } from '../../../hills/services/climbingTops';
 import { splitAlternativeNames } from '../../../hills/services/hillNames';
 import { getHillList } from '../../../hills/services/hillTable';
@@ -9,18 +8,16 @@ import { listMapSheets25k, listMapSheets50k } from '../../../hills/services/mapS
 import { POPULAR_LIST_IDS } from '../../../hills/services/nextHill';
 import { isWithinBound } from '../query/buildQuery';
 import { selectTokens } from '../query/conditions';
-import { createHalfPlane } from '../vocabulary/areas';
 import {
   describeHills,
   formatHillCount,
   listAreaNotes,
   selectHills,
-  withListIds,
+  replaceListIds,
 } from './hillFilters';
 import { describeHillHistory } from './hillHistory';
-import { findPlace, findWalker } from './origin';
 import { selectGreatest } from './ranking';
-import { citeHill, createAnswer, createNoPositionReply } from './replies';
+import { citeHill, createAnswer } from './replies';
 import {
   formatHillWithArea,
   formatLines,
@@ -94,6 +91,14 @@ const FIELD_DESCRIBERS = {
 // A yes-or-no test replaces the field that it is about.
 const TESTS_BY_FIELD = { height: 'heightBound', listNoun: 'list' };
 
+/** The fields that the question asks for, of the one hill that a search found. */
+export function describeAskedFields(hills, query, { formatters }, shownFields = []) {
+  return Object.keys(FIELD_DESCRIBERS)
+    .filter((field) => hills.length === 1 && query.has(field))
+    .filter((field) => ![...shownFields, 'listNoun'].includes(field))
+    .map((field) => FIELD_DESCRIBERS[field](hills[0], formatters));
+}
+
 function describeOverview(hill, query, sources) {
   const { formatHeight } = sources.formatters;
   return [
@@ -150,6 +155,9 @@ function describeHill(hill, query, sources) {
   ];
 }
 
+const asksForLongGridRef = ({ tokens }) =>
+  selectTokens(tokens, ['gridRef']).some(({ text }) => /^(8|10|eight|ten) /.test(text));
+
 export function answerHillFacts(query, sources) {
   const { hills } = query;
   const memberCount = hills.filter((hill) =>
@@ -164,78 +172,14 @@ export function answerHillFacts(query, sources) {
     ],
     {
       citations: hills.map(citeHill),
-      notes: hills
-        .filter((hill) => needsRockClimb(hill.id))
-        .map((hill) => `The very top of ${hill.name} needs a rock climb.`),
+      notes: [
+        asksForLongGridRef(query) && 'I give six figures, which name a 100 m square.',
+        ...hills
+          .filter((hill) => needsRockClimb(hill.id))
+          .map((hill) => `The very top of ${hill.name} needs a rock climb.`),
+      ],
     },
   );
-}
-
-export function answerHillCompare(query, { formatters: { formatHeight, units } }) {
-  const field = query.has('drop') ? 'dropM' : 'heightM';
-  const isReversed = query.has('lower', 'lowest');
-  const hills = selectGreatest(
-    query.hills,
-    (hill) => (isReversed ? -hill[field] : hill[field]),
-    query.hills.length,
-  );
-  const [first, second = first] = hills;
-  const difference = Math.abs(first[field] - second[field]);
-  const relations =
-    field === 'dropM'
-      ? ['has more drop than', 'has less drop than']
-      : ['is higher than', 'is lower than'];
-  // The margin must equal the difference between the two rounded figures that are shown.
-  const unitM = units.height === 'ft' ? METRES_PER_FOOT : 1;
-  const marginM =
-    Math.abs(Math.round(first[field] / unitM) - Math.round(second[field] / unitM)) * unitM;
-  const margin = difference < 1 ? 'less than a metre' : formatHeight(marginM);
-  return createAnswer(
-    [
-      difference === 0
-        ? `${first.name} and ${second.name} are level.`
-        : `${first.name} ${relations[Number(isReversed)]} ${second.name}, by ${margin}.`,
-      ...hills.map((hill) => `${hill.name}: ${formatHeight(hill[field])}`),
-    ],
-    { citations: hills.map(citeHill) },
-  );
-}
-
-/** "Which is further north, A or B?" */
-function describeCompassOrder({ tokens, hills }) {
-  const [side] = selectTokens(tokens, ['compass']).map(
-    ({ text }) => /north|south|east|west/.exec(text)?.[0],
-  );
-  if (!side || hills.length !== 2) {
-    return null;
-  }
-  const [first, second] = createHalfPlane(side, hills[1]).contains(hills[0])
-    ? hills
-    : [hills[1], hills[0]];
-  return `${first.name} is further ${side} than ${second.name}.`;
-}
-
-export async function answerHillDistance(query, sources) {
-  const isBetweenHills =
-    query.hills.length > 1 && !query.has('nearer', 'nearest', 'furthest', 'here');
-  const origin = isBetweenHills
-    ? { point: query.hills[0], name: query.hills[0].name }
-    : (findPlace(query) ?? (await findWalker(sources)));
-  if (!origin) {
-    return createNoPositionReply();
-  }
-  const lines = query.hills
-    .filter((hill) => hill !== origin.point)
-    .map((hill) => ({ hill, distanceM: getDistanceM(origin.point, hill) }))
-    .sort((a, b) => a.distanceM - b.distanceM)
-    .map(({ hill, distanceM }) => {
-      const direction = formatCompassPoint(getBearingDeg(origin.point, hill));
-      return `${hill.name} is ${sources.formatters.formatDistance(distanceM)} ${direction} of ${origin.name}.`;
-    });
-  return createAnswer([describeCompassOrder(query), lines], {
-    citations: query.hills.map(citeHill),
-    notes: ['That is a straight line, not a way to walk.'],
-  });
 }
 
 export function answerHillRank(query, sources) {
@@ -244,7 +188,7 @@ export function answerHillRank(query, sources) {
     0,
     1,
   );
-  const scope = query.has('list', 'area') ? query : withListIds(query, mainListIds);
+  const scope = query.has('list', 'area') ? query : replaceListIds(query, mainListIds);
   const hills = selectHills(scope);
   if (!hills.includes(hill)) {
     return createAnswer(

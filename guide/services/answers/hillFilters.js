@@ -1,7 +1,9 @@
 import { removeDuplicates } from '../../../common/arrays';
 import { formatNumber, joinNames } from '../../../common/format/text';
+import { getPreference } from '../../../common/storage/preferences';
+import { followedListsPreference } from '../../../hills/services/collections';
 import { getAllHills, getHillList, getListHills } from '../../../hills/services/hillTable';
-import { getActiveListIds } from '../../../hills/services/nextHill';
+import { getActiveListIds, selectMainListIds } from '../../../hills/services/nextHill';
 import { isWithinBound } from '../query/buildQuery';
 import { joinWords } from './wording';
 
@@ -10,28 +12,29 @@ export const MAX_NAMED_LIST_COUNT = 4;
 let allHills;
 
 const isOnList = (listId) => (hill) => hill.listIds.includes(listId);
-const matchAny = (tests) => (hill) => tests.some((test) => test(hill));
-const negateTest = (test) => (hill) => !test(hill);
-const combineTests = (tests, isUnion) => (isUnion && tests.length > 1 ? [matchAny(tests)] : tests);
+const matchAny = (predicates) => (hill) => predicates.some((predicate) => predicate(hill));
+const negatePredicate = (predicate) => (hill) => !predicate(hill);
+const combinePredicates = (predicates, isUnion) =>
+  isUnion && predicates.length > 1 ? [matchAny(predicates)] : predicates;
 
 /** One predicate for each of the query's lists, areas and bounds. A hill must pass them all. */
-export function listHillTests(query) {
+export function listHillPredicates(query) {
   const { height, drop } = query.bounds;
   return [
     height && ((hill) => isWithinBound(hill.heightM, height)),
     drop && ((hill) => isWithinBound(hill.dropM, drop)),
-    ...combineTests(query.listIds.map(isOnList), query.isListUnion),
-    ...combineTests(
+    ...combinePredicates(query.listIds.map(isOnList), query.isListUnion),
+    ...combinePredicates(
       query.areas.map((area) => area.contains),
       query.isAreaUnion,
     ),
-    ...query.excludedListIds.map(isOnList).map(negateTest),
-    ...query.excludedAreas.map((area) => negateTest(area.contains)),
+    ...query.excludedListIds.map(isOnList).map(negatePredicate),
+    ...query.excludedAreas.map((area) => negatePredicate(area.contains)),
   ].filter(Boolean);
 }
 
 export const filterHills = (query, hills) =>
-  listHillTests(query).reduce((passed, test) => passed.filter(test), hills);
+  listHillPredicates(query).reduce((passed, predicate) => passed.filter(predicate), hills);
 
 /** The hills that the query's lists, areas and bounds describe, climbed or not. */
 export function selectHills(query) {
@@ -48,11 +51,19 @@ export function matchesStatus(query, progress, hill) {
     : !query.has('logged') || progress.isBagged(hill.id);
 }
 
-export const withListIds = (query, listIds) => ({ ...query, listIds, isListUnion: true });
+export const replaceListIds = (query, listIds) => ({ ...query, listIds, isListUnion: true });
 
 /** With no list named, "remaining" means on the lists that the walker is working through. */
-export function withDefaultLists(query, sources) {
-  return query.listIds.length > 0 ? query : withListIds(query, getActiveListIds(sources));
+export function applyDefaultLists(query, sources) {
+  return query.listIds.length > 0 ? query : replaceListIds(query, getActiveListIds(sources));
+}
+
+/** With no list named, a suggestion uses the same lists as the one on the Lists tab. */
+export function applyMainLists(query, { database, progress }) {
+  const followedIds = getPreference(database, followedListsPreference);
+  return query.listIds.length > 0
+    ? query
+    : replaceListIds(query, selectMainListIds(followedIds, progress));
 }
 
 function describeLists({ listIds, isListUnion }, count) {

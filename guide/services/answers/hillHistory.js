@@ -1,3 +1,4 @@
+import { groupBy } from '../../../common/arrays';
 import { formatClockTime, formatPartialDate, isFullDate } from '../../../common/format/dates';
 import { formatCount, joinNames } from '../../../common/format/text';
 import { getHillList } from '../../../hills/services/hillTable';
@@ -46,8 +47,7 @@ function describeEnds(hill, ascents, query, today) {
   );
 }
 
-export function describeHillHistory(hill, query, sources) {
-  const ascents = listAscents(selectLog(toHillQuery(query, [hill]), sources).dateGroups);
+function describeHillAscents(hill, ascents, query, { today }) {
   const when = describeWhen(query);
   if (ascents.length === 0) {
     return formatSentence(`You have not logged ${hill.name}`, when || 'yet');
@@ -56,7 +56,7 @@ export function describeHillHistory(hill, query, sources) {
     .map(({ date }) => (date ? describeDate(date).replace(/^(on|in) /, '') : 'undated'))
     .reverse();
   return (
-    describeEnds(hill, ascents, query, sources.today) ||
+    describeEnds(hill, ascents, query, today) ||
     formatSentence(
       `You have climbed ${hill.name}`,
       formatTimes(ascents.length),
@@ -64,6 +64,11 @@ export function describeHillHistory(hill, query, sources) {
       `: ${joinNames(dates, MAX_DATE_COUNT)}`,
     )
   );
+}
+
+export function describeHillHistory(hill, query, sources) {
+  const ascents = listAscents(selectLog(toHillQuery(query, [hill]), sources).dateGroups);
+  return describeHillAscents(hill, ascents, query, sources);
 }
 
 function describePosition(hill, query, { progress }) {
@@ -84,22 +89,22 @@ function describeNotes(ascents, ascentWalks) {
   return notes.length > 0 ? notes.slice(-MAX_DATE_COUNT) : ['You wrote no notes.'];
 }
 
-export function answerHillHistory(typedQuery, sources) {
+export function answerHillHistory(parsedQuery, sources) {
   // "Was it 2024 or 2025?" is answered by every date.
-  const query = typedQuery.has('periodPair') ? { ...typedQuery, period: null } : typedQuery;
+  const query = parsedQuery.has('periodPair') ? { ...parsedQuery, period: null } : parsedQuery;
   const { hills } = query;
   const { dateGroups, uncertaintyNote } = selectLog(toHillQuery(query, hills), sources);
   const ascents = listAscents(dateGroups);
   const ascentWalks = ascents
     .map(({ walkId }) => walkId && sources.database.get(walks, walkId))
     .filter(Boolean);
-  const baggedCount = new Set(ascents.map(({ hillId }) => hillId)).size;
+  const ascentsByHillId = groupBy(ascents, ({ hillId }) => hillId);
   const undatedCount = ascents.filter(({ date }) => !date).length;
   return createAnswer(
     [
-      hills.length > 1 && `You have climbed ${baggedCount} of these ${hills.length}.`,
+      hills.length > 1 && `You have climbed ${ascentsByHillId.size} of these ${hills.length}.`,
       ...hills.flatMap((hill) => [
-        describeHillHistory(hill, query, sources),
+        describeHillAscents(hill, ascentsByHillId.get(hill.id) ?? [], query, sources),
         query.has('rank', 'ordinal', 'first', 'last') &&
           query.has('rank', 'list') &&
           describePosition(hill, query, sources),

@@ -2,18 +2,19 @@ import { formatPartialDate } from '../../../common/format/dates';
 import { formatNumber, joinNames } from '../../../common/format/text';
 import { getHill, getHillList } from '../../../hills/services/hillTable';
 import { selectTokens } from '../query/conditions';
-import { answerHillFacts } from './hillFacts';
+import { describeAskedFields } from './hillFacts';
 import {
   describeHills,
   formatHillCount,
   listAreaNotes,
   selectHills,
-  withDefaultLists,
+  applyDefaultLists,
+  replaceListIds,
 } from './hillFilters';
-import { describeHillHistory } from './hillHistory';
+import { answerHillHistory, describeHillHistory } from './hillHistory';
 import { describeWhen, isLogEmpty, listAscentHills, listAscents, selectLog } from './logSelection';
 import { getResultCount, selectGreatest, selectRanked } from './ranking';
-import { citeHill, citeRecord, createAnswer, createEmptyLogReply } from './replies';
+import { citeHill, citeRecord, createAnswer, createEmptyLogReply, joinReplies } from './replies';
 import {
   formatLines,
   formatOrdinal,
@@ -24,8 +25,9 @@ import {
   numberLines,
 } from './wording';
 
-// Below this, a top in a ranking would be a bump on the side of the hill above it.
+// A ranking of all hills omits subsidiary tops with less drop than this.
 const MIN_RANKED_DROP_M = 30;
+const INLINE_FIELDS = ['height', 'drop', 'gridRef'];
 
 const ORDERS = {
   highest: { adjective: 'highest', getValue: (hill) => hill.heightM },
@@ -71,10 +73,9 @@ function describeRanking(hills, adjective, query, sources) {
   if (hills.length > 1) {
     return [`The ${hills.length} ${subject}:`, ...numberLines(hills.map(formatHill))];
   }
-  const asksFacts = query.has('gridRef', 'coordinates', 'mapSheet', 'feature', 'location', 'lists');
   return [
     `The ${subject} is ${formatHill(hills[0])}.`,
-    asksFacts && answerHillFacts({ ...query, hills, listIds: [], bounds: {} }, sources).text,
+    ...describeAskedFields(hills, query, sources, INLINE_FIELDS),
     query.has('when') && describeHillHistory(hills[0], query, sources),
   ];
 }
@@ -82,7 +83,7 @@ function describeRanking(hills, adjective, query, sources) {
 function rankHills(hills, query, sources) {
   const needsSeparation =
     query.listIds.length === 0 &&
-    !query.has('logged') &&
+    (!query.has('logged') || query.has('rankedBeforeStatus')) &&
     (query.ordinal > 1 || getResultCount(query) > 1);
   const candidates = needsSeparation
     ? hills.filter((hill) => hill.dropM >= MIN_RANKED_DROP_M)
@@ -159,7 +160,7 @@ function nameHills({ hills, ascents }, query, { progress, formatters }) {
       `${formatPartialDate(date)}: ${getHill(hillId)?.name}`;
     return { lines: [headline, ...formatLines(ascents, formatAscent)], shownHills };
   }
-  if (query.has('height', 'drop', 'gridRef')) {
+  if (query.has(...INLINE_FIELDS)) {
     const formatHill = (hill) => formatHillWithFields(hill, query, formatters);
     return {
       lines: [headline, ...formatLines(hills, formatHill)],
@@ -178,7 +179,7 @@ function nameHills({ hills, ascents }, query, { progress, formatters }) {
 }
 
 /** Turns "higher than Snowdon" into a bound. */
-function withReferenceHeight(query) {
+function applyReferenceHeight(query) {
   const [hill] = query.hills;
   if (!hill) {
     return query;
@@ -206,12 +207,12 @@ export function selectByStatus(query, sources) {
   };
 }
 
-export function answerHillSearch(typedQuery, sources) {
-  if (typedQuery.has('logged') && isLogEmpty(sources)) {
+function searchHills(parsedQuery, sources) {
+  if (parsedQuery.has('logged') && isLogEmpty(sources)) {
     return createEmptyLogReply();
   }
-  const query = withReferenceHeight(
-    typedQuery.has('remaining') ? withDefaultLists(typedQuery, sources) : typedQuery,
+  const query = applyReferenceHeight(
+    parsedQuery.has('remaining') ? applyDefaultLists(parsedQuery, sources) : parsedQuery,
   );
   const selection = selectByStatus(query, sources);
   if (selection.hills.length === 0 && selectHills(query).length === 0) {
@@ -223,10 +224,33 @@ export function answerHillSearch(typedQuery, sources) {
   const { lines, shownHills, subset, note } = isRanked
     ? rankHills(selection.hills, query, sources)
     : nameHills(selection, query, sources);
-  const lists = typedQuery.listIds.map(getHillList);
+  const lists = parsedQuery.listIds.map(getHillList);
   return createAnswer(lines, {
     citations: [...shownHills.map(citeHill), ...lists.map((list) => citeRecord('list', list))],
     notes: [note, selection.uncertaintyNote, ...listAreaNotes(query, sources.formatters)],
-    focus: { hills: shownHills.length === 1 ? shownHills : [], subset },
+    focus: { hills: shownHills.length === 1 ? shownHills : [], subset, listedHills: shownHills },
   });
+}
+
+export function answerHillSearch(query, sources) {
+  // "The highest Munro and Corbett" asks for one of each.
+  const ranksEachList =
+    query.listIds.length > 1 &&
+    query.isListUnion &&
+    query.has('and') &&
+    listOrders(query).length > 0;
+  return ranksEachList
+    ? joinReplies(
+        query.listIds.map((listId) => searchHills(replaceListIds(query, [listId]), sources)),
+      )
+    : searchHills(query, sources);
+}
+
+/** "Have I done the five highest Corbetts?" */
+export function answerRankedHillHistory(query, sources) {
+  const { shownHills: hills } = rankHills(selectHills(query), query, sources);
+  if (hills.length === 0) {
+    return createAnswer(`There are no such ${describeHills(query)}.`);
+  }
+  return { ...answerHillHistory({ ...query, hills }, sources), focus: { hills } };
 }

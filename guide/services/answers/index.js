@@ -14,15 +14,10 @@ import { answerDaylight, answerRouteSchedule } from './daylight';
 import { answerEmergency, answerHelp, answerPosition, declinePossibleEmergency } from './emergency';
 import { answerForecast, answerForecastBestDay, answerForecastBestHill } from './forecasts';
 import { answerGear } from './gear';
-import {
-  answerHillCompare,
-  answerHillDistance,
-  answerHillFacts,
-  answerHillRank,
-  answerNamesakes,
-} from './hillFacts';
+import { answerHillCompare, answerHillDistance } from './hillComparisons';
+import { answerHillFacts, answerHillRank, answerNamesakes } from './hillFacts';
 import { answerHillHistory } from './hillHistory';
-import { answerHillSearch } from './hillSearch';
+import { answerHillSearch, answerRankedHillHistory } from './hillSearch';
 import {
   answerBadges,
   answerListDefinition,
@@ -84,6 +79,7 @@ export const HANDLERS_BY_INTENT = {
   possibleEmergency: declinePossibleEmergency,
   privacy: answerPrivacy,
   progress: answerProgress,
+  rankedHillHistory: answerRankedHillHistory,
   record: answerRecord,
   repeatedHills: answerRepeatedHills,
   reports: answerReports,

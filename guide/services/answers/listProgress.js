@@ -16,16 +16,17 @@ import {
   formatHillCount,
   listAreaNotes,
   selectHills,
-  withDefaultLists,
-  withListIds,
+  applyDefaultLists,
+  replaceListIds,
 } from './hillFilters';
 import { citeHill, citeRecord, citeScreen, createAnswer, createMissing } from './replies';
 import { formatLines } from './wording';
 
 const MAX_NAMED_REMAINING_COUNT = 6;
+const MAX_SHOWN_COUNT = 8;
 
 const citeList = (list) => citeRecord('list', list);
-const selectLists = (query, sources) => withDefaultLists(query, sources).listIds.map(getHillList);
+const selectLists = (query, sources) => applyDefaultLists(query, sources).listIds.map(getHillList);
 
 function describeTarget(query, baggedCount, hillCount) {
   const targetCount = query.percentage
@@ -77,7 +78,7 @@ export function answerProgress(query, sources) {
   );
   const lists = countsAnyHill ? [] : selectLists(query, sources);
   const listScopes = lists
-    .map((list) => withListIds(query, [list.id]))
+    .map((list) => replaceListIds(query, [list.id]))
     .filter((scope) => query.has('list') || selectHills(scope).length > 0);
   const scopes = listScopes.length > 0 && query.isListUnion ? listScopes : [query];
   return createAnswer(
@@ -92,8 +93,21 @@ export function answerProgress(query, sources) {
   );
 }
 
+function selectListOrder(query) {
+  const getShare = ({ baggedCount, hillCount }) => baggedCount / hillCount;
+  const countRemaining = ({ baggedCount, hillCount }) => hillCount - baggedCount;
+  if (query.has('least', 'fewer')) {
+    return query.has('remaining')
+      ? { label: 'Fewest left', getValue: (entry) => -countRemaining(entry) }
+      : { label: 'Furthest from complete', getValue: (entry) => -getShare(entry) };
+  }
+  return query.has('most') && query.has('remaining')
+    ? { label: 'Most left', getValue: countRemaining }
+    : { label: 'Closest to complete', getValue: getShare };
+}
+
 export function answerListOverview(query, { database, progress }) {
-  if (!query.has('me', 'complete', 'progress', 'done')) {
+  if (!query.has('me', 'complete', 'progress', 'done', 'remaining')) {
     return createAnswer([
       `I hold ${HILL_LISTS.length} lists.`,
       `${joinNames(HILL_LISTS.map((list) => list.name))}.`,
@@ -102,9 +116,10 @@ export function answerListOverview(query, { database, progress }) {
   const completedNames = listCompletionBadges(database).map(
     (badge) => getHillList(badge.listId).name,
   );
+  const order = selectListOrder(query);
   const started = HILL_LISTS.map((list) => ({ list, ...progress.getListProgress(list.id) }))
     .filter(({ baggedCount, hillCount }) => baggedCount > 0 && baggedCount < hillCount)
-    .sort((a, b) => b.baggedCount / b.hillCount - a.baggedCount / a.hillCount);
+    .sort((a, b) => order.getValue(b) - order.getValue(a));
   const formatEntry = ({ list, baggedCount, hillCount, percentage }) =>
     `${list.name}: ${formatNumber(baggedCount)} of ${formatNumber(hillCount)} (${percentage}%)`;
   return createAnswer(
@@ -114,10 +129,10 @@ export function answerListOverview(query, { database, progress }) {
         : (query.has('complete', 'done') || started.length === 0) &&
           'You have not completed a list yet.',
       started.length > 0 &&
-        `You have ${formatCount(started.length, 'list')} under way. Closest to complete:`,
-      ...formatLines(started, formatEntry, 8),
+        `You have ${formatCount(started.length, 'list')} under way. ${order.label}:`,
+      ...formatLines(started, formatEntry, MAX_SHOWN_COUNT),
     ],
-    { citations: started.slice(0, 8).map(({ list }) => citeList(list)) },
+    { citations: started.slice(0, MAX_SHOWN_COUNT).map(({ list }) => citeList(list)) },
   );
 }
 
@@ -206,7 +221,7 @@ export function answerBadges(query, { database }) {
     achievements.length > 0
       ? [
           `You have earned ${formatCount(achievements.length, 'badge')}. Newest first:`,
-          ...formatLines(achievements, formatAchievement, 8),
+          ...formatLines(achievements, formatAchievement, MAX_SHOWN_COUNT),
         ]
       : 'You have not earned one yet.',
     { citations: [citeScreen('achievements', 'Achievements')] },

@@ -5,7 +5,8 @@ import { getHistory } from '../../../profile/services/history';
 import { getTotals } from '../../../profile/services/totals';
 import { countDays, toPeriod } from '../periods';
 import { isWithinBound } from '../query/buildQuery';
-import { describeHills, formatHillCount, listHillTests } from './hillFilters';
+import { describeAskedFields } from './hillFacts';
+import { describeHills, formatHillCount, listHillPredicates } from './hillFilters';
 import { describeLoggedDate, toHillQuery } from './hillHistory';
 import {
   citeWalk,
@@ -70,7 +71,7 @@ function describeDayFilters(query) {
   const hills =
     query.hills.length > 0
       ? joinNames(query.hills.map((hill) => hill.name))
-      : listHillTests(query).length > 0 && describeHills(query);
+      : listHillPredicates(query).length > 0 && describeHills(query);
   const bounds = FIGURE_NAMES.map(
     (name) =>
       query.bounds[name] &&
@@ -222,7 +223,10 @@ export function answerNthAscent(query, sources) {
   }
   const hills = listAscentHills(selected);
   return createAnswer(
-    selections.flatMap((selection) => describeAscents(selection, query, sources.today)),
+    [
+      ...selections.flatMap((selection) => describeAscents(selection, query, sources.today)),
+      ...describeAskedFields(hills, query, sources),
+    ],
     {
       notes,
       citations: hills.map(citeHill),

@@ -5,7 +5,7 @@ import { DATE_LENGTHS } from '../../../profile/services/calendar';
 import { getHistory } from '../../../profile/services/history';
 import { getWalkTitle } from '../../../walks/services/walkTitle';
 import { describePeriod, locateDate } from '../periods';
-import { filterHills, listHillTests } from './hillFilters';
+import { filterHills, listHillPredicates } from './hillFilters';
 import { joinWords } from './wording';
 
 function locateGroup({ date }, { period, season }) {
@@ -29,19 +29,19 @@ export function selectFirstAscents(ascents) {
   });
 }
 
-function listAscentTests(query, { progress }, history) {
-  const tests = [];
-  if (listHillTests(query).length > 0) {
+function listAscentPredicates(query, { progress }, history) {
+  const predicates = [];
+  if (listHillPredicates(query).length > 0) {
     const baggedHills = progress.getBaggedHillIds().map(getHill).filter(Boolean);
     const hillIds = new Set(filterHills(query, baggedHills).map((hill) => hill.id));
-    tests.push((ascent) => hillIds.has(ascent.hillId));
+    predicates.push((ascent) => hillIds.has(ascent.hillId));
   }
   if (query.has('new') || (query.has('repeat') && query.intent !== 'repeatedHills')) {
     const firstAscents = new Set(selectFirstAscents(history.ascents));
     const isFirstExpected = query.has('new');
-    tests.push((ascent) => firstAscents.has(ascent) === isFirstExpected);
+    predicates.push((ascent) => firstAscents.has(ascent) === isFirstExpected);
   }
-  return tests;
+  return predicates;
 }
 
 function filterGroups(dateGroups, isIncluded) {
@@ -70,10 +70,10 @@ export function describeUncertain(dateGroups, impreciseReason = 'dated too vague
  */
 export function selectLog(query, sources) {
   const history = getHistory(sources.database);
-  const tests = listAscentTests(query, sources, history);
+  const predicates = listAscentPredicates(query, sources, history);
   const locations = history.dateGroups.map((group) => locateGroup(group, query));
   const selectGroups = (location) =>
-    tests.reduce(
+    predicates.reduce(
       filterGroups,
       history.dateGroups.filter((group, index) => locations[index] === location),
     );

@@ -1,13 +1,13 @@
 import { formatCount, formatNumber } from '../../../common/format/text';
 import { formatDuration } from '../../../common/format/units';
-import { describeHills, listHillTests } from './hillFilters';
+import { describeHills, listHillPredicates } from './hillFilters';
 import { joinWords } from './wording';
 
 // Averages are fractions, and totals are whole.
 const formatAmount = (value) => formatNumber(value, Number.isInteger(value) ? 0 : 1);
 const formatItems = (value, singular, plural) =>
   `${formatAmount(value)} ${value === 1 ? singular : plural}`;
-const isFiltered = (query) => listHillTests(query).length > 0;
+const isFiltered = (query) => listHillPredicates(query).length > 0;
 
 /** `field` is a key of getTotals' result. A walk figure is known only for a walk that has one. */
 export const MEASURES = {

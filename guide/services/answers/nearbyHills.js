@@ -4,17 +4,19 @@ import { getBearingDeg, getDistanceM } from '../../../common/geo/distance';
 import { getHillList } from '../../../hills/services/hillTable';
 import { POPULAR_LIST_IDS, suggestNextHills } from '../../../hills/services/nextHill';
 import { isWithinBound } from '../query/buildQuery';
+import { describeAskedFields } from './hillFacts';
 import {
   describeHills,
-  listHillTests,
+  listHillPredicates,
   matchesStatus,
   MAX_NAMED_LIST_COUNT,
   selectHills,
-  withDefaultLists,
-  withListIds,
+  applyDefaultLists,
+  applyMainLists,
+  replaceListIds,
 } from './hillFilters';
 import { describeStatus, listOrders } from './hillSearch';
-import { findNamedOrigin, findOrigin, findPlace, findWalker, withoutOriginArea } from './origin';
+import { findNamedOrigin, findOrigin, findPlace, findWalker, removeOriginArea } from './origin';
 import { selectGreatest, selectRanked } from './ranking';
 import { citeHill, citeScreen, createAnswer, createNoPositionReply } from './replies';
 import {
@@ -37,11 +39,11 @@ function formatNearbyHill(hill, { point }, { formatDistance, formatHeight }) {
   return `${hill.name} (${formatHeight(hill.heightM)}), ${offset}`;
 }
 
-/** With no list named, hills on the well-known lists, so that the answer is not a row of knolls. */
+/** With no list named, only hills on the well-known lists, because minor tops are always nearer. */
 function selectCandidates(query, origin, sources) {
   const defaultScope = query.has('remaining')
-    ? withDefaultLists(query, sources)
-    : withListIds(query, POPULAR_LIST_IDS);
+    ? applyDefaultLists(query, sources)
+    : replaceListIds(query, POPULAR_LIST_IDS);
   return selectHills(query.has('list') ? query : defaultScope).filter(
     (hill) => hill !== origin.point && matchesStatus(query, sources.progress, hill),
   );
@@ -105,14 +107,16 @@ async function findSearchOrigin(query, sources) {
 }
 
 const getFocus = (hills, query) =>
-  hills.length === 1 ? { hills } : { subset: query.has('nearest', 'number') ? hills : null };
+  hills.length === 1
+    ? { hills }
+    : { subset: query.has('nearest', 'number') ? hills : null, listedHills: hills };
 
-export async function answerHillsNear(typedQuery, sources) {
-  const origin = await findSearchOrigin(typedQuery, sources);
+export async function answerHillsNear(parsedQuery, sources) {
+  const origin = await findSearchOrigin(parsedQuery, sources);
   if (!origin) {
     return createNoPositionReply();
   }
-  const query = withoutOriginArea(typedQuery, origin);
+  const query = removeOriginArea(parsedQuery, origin);
   const candidates = selectCandidates(query, origin, sources);
   if (candidates.length === 0) {
     return createAnswer(
@@ -126,7 +130,11 @@ export async function answerHillsNear(typedQuery, sources) {
     ? 'I looked at the lists that you are working on.'
     : 'I looked at the well-known lists.';
   return createAnswer(
-    [headline, ...formatLines(hills, (hill) => formatNearbyHill(hill, origin, sources.formatters))],
+    [
+      headline,
+      ...formatLines(hills, (hill) => formatNearbyHill(hill, origin, sources.formatters)),
+      ...describeAskedFields(hills, query, sources, ['height']),
+    ],
     {
       citations: hills.map(citeHill),
       notes: [joinWords('Distances are straight lines.', !query.has('list') && scopeNote)],
@@ -143,7 +151,7 @@ const SUGGESTION_BASES = {
 
 function listSuggestions(query, origin, { database, progress }) {
   const count = Math.min(query.number ?? SUGGESTION_COUNT, MAX_LINE_COUNT);
-  const isFiltered = listHillTests(withListIds(query, [])).length > 0;
+  const isFiltered = listHillPredicates(replaceListIds(query, [])).length > 0;
   const { basis, suggestions } = suggestNextHills({
     database,
     progress,
@@ -154,19 +162,19 @@ function listSuggestions(query, origin, { database, progress }) {
   if (!isFiltered || suggestions.length === 0) {
     return { basis, hills: suggestions.map(({ hill }) => hill) };
   }
-  const centre = origin?.point ?? suggestions[0].hill;
+  const center = origin?.point ?? suggestions[0].hill;
   const remaining = selectHills(query).filter((hill) => !progress.isBagged(hill.id));
-  return { basis, hills: selectGreatest(remaining, (hill) => -getDistanceM(centre, hill), count) };
+  return { basis, hills: selectGreatest(remaining, (hill) => -getDistanceM(center, hill), count) };
 }
 
-export async function answerNextHill(typedQuery, sources) {
-  const isNear = typedQuery.has('near', 'here');
-  const origin = isNear ? await findOrigin(typedQuery, sources) : findNamedOrigin(typedQuery);
+export async function answerNextHill(parsedQuery, sources) {
+  const isNear = parsedQuery.has('near', 'here');
+  const origin = isNear ? await findOrigin(parsedQuery, sources) : findNamedOrigin(parsedQuery);
   if (isNear && !origin) {
     return createNoPositionReply();
   }
-  const query = withDefaultLists(
-    isNear ? withoutOriginArea(typedQuery, origin) : typedQuery,
+  const query = applyMainLists(
+    isNear ? removeOriginArea(parsedQuery, origin) : parsedQuery,
     sources,
   );
   const { basis, hills } = listSuggestions(query, origin, sources);

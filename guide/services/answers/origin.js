@@ -35,7 +35,7 @@ export async function findWalker(sources) {
 export const findOrigin = async (query, sources) => findNamedOrigin(query) ?? findWalker(sources);
 
 /** The query without the area that `origin` came from, which is then no filter. */
-export const withoutOriginArea = (query, origin) => ({
+export const removeOriginArea = (query, origin) => ({
   ...query,
   areas: query.areas.filter((area) => area !== origin?.area),
 });

@@ -28,6 +28,7 @@ import { createNoFigureReply } from './totals';
 import { formatOrdinal, formatSentence, joinWords, MAX_LINE_COUNT, numberLines } from './wording';
 
 const MAX_TIE_COUNT = 5;
+const MAX_DAY_HILL_COUNT = 12;
 const GROUP_KEY_GETTERS = {
   year: (date) => truncateDate(date, 'year'),
   month: (date) => truncateDate(date, 'month'),
@@ -71,7 +72,7 @@ function describeOccasion({ dateGroups, walk }, unit, sources) {
   const names = unit === 'day' ? listAscentHills(ascents).map((hill) => hill.name) : [];
   return joinWords(
     describePeriod(getCalendarPeriod(date, unit)),
-    names.length > 0 && `(${joinNames(names, 12)})`,
+    names.length > 0 && `(${joinNames(names, MAX_DAY_HILL_COUNT)})`,
   );
 }
 
@@ -121,8 +122,8 @@ function resolveRecordQuery(query, { database }) {
   return { measure, unit, query: isCandidate ? { ...query, period: null } : query };
 }
 
-export function answerRecord(typedQuery, sources) {
-  const { measure, unit, query } = resolveRecordQuery(typedQuery, sources);
+export function answerRecord(parsedQuery, sources) {
+  const { measure, unit, query } = resolveRecordQuery(parsedQuery, sources);
   const { dateGroups, uncertaintyNote } = selectLog(query, sources);
   const candidates = listCandidates(dateGroups, unit, measure).filter(({ value }) => value > 0);
   const isLeast = query.has('least', 'shortest', 'worst');
@@ -132,7 +133,9 @@ export function answerRecord(typedQuery, sources) {
       ? createNoFigureReply(measure, query)
       : createMissing(formatSentence('Your log has no such', unit, describeWhen(query)));
   }
-  const adjectives = [MEASURES.distance, MEASURES.duration].includes(measure)
+  const [greatestAdjective, leastAdjective] = [MEASURES.distance, MEASURES.duration].includes(
+    measure,
+  )
     ? ['longest', 'shortest']
     : ['biggest', 'smallest'];
   const tieCount = candidates.filter(
@@ -141,7 +144,7 @@ export function answerRecord(typedQuery, sources) {
   return createAnswer(
     describeResults(
       results,
-      { unit, measure, adjective: adjectives[Number(isLeast)] },
+      { unit, measure, adjective: isLeast ? leastAdjective : greatestAdjective },
       query,
       sources,
     ),

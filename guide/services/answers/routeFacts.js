@@ -12,7 +12,7 @@ import { formatSeconds } from '../../../walks/ghosts/services/gapText';
 import { describeDate } from '../periods';
 import { isWithinBound } from '../query/buildQuery';
 import { selectTokens } from '../query/conditions';
-import { filterHills, formatHillCount, listHillTests } from './hillFilters';
+import { filterHills, formatHillCount, listHillPredicates } from './hillFilters';
 import { selectGreatest } from './ranking';
 import { answerWalkList } from './logEntries';
 import { citeWalk } from './logSelection';
@@ -233,7 +233,7 @@ export function answerSavedRoutes(query, sources) {
     return createNoRouteReply(query);
   }
   const { distance, ascent, duration } = query.bounds;
-  const needsHills = listHillTests(query).length > 0 || query.has('remaining', 'new');
+  const needsHills = listHillPredicates(query).length > 0 || query.has('remaining', 'new');
   const routes = saved
     .filter(
       (route) =>

@@ -56,7 +56,7 @@ export function createNoRouteReply(query) {
   );
 }
 
-/** Wraps `answerRoute(route, query, sources)`, which runs only once one route is settled on. */
+/** Wraps `answerRoute(route, query, sources)`, which runs only when the query selects exactly one route. */
 export const requireRoute = (answerRoute) => (query, sources) => {
   const candidates = selectRoutes(query, sources);
   if (candidates.length === 0) {

@@ -128,6 +128,26 @@ function getCurrentCounterpart(period, today) {
   return current.from === period.from ? getCalendarPeriod(today, unit, -1) : current;
 }
 
+function describeMargin(sides, measure, query, { formatters }) {
+  const getValue = (side) => side.totals[measure.field];
+  const [greatest, secondGreatest] = [...sides].sort((a, b) => getValue(b) - getValue(a));
+  const margin = getValue(greatest) - getValue(secondGreatest);
+  return margin > 0
+    ? `You logged more ${describeWhen(greatest.query)}, by ${measure.format(margin, query, formatters)}.`
+    : 'They are level.';
+}
+
+/** Periods may overlap, as a month does its year. */
+const removeDuplicateDates = (dateGroups) => [
+  ...new Map(dateGroups.map((group) => [group.date, group])).values(),
+];
+
+function describeSum(sides, measure, query, { formatters }) {
+  const dateGroups = removeDuplicateDates(sides.flatMap((side) => side.dateGroups));
+  const total = getTotals({ dateGroups })[measure.field];
+  return `You logged ${measure.format(total, query, formatters)} in all.`;
+}
+
 export function answerPeriodCompare(query, sources) {
   if (isLogEmpty(sources)) {
     return createEmptyLogReply();
@@ -150,17 +170,11 @@ export function answerPeriodCompare(query, sources) {
   if (lacksFigure(dateGroups, measure)) {
     return createNoFigureReply(measure, query);
   }
-  const uncertainGroupsByDate = new Map(
-    sides.flatMap((side) => side.uncertainGroups).map((group) => [group.date, group]),
-  );
-  const getValue = (side) => side.totals[measure.field];
-  const [greatest, secondGreatest] = [...sides].sort((a, b) => getValue(b) - getValue(a));
-  const margin = getValue(greatest) - getValue(secondGreatest);
+  const isSum = query.has('and') && !query.has('more', 'fewer', 'compare', 'nearer');
+  const describeSides = isSum ? describeSum : describeMargin;
   return createAnswer(
     [
-      margin > 0
-        ? `You logged more ${describeWhen(greatest.query)}, by ${measure.format(margin, query, sources.formatters)}.`
-        : 'They are level.',
+      describeSides(sides, measure, query, sources),
       ...sides.map((side) =>
         formatSentence(describeTotals(side.totals, [measure], side.query, sources)),
       ),
@@ -168,7 +182,7 @@ export function answerPeriodCompare(query, sources) {
     {
       citations: [LOGBOOK_CITATION],
       notes: [
-        describeUncertain([...uncertainGroupsByDate.values()]),
+        describeUncertain(removeDuplicateDates(sides.flatMap((side) => side.uncertainGroups))),
         describeMissingFigures(dateGroups, measure),
       ],
     },

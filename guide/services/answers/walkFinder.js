@@ -4,7 +4,7 @@ import { getHill } from '../../../hills/services/hillTable';
 import { suggestNextHills } from '../../../hills/services/nextHill';
 import { MIN_NEW_SUMMIT_COUNT } from '../../../routes/services/loops/generateLoops';
 import { isWithinBound } from '../query/buildQuery';
-import { describeHills, formatHillCount, withDefaultLists } from './hillFilters';
+import { describeHills, formatHillCount, applyDefaultLists } from './hillFilters';
 import { findNamedOrigin, findWalker } from './origin';
 import { citeScreen, createAnswer, createMissing, createNoPositionReply } from './replies';
 import { TIMING_NOTE } from './routeFacts';
@@ -74,26 +74,26 @@ function describeWalk(walk, query, formatters) {
   return `${walk.routeId ? walk.name : 'A loop'}${start}: ${summary}. Over ${names}.`;
 }
 
-export async function answerFindWalks(typedQuery, sources) {
-  const scope = withDefaultLists(typedQuery, sources);
+export async function answerFindWalks(parsedQuery, sources) {
+  const scope = applyDefaultLists(parsedQuery, sources);
   const origin = await findSearchOrigin(scope, sources);
   if (!origin) {
     return createNoPositionReply();
   }
-  const query = { ...typedQuery, areas: [] };
+  const query = { ...parsedQuery, areas: [] };
   const { maxMinutes, minCount } = readLimits(query);
-  const centre =
+  const center =
     query.has('hill') && !query.has('near')
       ? { hillId: query.hills[0].id }
       : { point: { lat: origin.point.lat, lon: origin.point.lon } };
-  const result = await sources.findWalks({ ...centre, maxMinutes, listIds: scope.listIds });
+  const result = await sources.findWalks({ ...center, maxMinutes, listIds: scope.listIds });
   const walks = result.walks
     .filter((walk) => walk.newHillIds.length >= minCount && isWithinBounds(walk, query.bounds))
     .slice(0, SHOWN_WALK_COUNT);
   const criteria = describeCriteria(query, origin, { maxMinutes, minCount });
   const finderCitation = {
     ...citeScreen('walkFinder', `Walks near ${origin.name}`),
-    params: { ...centre, hours: Math.ceil(maxMinutes / 60) },
+    params: { ...center, hours: Math.ceil(maxMinutes / 60) },
   };
   if (walks.length === 0) {
     return result.isCovered

@@ -10,7 +10,9 @@ const FAMOUS_RANK = 150;
 export const WELL_KNOWN_RANK = 2000;
 /** Only this many of the best-known hills are matched approximately. */
 const APPROXIMATE_HILL_COUNT = 8000;
-const GENERIC_WORD_PATTERN = /^(mount|slieve) | (fell|hill|mountain|pike|crag|crags)$/;
+/** A well-known name may have one more edit at each of these key lengths. */
+const KEY_LENGTHS_PER_EDIT = [5, 9, 14];
+const GENERIC_WORD_PATTERN = /^(ben|mount|slieve) | (fell|hill|mountain|pike|crag|crags)$/;
 // Folds spellings that sound alike, so that a phonetic spelling matches the Gaelic or Welsh name.
 const SOUND_REPLACEMENTS = [
   [/\b(bh?einn?|binn)\b/g, 'ben'],
@@ -101,15 +103,15 @@ export function matchPossessiveHill(typedWords) {
 function getMaxEdits(keyLength, { rank, isShortened }, hasOnlyCommonWords) {
   // Real words pass only as a keyboard's correction of a famous name, such as "Ben Lawyers".
   if (hasOnlyCommonWords) {
-    return Number(rank < FAMOUS_RANK && keyLength >= 9 && !isShortened);
+    return rank < FAMOUS_RANK && keyLength >= 9 && !isShortened ? 1 : 0;
   }
-  const maxEdits = [5, 9, 14].filter((length) => keyLength >= length).length;
-  return rank < WELL_KNOWN_RANK && !isShortened
-    ? maxEdits
-    : Math.min(Number(keyLength >= 8), maxEdits);
+  if (rank < WELL_KNOWN_RANK && !isShortened) {
+    return KEY_LENGTHS_PER_EDIT.filter((length) => keyLength >= length).length;
+  }
+  return keyLength >= 8 ? 1 : 0;
 }
 
-/** A whole name with typos, spelt phonetically, or without its "Fell" or "Hill". */
+/** A whole name with typos, spelt phonetically, or without its "Ben", "Fell" or "Hill". */
 export function matchApproximateHill(typedWords) {
   const entriesByBucket = soundIndex.getIndex();
   const typedKey = toSoundKey(typedWords.join(' '));

@@ -97,7 +97,7 @@ function joinReadings(start, end) {
 }
 
 function matchClosedRanges(text, today) {
-  const prefixCount = Number(/^(between|from) /.test(text));
+  const prefixCount = /^(between|from) /.test(text) ? 1 : 0;
   const joinPattern = text.startsWith('between ') ? /^(and|to) / : /^(to|until|till|through) /;
   return applyRules(CALENDAR_RULES, dropWords(text, prefixCount), today).flatMap((start) => {
     const rest = dropWords(text, prefixCount + start.wordCount);

@@ -4,7 +4,7 @@ const CLAUSE_BREAK = '|';
 const SMALL_NUMBER = 'one|two|three|four|five|six|seven|eight|nine';
 const SMALL_ORDINAL = 'first|second|third|fourth|fifth|sixth|seventh|eighth|ninth';
 const WORD_PATTERN =
-  /\d{4}-\d\d-\d\d|\d+(?:[/.:]\d+)+|\d+(?:st|nd|rd|th|s|ers|day|moro|morrow)\b|\d+|[a-z]\d[a-z]?\b|[a-z]+|\|/g;
+  /\d{4}-\d\d-\d\d|\d+(?:[/.:]\d+)+|\d+(?:st|nd|rd|th|s|ers|day|moro|morrow)\b|\d+|[a-z]\d[a-z]?\b|[a-z]+/g;
 
 const parseSmallNumber = (word) =>
   ['a', 'one', 'first'].includes(word) ? 1 : parseInt(toStandardWord(word), 10);

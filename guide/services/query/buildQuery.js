@@ -3,6 +3,7 @@ import { addDaysTo } from '../periods';
 import { hasToken, selectTokens } from './conditions';
 import { deriveTerms } from './impliedTerms';
 import { selectIntent } from './intents';
+import { HILL_ORDERS } from './termGroups';
 
 /**
  * What is asked, free of its wording.
@@ -46,6 +47,15 @@ function mergeBounds(bounds) {
 export const isWithinBound = (value, bound) =>
   !bound || (value !== null && value >= bound.min && value <= bound.max);
 
+/** A query cannot pair values, as "Munros in 2024 and Corbetts in 2026" does. No intent accepts it. */
+function hasCrossedPairs(tokens) {
+  const orderCount = HILL_ORDERS.split('|').filter((type) => hasToken(tokens, [type])).length;
+  return (
+    listValues(tokens, 'list').length > 1 &&
+    (orderCount > 1 || listValues(tokens, 'period').length > 1)
+  );
+}
+
 function listValueTerms(tokens, today) {
   const readings = listValues(tokens, 'period');
   const weekAgo = addDaysTo(today, -6);
@@ -62,6 +72,7 @@ function listValueTerms(tokens, today) {
       ({ future }) =>
         future.to >= today && future.from >= weekAgo && future.to < addDaysTo(today, 31),
     ),
+    crossedPairs: hasCrossedPairs(tokens),
     repeatedValue: SINGLE_VALUE_TYPES.some((type) => listValues(tokens, type).length > 1),
   };
   return Object.keys(flags).filter((term) => flags[term]);

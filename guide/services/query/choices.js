@@ -15,7 +15,7 @@ import { isOptionalTerm } from './impliedTerms';
 const HEIGHT_TOLERANCE_M = 2;
 const MAX_DISTANCE_FROM_PLACE_M = 30_000;
 
-/** The question in `tokens` with the name `hillToken` settled as `hills`. */
+/** The question in `tokens` with the name `hillToken` resolved to `hills`. */
 export function chooseHills(tokens, hillToken, hills) {
   const value =
     hills.length > 1
@@ -28,7 +28,7 @@ function hasKeywords({ label, hill }, text) {
   const details = hill ? [hill.sectionName, hill.island, ...hill.counties] : [];
   const keywords = normalizeText([label, ...details].join(' ')).split(' ');
   const isKeyword = (word) =>
-    keywords.some((keyword) => countEdits(word, keyword) <= Number(word.length > 4));
+    keywords.some((keyword) => countEdits(word, keyword) <= (word.length > 4 ? 1 : 0));
   return text.split(' ').every(isKeyword);
 }
 

@@ -13,6 +13,7 @@ export const meetsCondition = (terms, { required, forbidden }) =>
   required.every((choices) => choices.some((term) => terms.has(term))) &&
   !forbidden.some((term) => terms.has(term));
 
+export const createHillToken = (hills) => ({ type: 'hill', value: { hills, isResolved: true } });
 export const selectTokens = (tokens, types) => tokens.filter(({ type }) => types.includes(type));
 export const omitTokens = (tokens, types) => tokens.filter(({ type }) => !types.includes(type));
 export const hasToken = (tokens, types) => tokens.some(({ type }) => types.includes(type));

@@ -1,8 +1,18 @@
 import { buildQuery } from './buildQuery';
-import { hasToken, omitTokens, selectTokens } from './conditions';
+import { createHillToken, hasToken, omitTokens, selectTokens } from './conditions';
+import { countParts, isFragment, hasFollowUpMarker, replaceInPrevious } from './fragments';
 import { isOptionalTerm } from './impliedTerms';
-import { inheritYear } from './relativePeriods';
-import { GROUND, HILL_FIELDS, HILL_ORDERS, MEASURES, WEATHER_FIELDS } from './termGroups';
+import { HILL_ORDERS, MEASURES } from './termGroups';
+import {
+  FIELDS,
+  NOUNS,
+  parseTypes,
+  PLACES,
+  QUESTIONS,
+  STATUSES,
+  SUBJECTS,
+  UNITS,
+} from './tokenGroups';
 
 /**
  * What a chat carries from one question to the next.
@@ -10,32 +20,27 @@ import { GROUND, HILL_FIELDS, HILL_ORDERS, MEASURES, WEATHER_FIELDS } from './te
  * @property {object[]} tokens the last question, with everything that it inherited
  * @property {object[]} focusTokens what "it" now means: the hills, route or day of the last answer
  * @property {object[]} earlierFocusTokens the `focusTokens` of the answer before the last
+ * @property {object[]} listedHills the hills that the last answer named, in its order
  * @property {import('./choices').Choice[]} choices
  */
 
 /** @type {ChatContext} */
-export const EMPTY_CONTEXT = { tokens: [], focusTokens: [], earlierFocusTokens: [], choices: [] };
+export const EMPTY_CONTEXT = {
+  tokens: [],
+  focusTokens: [],
+  earlierFocusTokens: [],
+  listedHills: [],
+  choices: [],
+};
 
-const parseTypes = (text) => text.split(/[\s|]+/);
-
-const SUBJECTS = parseTypes('hill namedRoute gearList');
-const PLACES = parseTypes('hill namedRoute area here heightHint');
-const UNITS = parseTypes('heightUnit distanceUnit otherUnit');
-const NOUNS = parseTypes('list hillNoun walks days route lists badges');
-const STATUSES = parseTypes('done remaining logged toDo haveI past progress');
-const QUESTIONS = parseTypes('which count howMuch when how percent');
-const FIELDS = parseTypes(
-  `${HILL_FIELDS} ${WEATHER_FIELDS} ${MEASURES} ${GROUND} snow sunrise sunset flooding bridgeOut pathClosed`,
-);
-const ORDERS = parseTypes(
-  `${HILL_ORDERS} biggest first last longest shortest fastest furthest most least best worst heaviest lightest top`,
-);
 const SET_FILTERS = parseTypes(
   'list hillNoun plural area excludedList excludedArea heightBound dropBound period season new',
 );
 const PAIR_COMPARISONS = parseTypes('higher lower longer compare nearer compass');
 const COMPARISONS = [...PAIR_COMPARISONS, 'from'];
-const LINKS = parseTypes('followUp and or it there them then any greeting thanks');
+const LINKS = parseTypes(
+  'followUp and or it there them then any greeting thanks existential contentWord',
+);
 const BARE_QUESTION_TYPES = [
   ...LINKS,
   ...QUESTIONS,
@@ -47,78 +52,6 @@ const PARTITIVE_WORDS = ['which', 'any', 'either', 'both', 'all'];
 const LOCATED_TERMS = ['weather', 'daylight', 'reports'];
 const LOCATED_INTENTS = ['forecast', 'daylight', 'reports'];
 
-// Each row: the types of a new token, and the types that it replaces in the last question.
-const REPLACEMENTS = [
-  [PLACES, PLACES],
-  [['list'], ['list', 'hillNoun']],
-  [
-    parseTypes('hillNoun walks days'),
-    parseTypes(`list hillNoun walk walks days ${MEASURES} distanceUnit heightUnit`),
-  ],
-  [FIELDS, [...FIELDS, ...UNITS]],
-  [parseTypes(MEASURES), parseTypes('list hillNoun walks days')],
-  [ORDERS, [...ORDERS, 'ordinal']],
-  [['times'], ['first', 'last']],
-  [STATUSES, STATUSES],
-  [['remaining'], ['period']],
-  [QUESTIONS, QUESTIONS],
-  [parseTypes('period season total'), parseTypes('period season more fewer compare')],
-  ...['clock dayPart', 'day week month year', 'number countBound', 'gearItem gearCategory']
-    .map(parseTypes)
-    .map((types) => [types, types]),
-];
-
-function replaceInPrevious(tokens, previousTokens, today) {
-  const replacedTypes = REPLACEMENTS.filter(([types]) => hasToken(tokens, types)).flatMap(
-    ([, types]) => types,
-  );
-  const kept = omitTokens(previousTokens, [...replacedTypes, ...tokens.map(({ type }) => type)]);
-  return [
-    ...kept,
-    ...omitTokens(tokens, ['followUp', 'any']).map((token) =>
-      inheritYear(token, previousTokens, today),
-    ),
-  ];
-}
-
-const isMarked = (tokens) =>
-  hasToken(tokens, ['followUp']) || ['and', 'or'].includes(tokens[0]?.type);
-
-/** Counts the separate things that a question states. "Sat afternoon" is one, and so is "wind". */
-function countParts(tokens) {
-  const parts = tokens.filter(
-    ({ type }) => type !== 'dayPart' && (!isOptionalTerm(type) || UNITS.includes(type)),
-  );
-  return new Set(parts.map(({ start }) => start)).size;
-}
-
-function changesSubject(tokens, previousTokens) {
-  if (hasToken(previousTokens, ['hill'])) {
-    return hasToken(tokens, ['list']) && !hasToken(previousTokens, ['list', 'near']);
-  }
-  return (
-    hasToken(tokens, ['hill']) &&
-    !hasToken(previousTokens, ['weather', 'daylight', 'reports', 'near', ...FIELDS])
-  );
-}
-
-const isOwnQuestion = (tokens) =>
-  hasToken(tokens, ['me', 'my']) ||
-  selectTokens(tokens, SUBJECTS).some(({ clause }) => clause.kind === 'question') ||
-  (hasToken(tokens, ['total']) && countParts(tokens) > 0) ||
-  (hasToken(tokens, ['any']) && hasToken(tokens, ['period']));
-
-/** A fragment changes part of the last question: "and Corbetts?", "in feet". */
-function isFragment(tokens, previousTokens) {
-  if (hasToken(tokens, [...QUESTIONS, 'define', 'about', 'it', 'them', 'haveI', 'past'])) {
-    return false;
-  }
-  return (
-    isMarked(tokens) ||
-    (countParts(tokens) <= 1 && !isOwnQuestion(tokens) && !changesSubject(tokens, previousTokens))
-  );
-}
-
 /** "Name them" and "how many of those are left" keep the last question's set of hills or walks. */
 function inheritSet(tokens, { tokens: previousTokens, focusTokens }, today) {
   const previous = buildQuery(previousTokens, today);
@@ -127,18 +60,23 @@ function inheritSet(tokens, { tokens: previousTokens, focusTokens }, today) {
     .map(({ type }) => type)
     .filter((type) => !(isReference && type === 'list'));
   const startsNewCount =
-    !isReference && !isMarked(tokens) && hasToken(tokens, ['period']) && !previous.has('logged');
+    !isReference &&
+    !hasFollowUpMarker(tokens) &&
+    hasToken(tokens, ['period']) &&
+    !previous.has('logged');
   const inherited = selectTokens(previousTokens, [
     ...(startsNewCount ? ['list', 'hillNoun', 'plural'] : SET_FILTERS),
     ...parseTypes('route saved walks badges undated'),
     ...(previous.has('walks') ? ['walk'] : []),
     ...(previous.has('near', 'distanceBound') ? parseTypes('hill near here distanceBound') : []),
   ]);
+  // What remains has no date.
+  const droppedTypes = hasToken(tokens, ['remaining', 'toDo']) ? ['period', 'season'] : [];
   const status = hasToken(tokens, STATUSES)
     ? []
     : ['remaining', 'logged'].filter((type) => previous.has(type));
   return [
-    ...omitTokens(inherited, overriddenTypes),
+    ...omitTokens(inherited, [...overriddenTypes, ...droppedTypes]),
     ...(isReference ? selectTokens(focusTokens, ['area']) : []),
     ...status.map((type) => ({ type })),
     ...tokens,
@@ -194,13 +132,17 @@ function refersToFocus(tokens, intent) {
   return lacksSubject(tokens, intent) || needsPlace || hasReferringPronoun(tokens, intent);
 }
 
-/** "Which have I done?" and "have I done either?" mean "of them". */
+/** "Which have I done?", "have I done either?" and "how many were Munros?" mean "of them". */
 function addImpliedReference(tokens) {
   const isElliptical =
     tokens.some(({ text }) => PARTITIVE_WORDS.includes(text)) &&
     hasToken(tokens, ['done', 'remaining', 'toDo']) &&
     omitTokens(tokens, STATUSES).every(({ type }) => isOptionalTerm(type));
-  return isElliptical ? [...tokens, { type: 'them' }] : tokens;
+  const lacksVerbSubject =
+    ['count', 'which'].includes(tokens[0]?.type) &&
+    tokens[1]?.text === 'were' &&
+    !hasToken(tokens, ['me']);
+  return isElliptical || lacksVerbSubject ? [...tokens, { type: 'them' }] : tokens;
 }
 
 /** "How many left?" and "which is highest?" leave out the noun of the last question. */
@@ -225,7 +167,7 @@ function omitsNoun(tokens, intent) {
 }
 
 function refersToSet(tokens, intent) {
-  const isLinked = hasToken(tokens, ['them', 'then']) || isMarked(tokens);
+  const isLinked = hasToken(tokens, ['them', 'then']) || hasFollowUpMarker(tokens);
   return (
     omitsNoun(tokens, intent) ||
     (isLinked && (!hasToken(tokens, SUBJECTS) || hasToken(tokens, ['near'])))
@@ -251,14 +193,52 @@ function listPairReadings(tokens, { focusTokens, earlierFocusTokens }) {
   return isPair && refersToPair ? [[...hillTokens, ...tokens]] : [];
 }
 
+/** "Was that more than 2023?" compares the last question's period, by the same measure. */
+function listPeriodPairReadings(tokens, previousTokens) {
+  const isComparison =
+    hasToken(tokens, ['more', 'fewer', 'compare']) &&
+    [tokens, previousTokens].every((side) => selectTokens(side, ['period']).length === 1) &&
+    !hasToken(tokens, [...NOUNS, ...FIELDS, ...SUBJECTS, 'me']);
+  return isComparison ? [[...previousTokens, ...tokens]] : [];
+}
+
+/** After a choice between namesakes, "and the other one?" asks the same of the rest. */
+function listNamesakeReadings(tokens, previousTokens) {
+  const chosenToken = previousTokens.find(({ value }) => value?.chosenHills);
+  if (!chosenToken || !hasToken(tokens, ['other']) || countParts(tokens) > 1) {
+    return [];
+  }
+  const { hills, chosenHills } = chosenToken.value;
+  const value = { hills: hills.filter((hill) => !chosenHills.includes(hill)) };
+  return [previousTokens.map((token) => (token === chosenToken ? { ...token, value } : token))];
+}
+
+/** After a count in a period, "how many hills?" counts in the same period. */
+const changesOnlyCountedNoun = (tokens, previousTokens) =>
+  hasToken(previousTokens, ['period']) &&
+  hasToken(previousTokens, ['count']) &&
+  hasToken(tokens, ['count']) &&
+  hasToken(tokens, NOUNS) &&
+  omitTokens(tokens, ['count', 'plural', 'list', 'hillNoun']).length === 0;
+
 function listFocusReadings(tokens, intent, context) {
   const usesFocus = refersToNamedHills(tokens, context.tokens) || refersToFocus(tokens, intent);
   return usesFocus ? inheritFocus(tokens, context) : [];
 }
 
+/** "Where is the second one?" names a hill by its index in the last answer. */
+function resolveListedHill(token, { listedHills }) {
+  const index = { first: 0, last: -1, ordinal: token.value - 1 }[token.type];
+  const isReference =
+    index !== undefined && token.clause.typedWords.join(' ').includes(`the ${token.text} one`);
+  const hill = isReference && listedHills.length > 1 && listedHills.at(index);
+  return hill ? { ...token, ...createHillToken([hill]) } : token;
+}
+
 /** The ways to read `typedTokens` after the last question, likeliest first. */
 export function listReadings(typedTokens, context, today) {
-  const tokens = context.tokens.length > 0 ? addImpliedReference(typedTokens) : typedTokens;
+  const resolvedTokens = typedTokens.map((token) => resolveListedHill(token, context));
+  const tokens = context.tokens.length > 0 ? addImpliedReference(resolvedTokens) : resolvedTokens;
   const { intent } = buildQuery(tokens, today);
   const { tokens: previousTokens } = context;
   const focusReadings = listFocusReadings(tokens, intent, context);
@@ -277,7 +257,9 @@ export function listReadings(typedTokens, context, today) {
     (!intent && omitTokens(tokens, BARE_QUESTION_TYPES).length === 0);
   return [
     ...listPairReadings(tokens, context),
-    ...(isFragment(tokens, previousTokens)
+    ...listPeriodPairReadings(tokens, previousTokens),
+    ...listNamesakeReadings(tokens, previousTokens),
+    ...(isFragment(tokens, previousTokens) || changesOnlyCountedNoun(tokens, previousTokens)
       ? [replaceInPrevious(tokens, previousTokens, today), extended]
       : []),
     ...focusReadings,

@@ -5,7 +5,7 @@ import { meetsCondition, parseCondition } from './conditions';
 const OPTIONAL_TERMS = new Set([
   ...Object.keys(WEAK_TERMS).flatMap(splitOnSpaces),
   ...splitOnSpaces(`plural top define logged pastPeriod futurePeriod impliedBound heightHint heightUnit
-    distanceUnit otherUnit walks terse regions listIntersection`),
+    distanceUnit otherUnit walks terse regions listIntersection remainingInPeriod`),
 ]);
 
 /** An optional term may go unused. Any other must be accepted by the intent. */
@@ -57,8 +57,6 @@ const RULES = [
   'ordinal list count|progress me|until|remaining !past !highest !lowest => +number -ordinal',
   'complete count|which|hill|period|first|last|ordinal|highest|namedRoute haveI|past !lists !listNoun !region !remaining !when !year => +done -complete',
   'complete pastPeriod list|hillNoun !future !rate => +done -complete',
-  // No intent accepts `firstAscentEver`: "when was it first climbed" is not about the walker.
-  'hill past first done !me => +firstAscentEver',
   'start past when|year|elapsed list|hillNoun|go !hill !namedRoute !clockTime => +first -start',
   'done|haveI|repeat|undated|times => +logged',
   'me past => +logged',
@@ -73,16 +71,13 @@ const RULES = [
   'next|nearest badges => +milestone',
   'start list haveI => +progress -start',
   'remaining => -done -logged -new',
+  'remaining period|season => +remainingInPeriod',
   'distanceUnit count|howMuch|logged|total|most|average|hillPair => +distance',
   'heightUnit|height logged|total|most count|howMuch|total|done|period|most|average|walk !hill !hillNoun !list !highest !lowest !weather => +ascent -height',
   'height namedRoute go => +highest -height',
   'heightUnit|height namedRoute|route !highest => +ascent -height',
   'heightUnit hill !ascent !drop !weather !distance !near !logged => +height',
   'height ascent|freezingLevel => -height',
-  // No intent accepts `pastWeather`: the log does not hold the weather of a walk.
-  'weather|snow|conditions|daylight me past !reports !age => +pastWeather',
-  'weather past !period !age => +pastWeather',
-  'weather|snow|daylight me done !futurePeriod !future => +pastWeather',
   'snow weather => +snowfall -snow',
 ].map(parseRule);
 

@@ -3,6 +3,7 @@ import { meetsCondition, parseCondition } from './conditions';
 import { isOptionalTerm } from './impliedTerms';
 import { LOG_INTENTS } from './logIntents';
 import { SUBJECT_INTENTS } from './subjectIntents';
+import { isUnanswerable } from './unanswerable';
 
 /**
  * An intent, the condition that selects it, and the other terms that it can answer for. Any further
@@ -28,6 +29,9 @@ function compileRow([name, conditionText, acceptedText, ...extraConditions]) {
 
 /** @returns {?string} null if no intent accounts for every term */
 export function selectIntent(terms) {
+  if (isUnanswerable(terms)) {
+    return null;
+  }
   intents ??= [...SUBJECT_INTENTS, ...LOG_INTENTS].map(compileRow);
   const requiredTerms = [...terms].filter((term) => !isOptionalTerm(term));
   const isMatch = ({ condition, accepted }) =>

@@ -51,11 +51,10 @@ function readQuestion({ main, asides }, context, today) {
     today,
   );
   // In "I was up Mont Blanc, how high is it?", "it" is not the hill of the last answer.
-  const readings = listReadings(
-    ownTokens,
-    hasToken(asides, ['unknown', 'topic']) ? EMPTY_CONTEXT : context,
-    today,
-  );
+  const hasReferentInAside =
+    hasToken(asides, ['unknown', 'topic']) ||
+    (hasToken(asides, ['list']) && hasToken(main, ['count']));
+  const readings = listReadings(ownTokens, hasReferentInAside ? EMPTY_CONTEXT : context, today);
   const query = readings.map((reading) => buildQuery(reading, today)).find(({ intent }) => intent);
   if (query && !hasUnresolvedPronoun(query)) {
     return query;

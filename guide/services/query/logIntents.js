@@ -23,6 +23,7 @@ export const LOG_INTENTS = [
     'milestone',
     'milestone !past',
     `${PROGRESS} next distance near nearest when more until howLong badges`,
+    '!area !excludedArea !excludedList !heightBound !dropBound',
   ],
   ['badges', 'badges|milestone', 'done count last list'],
   ['milestoneDate', 'list complete|percentage when|year past', 'done listNoun badges milestone'],
@@ -65,7 +66,7 @@ export const LOG_INTENTS = [
   ['areaProgress', 'region each list !remaining', `${PROGRESS} location`],
   [
     'areaRanking',
-    'region|location most|each logged|remaining|list',
+    'region|location most|each logged|remaining|list !remainingInPeriod',
     `${FILTERS} done count times period`,
   ],
   ['areaRanking', 'regions logged', `${FILTERS} region location done count period`],
@@ -102,10 +103,19 @@ export const LOG_INTENTS = [
   ['walkList', 'first|last walk|out|day', `${LOG} ${MEASURES} when count howMuch`, 'my'],
   ['walkList', `${WALK_BOUNDS} walk|days|day|done logged`, `${LOG} count when times first last`],
 
-  ['hillSearch', `${HILL_ORDERS} !near`, `${SEARCH} rank compare ordinal period season new when`],
+  [
+    'rankedHillHistory',
+    `${HILL_ORDERS} rankedBeforeStatus`,
+    `${FILTERS} done remaining count number ordinal when times`,
+  ],
   [
     'hillSearch',
-    `${FILTERS} height|drop|gridRef them|with !hill !near !distanceBound`,
+    `${HILL_ORDERS} !near !remainingInPeriod`,
+    `${SEARCH} rank compare ordinal period season new when`,
+  ],
+  [
+    'hillSearch',
+    `${FILTERS} height|drop|gridRef them|with !hill !near !distanceBound !remainingInPeriod`,
     `${SEARCH} period season new`,
   ],
   ['hillSearch', 'hill higher|lower list|hillNoun|any|which !highest !lowest', SEARCH],
@@ -142,7 +152,7 @@ export const LOG_INTENTS = [
   ['progress', 'list my|how|all !any', PROGRESS, 'total|how|haveI', 'my|terse'],
   [
     'progress',
-    'list terse !area !heightBound !dropBound !excludedArea !excludedList !count !all !listIntersection',
+    'list terse !area !heightBound !dropBound !excludedArea !excludedList !count !all !listIntersection !contentWord',
     PROGRESS,
   ],
   ['totals', `count|howMuch|${MEASURES}|summary|times|days|progress logged !future`, TOTALS],
@@ -155,9 +165,10 @@ export const LOG_INTENTS = [
   ['walkList', 'walks logged', LOG],
   [
     'hillSearch',
-    `${FILTERS}|remaining|done|new !future !how`,
-    `count distinct period season when listNoun location other`,
+    `${FILTERS}|remaining|done|new !future !how !remainingInPeriod`,
+    'count distinct period season when listNoun location other',
     'list|hillNoun|remaining|logged|heightBound',
-    'list|area|remaining|logged|heightBound|dropBound|count',
+    'area|remaining|logged|heightBound|dropBound|count',
   ],
+  ['hillSearch', 'list !future !how !contentWord', `${FILTERS} distinct listNoun location other`],
 ];

@@ -1,11 +1,17 @@
 import { createCircle, createHalfPlane, findTown } from '../vocabulary/areas';
 import { toStandardWord } from '../vocabulary/standardWords';
-import { hasToken } from './conditions';
+import { hasToken, selectTokens } from './conditions';
 import { isOptionalTerm } from './impliedTerms';
+import { HILL_ORDERS } from './termGroups';
 
 const MIN_HEIGHT_HINT_M = 300;
 const SUMMIT_FEATURES = ['trig point', 'cairn', 'shelter'];
 const FIRST_NAME_TYPES = ['unknown', 'area', 'period', 'hillNoun'];
+// Each is also a list or a word for a hill.
+const FIRST_NAMES = ['ben', 'graham', 'fiona', 'donald', 'marilyn', 'ethel', 'murdo', 'clem'];
+const RANKING_TYPES = [...HILL_ORDERS.split('|'), 'top', 'biggest'];
+const PARTITIVE_PATTERN = /\b(many|which) of the\b/;
+const REACHING_WORDS = ['reach', 'hit', 'pass', 'to'];
 const NEGATED_VERBS = ['done', 'go', 'complete', 'walk'];
 
 const retypeToken = (token, type) => ({ ...token, type });
@@ -118,9 +124,27 @@ function applyFeatureFilter(token, index, tokens) {
   return { ...token, type: 'area', value: { label: `with a ${featureName}`, contains } };
 }
 
-/** "Have I done it before?" asks no more than "have I done it?". */
-const removeTrailingBefore = (tokens) =>
-  tokens.at(-1)?.text === 'before' ? tokens.slice(0, -1) : tokens;
+/** A final "before" adds nothing to "have I done it?". Beside a period, it selects repeats. */
+function applyTrailingBefore(tokens) {
+  if (tokens.at(-1)?.text !== 'before') {
+    return tokens;
+  }
+  const selectsRepeats = hasToken(tokens, ['period']) && !hasToken(tokens, ['hill']);
+  return [
+    ...tokens.slice(0, -1),
+    ...(selectsRepeats ? [retypeToken(tokens.at(-1), 'repeat')] : []),
+  ];
+}
+
+/** "When did I reach 50 Munros?" asks for the 50th. */
+function applyReachedCount(token, index, tokens) {
+  const isReachedCount =
+    token.type === 'number' &&
+    REACHING_WORDS.includes(token.previousWord) &&
+    hasToken(tokens, ['when']) &&
+    hasToken(tokens, ['past']);
+  return isReachedCount ? retypeToken(token, 'ordinal') : token;
+}
 
 /** "The Ben Lawers Munros" are those around it, unless the name is a mountain of several summits. */
 function applyHillAsPlace(token, index, tokens) {
@@ -187,12 +211,33 @@ function applyFromTo(tokens) {
 const applyOpeningVerb = (token) =>
   token.text === 'list' && token.start === 0 ? retypeToken(token, 'which') : token;
 
+/** "Have I done the highest Munro" ranks every Munro. "The highest Munro I have done" ranks the log. */
+function applyRankingScope(tokens) {
+  const [ranking] = selectTokens(tokens, RANKING_TYPES);
+  const [subject] = selectTokens(tokens, ['me']);
+  if (!ranking || !subject || hasToken(tokens, ['my', 'hill'])) {
+    return tokens;
+  }
+  const isVerbObject =
+    subject.start < ranking.start && !hasToken(tokens, ['which', 'location', 'how']);
+  const isPartitive = tokens.some(({ clause }) =>
+    PARTITIVE_PATTERN.test(clause.typedWords.join(' ')),
+  );
+  const isRankedFirst =
+    hasToken(tokens, ['done', 'remaining', 'haveI', 'past']) &&
+    hasToken(tokens, ['list', 'hillNoun']) &&
+    (isVerbObject || (isPartitive && hasToken(tokens, ['number'])));
+  return isRankedFirst ? [...tokens, { type: 'rankedBeforeStatus' }] : tokens;
+}
+
 const MODIFIERS = [
+  applyRankingScope,
   applyFromTo,
   applyCompassSide,
   applyNegation,
   joinPairs,
-  removeTrailingBefore,
+  applyTrailingBefore,
+  (tokens) => tokens.map(applyReachedCount),
   (tokens) => tokens.filter((token, index) => !isRepeatedName(token, tokens[index + 1])),
   (tokens) => tokens.map(applyHillAsQualifier).flatMap(applyNameQualifier),
   (tokens) => tokens.map(applyHeightPreposition).map(applyRoundAsNear).map(applyFeatureFilter),
@@ -204,6 +249,9 @@ export const applyModifiers = (tokens) =>
   MODIFIERS.reduce((result, applyModifier) => applyModifier(result), tokens);
 
 function isPersonName(token, nextToken) {
+  if (token.previousWord === 'with') {
+    return FIRST_NAMES.includes(token.text);
+  }
   const isOneWord = /^[a-z]+$/.test(token.text);
   const isBeforeVerb = ['done', 'go'].includes(nextToken.type) && nextToken.start === token.end;
   if (token.type === 'list' && token.previousWord === 'whats') {
@@ -216,7 +264,7 @@ function isPersonName(token, nextToken) {
   return isSubject && isOneWord && ['has', 'did'].includes(token.previousWord);
 }
 
-/** In "has Graham done it" and "did June climb it", the list and the month are people. */
+/** In "has Graham done it", "with Fiona" and "did June climb it", the lists and the month are people. */
 export const markPersonNames = (tokens) =>
   tokens.map((token, index) =>
     isPersonName(token, tokens[index + 1] ?? {})

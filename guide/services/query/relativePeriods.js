@@ -6,6 +6,9 @@ import { hasToken, selectTokens } from './conditions';
 // "March 2025", "Aug 24" and "two years ago".
 const STATED_YEAR_PATTERN = /\b(19|20)\d\d\b|\d\d$|\b(years?|yrs?)\b/;
 
+// "The previous month" may count from today, but "the month before" needs another period.
+const NEEDS_ANCHOR_PATTERN = /\b(before|after|earlier|later)\b/;
+
 function shiftPeriod(period, { unit, offset }) {
   const ownUnit = ['year', 'month'].find((candidate) => isWholeUnit(period, candidate));
   if (unit === 'one' && !ownUnit) {
@@ -31,6 +34,7 @@ function resolvePeriodShifts(tokens, context, today) {
     .map((token) => {
       if (
         token.type !== 'periodShift' ||
+        (!anchor && NEEDS_ANCHOR_PATTERN.test(token.text)) ||
         (token.value.unit === 'one' && !hasToken([...tokens, ...context.tokens], ['period']))
       ) {
         return token;
@@ -100,7 +104,7 @@ function specialiseSeason(tokens) {
   );
 }
 
-/** Settles the periods whose meaning depends on the rest of the question or chat. */
+/** Resolves the periods whose meaning depends on the rest of the question or chat. */
 export const resolvePeriods = (tokens, context, today) =>
   resolvePeriodShifts(
     separateThisAndLast(generaliseMonth(specialiseSeason(tokens))),

@@ -86,7 +86,7 @@ export const SUBJECT_INTENTS = [
   ],
   [
     'hillDistance',
-    'hill distance|direction|nearer|compass !past !haveI !list',
+    'hill distance|direction|nearer|compass !past !haveI !list !go',
     `${NAMED} hillPair here count`,
   ],
   [
@@ -116,9 +116,11 @@ export const SUBJECT_INTENTS = [
   ],
   [
     'hillFacts',
-    `hill ${HILL_FIELDS}|list|area|heightBound !logged !go !with`,
+    `hill ${HILL_FIELDS}|list|heightBound !logged !go !with`,
     `${NAMED} hillPair count howMuch distinct`,
   ],
+  ['hillFacts', 'hill area !logged !go !with !contentWord', 'hillNoun hillPair'],
+  ['hillFacts', 'hill it near area !which !any', ''],
   [
     'hillFacts',
     'hill mapSheet|gridRef|lists|height',
@@ -128,7 +130,11 @@ export const SUBJECT_INTENTS = [
   ['hillFacts', `hill ${HILL_FIELDS} and logged`, `${NAMED} done`],
   ['routeFacts', 'hill route suggest !plural !near', ROUTE],
   ['hillFacts', 'hill list height progress|remaining', ''],
-  ['hillFacts', 'hill !how !me !go !any !from !with !toDo !plural', 'hillNoun hillPair summary'],
+  [
+    'hillFacts',
+    'hill !how !me !go !any !from !with !toDo !plural !contentWord',
+    'hillNoun hillPair summary',
+  ],
 
   [
     'savedRoutes',

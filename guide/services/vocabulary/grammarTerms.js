@@ -1,14 +1,14 @@
 /** Words that never change what is asked. Every other word must be used by the chosen intent. */
 export const FILLER_PHRASES = `where (i was|we were), mostly, mainly, in the (database|table), whether, possibly, perhaps, maybe, probably, honestly, seriously, basically, literally, definitely, apparently, personally, finally,
   properly, successfully, simply, if (you dont mind|possible|any|anything), excuse me, tell, think, reckon, guess, suppose, believe, seem, seems,
-  confirm, double check, offhand, off hand, standing, sitting, expect, expecting, predicted, happen, happened, happening, listed, (a|one|another) (more|last|) question, question,
+  confirm, double check, offhand, off hand, standing, sitting, expect, expecting, predicted, listed, (a|one|another) (more|last|) question, question,
   (am i|are we|be) able to, (is it|) possible, is it true, (is that|is this) (right|correct|true), the (hell|heck), on earth is, man, mate, ever so, so it is, now then,
-  kinda, absolute, whereas, lets, go on, come on, hang on, wait, ken, (do you|dont) ken, since you ask, fellmark, app, according to, measure, measures, anyhow, a, an, the, of, in, on, at, to, for, by, as, up, off, into, onto, over,
+  kinda, absolute, whereas, lets, go on, come on, hang on, wait, ken, (do you|dont) ken, since you ask, fellmark, app, according to, anyhow, a, an, the, of, in, on, at, to, for, by, as, up, off, into, onto, over,
   about, across, along, during, through, throughout, within, among, amongst, out of, is, are, am, be,
   being, has, have, having, does, will, would, could, can, may, might, shall, that, thats, this, if, so,
-  then, than, but, though, (is|are|was|were|will) there, there (is|are|was|were|be), theres, got, get,
-  gets, getting, gotten, give, gives, make, makes, made, put, puts, come, comes, stand, stands, sit, sits,
-  lie, lies, like, look, looks, looking, say, says, saying, know, see, check, find out, look up, (need|needs|want|wants) to know, wants,
+  then, than, but, though, will there, there be, theres, got, get,
+  gets, getting, gotten, give, gives, put, puts, come, comes, stand, stands, sit, sits,
+  lie, lies, like, know, check, find out, look up, (need|needs|want|wants) to know, wants,
   (can|could|would|will|do) you, you, your, (tell|give|remind|get|gets|let) (me|us), let me know, gimme,
   (can|could|may) i (ask|see|have|check), (i|id|i would) (want|wanted|like|love|need) to know,
   (i was|i am|im|was|i|) (just|) (wondering|wondered|wonder|curious), any (idea|clue|chance), (chance|chances|likelihood|odds|risk) of,
@@ -18,13 +18,13 @@ export const FILLER_PHRASES = `where (i was|we were), mostly, mainly, in the (da
   (thanks|cheers|hi|hey|alright) (mate|pal|buddy|guide), pal, lol, haha, x, xx, xxx, btw, anyway, again, actually, really, exactly,
   exact, precisely, precise, roughly, approximately, approx, rough, officially, official, actual, technically,
   very, quite, too, even, at all, or not, (isnt|is not) it, (havent|didnt) i ever, quick (question|one|), quickly, brief, briefly, basic,
-  out of (interest|curiosity), by (the way|any chance), wee, bloody, damn, feckin, flipping, old, single, itself,
-  called, named, located, situated, found, exist, exists, available, expected, likely, due, meant to, supposed to,
+  out of (interest|curiosity), by (the way|any chance), wee, bloody, damn, feckin, flipping, single, itself,
+  located, situated, available, expected, likely, due, meant to, supposed to,
   (kind|sort|type) of, classed, classified, considered, (count|counts|counted|qualify|qualifies) as,
   belong, belongs, part of, member of, appear, appears, contain, contains, include, includes, included, involve,
   involves, involved, cover, covers, covering, above sea level, asl, (on|in) (the app|fellmark|this phone|my phone),
-  stored, cached, downloaded, figure, figures, value, amount, worth, some, thing, things, stuff, just, only, yet,
-  already, spent, spend, one, bit, a bit, mate please, level, use, buy, bring, carry on, end up, national park, work out, convert, on holiday, next door, dear, guide`;
+  stored, cached, downloaded, figure, figures, amount, some, thing, things, stuff, just, only, yet,
+  already, one, bit, a bit, mate please, level, carry on, end up, national park, work out, convert, dear, guide`;
 
 /** Terms that steer the choice of intent, and that any intent may ignore. */
 export const WEAK_TERMS = {
@@ -55,6 +55,10 @@ export const WEAK_TERMS = {
   all: 'all, every, whole, entire, full',
   from: 'from, between',
   with: 'with',
+  existential: '(is|are|was|were) there, there (is|are|was|were), exist, exists',
+  // Ignored beside an explicit request. With none, such a word is the request, so no default applies.
+  contentWord: `happen, happened, happening, measure, measures, make, makes, made, look, looks, looking, say, says, saying, see, old,
+    called, named, found, value, worth, spent, spend, use, buy, bring`,
   now: 'now, right now, currently, current, at (the moment|present|the minute), just now, these days, atm',
   total: `running total, added up, add up, adds up, sum, all in, aggregate, since (i|we) (started|began), over the years, thus far, total, totals, in total, altogether, all together, overall, combined, in all, all told, so far, to date, ever,
     (of|) all time, lifetime, in my life, cumulative, grand total, (up to|until|till) now`,
@@ -83,10 +87,12 @@ export const QUESTION_TERMS = {
   furthest: 'furthest, farthest, (furthest|farthest) away',
   fastest:
     'fastest, quickest, pb, pbs, pr, personal best, (best|record|fastest|quickest) (time|effort|times), ghost',
-  northmost: '(most|furthest|farthest) (north|northerly), northernmost, northmost, north most',
-  southmost: '(most|furthest|farthest) (south|southerly), southernmost, southmost, south most',
-  eastmost: '(most|furthest|farthest) (east|easterly), easternmost, eastmost, east most',
-  westmost: '(most|furthest|farthest) (west|westerly), westernmost, westmost, west most',
+  northmost:
+    '(most|furthest|farthest) (north|northerly), northerly, northernmost, northmost, north most',
+  southmost:
+    '(most|furthest|farthest) (south|southerly), southerly, southernmost, southmost, south most',
+  eastmost: '(most|furthest|farthest) (east|easterly), easterly, easternmost, eastmost, east most',
+  westmost: '(most|furthest|farthest) (west|westerly), westerly, westernmost, westmost, west most',
   most: 'most, max, maximum, busiest, most (active|productive)',
   'most times done': 'most (often|frequently|frequent|repeated), favourite, more than any other',
   'most ascent': 'hilliest',

@@ -60,7 +60,7 @@ export const LOG_TERMS = {
   badges:
     'badge, badges, achievement, achievements, award, awards, trophies, medals, earned, unlocked, won, earn',
   rate: 'at the (rate|pace) (im|i am|were) going, if i keep (going|this up), rate, at (this|my|my current|the current|current|my present) (rate|pace), on (track|course), projected, projection',
-  new: 'new, fresh, for the first time, first ascents',
+  new: 'new, fresh, for the first time, first ascents, not (counting|including) repeats',
   distinct: 'different, distinct, unique, separate, individual',
   repeat: 'repeat, repeats, repeated, reclimbed, revisited, duplicates',
   times:

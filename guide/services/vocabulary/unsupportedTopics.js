@@ -42,7 +42,7 @@ export const UNSUPPORTED_TOPICS = {
     phrases: `brother, brothers, sister, sisters, wife, wifes, husband, husbands, partner, partners, girlfriend, boyfriend, friend, friends, (my|our) (mate|mates|pal|pals|buddy),
       dad, dads, father, mum, mums, mam, mother, son, sons, daughter, daughters, uncle, aunt, cousin, grandad, granny, missus, other half, neighbour, boss, family,
       (has|did) (will|ken|heather|dawn|max) (done|do|climbed|climb|bagged|bag|been|ticked|walked),
-      been climbed, someones, somebody, he, hes, she, shes, his, her, him, who, whos, whose, people, person, anyone, anybody, someone, everyone, everybody, other (walkers|users), fkt,
+      (have|did) you (done|do|climbed|climb|bagged|bag), been climbed, someones, somebody, he, hes, she, shes, his, her, him, who, whos, whose, people, person, anyone, anybody, someone, everyone, everybody, other (walkers|users), fkt,
       (world|course) record, fastest known`,
     reply:
       'I only know your own log, and it doesn’t record who you were with. I can’t answer for anyone else.',

@@ -1,0 +1,86 @@
+import { hasToken, omitTokens, selectTokens } from './conditions';
+import { isOptionalTerm } from './impliedTerms';
+import { inheritYear } from './relativePeriods';
+import { MEASURES } from './termGroups';
+import {
+  FIELDS,
+  ORDERS,
+  parseTypes,
+  PLACES,
+  QUESTIONS,
+  STATUSES,
+  SUBJECTS,
+  UNITS,
+} from './tokenGroups';
+
+// Each row: the types of a new token, and the types that it replaces in the last question.
+const REPLACEMENTS = [
+  [PLACES, PLACES],
+  [['list'], ['list', 'hillNoun']],
+  [
+    parseTypes('hillNoun walks days'),
+    parseTypes(`list hillNoun walk walks days ${MEASURES} distanceUnit heightUnit`),
+  ],
+  [FIELDS, [...FIELDS, ...UNITS]],
+  [parseTypes(MEASURES), parseTypes('list hillNoun walks days')],
+  [ORDERS, [...ORDERS, 'ordinal']],
+  [['times'], ['first', 'last']],
+  [STATUSES, STATUSES],
+  [['remaining'], ['period']],
+  [QUESTIONS, QUESTIONS],
+  [parseTypes('period season total'), parseTypes('period season more fewer compare')],
+  ...['clock dayPart', 'day week month year', 'number countBound', 'gearItem gearCategory']
+    .map(parseTypes)
+    .map((types) => [types, types]),
+];
+
+export function replaceInPrevious(tokens, previousTokens, today) {
+  const replacedTypes = REPLACEMENTS.filter(([types]) => hasToken(tokens, types)).flatMap(
+    ([, types]) => types,
+  );
+  const kept = omitTokens(previousTokens, [...replacedTypes, ...tokens.map(({ type }) => type)]);
+  return [
+    ...kept,
+    ...omitTokens(tokens, ['followUp', 'any']).map((token) =>
+      inheritYear(token, previousTokens, today),
+    ),
+  ];
+}
+
+export const hasFollowUpMarker = (tokens) =>
+  hasToken(tokens, ['followUp']) || ['and', 'or'].includes(tokens[0]?.type);
+
+/** Counts the separate things that a question states. "Sat afternoon" is one, and so is "wind". */
+export function countParts(tokens) {
+  const parts = tokens.filter(
+    ({ type }) => type !== 'dayPart' && (!isOptionalTerm(type) || UNITS.includes(type)),
+  );
+  return new Set(parts.map(({ start }) => start)).size;
+}
+
+function changesSubject(tokens, previousTokens) {
+  if (hasToken(previousTokens, ['hill'])) {
+    return hasToken(tokens, ['list']) && !hasToken(previousTokens, ['list', 'near']);
+  }
+  return (
+    hasToken(tokens, ['hill']) &&
+    !hasToken(previousTokens, ['weather', 'daylight', 'reports', 'near', ...FIELDS])
+  );
+}
+
+const isOwnQuestion = (tokens) =>
+  hasToken(tokens, ['me', 'my']) ||
+  selectTokens(tokens, SUBJECTS).some(({ clause }) => clause.kind === 'question') ||
+  (hasToken(tokens, ['total']) && countParts(tokens) > 0) ||
+  (hasToken(tokens, ['any']) && hasToken(tokens, ['period']));
+
+/** A fragment changes part of the last question: "and Corbetts?", "in feet". */
+export function isFragment(tokens, previousTokens) {
+  if (hasToken(tokens, [...QUESTIONS, 'define', 'about', 'it', 'them', 'haveI', 'past'])) {
+    return false;
+  }
+  return (
+    hasFollowUpMarker(tokens) ||
+    (countParts(tokens) <= 1 && !isOwnQuestion(tokens) && !changesSubject(tokens, previousTokens))
+  );
+}

@@ -1,0 +1,24 @@
+import { meetsCondition, parseCondition } from './conditions';
+
+/** Combinations of known terms that ask for something that no stored record holds. */
+const UNANSWERABLE_CONDITIONS = [
+  // "When was it first climbed" is not about the walker.
+  'hill past first done !me',
+  // The log does not hold the weather of a walk.
+  'weather|snow|conditions|daylight me past !reports !age',
+  'weather past !period !age',
+  'weather|snow|daylight me done !futurePeriod !future',
+  // "How tall is the trig point" measures the summit feature and not the hill.
+  'height feature !and',
+  // "How many Munros were there in 1990" needs an older hill table.
+  'existential period count list|hillNoun !me !done !weather !reports',
+  // "Which month do I climb most" groups by name, where a record is one month or day.
+  'most day|month me go !past !haveI !my !weather !suggest !remaining',
+  // A search has one sort order.
+  'nearest highest|lowest',
+  // Lists are ranked only by the walker's progress.
+  'lists most|least !me !done !complete !progress !remaining !weight !gear !hill',
+].map(parseCondition);
+
+export const isUnanswerable = (terms) =>
+  UNANSWERABLE_CONDITIONS.some((condition) => meetsCondition(terms, condition));
