@@ -5,8 +5,6 @@ import { assertPortIsFree, runPackageCommand, runWithCleanup } from './backend/p
 import { listServerNames, startServer } from './backend/servers.mjs';
 import { getStack } from './backend/stack.mjs';
 
-process.env.FELLMARK_BUILD_REGIONS ??= 'yes';
-
 const stack = getStack();
 const appPort = stack.getPort(BASE_PORTS.app);
 

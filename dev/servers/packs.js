@@ -49,7 +49,7 @@ export default {
     );
     const pack = await buildPack({ region: PRACTICE_REGION, source: createPracticeSource() });
     writePack(pack, practiceDirectory);
-    if (context.mode === 'dev') {
+    if (context.mode === 'dev' && process.env.FELLMARK_BUILD_REGIONS !== 'no') {
       buildMissingPacks();
     }
   },
