@@ -1,4 +1,5 @@
 import CRC32 from 'crc-32';
+import { encodeText } from '../format/bytes';
 
 // A log file is a series of entries: a newline, 8 hex digits of CRC-32, a space, then JSON.
 const CHECKSUM_LENGTH = 8;
@@ -10,8 +11,9 @@ export const LOG_FORMAT_VERSION = 1;
  * @typedef {{ version: number, sequence: number, writes: LogWrite[] }} LogEntry
  */
 
+// With no JIT, CRC32.buf takes under half the time of CRC32.str.
 function computeChecksum(json) {
-  return (CRC32.str(json) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
+  return (CRC32.buf(encodeText(json)) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
 }
 
 // iOS refuses to read text that ends in half a UTF-8 character, so entries are pure ASCII.

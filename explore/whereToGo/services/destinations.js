@@ -5,7 +5,7 @@ import {
   isForecastStale,
   MAX_HILLS_PER_REQUEST,
 } from '../../../conditions/services/forecast/forecast';
-import { getListHills } from '../../../hills/services/hillTable';
+import { getHill, getListPositions } from '../../../hills/services/hillTable';
 import { isFairOrBetter, rateDay } from './rating';
 
 const MIN_CELL_SIZE_DEG = 0.01;
@@ -16,9 +16,12 @@ const ROW_STRIDE = 100_000;
 
 /** The hills still to do on these lists, within `maxDistanceM` in a straight line. */
 export function findRemainingHills({ origin, maxDistanceM, listIds, isBagged }) {
-  return removeDuplicates(listIds.flatMap((listId) => getListHills(listId))).filter(
-    (hill) => !isBagged(hill.id) && getDistanceM(origin, hill) <= maxDistanceM,
-  );
+  // Filtering positions first avoids decoding the row of every hill on the lists.
+  const hillIds = listIds
+    .flatMap(getListPositions)
+    .filter((position) => getDistanceM(origin, position) <= maxDistanceM && !isBagged(position.id))
+    .map((position) => position.id);
+  return removeDuplicates(hillIds).map(getHill);
 }
 
 const getGridCell = ({ lat, lon }, sizeDeg) =>
