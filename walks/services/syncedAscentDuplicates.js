@@ -1,5 +1,7 @@
 // A track shares a summit that is already logged for its day, but it cannot see an entry on another
 // phone until the two sync. This hook then gives the result that one phone would have given.
+import { syncWriters } from '../../account/sync/services/collections';
+import { isEditByWriter } from '../../account/sync/services/documents';
 import { groupBy } from '../../common/arrays';
 import { isFullDate } from '../../common/format/dates';
 import { defineCollection, idSchema } from '../../common/storage/defineCollection';
@@ -22,20 +24,27 @@ const isReceivedRecord = ({ previous, next }) =>
   !previous && isLive(next) && next.syncState === 'sent';
 
 /**
- * Compares only with ascents that this phone has never sent. If the other phone could see the first
- * ascent, the second is a deliberate repeat.
+ * An entry made on a phone that could see the tracked ascent is a deliberate repeat. A track that
+ * could see the entry has no ascent of its own.
  */
+const isDuplicate = ({ own, received }) =>
+  isTracked(received) ? !isTracked(own) : isTracked(own) && own.revision === 0;
+
+/** The ascents that this phone has written. */
+function listOwnAscents(database) {
+  const [writer] = database.list(syncWriters);
+  const isOwnEdit = (editId) => isEditByWriter(editId, writer?.id);
+  return database
+    .list(ascents)
+    .filter(({ revision, editIds }) => revision === 0 || editIds?.some(isOwnEdit));
+}
+
 function queueMerges(transaction, database, receivedAscents) {
-  const unsentAscentsByKey = groupBy(
-    database.list(ascents).filter(({ revision, date }) => revision === 0 && isFullDate(date)),
-    getSummitKey,
-  );
-  for (const received of receivedAscents) {
-    const unsentAscents = unsentAscentsByKey.get(getSummitKey(received)) ?? [];
-    for (const unsent of unsentAscents.filter(
-      (ascent) => isTracked(ascent) !== isTracked(received),
-    )) {
-      const [tracked, logged] = isTracked(received) ? [received, unsent] : [unsent, received];
+  const ownAscentsByKey = groupBy(listOwnAscents(database), getSummitKey);
+  for (const received of receivedAscents.filter(({ date }) => isFullDate(date))) {
+    const sameDayAscents = ownAscentsByKey.get(getSummitKey(received)) ?? [];
+    for (const duplicate of sameDayAscents.filter((own) => isDuplicate({ own, received }))) {
+      const [tracked, logged] = isTracked(received) ? [received, duplicate] : [duplicate, received];
       transaction.put(pendingAscentMerges, { id: tracked.id, loggedAscentId: logged.id });
     }
   }

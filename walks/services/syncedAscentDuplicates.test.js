@@ -29,43 +29,44 @@ beforeEach(async () => {
 });
 
 describe.each([
-  ['logging', () => syncWalkPhones([loggingPhone, trackingPhone])],
-  ['tracking', () => syncWalkPhones([trackingPhone, loggingPhone])],
-])(
-  'a summit logged on one phone and tracked on another, when the %s phone syncs first',
-  (_, syncPhones) => {
-    beforeEach(() => logByHand());
+  ['the logging phone syncs first', () => syncWalkPhones([loggingPhone, trackingPhone])],
+  ['the tracking phone syncs first', () => syncWalkPhones([trackingPhone, loggingPhone])],
+  [
+    'both sync at once',
+    () => syncWalkPhones([loggingPhone, trackingPhone], { isConcurrent: true }),
+  ],
+])('a summit logged on one phone and tracked on another, when %s', (_, syncPhones) => {
+  beforeEach(() => logByHand());
 
-    test('has one ascent', async () => {
-      await syncPhones();
-      expect(listAscentValues('walkId')).toEqual([['logged'], ['logged']]);
-    });
+  test('has one ascent', async () => {
+    await syncPhones();
+    expect(listAscentValues('walkId')).toEqual([['logged'], ['logged']]);
+  });
 
-    test('stays on both walks', async () => {
-      await syncPhones();
-      const { database, progress } = trackingPhone;
-      expect(database.list(walks).map((walk) => getWalkSummits(progress, walk).length)).toEqual([
-        1, 1,
-      ]);
-    });
+  test('stays on both walks', async () => {
+    await syncPhones();
+    const { database, progress } = trackingPhone;
+    expect(database.list(walks).map((walk) => getWalkSummits(progress, walk).length)).toEqual([
+      1, 1,
+    ]);
+  });
 
-    test('keeps the notes of the tracked ascent', async () => {
-      await trackingPhone.database.update(ascents, `tracked.${FAIRFIELD_ID}`, { notes: 'Icy' });
-      await syncPhones();
-      expect(listAscentValues('notes')).toEqual([['Icy'], ['Icy']]);
-    });
+  test('keeps the notes of the tracked ascent', async () => {
+    await trackingPhone.database.update(ascents, `tracked.${FAIRFIELD_ID}`, { notes: 'Icy' });
+    await syncPhones();
+    expect(listAscentValues('notes')).toEqual([['Icy'], ['Icy']]);
+  });
 
-    test.each([
-      ['logged', 'tracked'],
-      ['tracked', 'logged'],
-    ])('stays bagged when the %s walk is deleted', async (walkId, remainingId) => {
-      await syncPhones();
-      await deleteWalk({ ...loggingPhone, walkId });
-      await syncPhones();
-      expect(listAscentValues('walkId')).toEqual([[remainingId], [remainingId]]);
-    });
-  },
-);
+  test.each([
+    ['logged', 'tracked'],
+    ['tracked', 'logged'],
+  ])('stays bagged when the %s walk is deleted', async (walkId, remainingId) => {
+    await syncPhones();
+    await deleteWalk({ ...loggingPhone, walkId });
+    await syncPhones();
+    expect(listAscentValues('walkId')).toEqual([[remainingId], [remainingId]]);
+  });
+});
 
 test('the summit stays bagged if the entry is deleted before its phone has seen the merge', async () => {
   await logByHand();
