@@ -5,7 +5,11 @@ export const DEVELOPMENT_SOURCES = [
   /^(?!.*node_modules\/).*\.test\.js$/,
   /node_modules\/(maplibre-gl|react-native-web)\//,
 ];
-export const PHONE_ONLY_SOURCES = [/^[./]*shell\//, /node_modules\/(@?firebase|@maplibre)\//];
+export const PHONE_ONLY_SOURCES = [
+  /node_modules\/expo-background-task\//,
+  /^[./]*shell\//,
+  /node_modules\/(@?firebase|@maplibre)\//,
+];
 
 export function findSourceFaults(sources, { forbiddenSources, requiredSources }) {
   const isForbidden = (source) => forbiddenSources.some((pattern) => pattern.test(source));
