@@ -40,6 +40,28 @@ export function isWholeUnit(period, unit) {
   return from === period.from && to === period.to;
 }
 
+/**
+ * Dates that recur, such as every winter or every Saturday.
+ * @typedef {object} Season
+ * @property {string} label
+ * @property {'month'|'day'} precision the least that a date needs for `contains`
+ * @property {(date: string) => boolean} contains
+ */
+
+/** @returns {Season} `months` count from 1 */
+export const createMonthSeason = (label, months) => ({
+  label,
+  precision: 'month',
+  contains: (date) => months.includes(Number(date.slice(5, 7))),
+});
+
+/** @returns {Season} `weekdays` count from 0 for Sunday */
+export const createWeekdaySeason = (label, weekdays) => ({
+  label,
+  precision: 'day',
+  contains: (date) => weekdays.includes(new Date(date).getUTCDay()),
+});
+
 /** @returns {'inside'|'outside'|'uncertain'} uncertain if `date` is too vague to tell */
 export function locateDate(date, period) {
   if (date === null) {

@@ -13,10 +13,10 @@ function locateGroup({ date }, { period, season }) {
   if (!season || location === 'outside') {
     return location;
   }
-  if (!date || date.length < DATE_LENGTHS.month) {
+  if (!date || date.length < DATE_LENGTHS[season.precision]) {
     return 'uncertain';
   }
-  return season.months.includes(Number(date.slice(5, 7))) ? location : 'outside';
+  return season.contains(date) ? location : 'outside';
 }
 
 /** Each hill's first ascent, from ascents in date order. */

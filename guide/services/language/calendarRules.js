@@ -4,7 +4,7 @@ import { easter as getEasterSunday } from 'date-easter';
 import { isFullDate, isValidPartialDate } from '../../../common/format/dates';
 import { parsePastDate } from '../../../common/format/parseDate';
 import { getLastDay, shiftMonth } from '../../../profile/services/calendar';
-import { addDaysTo, getCalendarPeriod, shiftDay, toPeriod } from '../periods';
+import { addDaysTo, createMonthSeason, getCalendarPeriod, shiftDay, toPeriod } from '../periods';
 import { compileRules } from './words';
 
 const MONTHS =
@@ -174,7 +174,7 @@ export const CALENDAR_RULES = compileRules([
   ['yesterday|last night', (groups, today) => readCalendarUnit(today, 'day', -1)],
   ['(?:the )?day after tomorrow', (groups, today) => readCalendarUnit(today, 'day', 2)],
   ['(?:the )?day before yesterday', (groups, today) => readCalendarUnit(today, 'day', -2)],
-  ['(?:this coming|this|the) weekends?|weekend', readWeekend],
+  ['(?:this coming |this |the )?weekends?', readWeekend],
   ['(last|next) weekends?', ([which], today) => readCalendarUnit(today, 'weekend', OFFSETS[which])],
   [
     '(this|current|last|next) (?:calendar )?(week|month|year)s?',
@@ -270,9 +270,9 @@ export const CALENDAR_RULES = compileRules([
 
 function readSeason(name, today) {
   const firstMonth = SEASON_START_MONTHS[name];
+  const months = [0, 1, 2].map((offset) => ((firstMonth + offset - 1) % 12) + 1);
   return {
-    label: `in ${name} months`,
-    months: [0, 1, 2].map((offset) => ((firstMonth + offset - 1) % 12) + 1),
+    ...createMonthSeason(`in ${name} months`, months),
     latestReading: readAnnual((year) => getMonthsPeriod(year, firstMonth, 3), { today }),
   };
 }

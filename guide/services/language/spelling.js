@@ -13,7 +13,9 @@ const WORDS_BEFORE_NAMES = ['in', 'near', 'around', 'at', 'up', 'has'];
 
 const isPhrase = (word) => getLexicon().tokensByPhrase.has(word);
 const isFiller = (word) => getLexicon().tokensByPhrase.get(word)?.length === 0;
-const isAreaName = (word) => getLexicon().tokensByPhrase.get(word)?.[0]?.type === 'area';
+const getWordType = (word) => getLexicon().tokensByPhrase.get(word)?.[0]?.type;
+const isAreaName = (word) => getWordType(word) === 'area';
+const isPleasantry = (word) => ['greeting', 'thanks'].includes(getWordType(word));
 const hasEveryLetter = (word, otherWord) => [...otherWord].every((letter) => word.includes(letter));
 
 /** Likeliest first: swapped or doubled letters, then a dropped letter, then a wrong one. */
@@ -76,6 +78,8 @@ export function correctWord(words, index) {
   const isRealWord = isCommonWord(word);
   const [best] = listCorrections(word)
     .filter((correction) => !(mayBeName && isFiller(correction.word)))
+    // Every intent ignores a pleasantry, so "the col" must not become "the cool".
+    .filter((correction) => !(words[index - 1] === 'the' && isPleasantry(correction.word)))
     // Two edits turn one real place into another, as with Sutherland and Sunderland.
     .filter(
       (correction) =>

@@ -18,7 +18,7 @@ const REPLACEMENTS = [
   [/(^|[^\d-])(\d+) ?[-–] ?(\d+)(?![\d-])/g, '$1$2 to $3'],
   [/(?:#|\bno\.? ?|\bnumber )(\d+)\b/g, '$1th'],
   [/(\d ?[a-z]{0,2})\+/g, '$1 or more '],
-  [/\b(co|st|mt)\. /g, '$1 '],
+  [/\b(co|st|mt|no(?=\. of))\. /g, '$1 '],
   [/\b(the|whats|hows) whether\b|^whether\b/g, 'weather'],
   [/\b(how (?:high|tall|far|long|many|much|heavy|windy|cold|big))s\b/g, '$1 is'],
   [/\bcairngorm(?= (munro|corbett|hill|mountain)s)/g, 'cairngorms'],

@@ -52,6 +52,17 @@ const PARTITIVE_WORDS = ['which', 'any', 'either', 'both', 'all'];
 const LOCATED_TERMS = ['weather', 'daylight', 'reports'];
 const LOCATED_INTENTS = ['forecast', 'daylight', 'reports'];
 
+/** The token types, other than SET_FILTERS, that define the set which `previous` asked about. */
+function listSetTypes(previous) {
+  return [
+    ...parseTypes('route saved walks badges undated'),
+    // Without its conjunction, a union of lists or areas would become an intersection.
+    ...(previous.listIds.length > 1 || previous.areas.length > 1 ? ['and', 'or'] : []),
+    ...(previous.has('walks') ? ['walk'] : []),
+    ...(previous.has('near', 'distanceBound') ? parseTypes('hill near here distanceBound') : []),
+  ];
+}
+
 /** "Name them" and "how many of those are left" keep the last question's set of hills or walks. */
 function inheritSet(tokens, { tokens: previousTokens, focusTokens }, today) {
   const previous = buildQuery(previousTokens, today);
@@ -66,9 +77,7 @@ function inheritSet(tokens, { tokens: previousTokens, focusTokens }, today) {
     !previous.has('logged');
   const inherited = selectTokens(previousTokens, [
     ...(startsNewCount ? ['list', 'hillNoun', 'plural'] : SET_FILTERS),
-    ...parseTypes('route saved walks badges undated'),
-    ...(previous.has('walks') ? ['walk'] : []),
-    ...(previous.has('near', 'distanceBound') ? parseTypes('hill near here distanceBound') : []),
+    ...listSetTypes(previous),
   ]);
   // What remains has no date.
   const droppedTypes = hasToken(tokens, ['remaining', 'toDo']) ? ['period', 'season'] : [];
@@ -108,7 +117,11 @@ function lacksSubject(tokens, intent) {
   const isBareCount =
     hasToken(tokens, ['times']) && !hasToken(tokens, ['me', 'out', 'total', 'area', 'plural']);
   const isBareLists = intent === 'listOverview' && !hasToken(tokens, ['me', 'count']);
-  return isBareLists || ((!intent || isBareCount) && !hasToken(tokens, NOUNS));
+  // "When was the first time?"
+  const isBareOccasion =
+    hasToken(tokens, ['when']) &&
+    omitTokens(tokens, [...LINKS, 'when', 'past', 'first', 'last']).length === 0;
+  return isBareLists || ((!intent || isBareCount || isBareOccasion) && !hasToken(tokens, NOUNS));
 }
 
 /** In "where is it calmest?" and "how many Munros is that I've done?", the pronoun has no referent. */

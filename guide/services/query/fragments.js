@@ -53,7 +53,8 @@ export const hasFollowUpMarker = (tokens) =>
 /** Counts the separate things that a question states. "Sat afternoon" is one, and so is "wind". */
 export function countParts(tokens) {
   const parts = tokens.filter(
-    ({ type }) => type !== 'dayPart' && (!isOptionalTerm(type) || UNITS.includes(type)),
+    ({ type }) =>
+      type !== 'dayPart' && (!isOptionalTerm(type) || [...UNITS, 'toDo'].includes(type)),
   );
   return new Set(parts.map(({ start }) => start)).size;
 }

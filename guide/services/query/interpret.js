@@ -52,7 +52,7 @@ function readQuestion({ main, asides }, context, today) {
   );
   // In "I was up Mont Blanc, how high is it?", "it" is not the hill of the last answer.
   const hasReferentInAside =
-    hasToken(asides, ['unknown', 'topic']) ||
+    hasToken(asides, ['unknown', 'topic', 'hill']) ||
     (hasToken(asides, ['list']) && hasToken(main, ['count']));
   const readings = listReadings(ownTokens, hasReferentInAside ? EMPTY_CONTEXT : context, today);
   const query = readings.map((reading) => buildQuery(reading, today)).find(({ intent }) => intent);

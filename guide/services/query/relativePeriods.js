@@ -1,6 +1,14 @@
 import { formatDay } from '../../../conditions/services/forecast/weatherFormatters';
 import { createFixedReading } from '../language/calendarRules';
-import { addDaysTo, countDays, getCalendarPeriod, isWholeUnit, shiftDay } from '../periods';
+import {
+  addDaysTo,
+  countDays,
+  createMonthSeason,
+  createWeekdaySeason,
+  getCalendarPeriod,
+  isWholeUnit,
+  shiftDay,
+} from '../periods';
 import { hasToken, selectTokens } from './conditions';
 
 // "March 2025", "Aug 24" and "two years ago".
@@ -8,6 +16,17 @@ const STATED_YEAR_PATTERN = /\b(19|20)\d\d\b|\d\d$|\b(years?|yrs?)\b/;
 
 // "The previous month" may count from today, but "the month before" needs another period.
 const NEEDS_ANCHOR_PATTERN = /\b(before|after|earlier|later)\b/;
+
+const WEEKDAYS_BY_PLURAL = {
+  sundays: [0],
+  mondays: [1],
+  tuesdays: [2],
+  wednesdays: [3],
+  thursdays: [4],
+  fridays: [5],
+  saturdays: [6],
+  weekends: [6, 0],
+};
 
 function shiftPeriod(period, { unit, offset }) {
   const ownUnit = ['year', 'month'].find((candidate) => isWholeUnit(period, candidate));
@@ -84,12 +103,22 @@ function generaliseMonth(tokens) {
       return token;
     }
     const { from } = token.value.past;
-    const value = {
-      label: `in any ${formatDay(from, 'MMMM')}`,
-      months: [Number(from.slice(5, 7))],
-    };
+    const value = createMonthSeason(`in any ${formatDay(from, 'MMMM')}`, [
+      Number(from.slice(5, 7)),
+    ]);
     return { ...token, type: 'season', value };
   });
+}
+
+/** "On Saturdays" and "at weekends" mean every one. With no preposition, the "s" is possessive. */
+function generaliseWeekday(token) {
+  const weekdays = token.type === 'period' && WEEKDAYS_BY_PLURAL[token.text];
+  if (!weekdays || !['on', 'at'].includes(token.previousWord)) {
+    return token;
+  }
+  const label =
+    weekdays.length > 1 ? 'at weekends' : `on ${formatDay(token.value.past.from, 'EEEE')}s`;
+  return { ...token, type: 'season', value: createWeekdaySeason(label, weekdays) };
 }
 
 /** "What did I climb in spring" means the last one, and "have I climbed in spring" any. */
@@ -107,7 +136,7 @@ function specialiseSeason(tokens) {
 /** Resolves the periods whose meaning depends on the rest of the question or chat. */
 export const resolvePeriods = (tokens, context, today) =>
   resolvePeriodShifts(
-    separateThisAndLast(generaliseMonth(specialiseSeason(tokens))),
+    separateThisAndLast(generaliseMonth(specialiseSeason(tokens.map(generaliseWeekday)))),
     context,
     today,
   );
