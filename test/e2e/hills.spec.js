@@ -108,11 +108,11 @@ test('a spreadsheet of 200 Munros imports as 70%, and can be undone', async ({ p
 test('a backup restores the log on another phone', async ({ page, createDevicePage }) => {
   await openApp(page, { path: '/your-data' });
   await callTestApi(page, 'loadSampleLog');
-  const backup = await downloadFile(page, 'Save a backup');
+  const backup = await downloadFile(page, /Save a backup/);
 
   const newPhone = await createDevicePage();
   await openApp(newPhone, { path: '/your-data' });
-  await chooseFiles(newPhone, 'Restore a backup', createTextFile(backup));
+  await chooseFiles(newPhone, /Restore a backup/, createTextFile(backup));
   await expect(getVisibleText(newPhone, '278 ascents as a CSV file')).toBeVisible();
   await goBack(newPhone);
   await expect(getListRow(newPhone, 'Munros')).toContainText('200 of 282');
