@@ -4,7 +4,7 @@ import axe from 'axe-core';
 
 const EXTERNAL_URL_PATTERN = /^https?:\/\/(?!(localhost|127\.0\.0\.1)[:/])/;
 
-export async function waitUntilReady(page) {
+async function waitUntilReady(page) {
   await page.waitForFunction(() => globalThis.fellmark?.runtime.store.getState().startup.isReady);
 }
 
