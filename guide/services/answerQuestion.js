@@ -65,7 +65,7 @@ function getNextContext(query, reply, context) {
     return context;
   }
   return reply.kind === 'decline'
-    ? EMPTY_CONTEXT
+    ? { ...EMPTY_CONTEXT, followsDecline: true }
     : {
         tokens: removeLinks(query.tokens),
         focusTokens: listFocusTokens(query, reply.focus),

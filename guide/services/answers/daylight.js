@@ -30,6 +30,10 @@ function describeDaylight(day, origin, query, { now, today }) {
     `The sun rises at ${formatBritishTime(sunriseAt)} and sets at ${formatBritishTime(sunsetAt)} ${place} ${describeDate(day)}.`,
     joinWords(
       `That is ${formatDuration((sunsetAt - sunriseAt) / 1000)} of daylight.`,
+      // Morning and evening twilight are equally long.
+      duskAt &&
+        query.has('sunrise') &&
+        `First light is at ${formatBritishTime(sunriseAt - (duskAt - sunsetAt))}.`,
       duskAt && `It is dark by ${formatBritishTime(duskAt)}.`,
     ),
   ];

@@ -16,7 +16,7 @@ import {
   replaceListIds,
 } from './hillFilters';
 import { describeHillHistory } from './hillHistory';
-import { selectGreatest } from './ranking';
+import { HILL_ORDERINGS, listOrders, selectGreatest } from './ranking';
 import { citeHill, createAnswer } from './replies';
 import {
   formatHillWithArea,
@@ -27,6 +27,7 @@ import {
 } from './wording';
 
 const MAX_OVERVIEW_LIST_COUNT = 5;
+const MIN_MOUNTAIN_HEIGHT_M = 609.6;
 
 function listNamesByPopularity({ listIds }) {
   const popularIds = POPULAR_LIST_IDS.filter((listId) => listIds.includes(listId));
@@ -99,7 +100,18 @@ export function describeAskedFields(hills, query, { formatters }, shownFields = 
     .map((field) => FIELD_DESCRIBERS[field](hills[0], formatters));
 }
 
+function describeMountainStatus(hill, formatters) {
+  const verdict = hill.heightM >= MIN_MOUNTAIN_HEIGHT_M ? 'Yes, by' : 'No, not by';
+  return [
+    `${verdict} the usual rule that a mountain reaches 2,000 ft (610 m): ${FIELD_DESCRIBERS.height(hill, formatters)}`,
+    'There is no official definition. Some lists start at 600 m, or 500 m in Ireland.',
+  ];
+}
+
 function describeOverview(hill, query, sources) {
+  if (query.has('mountainStatus') && !query.has('about')) {
+    return describeMountainStatus(hill, sources.formatters);
+  }
   const { formatHeight } = sources.formatters;
   return [
     `${hill.name} is ${formatHeight(hill.heightM)} high, with a drop of ${formatHeight(hill.dropM)}.`,
@@ -200,9 +212,9 @@ export function answerHillRank(query, sources) {
       { citations: [citeHill(hill)] },
     );
   }
-  const [adjective, sign] = query.has('lowest') ? ['lowest', -1] : ['highest', 1];
-  const position = hills.filter((other) => sign * other.heightM > sign * hill.heightM).length + 1;
-  const [topRanked] = selectGreatest(hills, (other) => sign * other.heightM, 1);
+  const { adjective, getValue } = listOrders(query).at(-1) ?? HILL_ORDERINGS.highest;
+  const position = hills.filter((other) => getValue(other) > getValue(hill)).length + 1;
+  const [topRanked] = selectGreatest(hills, getValue, 1);
   const { formatHeight } = sources.formatters;
   const rank = joinWords(position > 1 && formatOrdinal(position), adjective);
   return createAnswer(

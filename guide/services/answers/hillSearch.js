@@ -13,7 +13,13 @@ import {
 } from './hillFilters';
 import { answerHillHistory, describeHillHistory } from './hillHistory';
 import { describeWhen, isLogEmpty, listAscentHills, listAscents, selectLog } from './logSelection';
-import { getResultCount, selectGreatest, selectRanked } from './ranking';
+import {
+  getResultCount,
+  HILL_ORDERINGS,
+  listOrders,
+  selectGreatest,
+  selectRanked,
+} from './ranking';
 import { citeHill, citeRecord, createAnswer, createEmptyLogReply, joinReplies } from './replies';
 import {
   formatLines,
@@ -28,22 +34,6 @@ import {
 // A ranking of all hills omits subsidiary tops with less drop than this.
 const MIN_RANKED_DROP_M = 30;
 const INLINE_FIELDS = ['height', 'drop', 'gridRef'];
-
-const ORDERS = {
-  highest: { adjective: 'highest', getValue: (hill) => hill.heightM },
-  lowest: { adjective: 'lowest', getValue: (hill) => -hill.heightM },
-  mostProminent: { adjective: 'most prominent', getValue: (hill) => hill.dropM },
-  leastProminent: { adjective: 'least prominent', getValue: (hill) => -hill.dropM },
-  northmost: { adjective: 'most northerly', getValue: (hill) => hill.lat },
-  southmost: { adjective: 'most southerly', getValue: (hill) => -hill.lat },
-  eastmost: { adjective: 'most easterly', getValue: (hill) => hill.lon },
-  westmost: { adjective: 'most westerly', getValue: (hill) => -hill.lon },
-};
-
-export const listOrders = (query) =>
-  Object.keys(ORDERS)
-    .filter((name) => query.has(name))
-    .map((name) => ORDERS[name]);
 
 export function describeStatus(query) {
   if (query.has('remaining')) {
@@ -147,7 +137,7 @@ function formatHillWithFields(hill, query, { formatHeight }) {
 function nameHills({ hills, ascents }, query, { progress, formatters }) {
   const shownHills = ascents
     ? hills.slice(0, MAX_NAME_COUNT)
-    : selectGreatest(hills, ORDERS.highest.getValue, MAX_NAME_COUNT);
+    : selectGreatest(hills, HILL_ORDERINGS.highest.getValue, MAX_NAME_COUNT);
   const headline = joinWords(
     describeCount(query, hills.length),
     describeBaggedCount(hills, query, progress),
@@ -160,7 +150,7 @@ function nameHills({ hills, ascents }, query, { progress, formatters }) {
       `${formatPartialDate(date)}: ${getHill(hillId)?.name}`;
     return { lines: [headline, ...formatLines(ascents, formatAscent)], shownHills };
   }
-  if (query.has(...INLINE_FIELDS)) {
+  if (query.has(...INLINE_FIELDS, 'heightUnit')) {
     const formatHill = (hill) => formatHillWithFields(hill, query, formatters);
     return {
       lines: [headline, ...formatLines(hills, formatHill)],

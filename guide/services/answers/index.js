@@ -29,7 +29,7 @@ import {
 } from './listProgress';
 import { answerNthAscent, answerUndatedAscents, answerWalkList } from './logEntries';
 import { answerHillsNear, answerNextHill } from './nearbyHills';
-import { answerAllRecords, answerRecord, answerRepeatedHills } from './records';
+import { answerAllRecords, answerFastestWalk, answerRecord, answerRepeatedHills } from './records';
 import { answerReports } from './reports';
 import { answerRouteEfforts, answerRouteFacts, answerSavedRoutes } from './routeFacts';
 import { answerLongestGap, answerStreak } from './streaks';
@@ -49,6 +49,7 @@ export const HANDLERS_BY_INTENT = {
   daylight: answerDaylight,
   dropDefinition: answerDropDefinition,
   emergency: answerEmergency,
+  fastestWalk: answerFastestWalk,
   findWalks: answerFindWalks,
   forecast: answerForecast,
   forecastBestDay: answerForecastBestDay,

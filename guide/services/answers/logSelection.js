@@ -8,6 +8,9 @@ import { describePeriod, locateDate } from '../periods';
 import { filterHills, listHillPredicates } from './hillFilters';
 import { joinWords } from './wording';
 
+// These answer a question about repeats by counting each hill's ascents, including its first.
+const INTENTS_WITH_EVERY_ASCENT = ['repeatedHills', 'hillHistory'];
+
 function locateGroup({ date }, { period, season }) {
   const location = period ? locateDate(date, period) : 'inside';
   if (!season || location === 'outside') {
@@ -36,7 +39,10 @@ function listAscentPredicates(query, { progress }, history) {
     const hillIds = new Set(filterHills(query, baggedHills).map((hill) => hill.id));
     predicates.push((ascent) => hillIds.has(ascent.hillId));
   }
-  if (query.has('new') || (query.has('repeat') && query.intent !== 'repeatedHills')) {
+  if (
+    query.has('new') ||
+    (query.has('repeat') && !INTENTS_WITH_EVERY_ASCENT.includes(query.intent))
+  ) {
     const firstAscents = new Set(selectFirstAscents(history.ascents));
     const isFirstExpected = query.has('new');
     predicates.push((ascent) => firstAscents.has(ascent) === isFirstExpected);

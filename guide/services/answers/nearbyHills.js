@@ -15,9 +15,9 @@ import {
   applyMainLists,
   replaceListIds,
 } from './hillFilters';
-import { describeStatus, listOrders } from './hillSearch';
+import { describeStatus } from './hillSearch';
 import { findNamedOrigin, findOrigin, findPlace, findWalker, removeOriginArea } from './origin';
-import { selectGreatest, selectRanked } from './ranking';
+import { listOrders, selectGreatest, selectRanked } from './ranking';
 import { citeHill, citeScreen, createAnswer, createNoPositionReply } from './replies';
 import {
   formatHillWithArea,

@@ -4,6 +4,22 @@ const DEFAULT_PLURAL_COUNT = 5;
 const SINGULAR_PATTERN =
   /\b(which (one )?of|of (them|those|these)|\w+st (one|of)|(which|what) (is|was)|whats)\b/;
 
+export const HILL_ORDERINGS = {
+  highest: { adjective: 'highest', getValue: (hill) => hill.heightM },
+  lowest: { adjective: 'lowest', getValue: (hill) => -hill.heightM },
+  mostProminent: { adjective: 'most prominent', getValue: (hill) => hill.dropM },
+  leastProminent: { adjective: 'least prominent', getValue: (hill) => -hill.dropM },
+  northmost: { adjective: 'most northerly', getValue: (hill) => hill.lat },
+  southmost: { adjective: 'most southerly', getValue: (hill) => -hill.lat },
+  eastmost: { adjective: 'most easterly', getValue: (hill) => hill.lon },
+  westmost: { adjective: 'most westerly', getValue: (hill) => -hill.lon },
+};
+
+export const listOrders = (query) =>
+  Object.keys(HILL_ORDERINGS)
+    .filter((name) => query.has(name))
+    .map((name) => HILL_ORDERINGS[name]);
+
 /** The `count` items with the greatest values, greatest first. Ties keep their order. */
 export function selectGreatest(items, getValue, count) {
   // A native numeric sort finds the cut-off. A comparator is too slow for 20,000 hills with no JIT.

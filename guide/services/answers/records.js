@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import { groupBy } from '../../../common/arrays';
@@ -157,6 +158,27 @@ export function answerRecord(parsedQuery, sources) {
       ],
       focus: { date: truncateDate(results[0].dateGroups[0].date, unit.replace('walk', 'day')) },
     },
+  );
+}
+
+export function answerFastestWalk(query, sources) {
+  const timedWalks = selectLog(query, sources)
+    .dateGroups.flatMap((group) => group.walks)
+    .filter((walk) => walk.distanceM && walk.durationS);
+  if (timedWalks.length === 0) {
+    return createNoFigureReply(MEASURES.duration, query);
+  }
+  const getMetresPerHour = ({ distanceM, durationS }) => (distanceM / durationS) * secondsInHour;
+  const [walk] = selectGreatest(timedWalks, getMetresPerHour, 1);
+  return createAnswer(
+    formatSentence(
+      'Your fastest walk',
+      describeDayFilter(query, []),
+      describeWhen(query),
+      `: ${sources.formatters.formatDistance(getMetresPerHour(walk))} an hour,`,
+      `${describeDate(walk.date)} (${citeWalk(walk, sources).label})`,
+    ),
+    { citations: [citeWalk(walk, sources)], focus: { date: walk.date } },
   );
 }
 

@@ -65,6 +65,14 @@ function matchSpans(sentence, maxWordCount, matchSpan) {
   return matches;
 }
 
+/** "Dying" is harmless inside "dying to", even where "to" also starts another phrase. */
+function removeHarmlessEmergencies(matches) {
+  const harmlessMatches = matches.filter(({ tokens }) => tokens[0]?.type === 'unknown');
+  const isHarmless = ({ start, end }) =>
+    harmlessMatches.some((match) => match.start <= start && end <= match.end);
+  return matches.filter((match) => match.tokens[0]?.type !== 'emergency' || !isHarmless(match));
+}
+
 function matchVocabulary(sentence, today) {
   const { words, clauses } = sentence;
   const sentenceText = words.join(' ');
@@ -89,7 +97,8 @@ function matchVocabulary(sentence, today) {
       end: start + wordCount,
     }));
   });
-  return [...valueMatches, ...matchSpans(sentence, MAX_PHRASE_WORD_COUNT, matchPhrase)];
+  const phraseMatches = matchSpans(sentence, MAX_PHRASE_WORD_COUNT, matchPhrase);
+  return [...valueMatches, ...removeHarmlessEmergencies(phraseMatches)];
 }
 
 function matchNames(sentence, database) {

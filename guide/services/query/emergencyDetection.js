@@ -39,7 +39,8 @@ function isKeywordSearch(tokens) {
   const topics = selectTokens(tokens, ['topic']).map(({ value }) => value);
   if (
     matchesClause(tokens, SUBJECT_OR_VERB_PATTERN) ||
-    topics.some((topic) => ACCIDENT_TOPICS.includes(topic))
+    (topics.some((topic) => ACCIDENT_TOPICS.includes(topic)) &&
+      !matchesClause(tokens, /\bforecast\b/))
   ) {
     return false;
   }

@@ -1,3 +1,4 @@
+import { listAdjacentAscentReadings } from './adjacentAscents';
 import { buildQuery } from './buildQuery';
 import { createHillToken, hasToken, omitTokens, selectTokens } from './conditions';
 import { countParts, isFragment, hasFollowUpMarker, replaceInPrevious } from './fragments';
@@ -22,6 +23,7 @@ import {
  * @property {object[]} earlierFocusTokens the `focusTokens` of the answer before the last
  * @property {object[]} listedHills the hills that the last answer named, in its order
  * @property {import('./choices').Choice[]} choices
+ * @property {boolean} [followsDecline]
  */
 
 /** @type {ChatContext} */
@@ -272,6 +274,7 @@ export function listReadings(typedTokens, context, today) {
     ...listPairReadings(tokens, context),
     ...listPeriodPairReadings(tokens, previousTokens),
     ...listNamesakeReadings(tokens, previousTokens),
+    ...listAdjacentAscentReadings(tokens, previousTokens, today),
     ...(isFragment(tokens, previousTokens) || changesOnlyCountedNoun(tokens, previousTokens)
       ? [replaceInPrevious(tokens, previousTokens, today), extended]
       : []),

@@ -72,8 +72,34 @@ function changesSubject(tokens, previousTokens) {
 const isOwnQuestion = (tokens) =>
   hasToken(tokens, ['me', 'my']) ||
   selectTokens(tokens, SUBJECTS).some(({ clause }) => clause.kind === 'question') ||
+  (hasToken(tokens, ORDERS) && hasToken(tokens, ['hillNoun'])) ||
   (hasToken(tokens, ['total']) && countParts(tokens) > 0) ||
   (hasToken(tokens, ['any']) && hasToken(tokens, ['period']));
+
+/** "Fastest walk", "best year" and "records" rank the whole log, whatever was asked before. */
+export function ranksWholeLog(tokens, previousTokens) {
+  const isLinked = hasFollowUpMarker(tokens) || hasToken(tokens, ['it', 'them', 'then']);
+  const isAboutWeather = hasToken([...tokens, ...previousTokens], ['weather']);
+  const units = ['walk', 'week', 'month', 'year', ...(isAboutWeather ? [] : ['day'])];
+  const hasRankedUnit = tokens.some(
+    ({ type }, index) => ORDERS.includes(type) && units.includes(tokens[index + 1]?.type),
+  );
+  const asksForRecords = hasToken(tokens, ['records']) && !hasToken(previousTokens, ['namedRoute']);
+  return (hasRankedUnit || asksForRecords) && !isLinked;
+}
+
+/** "And Corbetts?" and "under 5 hours" mean nothing without the question before them. */
+export function dependsOnPrevious(tokens) {
+  const isOnlyRestriction = tokens.every(
+    ({ type }) => type.endsWith('Bound') || type === 'period' || isOptionalTerm(type),
+  );
+  return (
+    isFragment(tokens, []) &&
+    countParts(tokens) === 1 &&
+    !isOwnQuestion(tokens) &&
+    (hasFollowUpMarker(tokens) || isOnlyRestriction)
+  );
+}
 
 /** A fragment changes part of the last question: "and Corbetts?", "in feet". */
 export function isFragment(tokens, previousTokens) {

@@ -5,7 +5,7 @@ import { meetsCondition, parseCondition } from './conditions';
 const OPTIONAL_TERMS = new Set([
   ...Object.keys(WEAK_TERMS).flatMap(splitOnSpaces),
   ...splitOnSpaces(`plural top define logged pastPeriod futurePeriod impliedBound heightHint heightUnit
-    distanceUnit otherUnit walks terse regions listIntersection remainingInPeriod`),
+    distanceUnit otherUnit walks terse regions listIntersection remainingInPeriod mountainStatus`),
 ]);
 
 /** An optional term may go unused. Any other must be accepted by the intent. */
@@ -38,6 +38,7 @@ const RULES = [
   'ordered hillPair => +compare -ordered',
   'rank hillPair !list => +compare -rank',
   'hill|area path|ground now => +conditions',
+  'hill list progress remaining !me !plural => +height',
   'ordered hill => +rank -ordered',
   'ordered !lowest => +highest',
   'height rank plural !hill !lowest => +highest',
@@ -58,8 +59,12 @@ const RULES = [
   'complete count|which|hill|period|first|last|ordinal|highest|namedRoute haveI|past !lists !listNoun !region !remaining !when !year => +done -complete',
   'complete pastPeriod list|hillNoun !future !rate => +done -complete',
   'start past when|year|elapsed list|hillNoun|go !hill !namedRoute !clockTime => +first -start',
+  'complete which my list plural !future !when !percent !rate !count !near => +done -complete',
+  'hill rank list past !height !highest !lowest => +done',
+  'listNoun countBound|number with list|hillNoun !hill !past => +walk -listNoun',
   'done|haveI|repeat|undated|times => +logged',
   'me past => +logged',
+  'walks|days count|out walk|out terse !suggest !toDo !near !remaining !saved !existential !area !hill !list !hillNoun !durationBound => +logged',
   'my !near !next !suggest => +logged',
   'pastPeriod|season !future !suggest => +logged',
   'walks distanceBound|ascentBound terse !suggest !near !remaining !list !hillNoun !area !hill => +logged',

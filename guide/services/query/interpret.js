@@ -6,6 +6,7 @@ import { chooseHills, matchChoices } from './choices';
 import { hasToken, omitTokens } from './conditions';
 import { isEmergency, mayBeEmergency } from './emergencyDetection';
 import { EMPTY_CONTEXT, listReadings } from './followUps';
+import { dependsOnPrevious, ranksWholeLog } from './fragments';
 import { isOptionalTerm } from './impliedTerms';
 import { applyModifiers, markPersonNames } from './modifiers';
 import { resolvePeriods } from './relativePeriods';
@@ -45,16 +46,24 @@ const hasUnresolvedPronoun = (query) =>
   !query.has('hill', 'namedRoute', 'me', 'count', 'period', 'there', 'meaning') &&
   INTENTS_WITHOUT_PRONOUN.includes(query.intent);
 
+function selectContext({ main, asides }, context) {
+  // In "I was up Mont Blanc, how high is it?", "it" is not the hill of the last answer.
+  const hasReferentInAside =
+    hasToken(asides, ['unknown', 'topic', 'hill']) ||
+    (hasToken(asides, ['list']) && hasToken(main, ['count']));
+  const startsNewSubject = context.tokens.length > 0 && ranksWholeLog(main, context.tokens);
+  return hasReferentInAside || startsNewSubject ? EMPTY_CONTEXT : context;
+}
+
 function readQuestion({ main, asides }, context, today) {
   const ownTokens = inheritFromAsides(
     { main: resolvePeriods(applyModifiers(main), context, today), asides },
     today,
   );
-  // In "I was up Mont Blanc, how high is it?", "it" is not the hill of the last answer.
-  const hasReferentInAside =
-    hasToken(asides, ['unknown', 'topic', 'hill']) ||
-    (hasToken(asides, ['list']) && hasToken(main, ['count']));
-  const readings = listReadings(ownTokens, hasReferentInAside ? EMPTY_CONTEXT : context, today);
+  if (context.followsDecline && dependsOnPrevious(ownTokens)) {
+    return { ...buildQuery(ownTokens, today), intent: 'notUnderstood' };
+  }
+  const readings = listReadings(ownTokens, selectContext({ main, asides }, context), today);
   const query = readings.map((reading) => buildQuery(reading, today)).find(({ intent }) => intent);
   if (query && !hasUnresolvedPronoun(query)) {
     return query;

@@ -85,6 +85,7 @@ export const LOG_INTENTS = [
     'most|least|longest|shortest|furthest|records|logged|week|month|year',
     'logged|terse|day|weekend|week|month|year',
   ],
+  ['fastestWalk', 'fastest walk !future', `${LOG} speed when`],
   ['record', 'longest|furthest logged !list !hillNoun', 'done period'],
   ['totals', 'repeat period count', TOTALS],
   ['hillSearch', 'repeat period', LOG],

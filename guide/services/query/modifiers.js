@@ -1,3 +1,4 @@
+import { getHillList } from '../../../hills/services/hillTable';
 import { createCircle, createHalfPlane, findTown } from '../vocabulary/areas';
 import { toStandardWord } from '../vocabulary/standardWords';
 import { hasToken, selectTokens } from './conditions';
@@ -12,6 +13,7 @@ const FIRST_NAMES = ['ben', 'graham', 'fiona', 'donald', 'marilyn', 'ethel', 'mu
 const RANKING_TYPES = [...HILL_ORDERS.split('|'), 'top', 'biggest'];
 const PARTITIVE_PATTERN = /\b(many|which) of the\b/;
 const REACHING_WORDS = ['reach', 'hit', 'pass', 'to'];
+const LIST_IDS_KNOWN_BY_SIZE = ['munros', 'corbetts', 'grahams', 'wainwrights'];
 const NEGATED_VERBS = ['done', 'go', 'complete', 'walk'];
 
 const retypeToken = (token, type) => ({ ...token, type });
@@ -136,6 +138,30 @@ function applyTrailingBefore(tokens) {
   ];
 }
 
+/** After a verb on a set of hills, "again" selects repeats. Elsewhere it asks for a reminder. */
+function applyAgainAsRepeat(tokens) {
+  const followsVerb = selectTokens(tokens, ['done', 'go']).some(({ text, clause }) => {
+    const clauseText = clause.typedWords.join(' ');
+    return /\bagain\b/.test(clauseText.slice(clauseText.indexOf(text)));
+  });
+  const isReminder =
+    hasToken(tokens, [...RANKING_TYPES, 'hill', 'it', 'first', 'last', 'ordinal', 'remaining']) ||
+    (hasToken(tokens, ['count']) && !hasToken(tokens, ['period']));
+  const isAboutLoggedSet =
+    hasToken(tokens, ['list', 'hillNoun', 'them']) && hasToken(tokens, ['done', 'past']);
+  return followsVerb && isAboutLoggedSet && !isReminder ? [...tokens, { type: 'repeat' }] : tokens;
+}
+
+/** With no other noun, "the 214" is the list of that size. */
+function applyListSize(token, index, tokens) {
+  const listId =
+    token.type === 'number' &&
+    ['the', 'all'].includes(token.previousWord) &&
+    !hasToken(tokens, ['list', ...RANKING_TYPES]) &&
+    LIST_IDS_KNOWN_BY_SIZE.find((id) => getHillList(id).hillCount === token.value);
+  return listId ? { ...token, type: 'list', value: listId } : token;
+}
+
 /** "When did I reach 50 Munros?" asks for the 50th. */
 function applyReachedCount(token, index, tokens) {
   const isReachedCount =
@@ -237,7 +263,8 @@ const MODIFIERS = [
   applyNegation,
   joinPairs,
   applyTrailingBefore,
-  (tokens) => tokens.map(applyReachedCount),
+  applyAgainAsRepeat,
+  (tokens) => tokens.map(applyListSize).map(applyReachedCount),
   (tokens) => tokens.filter((token, index) => !isRepeatedName(token, tokens[index + 1])),
   (tokens) => tokens.map(applyHillAsQualifier).flatMap(applyNameQualifier),
   (tokens) => tokens.map(applyHeightPreposition).map(applyRoundAsNear).map(applyFeatureFilter),

@@ -5,6 +5,7 @@ import { selectTokens } from './conditions';
 const MAX_FAMILIAR_RANK = 1500;
 const MAX_RANK_RATIO = 6;
 const HEIGHT_TOLERANCE_M = 2;
+const MAX_NEIGHBOUR_DISTANCE_M = 5000;
 const MAX_TWIN_TOP_DISTANCE_M = 1000;
 // In these, a list or area filters other hills and says nothing about the named one.
 const FILTERING_INTENTS = ['hillSearch', 'hillsNear', 'nextHill', 'findWalks'];
@@ -42,15 +43,24 @@ function listQualifiers(query, token) {
   ];
 }
 
+/** In "Ben Lawers and Beinn Ghlas", the unique name selects its neighbour among the namesakes. */
+const isNearOtherNamedHill = (hill, query, token) =>
+  selectTokens(query.tokens, ['hill'])
+    .filter((other) => other !== token && other.value.hills.length === 1)
+    .some((other) => getDistanceM(hill, other.value.hills[0]) <= MAX_NEIGHBOUR_DISTANCE_M);
+
 function resolveToken(query, token) {
   if (token.value.isResolved || query.intent === 'namesakes') {
     return { token, hills: token.value.hills };
   }
   const qualified = listQualifiers(query, token).reduce(narrowHills, token.value.hills);
   const maxRank = Math.max(MAX_FAMILIAR_RANK, qualified[0].rank * MAX_RANK_RATIO);
-  const hills = qualified
+  const familiarHills = qualified
     .filter((hill) => hill.rank <= maxRank)
     .sort((a, b) => b.heightM - a.heightM);
+  const hills = isOneMassif(familiarHills)
+    ? familiarHills
+    : narrowHills(familiarHills, (hill) => isNearOtherNamedHill(hill, query, token));
   if (hills.length > 1 && !isOneMassif(hills)) {
     return { token, hills, isAmbiguous: true };
   }

@@ -3,6 +3,7 @@ import {
   FORECAST,
   GROUND,
   HILL_FIELDS,
+  HILL_ORDERS,
   MEASURES,
   NAMED,
   NEAR,
@@ -102,7 +103,7 @@ export const SUBJECT_INTENTS = [
   ['hillFacts', 'hill height|heightBound go !me', ''],
   ['namesakes', 'hill namesakes', 'count other more'],
   ['hillRank', 'hill location list plural !logged', 'height compare area'],
-  ['hillRank', 'hill rank|highest|lowest !logged', `${NAMED} height ordinal listNoun location`],
+  ['hillRank', `hill rank|${HILL_ORDERS} !logged`, `${NAMED} height ordinal listNoun location`],
   [
     'walkList',
     `hill past|done ${MEASURES}|together|with|other|speed|walks|summary`,
@@ -129,7 +130,7 @@ export const SUBJECT_INTENTS = [
   ],
   ['hillFacts', `hill ${HILL_FIELDS} and logged`, `${NAMED} done`],
   ['routeFacts', 'hill route suggest !plural !near', ROUTE],
-  ['hillFacts', 'hill list height progress|remaining', ''],
+  ['hillFacts', 'hill list height progress|remaining', 'area'],
   [
     'hillFacts',
     'hill !how !me !go !any !from !with !toDo !plural !contentWord',

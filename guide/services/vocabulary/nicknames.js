@@ -42,6 +42,7 @@ export const HILL_NICKNAMES = {
 export const HILL_GROUPS = [
   { phrases: '(national|uk|) 3 peaks', hillIds: ['278', '2359', '1963'] },
   { phrases: 'yorkshire 3 peaks, y3p', hillIds: ['2783', '2779', '2780'] },
+  { phrases: '(2|) (buachailles|buchailles|bookles)', hillIds: ['196', '203', '202', '209'] },
   { phrases: 'langdale pikes', hillIds: ['2406', '2417', '2423', '2430'] },
   { phrases: '5 sisters (of kintail|)', hillIds: ['815', '825', '827', '844', '3210'] },
   {

@@ -2,6 +2,7 @@
 
 export const HILL_TERMS = {
   hillNoun: 'hill, mountain, peak, summit, top, fell, ben, mount',
+  'hillNoun mountainStatus': '(a|an) (proper|real|true|actual|official|) mountain',
   'hillNoun plural': 'hills, mountains, peaks, summits, tops, fells, bens, ticks',
   height: `(stand|stands) at, (make it|makes it|rise|rises) to, reaches, big, how (high|tall|big), height, heights, elevation, altitude, high, tall, size, how high up,
     how (many|much) (feet|metres) (high|tall)`,
@@ -12,7 +13,7 @@ export const HILL_TERMS = {
     '(gps|) (coordinates|coords|co ordinates), (lat|latitude) (and|) (long|lon|lng|longitude|), longitude, gps',
   mapSheet: `(os|osi|osni|ordnance survey|paper|) (map|maps|sheet|sheets) (number|numbers|), (os|) (landranger|explorer|discovery) (number|),
     os, mapscale`,
-  feature: `how (will|do|would) i know (im|i am|when im) (at|on) the (top|summit), (whats|what is) (on|at) the very (top|summit), whats up there, toposcope, monument, (summit|) (feature|marker), marks, marked, marking, trig, trigs, trig (point|points|pillar|pillars), trigpoint, cairn, summit (cairn|shelter),
+  feature: `(how (will|do|would|can) i|) (recognise|recognize|identify|spot) the (top|summit), how (will|do|would) i know (im|i am|when im) (at|on) the (top|summit), (whats|what is) (on|at) the very (top|summit), whats up there, toposcope, monument, (summit|) (feature|marker), marks, marked, marking, trig, trigs, trig (point|points|pillar|pillars), trigpoint, cairn, summit (cairn|shelter),
     (whats|what is|anything|what will i find) (on|at) (the|) (top|summit), a shelter, wind shelter`,
   lists: `(what|which) ticks, (qualify|qualifies|qualified) for, lists, (what|which) (hill|) list, classification, classifications, category, categories, class,
     (kind|sort|type) of hill, status, (count|counts) (towards|for anything), it count for`,
@@ -36,7 +37,7 @@ export const HILL_TERMS = {
   'drop meaning': '(whats|what is|define|explain) (drop|prominence)',
   meaning: 'mean, means, meaning',
   'hillNoun near nearest here':
-    '(what|which) (hill|mountain|fell|summit|top) (am i|are we) (standing|) on',
+    '(what|which) (hill|mountain|fell|summit|top) (am i|are we) (standing|) on, (what|which) (hill|mountain|fell|summit) is this',
   direction: 'direction, bearing, which way is',
 };
 
@@ -62,7 +63,8 @@ export const LOG_TERMS = {
   rate: 'at the (rate|pace) (im|i am|were) going, if i keep (going|this up), rate, at (this|my|my current|the current|current|my present) (rate|pace), on (track|course), projected, projection',
   new: 'new, fresh, for the first time, first ascents, not (counting|including) repeats',
   distinct: 'different, distinct, unique, separate, individual',
-  repeat: 'repeat, repeats, repeated, reclimbed, revisited, duplicates',
+  repeat:
+    'repeat, repeats, repeated, reclimb, reclimbed, revisit, revisited, redo, redone, redid, duplicates, (been|gone|went) back (to|up)',
   times:
     'time before (that|), (only|other) time, times, how often, visits, (including|counting|with) repeats',
   'times plural': 'ascents, climbs',
@@ -111,7 +113,7 @@ export const PLAN_TERMS = {
   multiSummit: `with (lots of|a lot of|loads of|plenty of), multi, multiple, several, multisummit, a few, a couple of, a bunch of, as many, as possible, cluster, at once,
     (takes|take|taking) in, picks up, pick up, bags, ticks off, mop up, links, linking`,
   ground:
-    'ground, terrain, underfoot, surface, ground (type|types), going like, rough going, off path, pathless',
+    'ground, rocky, stony, grassy, terrain, underfoot, surface, ground (type|types), going like, rough going, off path, pathless',
   'ground bog':
     'wet feet, feet wet, bog, bogs, boggy, bogginess, marshy, muddy, mud, squelchy, wet underfoot, peat',
   'ground bog most': 'boggiest, muddiest',
@@ -171,7 +173,7 @@ export const WEATHER_TERMS = {
   snow: 'snow, snowy, snowline, snow (line|cover|depth), ice, icy, verglas, cornice, cornices, snaw',
   conditions: 'conditions, condition, state, (whats|what is) it like',
   reports: `report, reports, reported, reporting, (anyone|anybody|someone|people|folk|walkers) (said|say|saying|mentioned|seen|posted|reported|reporting|flagged),
-    problems, issues, warnings, alerts, news, word, updates, lying`,
+    fallen trees, windblow, problems, issues, warnings, alerts, news, word, updates, lying`,
   'reports flooding': 'flood, floods, flooded, flooding',
   'reports bridgeOut': `(bridge|footbridge) (is|) (still|) (out|down|gone|broken|closed|washed away|washed out|there|ok|open|collapsed|),
     bridges (out|down|washed away|washed out), (washed out|broken|collapsed) (bridge|bridges)`,

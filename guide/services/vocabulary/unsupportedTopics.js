@@ -60,7 +60,7 @@ export const UNSUPPORTED_TOPICS = {
       'I hold no grades or opinions of hills. I can compare heights and distances, and give the time, ascent and ground of a route that you have saved.',
   },
   background: {
-    phrases: `pronounce, pronounced, pronunciation, how do (you|i) say, translate, translation, named after, its name, col, cols, geology, rock, volcano, wildlife, birds,
+    phrases: `pronounce, pronounced, pronunciation, how do (you|i) say, translate, translation, named after, its name, col, cols, parent (of|hill|peak|summit), geology, rock, volcano, wildlife, birds,
       flowers, history of, why, died, deaths`,
     reply:
       'I hold a hill’s names, height, position and lists, but not its story, its geology or how its name is said or translated.',
