@@ -3,7 +3,8 @@ import { getFirstDay } from '../../../profile/services/calendar';
 import { getTotals, listTotalsBy } from '../../../profile/services/totals';
 import { formatPartialDate } from '../../../common/format/dates';
 import { sumBy } from '../../../common/arrays';
-import { countDays, getCalendarPeriod, isWholeUnit } from '../periods';
+import { countDays } from '../periods';
+import { getCurrentCounterpart, truncateToElapsedDays } from './comparedPeriods';
 import { listAreaNotes } from './hillFilters';
 import {
   citeWalk,
@@ -34,7 +35,6 @@ import { formatLines, formatSentence, joinWords, MAX_LINE_COUNT } from './wordin
 
 const MAX_NAMED_HILL_COUNT = 2;
 const DAYS_PER_UNIT = { week: 7, month: 365.25 / 12, year: 365.25 };
-const COMPARABLE_UNITS = ['year', 'month', 'week', 'weekend', 'day'];
 const LOGBOOK_CITATION = citeScreen('logbook', 'Your logbook');
 
 export const createNoFigureReply = (measure, query) =>
@@ -77,8 +77,10 @@ function describeTotals(totals, measures, query, { formatters }) {
   return joinWords(joinNames(amounts), describeDayFilter(query, measures), describeWhen(query));
 }
 
-function nameFewHills(dateGroups, { hillCount }) {
-  if (hillCount === 0 || hillCount > MAX_NAMED_HILL_COUNT) {
+/** "Munros I did in 2025" may ask for their count or their names. */
+function nameFewHills(dateGroups, { hillCount }, query) {
+  const mayAskForNames = query.has('list', 'hillNoun') && !query.has('count', 'howMuch', 'total');
+  if (hillCount === 0 || hillCount > (mayAskForNames ? MAX_LINE_COUNT : MAX_NAMED_HILL_COUNT)) {
     return null;
   }
   return `${joinNames(listAscentHills(listAscents(dateGroups)).map((hill) => hill.name))}.`;
@@ -101,7 +103,7 @@ export function answerTotals(query, sources) {
         query.period ? 'You logged' : 'You have logged',
         describeTotals(totals, measures, query, sources),
       ),
-      measures[0] === MEASURES.hills && nameFewHills(dateGroups, totals),
+      measures[0] === MEASURES.hills && nameFewHills(dateGroups, totals, query),
       hasRepeats && `That is ${formatCount(totals.ascentCount, 'ascent')}, counting repeats.`,
     ],
     {
@@ -114,18 +116,6 @@ export function answerTotals(query, sources) {
       ],
     },
   );
-}
-
-/** "Am I ahead of last year" compares it with this one. */
-function getCurrentCounterpart(period, today) {
-  const unit = COMPARABLE_UNITS.find((candidate) => isWholeUnit(period, candidate));
-  if (!unit) {
-    return period.from.endsWith('-01-01') && period.to < today
-      ? { ...getCalendarPeriod(today, 'year'), to: today }
-      : null;
-  }
-  const current = getCalendarPeriod(today, unit);
-  return current.from === period.from ? getCalendarPeriod(today, unit, -1) : current;
 }
 
 function describeMargin(sides, measure, query, { formatters }) {
@@ -159,7 +149,7 @@ export function answerPeriodCompare(query, sources) {
   if (periods.includes(null)) {
     return createClarification('Which two periods shall I compare?');
   }
-  const sides = periods.map((period) => {
+  const sides = truncateToElapsedDays(periods, query, sources.today).map((period) => {
     const log = selectLog({ ...query, period }, sources);
     return { ...log, query: { ...query, period }, totals: getTotals(log) };
   });
@@ -175,9 +165,10 @@ export function answerPeriodCompare(query, sources) {
   return createAnswer(
     [
       describeSides(sides, measure, query, sources),
-      ...sides.map((side) =>
+      ...sides.map((side) => [
         formatSentence(describeTotals(side.totals, [measure], side.query, sources)),
-      ),
+        isSum && measure === MEASURES.hills && nameFewHills(side.dateGroups, side.totals, query),
+      ]),
     ],
     {
       citations: [LOGBOOK_CITATION],

@@ -2,15 +2,15 @@ import { getHillList } from '../../../hills/services/hillTable';
 import { createCircle, createHalfPlane, findTown } from '../vocabulary/areas';
 import { toStandardWord } from '../vocabulary/standardWords';
 import { hasToken, selectTokens } from './conditions';
+import { applyAgainAsRepeat, applyIndefiniteRequest } from './impliedRequests';
 import { isOptionalTerm } from './impliedTerms';
-import { HILL_ORDERS } from './termGroups';
+import { RANKING_TYPES } from './tokenGroups';
 
 const MIN_HEIGHT_HINT_M = 300;
 const SUMMIT_FEATURES = ['trig point', 'cairn', 'shelter'];
 const FIRST_NAME_TYPES = ['unknown', 'area', 'period', 'hillNoun'];
 // Each is also a list or a word for a hill.
 const FIRST_NAMES = ['ben', 'graham', 'fiona', 'donald', 'marilyn', 'ethel', 'murdo', 'clem'];
-const RANKING_TYPES = [...HILL_ORDERS.split('|'), 'top', 'biggest'];
 const PARTITIVE_PATTERN = /\b(many|which) of the\b/;
 const REACHING_WORDS = ['reach', 'hit', 'pass', 'to'];
 const LIST_IDS_KNOWN_BY_SIZE = ['munros', 'corbetts', 'grahams', 'wainwrights'];
@@ -138,20 +138,6 @@ function applyTrailingBefore(tokens) {
   ];
 }
 
-/** After a verb on a set of hills, "again" selects repeats. Elsewhere it asks for a reminder. */
-function applyAgainAsRepeat(tokens) {
-  const followsVerb = selectTokens(tokens, ['done', 'go']).some(({ text, clause }) => {
-    const clauseText = clause.typedWords.join(' ');
-    return /\bagain\b/.test(clauseText.slice(clauseText.indexOf(text)));
-  });
-  const isReminder =
-    hasToken(tokens, [...RANKING_TYPES, 'hill', 'it', 'first', 'last', 'ordinal', 'remaining']) ||
-    (hasToken(tokens, ['count']) && !hasToken(tokens, ['period']));
-  const isAboutLoggedSet =
-    hasToken(tokens, ['list', 'hillNoun', 'them']) && hasToken(tokens, ['done', 'past']);
-  return followsVerb && isAboutLoggedSet && !isReminder ? [...tokens, { type: 'repeat' }] : tokens;
-}
-
 /** With no other noun, "the 214" is the list of that size. */
 function applyListSize(token, index, tokens) {
   const listId =
@@ -264,6 +250,7 @@ const MODIFIERS = [
   joinPairs,
   applyTrailingBefore,
   applyAgainAsRepeat,
+  applyIndefiniteRequest,
   (tokens) => tokens.map(applyListSize).map(applyReachedCount),
   (tokens) => tokens.filter((token, index) => !isRepeatedName(token, tokens[index + 1])),
   (tokens) => tokens.map(applyHillAsQualifier).flatMap(applyNameQualifier),

@@ -43,10 +43,13 @@ function listQualifiers(query, token) {
   ];
 }
 
+const getMaxRank = ([bestKnown]) => Math.max(MAX_FAMILIAR_RANK, bestKnown.rank * MAX_RANK_RATIO);
+const selectFamiliarHills = (hills) => hills.filter((hill) => hill.rank <= getMaxRank(hills));
+
 /** In "Ben Lawers and Beinn Ghlas", the unique name selects its neighbour among the namesakes. */
 const isNearOtherNamedHill = (hill, query, token) =>
   selectTokens(query.tokens, ['hill'])
-    .filter((other) => other !== token && other.value.hills.length === 1)
+    .filter((other) => other !== token && selectFamiliarHills(other.value.hills).length === 1)
     .some((other) => getDistanceM(hill, other.value.hills[0]) <= MAX_NEIGHBOUR_DISTANCE_M);
 
 function resolveToken(query, token) {
@@ -54,10 +57,8 @@ function resolveToken(query, token) {
     return { token, hills: token.value.hills };
   }
   const qualified = listQualifiers(query, token).reduce(narrowHills, token.value.hills);
-  const maxRank = Math.max(MAX_FAMILIAR_RANK, qualified[0].rank * MAX_RANK_RATIO);
-  const familiarHills = qualified
-    .filter((hill) => hill.rank <= maxRank)
-    .sort((a, b) => b.heightM - a.heightM);
+  const maxRank = getMaxRank(qualified);
+  const familiarHills = selectFamiliarHills(qualified).sort((a, b) => b.heightM - a.heightM);
   const hills = isOneMassif(familiarHills)
     ? familiarHills
     : narrowHills(familiarHills, (hill) => isNearOtherNamedHill(hill, query, token));

@@ -13,6 +13,7 @@ export const QUESTIONS = parseTypes('which count howMuch when how percent');
 export const FIELDS = parseTypes(
   `${HILL_FIELDS} ${WEATHER_FIELDS} ${MEASURES} ${GROUND} snow sunrise sunset flooding bridgeOut pathClosed`,
 );
+export const RANKING_TYPES = parseTypes(`${HILL_ORDERS} top biggest`);
 export const ORDERS = parseTypes(
   `${HILL_ORDERS} biggest first last longest shortest fastest furthest most least best worst heaviest lightest top`,
 );

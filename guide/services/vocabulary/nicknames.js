@@ -28,6 +28,7 @@ export const HILL_NICKNAMES = {
   'Great Gable': 'gable',
   'Kinder Scout': 'kinder',
   'Cadair Idris': 'cadair, cader',
+  'Pumlumon Fawr': 'pumlumon',
   'Moel Siabod': 'siabod',
   'Yr Wyddfa': 'wyddfa, snowden',
   'Croagh Patrick': 'the reek, cruach phadraig',
