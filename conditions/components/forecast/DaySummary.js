@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { formatBritishTime } from '../../../common/format/dates';
 import Card from '../../../common/components/Card';
 import Column from '../../../common/components/Column';
 import Row from '../../../common/components/Row';
@@ -9,7 +10,6 @@ import useWeatherFormatters from '../../hooks/useWeatherFormatters';
 import { describeWeather } from '../../services/forecast/descriptions';
 import {
   describePrecipitation,
-  formatBritishTime,
   formatDay,
   formatPercent,
 } from '../../services/forecast/weatherFormatters';

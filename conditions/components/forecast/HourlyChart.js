@@ -1,15 +1,11 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Card from '../../../common/components/Card';
-import { DAY_MS } from '../../../common/format/dates';
+import { formatBritishTime, DAY_MS } from '../../../common/format/dates';
 import { colors, spacing } from '../../../common/theme';
 import useWeatherFormatters from '../../hooks/useWeatherFormatters';
 import { describeWeather } from '../../services/forecast/descriptions';
-import {
-  describePrecipitation,
-  formatBritishTime,
-  formatPercent,
-} from '../../services/forecast/weatherFormatters';
+import { describePrecipitation, formatPercent } from '../../services/forecast/weatherFormatters';
 import ForecastText from './ForecastText';
 import { HOUR_WIDTH } from './HourlyCurve';
 import { listHourlyRows } from './hourlyRows';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { formatBritishTime } from '../../../common/format/dates';
 import { formatCompassPoint } from '../../../common/format/units';
 import { hasPoorVisibility, isBelow, isMostlySnow } from '../../services/forecast/descriptions';
 import {
-  formatBritishTime,
   formatDay,
   formatPercent,
   formatPrecipitation,

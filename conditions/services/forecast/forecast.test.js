@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { DAY_MS, HOUR_MS } from '../../../common/format/dates';
+import { formatBritishTime, DAY_MS, HOUR_MS } from '../../../common/format/dates';
 import { createTestForecast } from '../../../test/support/createTestForecast';
 import {
   getForecastDay,
@@ -9,7 +9,6 @@ import {
   listForecastHours,
   needsRefresh,
 } from './forecast';
-import { formatBritishTime } from './weatherFormatters';
 
 const FRIDAY_EVENING = Date.parse('2027-01-08T19:30Z');
 const SATURDAY = '2027-01-09';

@@ -4,8 +4,6 @@ import { formatNumber } from '../../../common/format/text';
 import { formatCompassPoint, METRES_PER_MILE, UNKNOWN_VALUE } from '../../../common/format/units';
 import { isMostlySnow } from './descriptions';
 
-export { formatBritishTime } from '../../../common/format/dates';
-
 /** Formats a 'yyyy-MM-dd' date with a date-fns pattern. */
 export const formatDay = (date, pattern) => format(parseISO(date), pattern);
 

@@ -1,9 +1,13 @@
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
-import { formatClockTime, MINUTE_MS, toDeviceDay } from '../../../common/format/dates';
+import {
+  formatBritishTime,
+  formatClockTime,
+  MINUTE_MS,
+  toDeviceDay,
+} from '../../../common/format/dates';
 import { formatDuration } from '../../../common/format/units';
 import { getDaylight } from '../../../conditions/services/daylight';
-import { formatBritishTime } from '../../../conditions/services/forecast/weatherFormatters';
 import { getDefaultStartAt, getSchedule } from '../../../routes/services/schedule';
 import { countDays, describeDate, listDays, toPeriod } from '../periods';
 import { findOrigin } from './origin';

@@ -1,4 +1,4 @@
-import { formatAge, HOUR_MS } from '../../../common/format/dates';
+import { formatBritishTime, formatAge, HOUR_MS } from '../../../common/format/dates';
 import { formatNumber, joinNames } from '../../../common/format/text';
 import { describeWeather, listHazards } from '../../../conditions/services/forecast/descriptions';
 import {
@@ -10,7 +10,6 @@ import { summariseHours } from '../../../conditions/services/forecast/summary';
 import {
   createWeatherFormatters,
   describePrecipitation,
-  formatBritishTime,
   formatDay,
   formatPercent,
 } from '../../../conditions/services/forecast/weatherFormatters';
