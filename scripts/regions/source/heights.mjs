@@ -38,6 +38,9 @@ function getSample({ side, view }, row, column) {
   return sample === VOID_SAMPLE ? NaN : sample;
 }
 
+const interpolateRow = (tile, row, column, fraction) =>
+  interpolateValue(getSample(tile, row, column), getSample(tile, row, column + 1), fraction);
+
 /** Returns `getHeightM(lat, lon)` over a directory of one-degree tiles. No data gives NaN. */
 export function createHeightSampler(directory) {
   const tilesByKey = new Map();
@@ -61,13 +64,9 @@ export function createHeightSampler(directory) {
     const y = (south + 1 - lat) * (tile.side - 1);
     const column = Math.min(Math.floor(x), tile.side - 2);
     const row = Math.min(Math.floor(y), tile.side - 2);
-    const sampleRow = (index) =>
-      interpolateValue(
-        getSample(tile, index, column),
-        getSample(tile, index, column + 1),
-        x - column,
-      );
+    const northM = interpolateRow(tile, row, column, x - column);
+    const southM = interpolateRow(tile, row + 1, column, x - column);
     // Some sources include the sea bed.
-    return Math.max(0, interpolateValue(sampleRow(row), sampleRow(row + 1), y - row));
+    return Math.max(0, interpolateValue(northM, southM, y - row));
   };
 }
