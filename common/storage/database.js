@@ -1,12 +1,14 @@
 import * as v from 'valibot';
-import { createSerialQueue } from '../async';
+import { createSerialQueue, sleep } from '../async';
 import { createEmitter } from '../emitter';
+import { runInSlices } from '../steps';
 import { createBlobStore } from './blobStore';
 import { defineCollection, idSchema } from './defineCollection';
 import { openRecordLog } from './recordLog';
 import { createTransaction, isLive } from './transaction';
 
 const INITIAL_PARTITION_ID = 'initial';
+const MIN_CHANGES_FOR_SLICED_COMMIT = 1000;
 
 const activePartition = defineCollection({
   name: 'activePartition',
@@ -143,6 +145,26 @@ class Database {
     return this.enqueue(() => this.runTransaction(stageWrites));
   }
 
+  /**
+   * As `transact`, for thousands of writes. `createSteps(transaction)` returns steps (see
+   * common/steps.js). Later transactions wait, and readers see all of the writes or none.
+   */
+  transactInSlices(createSteps) {
+    return this.enqueue(async () => {
+      const transaction = this.beginTransaction();
+      const result = await runInSlices(createSteps(transaction));
+      const isSliced = transaction.getChanges().length >= MIN_CHANGES_FOR_SLICED_COMMIT;
+      for (const hook of this.beforeCommitHooks) {
+        if (isSliced) {
+          await sleep(0);
+        }
+        hook(transaction);
+      }
+      await this.commitChanges(transaction.getChanges(), { isSliced });
+      return result;
+    });
+  }
+
   put(collection, record) {
     return this.transact((transaction) => transaction.put(collection, record));
   }
@@ -160,21 +182,25 @@ class Database {
     return this.enqueue(() => this.logsByScope[scope].compact());
   }
 
-  async runTransaction(stageWrites) {
-    const transaction = createTransaction({
+  beginTransaction() {
+    return createTransaction({
       getTable: (collection) => this.getTable(collection),
       now: this.getNow(),
     });
+  }
+
+  async runTransaction(stageWrites) {
+    const transaction = this.beginTransaction();
     const result = stageWrites(transaction);
     this.beforeCommitHooks.forEach((hook) => hook(transaction));
-    const changes = transaction.getChanges();
-    if (changes.length > 0) {
-      await this.commitChanges(changes);
-    }
+    await this.commitChanges(transaction.getChanges());
     return result;
   }
 
-  async commitChanges(changes) {
+  async commitChanges(changes, appendOptions) {
+    if (changes.length === 0) {
+      return;
+    }
     const { scope } = changes[0].collection;
     const otherChange = changes.find((change) => change.collection.scope !== scope);
     if (otherChange) {
@@ -184,11 +210,13 @@ class Database {
     }
     await this.logsByScope[scope].append(
       changes.map(({ collection, id, next }) => [collection.name, id, next]),
+      appendOptions,
     );
     changes.forEach((change) => this.liveRecordCache.delete(change.collection.name));
     this.emitter.emit({ type: 'commit', changes });
+    const blobChanges = changes.filter((change) => change.collection.hasBlobs);
     // The commit succeeds even if a blob cannot be deleted, which leaves an orphaned file.
-    await Promise.allSettled(changes.flatMap(getReleasedBlobIds).map(this.blobs.remove));
+    await Promise.allSettled(blobChanges.flatMap(getReleasedBlobIds).map(this.blobs.remove));
   }
 }
 

@@ -1,8 +1,11 @@
 import CRC32 from 'crc-32';
+import { splitIntoChunks } from '../arrays';
 import { encodeText } from '../format/bytes';
+import { runToCompletion } from '../steps';
 
 // A log file is a series of entries: a newline, 8 hex digits of CRC-32, a space, then JSON.
 const CHECKSUM_LENGTH = 8;
+const WRITES_PER_STEP = 500;
 
 export const LOG_FORMAT_VERSION = 1;
 
@@ -12,9 +15,9 @@ export const LOG_FORMAT_VERSION = 1;
  */
 
 // With no JIT, CRC32.buf takes under half the time of CRC32.str.
-function computeChecksum(json) {
-  return (CRC32.buf(encodeText(json)) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
-}
+const extendCrc = (text, crc = 0) => CRC32.buf(encodeText(text), crc);
+const formatChecksum = (crc) => (crc >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
+const computeChecksum = (json) => formatChecksum(extendCrc(json));
 
 // iOS refuses to read text that ends in half a UTF-8 character, so entries are pure ASCII.
 function escapeNonAscii(json) {
@@ -24,10 +27,23 @@ function escapeNonAscii(json) {
   );
 }
 
-export function encodeEntry(sequence, writes) {
-  const json = escapeNonAscii(JSON.stringify({ version: LOG_FORMAT_VERSION, sequence, writes }));
-  return `\n${computeChecksum(json)} ${json}`;
+/** Serialises a LogEntry a chunk of writes at a time. */
+export function* encodeEntryInSteps(sequence, writes) {
+  const parts = [`{"version":${LOG_FORMAT_VERSION},"sequence":${sequence},"writes":[`];
+  let crc = extendCrc(parts[0]);
+  for (const [index, chunk] of splitIntoChunks(writes, WRITES_PER_STEP).entries()) {
+    if (index > 0) {
+      yield;
+    }
+    const elementsJson = escapeNonAscii(JSON.stringify(chunk)).slice(1, -1);
+    parts.push(index > 0 ? `,${elementsJson}` : elementsJson);
+    crc = extendCrc(parts.at(-1), crc);
+  }
+  return `\n${formatChecksum(extendCrc(']}', crc))} ${parts.join('')}]}`;
 }
+
+export const encodeEntry = (sequence, writes) =>
+  runToCompletion(encodeEntryInSteps(sequence, writes));
 
 const splitLines = (text) => text.split('\n').filter((line) => line !== '');
 const getJson = (line) => line.slice(CHECKSUM_LENGTH + 1);

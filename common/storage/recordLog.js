@@ -1,6 +1,8 @@
 import { removeDuplicates, splitIntoChunks, sumBy } from '../arrays';
+import { sleep } from '../async';
 import { createStorageError, UserFacingError } from '../errors';
-import { decodeSegment, encodeEntry, LOG_FORMAT_VERSION } from './logEntries';
+import { runInSlices } from '../steps';
+import { decodeSegment, encodeEntry, encodeEntryInSteps, LOG_FORMAT_VERSION } from './logEntries';
 
 const SEGMENT_FILE_PATTERN = /^(\d+)\.(primary|mirror)$/;
 const SNAPSHOT_WRITES_PER_ENTRY = 500;
@@ -117,9 +119,11 @@ class RecordLog {
   }
 
   /** Writes one entry to both copies. Returns the mirror's error, if only the mirror failed. */
-  async writeEntry(writes) {
+  async writeEntry(writes, { isSliced } = {}) {
     this.lastSequence += 1;
-    const text = encodeEntry(this.lastSequence, writes);
+    const text = isSliced
+      ? await runInSlices(encodeEntryInSteps(this.lastSequence, writes))
+      : encodeEntry(this.lastSequence, writes);
     const [primaryPath, mirrorPath] = this.getSegmentPaths(this.activeSegmentNumber);
     if (!this.segmentNumbers.includes(this.activeSegmentNumber)) {
       this.segmentNumbers.push(this.activeSegmentNumber);
@@ -140,9 +144,16 @@ class RecordLog {
     }
   }
 
-  /** Stores the writes atomically. Rejects, changing nothing, if they could not be stored. */
-  async append(writes) {
-    const mirrorError = await this.writeEntry(writes);
+  /**
+   * Stores the writes atomically. Rejects, changing nothing, if they could not be stored. With
+   * `isSliced` it yields to the event loop, and the tables still change all at once.
+   */
+  async append(writes, { isSliced } = {}) {
+    const mirrorError = await this.writeEntry(writes, { isSliced });
+    if (isSliced) {
+      // Applying the writes and notifying listeners cannot be split, so they start a new slice.
+      await sleep(0);
+    }
     this.applyWrites(writes);
     if (mirrorError) {
       this.onProblem({ kind: 'low-space', path: this.directory });
