@@ -52,6 +52,19 @@ export function* filterInSteps(items, isIncluded) {
   return results;
 }
 
+export function* findInSteps(items, isMatch) {
+  for (const [index, chunk] of splitIntoChunks(items, ITEMS_PER_STEP).entries()) {
+    if (index > 0) {
+      yield;
+    }
+    const matchIndex = chunk.findIndex(isMatch);
+    if (matchIndex >= 0) {
+      return chunk[matchIndex];
+    }
+  }
+  return undefined;
+}
+
 function mergeSorted(left, right, compare) {
   const merged = [];
   let leftIndex = 0;

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { sampleEachTurn } from '../test/support/sampleEachTurn';
 import { CancelledError } from './async';
-import { filterInSteps, mapInSteps, runInSlices, runToCompletion, sortInSteps } from './steps';
+import {
+  filterInSteps,
+  findInSteps,
+  mapInSteps,
+  runInSlices,
+  runToCompletion,
+  sortInSteps,
+} from './steps';
 
 const createItems = (length) =>
   Array.from({ length }, (_, index) => ({ index, key: (index * length * 7919) % 101 }));
@@ -12,6 +19,7 @@ const compareKeys = (a, b) => a.key - b.key;
 test.each([
   ['map', mapInSteps, getKey],
   ['filter', filterInSteps, hasEvenKey],
+  ['find', findInSteps, (item) => item.index > 450],
   ['sort', sortInSteps, compareKeys],
 ])('%s in steps gives the result of the array method', (methodName, createSteps, callback) => {
   fc.assert(

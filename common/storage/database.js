@@ -44,6 +44,7 @@ class Database {
   logsByScope = {};
   liveRecordCache = new Map();
   beforeCommitHooks = [];
+  commitPreparers = [];
   emitter = createEmitter();
   enqueue = createSerialQueue();
 
@@ -138,6 +139,14 @@ class Database {
   }
 
   /**
+   * `prepareCommit(changes)` returns steps that run before a large sliced commit, so that a listener
+   * can precompute its response. If the commit succeeds, its event has the same `changes` array.
+   */
+  addCommitPreparer(prepareCommit) {
+    this.commitPreparers.push(prepareCommit);
+  }
+
+  /**
    * Runs the synchronous `stageWrites(transaction)` and stores all of its writes or none.
    * Resolves to the callback's result. A transaction writes to one scope only.
    */
@@ -153,14 +162,8 @@ class Database {
     return this.enqueue(async () => {
       const transaction = this.beginTransaction();
       const result = await runInSlices(createSteps(transaction));
-      const isSliced = transaction.getChanges().length >= MIN_CHANGES_FOR_SLICED_COMMIT;
-      for (const hook of this.beforeCommitHooks) {
-        if (isSliced) {
-          await sleep(0);
-        }
-        hook(transaction);
-      }
-      await this.commitChanges(transaction.getChanges(), { isSliced });
+      const isLarge = transaction.getChanges().length >= MIN_CHANGES_FOR_SLICED_COMMIT;
+      await (isLarge ? this.commitInSlices(transaction) : this.commitAtOnce(transaction));
       return result;
     });
   }
@@ -192,9 +195,27 @@ class Database {
   async runTransaction(stageWrites) {
     const transaction = this.beginTransaction();
     const result = stageWrites(transaction);
-    this.beforeCommitHooks.forEach((hook) => hook(transaction));
-    await this.commitChanges(transaction.getChanges());
+    await this.commitAtOnce(transaction);
     return result;
+  }
+
+  commitAtOnce(transaction) {
+    this.beforeCommitHooks.forEach((hook) => hook(transaction));
+    return this.commitChanges(transaction.getChanges());
+  }
+
+  async commitInSlices(transaction) {
+    for (const hook of this.beforeCommitHooks) {
+      await sleep(0);
+      hook(transaction);
+    }
+    const changes = transaction.getChanges();
+    for (const prepareCommit of this.commitPreparers) {
+      await sleep(0);
+      await runInSlices(prepareCommit(changes));
+    }
+    await sleep(0);
+    await this.commitChanges(changes, { isSliced: true });
   }
 
   async commitChanges(changes, appendOptions) {

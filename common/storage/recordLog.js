@@ -23,6 +23,13 @@ function assertSupportedVersion(entry) {
   }
 }
 
+async function encodeEntryInSlices(sequence, writes) {
+  const text = await runInSlices(encodeEntryInSteps(sequence, writes));
+  // A phone appends to a file synchronously, so that starts a new slice.
+  await sleep(0);
+  return text;
+}
+
 /**
  * An append-only, mirrored log of record writes in one directory, and the tables it describes.
  * No file is ever overwritten, so a kill at any moment leaves every earlier entry readable.
@@ -122,7 +129,7 @@ class RecordLog {
   async writeEntry(writes, { isSliced } = {}) {
     this.lastSequence += 1;
     const text = isSliced
-      ? await runInSlices(encodeEntryInSteps(this.lastSequence, writes))
+      ? await encodeEntryInSlices(this.lastSequence, writes)
       : encodeEntry(this.lastSequence, writes);
     const [primaryPath, mirrorPath] = this.getSegmentPaths(this.activeSegmentNumber);
     if (!this.segmentNumbers.includes(this.activeSegmentNumber)) {
