@@ -4,9 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useBackButton from '../hooks/useBackButton';
 import { colors, radii, spacing } from '../theme';
-import AppText from './AppText';
-import IconButton from './IconButton';
-import Row from './Row';
+import SheetHeader from './SheetHeader';
 
 const renderBackdrop = (props) => (
   <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
@@ -53,18 +51,7 @@ export default function Sheet({ title, onClose, children }) {
           aria-label={title}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.page }]}
         >
-          <Row spread>
-            <AppText variant="section" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              label="Close"
-              color="muted"
-              onPress={onClose}
-              style={styles.close}
-            />
-          </Row>
+          <SheetHeader title={title} onClose={onClose} />
           {children}
         </View>
       </BottomSheetScrollView>
@@ -88,6 +75,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.outline,
   },
   content: { gap: spacing.gap, paddingHorizontal: spacing.page },
-  title: { flexShrink: 1 },
-  close: { marginRight: -spacing.gap, marginVertical: -spacing.xs },
 });

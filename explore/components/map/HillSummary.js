@@ -18,7 +18,7 @@ export default function HillSummary({ hill, direction, onClose }) {
     <SelectionLayout
       leading={<SummitMark size={26} isBagged={Boolean(lastAscent)} />}
       title={hill.name}
-      lines={[
+      captions={[
         joinDetails(formatHeight(hill.heightM), hill.gridRef, direction),
         lastAscent?.date
           ? `Last climbed ${formatPartialDate(lastAscent.date)}`

@@ -23,7 +23,7 @@ export default function PointSummary({ point, place, direction, onClose }) {
     <SelectionLayout
       leading={<Icon name="flag" size={24} color="link" />}
       title={place?.name ?? reference}
-      lines={[
+      captions={[
         place && joinDetails(PLACE_KIND_LABELS[place.kind], reference),
         formatCoordinates(point),
         direction,
