@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Linking, Platform } from 'react-native';
+import { createSerialQueue } from '../common/async';
 import { UserFacingError } from '../common/errors';
 import { getGeoidHeightM } from '../common/geo/geoid';
 import { colors } from '../common/theme';
@@ -31,6 +32,17 @@ const TRACKING_OPTIONS = {
     notificationBody: 'Fellmark is using GPS until you finish your walk.',
     notificationColor: colors.primary,
     killServiceOnDestroy: false,
+  },
+};
+// iOS may suspend an app that asks for less than this accuracy, which is 100 m.
+const KEEP_ALIVE_OPTIONS = {
+  ...TRACKING_OPTIONS,
+  accuracy: Location.Accuracy.Balanced,
+  timeInterval: 30_000,
+  foregroundService: {
+    ...TRACKING_OPTIONS.foregroundService,
+    notificationTitle: 'Updating your live share',
+    notificationBody: 'Fellmark will send the update as soon as you have signal.',
   },
 };
 
@@ -87,32 +99,67 @@ function watchPosition(listener) {
   };
 }
 
-/** Call at module level: the system may run the task with no screen mounted. */
+const getPermission = async () => (await Location.getForegroundPermissionsAsync()).status;
+
+const isLocationAvailable = async () =>
+  (await getPermission()) === 'granted' && Location.hasServicesEnabledAsync();
+
+/**
+ * Call at module level: the system may run the task with no screen mounted. Tracking and keep-alive
+ * share one task, because neither platform lets an app restart location updates in the background.
+ */
 export default function createLocationDriver() {
+  const enqueue = createSerialQueue();
+  let isTracking = false;
+  let isKeptAlive = false;
   let trackingHandler = null;
+  let keepAliveHandler = null;
   let isStartDeferred = false;
 
   defineTask(TASK_NAME, async ({ data, error }) => {
     if (error) {
       console.warn(error);
+    } else if (isKeptAlive && !isTracking) {
+      await keepAliveHandler();
     } else {
       await trackingHandler?.(data.locations.map(toTaskFix));
     }
   });
 
-  async function startTracking() {
+  /** For a task that is running, this only replaces the options. */
+  async function startTask(options) {
     // Android starts a foreground service only while the app is in front.
     isStartDeferred = Platform.OS === 'android' && AppState.currentState !== 'active';
     if (!isStartDeferred) {
-      await Location.startLocationUpdatesAsync(TASK_NAME, TRACKING_OPTIONS);
+      await Location.startLocationUpdatesAsync(TASK_NAME, options);
     }
   }
 
-  AppState.addEventListener('change', () => isStartDeferred && startTracking().catch(console.warn));
+  async function stopTask() {
+    isStartDeferred = false;
+    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
+      await Location.stopLocationUpdatesAsync(TASK_NAME);
+    }
+  }
+
+  async function updateTask() {
+    if (isTracking) {
+      await startTask(TRACKING_OPTIONS);
+    } else if (isKeptAlive && (await isLocationAvailable())) {
+      await startTask(KEEP_ALIVE_OPTIONS);
+    } else {
+      await stopTask();
+    }
+  }
+
+  AppState.addEventListener(
+    'change',
+    () => isStartDeferred && enqueue(updateTask).catch(console.warn),
+  );
 
   return {
     /** @returns {Promise<'granted'|'denied'|'undetermined'>} */
-    getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+    getPermission,
     requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
     openSettings: () => Linking.openSettings().catch(console.warn),
     getCurrentPosition,
@@ -121,12 +168,28 @@ export default function createLocationDriver() {
     setTrackingHandler(handler) {
       trackingHandler = handler;
     },
-    startTracking,
-    async stopTracking() {
-      isStartDeferred = false;
-      if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
-        await Location.stopLocationUpdatesAsync(TASK_NAME);
-      }
+    startTracking: () =>
+      enqueue(async () => {
+        await startTask(TRACKING_OPTIONS);
+        isTracking = true;
+      }),
+    stopTracking: () =>
+      enqueue(() => {
+        isTracking = false;
+        return updateTask();
+      }),
+    /** `handler()` is awaited on each update that only keeps the app alive. It gets no position. */
+    setKeepAliveHandler(handler) {
+      keepAliveHandler = handler;
     },
+    /** Prevents suspension while tracking is off. Idempotent, and never prompts for permission. */
+    setKeepAlive: (isEnabled) =>
+      enqueue(async () => {
+        const needsUpdate = isEnabled !== isKeptAlive && !isTracking;
+        isKeptAlive = isEnabled;
+        if (needsUpdate) {
+          await updateTask();
+        }
+      }),
   };
 }

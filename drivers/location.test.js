@@ -6,13 +6,16 @@ import createLocationDriver from './location';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
-  Accuracy: { Highest: 5 },
+  Accuracy: { Balanced: 3, Highest: 5 },
   ActivityType: { Fitness: 3 },
+  getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   requestForegroundPermissionsAsync: async () => ({ status: 'granted' }),
   hasServicesEnabledAsync: jest.fn(async () => true),
   getCurrentPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
+  hasStartedLocationUpdatesAsync: async () => true,
+  stopLocationUpdatesAsync: jest.fn(),
 }));
 
 const BEN_NEVIS = { lat: 56.7969, lon: -5.0036, eleM: 1345, t: 1.6e12, accuracyM: 5 };
@@ -125,4 +128,59 @@ test('no request depends on the dialog for Google Location Accuracy', async () =
   for (const request of [Location.watchPositionAsync, Location.getCurrentPositionAsync]) {
     expect(request.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
   }
+});
+
+describe('keep-alive', () => {
+  const { Balanced, Highest } = Location.Accuracy;
+  let location;
+
+  const listRequestedAccuracies = () =>
+    Location.startLocationUpdatesAsync.mock.calls.map(([, options]) => options.accuracy);
+
+  beforeEach(async () => {
+    location = createLocationDriver();
+    await location.startTracking();
+    await location.setKeepAlive(true);
+  });
+
+  test('lowers the accuracy when tracking stops, without stopping the task', async () => {
+    await location.stopTracking();
+    expect(listRequestedAccuracies()).toEqual([Highest, Balanced]);
+    expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
+  test('leaves the task unchanged on Android in the background', async () => {
+    Platform.OS = 'android';
+    AppState.currentState = 'background';
+    await location.stopTracking();
+    expect(listRequestedAccuracies()).toEqual([Highest]);
+    expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
+  test('calls its handler with no position', async () => {
+    const handler = jest.fn();
+    location.setKeepAliveHandler(handler);
+    await location.stopTracking();
+    await runTask();
+    expect(handler.mock.calls).toEqual([[]]);
+  });
+
+  test('stops the task when it ends', async () => {
+    await location.stopTracking();
+    await location.setKeepAlive(false);
+    expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not affect a new recording when it ends', async () => {
+    await location.stopTracking();
+    await Promise.all([location.startTracking(), location.setKeepAlive(false)]);
+    expect(listRequestedAccuracies().at(-1)).toBe(Highest);
+    expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
+  test('is skipped without location permission', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
+    await location.stopTracking();
+    expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  });
 });

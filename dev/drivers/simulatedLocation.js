@@ -174,6 +174,9 @@ export function createSimulatedLocation({ name = 'location' } = {}) {
     setTrackingHandler(handler) {
       simulator.trackingHandler = handler;
     },
+    // A browser does not suspend the page when tracking stops.
+    async setKeepAlive() {},
+    setKeepAliveHandler() {},
     async startTracking() {
       if (permission.get() !== 'granted') {
         throw new Error(`Cannot start tracking with permission=${permission.get()}.`);

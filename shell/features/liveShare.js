@@ -12,13 +12,14 @@ export default {
   collections: [liveShares],
 
   createServices({ database, drivers, services, ready, reportError }) {
-    const { backgroundTask, battery, cloud, network, notifications, random } = drivers;
+    const { backgroundTask, battery, cloud, location, network, notifications, random } = drivers;
     const { recorder, session } = services;
     const liveShare = createLiveShare({
       backgroundTask,
       battery,
       cloud,
       database,
+      location,
       network,
       notifications,
       random,
@@ -27,6 +28,7 @@ export default {
       onError: reportError,
     });
     backgroundTask.setHandler(() => ready.then(liveShare.runBackgroundTask));
+    location.setKeepAliveHandler(() => ready.then(liveShare.handleKeepAliveUpdate));
     return { liveShare };
   },
 

@@ -31,6 +31,11 @@ class SharingPhone {
   /** What the network driver last saw. The cloud driver refuses requests while it is true. */
   isKnownOffline = false;
   clockErrorMs = 0;
+  batteryPercent = 64;
+  isTracking = false;
+  isKeptAlive = false;
+  /** How often location updates have stopped, each of which lets the system suspend the app. */
+  locationStopCount = 0;
   position = WALKER_POSITION;
 
   getTrueTime = () => Date.now() - this.clockErrorMs;
@@ -67,6 +72,21 @@ class SharingPhone {
     return reply;
   };
 
+  isUsingLocation = () => this.isTracking || this.isKeptAlive;
+
+  async setLocationRequests(requests) {
+    const wasUsingLocation = this.isUsingLocation();
+    Object.assign(this, requests);
+    this.locationStopCount += Number(wasUsingLocation && !this.isUsingLocation());
+  }
+
+  location = {
+    requestPermission: async () => 'granted',
+    startTracking: () => this.setLocationRequests({ isTracking: true }),
+    stopTracking: () => this.setLocationRequests({ isTracking: false }),
+    setKeepAlive: (isKeptAlive) => this.setLocationRequests({ isKeptAlive }),
+  };
+
   /** Stands in for a dead phone, a killed app or Android's background. */
   stopTimers() {
     // clearAllTimers also resets the fake clock.
@@ -83,20 +103,17 @@ class SharingPhone {
     this.database = await createDatabase({ files: this.files }).open();
     this.recorder = createRecorder({
       files: this.files,
-      location: {
-        requestPermission: async () => 'granted',
-        startTracking: async () => {},
-        stopTracking: async () => {},
-      },
+      location: this.location,
       createId: randomUUID,
       saveRecording: async ({ walkId }) => ({ id: walkId }),
       onError,
     });
     this.liveShare = createLiveShare({
       backgroundTask: this.backgroundTask,
-      battery: { getLevelPercent: async () => 64 },
+      battery: { getLevelPercent: async () => this.batteryPercent },
       cloud: { call: this.callServer },
       database: this.database,
+      location: this.location,
       network: this.network,
       notifications: {
         scheduleNotification: async ({ id, title, delayMs }) =>
@@ -129,6 +146,15 @@ class SharingPhone {
     this.refreshNetworkState();
     this.network.emit();
     await this.advanceTime();
+  }
+
+  /** With the screen locked, Android runs no timers, and only an app using location gets events. */
+  async restoreSignalWhileLocked() {
+    this.stopTimers();
+    this.signal = 'online';
+    if (this.isUsingLocation()) {
+      await this.setSignal('online');
+    }
   }
 
   /** The signal returns to a suspended app, which has no timers and gets no network event. */

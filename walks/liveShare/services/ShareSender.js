@@ -50,6 +50,8 @@ export default class ShareSender {
     }
   }
 
+  waitUntilIdle = () => this.enqueue(() => {});
+
   // The absolute value keeps a clock that is set back from postponing the next attempt.
   getDelayMs = () => Math.max(SEND_INTERVAL_MS - Math.abs(Date.now() - this.lastAttemptAt), 0);
 

@@ -1,18 +1,14 @@
 import { createSerialQueue } from '../../../common/async';
-import { getServerTime, hasUnsentChange, liveShares } from './collections';
+import { hasUnsentUrgentChange, liveShares } from './collections';
 
-// After `expiresAt` the page shows only "ended", so the ending is not worth waking the app for.
-const hasUnsentEnding = (share) =>
-  share.status !== 'on' && hasUnsentChange(share) && getServerTime(share) < share.expiresAt;
-
-/** The system suspends the app once a walk ends, so an unsent ending needs a background task. */
+/** The fallback for when the keep-alive has ended or could not start. The system may delay it. */
 export function createBackgroundSending({ backgroundTask, database, network, sender, onError }) {
   const enqueue = createSerialQueue();
 
   /** Call after each change to a share. Never rejects. */
   const updateRegistration = () =>
     enqueue(() =>
-      backgroundTask.setRegistered(database.list(liveShares).some(hasUnsentEnding)),
+      backgroundTask.setRegistered(database.list(liveShares).some(hasUnsentUrgentChange)),
     ).catch(onError);
 
   return {

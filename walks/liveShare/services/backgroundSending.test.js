@@ -25,7 +25,7 @@ test('the background task sends a switch-off made with no signal', async () => {
   expect(phone.getStoredShare()).not.toHaveProperty('position');
 });
 
-test('an unsent change that is not an ending registers no background task', async () => {
+test('an unsent renewal registers no background task', async () => {
   await phone.runCommand(phone.liveShare.renewShare());
   expect(phone.backgroundTask.isRegistered()).toBe(false);
 });

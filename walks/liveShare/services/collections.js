@@ -18,6 +18,8 @@ const optionalTimeSchema = v.nullish(v.number(), null);
  * @property {number} clockOffsetMs the server's clock minus the phone's
  * @property {number} revision grows with each change that must reach the server
  * @property {?{ revision, expiresAt, dueBackAt }} confirmed what the server last acknowledged
+ * @property {?{ revision, startedAt, batteryPercent }} keepAlive the phone's clock and battery level
+ *   when the app began to stay alive for that revision
  */
 export const liveShares = defineCollection({
   name: 'liveShares',
@@ -37,12 +39,30 @@ export const liveShares = defineCollection({
       v.object({ revision: v.number(), expiresAt: v.number(), dueBackAt: optionalTimeSchema }),
       null,
     ),
+    keepAlive: v.nullish(
+      v.object({
+        revision: v.number(),
+        startedAt: v.number(),
+        batteryPercent: v.nullable(v.number()),
+      }),
+      null,
+    ),
   },
 });
 
 export const getServerTime = (share, phoneTime = Date.now()) => phoneTime + share.clockOffsetMs;
 
 export const hasUnsentChange = (share) => share.revision !== share.confirmed?.revision;
+
+/** An ending or a new due-back time, without which the page can wrongly turn overdue. */
+export function hasUnsentUrgentChange(share) {
+  const hasNewDueBack = Boolean(share.confirmed) && share.dueBackAt !== share.confirmed.dueBackAt;
+  return (
+    (share.status !== 'on' || hasNewDueBack) &&
+    hasUnsentChange(share) &&
+    getServerTime(share) < share.expiresAt
+  );
+}
 
 export const getFinishedShareEnd = ({ endedAt, expiresAt }) =>
   Math.min(endedAt + DURATION_AFTER_FINISH_MS, expiresAt);

@@ -14,5 +14,10 @@ export const MAX_CLOCK_ERROR_MS = 2 * MINUTE_MS;
 export const SEND_INTERVAL_MS = 15_000;
 export const POLL_INTERVAL_MS = 8000;
 
+/** The budget for keeping the app alive until an unsent change is delivered. */
+export const MAX_KEEP_ALIVE_HOURS = 6;
+export const MAX_KEEP_ALIVE_DRAIN_PERCENT = 10;
+export const MIN_KEEP_ALIVE_BATTERY_PERCENT = 5;
+
 export const MAX_LINE_POINT_COUNT = 1000;
 export const MAX_SUMMIT_COUNT = 300;

@@ -9,6 +9,7 @@ import {
   liveShares,
 } from './collections';
 import { getDueBackProblem, shiftDueBackAt } from './dueBack';
+import { createKeepAlive } from './keepAlive';
 import { SHARE_DURATION_MS } from './limits';
 import { createReminders } from './reminders';
 import ShareSender from './ShareSender';
@@ -32,6 +33,7 @@ class LiveShareService {
     this.reminders = createReminders(dependencies);
     this.sender = new ShareSender({ ...dependencies, walkSource: this.walkSource });
     this.backgroundSending = createBackgroundSending({ ...dependencies, sender: this.sender });
+    this.keepAlive = createKeepAlive(dependencies);
 
     // The recorder can end a restored walk before `start` runs.
     recorder.subscribeToEnd((event) => this.handleWalkEnd(event));
@@ -55,11 +57,31 @@ class LiveShareService {
       Promise.all([this.sender.sendIfDue(), this.reminders.refreshIfDue()]),
     );
     this.network.subscribe(this.sendNow);
+    this.startKeepAlive();
     this.session.subscribe((user) => user && this.attachToRecording().catch(this.onError));
     await this.database.transact((transaction) => this.removeObsoleteShares(transaction));
     await this.attachToRecording();
     this.backgroundSending.updateRegistration();
   }
+
+  /** The budget is checked after each attempt to send. */
+  startKeepAlive() {
+    const { updateRequest } = this.keepAlive;
+    this.sender.emitter.subscribe(updateRequest);
+    this.database.subscribe(({ type, changes = [] }) => {
+      if (type === 'load' || changes.some(({ collection }) => collection === liveShares)) {
+        updateRequest();
+      }
+    });
+    updateRequest();
+  }
+
+  /** In the background, Android runs timers, and so request timeouts, only until this resolves. */
+  handleKeepAliveUpdate = async () => {
+    await this.sender.sendIfDue();
+    await this.sender.waitUntilIdle();
+    await this.keepAlive.updateRequest();
+  };
 
   startSharing = async () => {
     const user = this.session.getUser();
@@ -144,6 +166,7 @@ class LiveShareService {
 
   async handleRecorderChange(previousState, { status, routeId }) {
     if (status !== previousState.status) {
+      this.keepAlive.updateRequest();
       await this.attachToRecording();
     }
     if (routeId !== previousState.routeId) {

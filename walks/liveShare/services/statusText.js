@@ -1,7 +1,12 @@
 import { getUserMessage } from '../../../common/errors';
 import { formatAge } from '../../../common/format/dates';
 import { getFinishedShareEnd, hasUnsentChange } from './collections';
-import { DUE_BACK_WARNING_MS, EXPIRY_WARNING_MS, NO_SIGNAL_AFTER_MS } from './limits';
+import {
+  DUE_BACK_WARNING_MS,
+  EXPIRY_WARNING_MS,
+  MAX_KEEP_ALIVE_HOURS,
+  NO_SIGNAL_AFTER_MS,
+} from './limits';
 import { formatShareTime } from './shareTime';
 
 function getEndedCode({ share, error, now }) {
@@ -130,7 +135,7 @@ const STATUS_BUILDERS = {
   unsentFinish: ({ cause }) => ({
     tone: 'danger',
     title: 'Live share still shows you as out',
-    message: `${cause} Your finish has not been sent. Open Fellmark when you have signal, or tell whoever is watching that you are safe.`,
+    message: `${cause} Your finish has not been sent. Location stays on for up to ${MAX_KEEP_ALIVE_HOURS} hours, so that Fellmark can send it from your pocket. Check here when you have signal, or tell whoever is watching that you are safe.`,
     needsAttention: true,
   }),
   unsentOff: ({ cause }) => ({
