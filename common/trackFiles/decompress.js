@@ -4,7 +4,7 @@ import { createDamageError } from './errors';
 import { assertUnpackedSize } from './limits';
 
 // Deflate expands at most 1,032 times, which bounds the output of one chunk.
-const INPUT_CHUNK_BYTES = 8192;
+const INPUT_CHUNK_BYTES = 2048;
 const MAX_DEFLATE_RATIO = 1032;
 const GZIP_TRAILER_BYTES = 8;
 
@@ -19,12 +19,14 @@ async function decompressBytes(Decompressor, bytes, { size, checksum, timeSlicer
   assertUnpackedSize({ size, compressedSize: bytes.length });
   const output = new Uint8Array(size);
   let outputLength = 0;
+  let outputChecksum = 0;
   const stream = new Decompressor((chunk) => {
     if (outputLength + chunk.length > size) {
       throw new RangeError(`Output exceeds the declared size=${size}.`);
     }
     output.set(chunk, outputLength);
     outputLength += chunk.length;
+    outputChecksum = CRC32.buf(chunk, outputChecksum);
   });
   for (let offset = 0; offset < bytes.length; offset += INPUT_CHUNK_BYTES) {
     const end = offset + INPUT_CHUNK_BYTES;
@@ -37,7 +39,9 @@ async function decompressBytes(Decompressor, bytes, { size, checksum, timeSlicer
       await timeSlicer.yieldToEventLoop();
     }
   }
-  assertChecksum(output, checksum);
+  if (outputLength !== size || outputChecksum >>> 0 !== checksum) {
+    throw createDamageError();
+  }
   return output;
 }
 

@@ -1,4 +1,5 @@
 import FitParser from 'fit-file-parser';
+import { splitIntoChunks } from '../arrays';
 import { MEGABYTE } from '../format/bytes';
 import { createDamageError } from './errors';
 import { assertFileSize } from './limits';
@@ -7,6 +8,7 @@ import { listFitFiles, splitFitFile } from './splitFit';
 
 // A day at one record a second is about 4 MB.
 const MAX_FIT_BYTES = 16 * MEGABYTE;
+const POINTS_PER_CHUNK = 1000;
 
 // An automatic pause ends as soon as the walker moves, so only a manual one breaks the line.
 const isManualPause = ({ event, event_type: eventType, data, timer_trigger: trigger }) =>
@@ -32,14 +34,19 @@ function collectLabels(labels, { file_ids: fileIds, sessions, course }) {
   labels.sport ??= sessions?.[0]?.sport;
 }
 
-function addTrack(builder, { points, pauseTimes }) {
+async function addTrack(builder, { points, pauseTimes }, timeSlicer) {
   let pauseIndex = 0;
-  for (const point of points) {
-    while (point.t > pauseTimes[pauseIndex]) {
-      pauseIndex += 1;
-      builder.endSegment();
+  for (const chunk of splitIntoChunks(points, POINTS_PER_CHUNK)) {
+    for (const point of chunk) {
+      while (point.t > pauseTimes[pauseIndex]) {
+        pauseIndex += 1;
+        builder.endSegment();
+      }
+      builder.addPoint(point);
     }
-    builder.addPoint(point);
+    if (timeSlicer.isYieldDue()) {
+      await timeSlicer.yieldToEventLoop();
+    }
   }
   builder.endSegment();
 }
@@ -62,7 +69,7 @@ export async function parseFit(bytes, { timeSlicer }) {
         await timeSlicer.yieldToEventLoop();
       }
     }
-    addTrack(builder, track);
+    await addTrack(builder, track, timeSlicer);
   }
   return { builder, isRoute: labels.fileType === 'course', name: labels.name, sport: labels.sport };
 }
