@@ -21,7 +21,9 @@ import {
   cachedLeaderboards,
   effortPublications,
   efforts,
+  routeChecks,
 } from '../../walks/ghosts/services/collections';
+import { removeRedundantEfforts } from '../../walks/ghosts/services/matchedEfforts';
 import {
   addEffortWithdrawalHook,
   publicEffortJobs,
@@ -33,6 +35,7 @@ export default {
     efforts,
     effortPublications,
     cachedLeaderboards,
+    routeChecks,
     routePublications,
     cachedSharedRoutes,
   ],
@@ -45,6 +48,7 @@ export default {
   }) {
     sync.registerJobKind(publicEffortJobs);
     sync.registerJobKind(sharedRouteJobs);
+    database.addBeforeCommitHook((transaction) => removeRedundantEfforts(transaction, database));
     addEffortWithdrawalHook(database);
     addRouteWithdrawalHook(database);
 

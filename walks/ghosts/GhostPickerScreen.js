@@ -13,6 +13,7 @@ import { findRoute } from '../../routes/sharing/services/collections';
 import useFollowRoute from '../following/hooks/useFollowRoute';
 import { getCourse } from '../following/services/course';
 import TimeRow from './components/TimeRow';
+import useEarlierWalkMatching from './hooks/useEarlierWalkMatching';
 import usePublicGhosts from './hooks/usePublicGhosts';
 import { efforts } from './services/collections';
 import { listOwnGhosts } from './services/ghosts';
@@ -32,7 +33,8 @@ const STALE_LIST_MESSAGES = {
   failed: 'These times were kept on your phone, and could not be updated.',
 };
 
-function OwnGhostsSection({ course, onSelect }) {
+function OwnGhostsSection({ route, course, onSelect }) {
+  useEarlierWalkMatching({ route });
   const entries = listOwnGhosts(useRecords({ collection: efforts }), course.lineId);
   return (
     <Section title="Your times">
@@ -109,7 +111,7 @@ export default function GhostPickerScreen({ route: { params } }) {
           onChange={setIsReversed}
         />
       )}
-      <OwnGhostsSection course={course} onSelect={selectGhost} />
+      <OwnGhostsSection route={route} course={course} onSelect={selectGhost} />
       <PublicGhostsSection course={course} onSelect={selectGhost} />
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { Zip, ZipDeflate } from 'fflate';
 import { createTimeSlicer } from '../../common/async';
-import { UserFacingError } from '../../common/errors';
 import { encodeText } from '../../common/format/bytes';
 import { normalizeText } from '../../common/format/text';
 import { writeGpx } from '../../common/trackFiles/writeGpx';
 import { getHill } from '../../hills/services/hillTable';
+import { mapUserErrorToNull } from './loadTrack';
 import { formatLogKeywords } from './logKeywords';
 import { getWalkSummits } from './walkSummits';
 import { getWalkTitle } from './walkTitle';
@@ -37,13 +37,6 @@ async function addZipEntry(zip, { name, text, timeSlicer }) {
       await timeSlicer.yieldToEventLoop();
     }
   }
-}
-
-function mapUserErrorToNull(error) {
-  if (error instanceof UserFacingError) {
-    return null;
-  }
-  throw error;
 }
 
 /**

@@ -15,3 +15,11 @@ export async function loadTrack({ database, services }, walk) {
   }
   return decodeTrack(bytes);
 }
+
+/** For work on many walks, which skips a track that is missing or unreadable. */
+export function mapUserErrorToNull(error) {
+  if (error instanceof UserFacingError) {
+    return null;
+  }
+  throw error;
+}

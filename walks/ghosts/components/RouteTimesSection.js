@@ -6,6 +6,7 @@ import { formatPartialDate } from '../../../common/format/dates';
 import { formatCount } from '../../../common/format/text';
 import { useRecords } from '../../../common/hooks/useRecords';
 import { getLineId } from '../../../routes/sharing/services/lineId';
+import useEarlierWalkMatching from '../hooks/useEarlierWalkMatching';
 import { effortPublications, efforts } from '../services/collections';
 import { selectLineEfforts } from '../services/efforts';
 import TimeRow from './TimeRow';
@@ -16,6 +17,7 @@ export default function RouteTimesSection({ route }) {
   const navigation = useNavigation();
   const allEfforts = useRecords({ collection: efforts });
   const publications = useRecords({ collection: effortPublications });
+  useEarlierWalkMatching({ route });
   const lineId = getLineId(route.line);
   const lineEfforts = selectLineEfforts(allEfforts, lineId).slice(0, MAX_ROW_COUNT);
   const otherLineCount = allEfforts.filter(

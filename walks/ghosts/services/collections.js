@@ -68,6 +68,9 @@ export const efforts = defineCollection({
   },
 });
 
+/** Has the id `{lineId}.{trackBlobId}` once that pair is compared, so each is compared only once. */
+export const routeChecks = defineCollection({ name: 'routeChecks', scope: 'local', fields: {} });
+
 /** Has an effort's id while it is public. Restoring a backup must not publish anything. */
 export const effortPublications = defineCollection({
   name: 'effortPublications',

@@ -35,7 +35,8 @@ function removeWalkRecords(database, transaction, walkIds) {
   for (const collection of [efforts, effortPublications]) {
     database
       .list(collection)
-      .filter((record) => walkIds.has(record.walkId))
+      // A merge moves a record to another walk in the transaction that deletes its own.
+      .filter(({ id }) => walkIds.has(transaction.get(collection, id)?.walkId))
       .forEach((record) => transaction.remove(collection, record.id));
   }
 }
@@ -47,6 +48,9 @@ export function addEffortWithdrawalHook(database) {
     if (walkIds.size > 0) {
       removeWalkRecords(database, transaction, walkIds);
     }
+    listDeletedIds(transaction, efforts).forEach((id) =>
+      transaction.remove(effortPublications, id),
+    );
     listDeletedIds(transaction, effortPublications).forEach((id) =>
       queueWithdrawal(transaction, publicEffortJobs, id),
     );

@@ -3,6 +3,7 @@ import { createShapeRoute, SHAPES, walkCorners } from '../../../test/support/cou
 import { startFollowing } from '../../../test/support/followingPhone';
 import { openHillLog } from '../../../test/support/hillLog';
 import { walks } from '../../services/collections';
+import { mergeWalks } from '../../services/mergeWalks';
 import { deleteWalk } from '../../services/walkEdits';
 import { cachedLeaderboards, efforts } from './collections';
 import { listPublicGhosts } from './ghosts';
@@ -44,6 +45,7 @@ test('publishing sends only a name, the line’s hash and the times', async () =
 
 test.each([
   ['switching it off', ({ database, effort }) => withdrawEffort(database, effort.id)],
+  ['removing the effort', ({ database, effort }) => database.remove(efforts, effort.id)],
   ['deleting the walk', deleteWalk],
   ['deleting the walk on another phone', receiveWalkTombstone],
 ])('a public effort is withdrawn by %s', async (title, withdraw) => {
@@ -56,6 +58,14 @@ test('deleting the walk deletes its effort', async () => {
   const context = await recordEffort({ isPublic: false });
   await deleteWalk(context);
   expect(context.database.list(efforts)).toEqual([]);
+});
+
+test('an effort moves with its walk when that merges into another', async () => {
+  const { database, progress, walkId } = await recordEffort({ isPublic: false });
+  const duplicate = database.get(walks, walkId);
+  const kept = await database.put(walks, { ...duplicate, id: 'kept', trackBlobId: 'other' });
+  await mergeWalks({ database, progress, collections: [efforts], kept, duplicate });
+  expect(database.list(efforts)).toMatchObject([{ walkId: 'kept' }]);
 });
 
 describe('a leaderboard', () => {

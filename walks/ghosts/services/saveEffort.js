@@ -1,4 +1,5 @@
 import { interpolateSeries } from '../../following/services/series';
+import { walks } from '../../services/collections';
 import { efforts } from './collections';
 import { getEffortSplits } from './effortTiming';
 import { listSplitBoundariesM } from './splits';
@@ -10,11 +11,15 @@ function listSplitHeightsM({ line, lengthM }) {
   );
 }
 
-/** Stores the walk's effort, if it made one and `id` is not stored yet. */
-export async function saveEffort(database, { id, walk, route, course, timing, ghost }) {
+/** Stores the walk's effort, if it made one and `id` is not stored yet, and links it to the route. */
+export function saveEffort(database, { id, walk, route, course, timing, ghost }) {
   const splits = getEffortSplits(course, timing);
-  if (splits && !database.get(efforts, id)) {
-    await database.put(efforts, {
+  return database.transact((transaction) => {
+    const storedWalk = transaction.get(walks, walk.id);
+    if (!splits || !storedWalk || transaction.get(efforts, id)) {
+      return;
+    }
+    transaction.put(efforts, {
       id,
       walkId: walk.id,
       routeId: route.id,
@@ -28,5 +33,8 @@ export async function saveEffort(database, { id, walk, route, course, timing, gh
       summits: course.summits,
       ghost,
     });
-  }
+    if (storedWalk.routeId === null) {
+      transaction.update(walks, walk.id, { routeId: route.id });
+    }
+  });
 }
