@@ -22,7 +22,6 @@ import useWalkActions from './hooks/useWalkActions';
 import useWalkTrack from './hooks/useWalkTrack';
 import { getWalkTitle } from './services/walkTitle';
 
-const NO_TRACK = { points: [], segments: [] };
 const SOURCE_LABELS = {
   gps: 'Recorded',
   manual: 'Logged by hand',
@@ -49,7 +48,6 @@ export default function WalkDetailScreen({ route, navigation }) {
   if (!walk) {
     return <NotFoundScreen itemName="walk" />;
   }
-  const { points, segments, totals } = track ?? NO_TRACK;
   const editWalk = () => navigation.push('ManualLog', { walkId: walk.id });
 
   return (
@@ -70,11 +68,11 @@ export default function WalkDetailScreen({ route, navigation }) {
           offeredHills={offeredHills}
         />
       )}
-      <WalkStatsCard walk={walk} totals={totals} />
+      <WalkStatsCard walk={walk} totals={track?.totals} />
       <WalkSummitsSection walk={walk} summits={summits} />
       <NearMissesSection walk={walk} hills={offeredHills} />
       <WalkGainsSection summits={summits} />
-      <Slot name="walkDetail.sections" walk={walk} points={points} segments={segments} />
+      <Slot name="walkDetail.sections" walk={walk} />
       <WalkPhotosSection walk={walk} />
       <Section
         title="Notes"

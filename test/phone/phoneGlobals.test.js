@@ -59,9 +59,9 @@ test('FIT is read', async () => {
   expect((await readTrackBytes(encodeFit([points]))).segments[0]).toHaveLength(points.length);
 });
 
-test('a stored track is encoded and decoded', () => {
+test('a stored track is encoded and decoded', async () => {
   const points = crossHill(FAIRFIELD_ID);
-  expect(phone.decodeTrack(phone.encodeTrack([points]))[0]).toHaveLength(points.length);
+  expect((await phone.decodeTrack(phone.encodeTrack([points])))[0]).toHaveLength(points.length);
 });
 
 test('the spatial index finds a hill', () => {

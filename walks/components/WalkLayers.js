@@ -15,7 +15,9 @@ export default function WalkLayers({ track, summits, offeredHills, cursor }) {
     [summits, offeredHills],
   );
   const startPins = useMemo(
-    () => [toPin('start', track.points[0], { color: colors.overlayText, label: 'Start' })],
+    () => [
+      toPin('start', track.drawnSegments[0][0], { color: colors.overlayText, label: 'Start' }),
+    ],
     [track],
   );
   const cursorPins = useMemo(

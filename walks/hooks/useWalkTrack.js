@@ -1,29 +1,10 @@
 import { useEffect, useState } from 'react';
-import { createTimeSlicer } from '../../common/async';
 import { getUserMessage } from '../../common/errors';
-import { getBoundingBox } from '../../common/geo/distance';
-import { buildProfile } from '../../common/geo/profile';
 import useIsOnline from '../../common/hooks/useIsOnline';
 import useRuntime from '../../common/hooks/useRuntime';
-import { loadTrack } from '../services/loadTrack';
-import { thinPoints } from '../services/thinTrack';
-import { measureTrack } from '../services/trackTotals';
+import { loadTrackView } from '../services/trackView';
 
 const NO_RESULT = { track: null, errorMessage: null };
-
-async function loadTrackView(runtime, { trackBlobId }) {
-  const segments = await loadTrack(runtime, { trackBlobId });
-  const totals = await measureTrack(segments, { timeSlicer: createTimeSlicer() });
-  const drawnSegments = segments.map(thinPoints);
-  return {
-    segments,
-    points: segments.flat(),
-    totals,
-    drawnSegments,
-    box: getBoundingBox(drawnSegments.flat()),
-    profile: buildProfile(drawnSegments, { totalDistanceM: totals.distanceM }),
-  };
-}
 
 /** `track` is null while it loads, after an error, and for a walk that has none. */
 export default function useWalkTrack({ walk }) {

@@ -1,7 +1,7 @@
 import { createTimeSlicer } from '../../common/async';
 import { toBritishDay } from '../../common/format/dates';
 import { cleanTrack, getEndTime, getStartTime } from './cleanTrack';
-import { forEachPoint } from './forEachPoint';
+import { filterPoints, flattenSegments, forEachPoint } from './forEachPoint';
 import { convertToSeaLevel, hasEllipsoidHeights } from './heightDatum';
 import { createSummitDetector, SUMMIT_RADIUS_M } from './summitDetector';
 import { encodeOutline } from './trackOutline';
@@ -39,14 +39,14 @@ function summarisePasses(passes) {
 }
 
 /** Some planners give a height only to named waypoints, which says little about the climb. */
-function hasEnoughHeights(points, distanceM) {
-  const heightCount = points.filter((point) => point.eleM !== null).length;
+async function hasEnoughHeights(points, distanceM, options) {
+  const heightCount = (await filterPoints(points, (point) => point.eleM !== null, options)).length;
   return heightCount * 2 >= points.length || heightCount * MAX_HEIGHT_SPACING_M > distanceM;
 }
 
 async function summariseFigures(segments, options) {
   const { distanceM, ascentM, durationS } = await measureTrack(segments, options);
-  const points = segments.flat();
+  const points = await flattenSegments(segments, options);
   const startedAt = getStartTime(points);
   return {
     date: toWalkDay(startedAt),
@@ -54,7 +54,7 @@ async function summariseFigures(segments, options) {
     endedAt: getEndTime(points),
     durationS: startedAt && Math.round(durationS),
     distanceM: Math.round(distanceM),
-    ascentM: hasEnoughHeights(points, distanceM) ? Math.round(ascentM) : null,
+    ascentM: (await hasEnoughHeights(points, distanceM, options)) ? Math.round(ascentM) : null,
     outline: encodeOutline(points),
   };
 }
@@ -64,7 +64,7 @@ export async function analyseCleanTrack(cleanSegments, { isSeaLevel = false, tim
   let segments = cleanSegments;
   let passes = await findPasses(segments, { timeSlicer });
   if (!isSeaLevel && hasEllipsoidHeights(passes)) {
-    segments = segments.map(convertToSeaLevel);
+    segments = await convertToSeaLevel(segments, { timeSlicer });
     passes = await findPasses(segments, { timeSlicer });
   }
   const figures = await summariseFigures(segments, { timeSlicer });
@@ -72,8 +72,10 @@ export async function analyseCleanTrack(cleanSegments, { isSeaLevel = false, tim
 }
 
 /** @returns {Promise<?{ segments: object[][], summary: TrackSummary }>} null if no line remains */
-export async function analyseTrack(rawSegments, { isSeaLevel, signal } = {}) {
-  const timeSlicer = createTimeSlicer({ signal });
+export async function analyseTrack(
+  rawSegments,
+  { isSeaLevel, timeSlicer = createTimeSlicer() } = {},
+) {
   const segments = await cleanTrack(rawSegments, { timeSlicer });
   return segments.length > 0 ? analyseCleanTrack(segments, { isSeaLevel, timeSlicer }) : null;
 }

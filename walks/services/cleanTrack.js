@@ -1,20 +1,21 @@
 import { isValidPosition } from '../../common/trackFiles/segmentBuilder';
 import { isWalkableStep } from './climbTotals';
 import { createFixFilter } from './fixFilter';
-import { forEachPoint } from './forEachPoint';
+import { filterPoints, forEachPoint, visitPoints } from './forEachPoint';
 import { removeDrives } from './removeDrives';
 import { quantisePoint } from './trackCodec';
 import { clearInvalidTimes, hasCredibleTimes } from './trackTimes';
 
-function clearField(points, key) {
-  points.forEach((point) => {
+function clearField(points, key, options) {
+  function clearValue(point) {
     point[key] = null;
-  });
+  }
+  return visitPoints(points, clearValue, options);
 }
 
 /** Devices write 0 for a missing height. A real 0 is reached by a slope from the other heights. */
-function areZeroHeightsMissing(points) {
-  const heightPoints = points.filter((point) => point.eleM !== null);
+async function areZeroHeightsMissing(points, options) {
+  const heightPoints = await filterPoints(points, (point) => point.eleM !== null, options);
   const isJump = (from, to) => (from.eleM === 0) !== (to.eleM === 0) && !isWalkableStep(from, to);
   return (
     heightPoints.every((point) => point.eleM === 0) ||
@@ -22,30 +23,27 @@ function areZeroHeightsMissing(points) {
   );
 }
 
-function clearInvalidValues(points) {
-  clearInvalidTimes(points);
-  if (!hasCredibleTimes(points)) {
-    clearField(points, 't');
+async function clearInvalidValues(points, options) {
+  await clearInvalidTimes(points, options);
+  if (!(await hasCredibleTimes(points, options))) {
+    await clearField(points, 't', options);
   }
-  const zeroHeightPoints = points.filter((point) => point.eleM === 0);
-  if (zeroHeightPoints.length > 0 && areZeroHeightsMissing(points)) {
-    clearField(zeroHeightPoints, 'eleM');
+  const zeroHeightPoints = await filterPoints(points, (point) => point.eleM === 0, options);
+  if (zeroHeightPoints.length > 0 && (await areZeroHeightsMissing(points, options))) {
+    await clearField(zeroHeightPoints, 'eleM', options);
   }
 }
 
 /** Copies the points that have a position, at the stored precision. */
-async function normaliseSegments(rawSegments, { timeSlicer }) {
+async function normaliseSegments(rawSegments, options) {
   const segments = [];
-  let points = [];
-  const collector = {
-    addPoint: (point) => isValidPosition(point) && points.push(quantisePoint(point)),
-    endSegment() {
-      clearInvalidValues(points);
-      segments.push(points);
-      points = [];
-    },
-  };
-  await forEachPoint(rawSegments, collector, { timeSlicer });
+  for (const rawPoints of rawSegments) {
+    const points = [];
+    const copyPoint = (point) => isValidPosition(point) && points.push(quantisePoint(point));
+    await visitPoints(rawPoints, copyPoint, options);
+    await clearInvalidValues(points, options);
+    segments.push(points);
+  }
   return segments;
 }
 
@@ -68,5 +66,5 @@ export async function cleanTrack(rawSegments, { timeSlicer }) {
     },
   });
   await forEachPoint(orderedSegments, filter, { timeSlicer });
-  return removeDrives(segments).filter((points) => points.length > 1);
+  return (await removeDrives(segments, { timeSlicer })).filter((points) => points.length > 1);
 }

@@ -1,16 +1,35 @@
-import { splitIntoChunks } from '../../common/arrays';
+const POINTS_PER_CHUNK = 200;
 
-const POINTS_PER_CHUNK = 500;
+/** Calls `handlePoint(point, index)` for one segment, yielding to the screen on the way. */
+export async function visitPoints(points, handlePoint, { timeSlicer }) {
+  for (let index = 0; index < points.length; index += 1) {
+    if (index % POINTS_PER_CHUNK === 0 && timeSlicer.isYieldDue()) {
+      await timeSlicer.yieldToEventLoop();
+    }
+    handlePoint(points[index], index);
+  }
+}
 
-/** Feeds a track to a consumer's `addPoint` and `endSegment`, yielding to the screen on the way. */
+export async function filterPoints(points, isIncluded, { timeSlicer }) {
+  const includedPoints = [];
+  const collectPoint = (point, index) => isIncluded(point, index) && includedPoints.push(point);
+  await visitPoints(points, collectPoint, { timeSlicer });
+  return includedPoints;
+}
+
+/** Feeds a track to a consumer's `addPoint` and `endSegment`. */
 export async function forEachPoint(segments, consumer, { timeSlicer }) {
   for (const points of segments) {
-    for (const chunk of splitIntoChunks(points, POINTS_PER_CHUNK)) {
-      chunk.forEach(consumer.addPoint);
-      if (timeSlicer.isYieldDue()) {
-        await timeSlicer.yieldToEventLoop();
-      }
-    }
+    await visitPoints(points, consumer.addPoint, { timeSlicer });
     consumer.endSegment();
   }
+}
+
+/** `segments.flat()`, yielding to the screen on the way. */
+export async function flattenSegments(segments, { timeSlicer }) {
+  const allPoints = [];
+  for (const points of segments) {
+    await visitPoints(points, (point) => allPoints.push(point), { timeSlicer });
+  }
+  return allPoints;
 }

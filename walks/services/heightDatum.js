@@ -1,5 +1,6 @@
 import { sumBy } from '../../common/arrays';
 import { getGeoidHeightM } from '../../common/geo/geoid';
+import { visitPoints } from './forEachPoint';
 import { SUMMIT_HEIGHT_TOLERANCE_M, SUMMIT_RADIUS_M } from './summitDetector';
 import { quantisePoint } from './trackCodec';
 
@@ -25,9 +26,15 @@ export function hasEllipsoidHeights(passes) {
 }
 
 /** The geoid changes by about a metre in a day's walk, so one value serves a whole segment. */
-export function convertToSeaLevel(points) {
-  const geoidHeightM = getGeoidHeightM(points[points.length >> 1]);
-  return points.map((point) =>
-    point.eleM === null ? point : quantisePoint({ ...point, eleM: point.eleM - geoidHeightM }),
-  );
+export async function convertToSeaLevel(segments, { timeSlicer }) {
+  const convertedSegments = [];
+  for (const points of segments) {
+    const geoidHeightM = getGeoidHeightM(points[points.length >> 1]);
+    const convertPoint = (point) =>
+      point.eleM === null ? point : quantisePoint({ ...point, eleM: point.eleM - geoidHeightM });
+    const convertedPoints = [];
+    await visitPoints(points, (point) => convertedPoints.push(convertPoint(point)), { timeSlicer });
+    convertedSegments.push(convertedPoints);
+  }
+  return convertedSegments;
 }

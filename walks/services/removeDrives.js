@@ -1,6 +1,7 @@
 import { sumBy } from '../../common/arrays';
 import { MINUTE_MS } from '../../common/format/dates';
 import { getDistanceM } from '../../common/geo/distance';
+import { visitPoints } from './forEachPoint';
 
 const WINDOW_MS = 30_000;
 const MIN_WALKING_SPEED_MPS = 0.3;
@@ -13,17 +14,22 @@ const MAX_DRIVING_TO_WALKING_RATIO = 4;
 const MIN_STOP_MS = 3 * MINUTE_MS;
 
 /** Consecutive index ranges that each last at least WINDOW_MS, with their straight-line speed. */
-function listWindows(points) {
+async function listWindows(points, options) {
   const windows = [];
-  let startIndex = points.findIndex((point) => point.t !== null);
-  for (let endIndex = startIndex + 1; startIndex >= 0 && endIndex < points.length; endIndex += 1) {
-    const durationMs = points[endIndex].t - points[startIndex].t;
+  let startIndex = null;
+  function addPoint(point, endIndex) {
+    if (point.t === null) {
+      return;
+    }
+    startIndex ??= endIndex;
+    const durationMs = point.t - points[startIndex].t;
     if (durationMs >= WINDOW_MS) {
-      const speedMps = (getDistanceM(points[startIndex], points[endIndex]) * 1000) / durationMs;
+      const speedMps = (getDistanceM(points[startIndex], point) * 1000) / durationMs;
       windows.push({ startIndex, endIndex, durationMs, speedMps });
       startIndex = endIndex;
     }
   }
+  await visitPoints(points, addPoint, options);
   return windows;
 }
 
@@ -48,26 +54,37 @@ const isWalking = ({ speedMps }) =>
 
 const sumDurationsMs = (ranges) => sumBy(ranges, (range) => range.durationMs);
 
-function splitAroundDrives(points, drives) {
+async function splitAroundDrives(points, drives, options) {
   if (drives.length === 0) {
     return [points];
   }
-  return [0, ...drives.map((drive) => drive.endIndex)]
-    .map((startIndex, index) =>
-      points.slice(startIndex, (drives[index]?.startIndex ?? points.length) + 1),
-    )
-    .filter((part) => sumDurationsMs(listWindows(part)) >= MIN_STOP_MS);
+  const parts = [];
+  for (const [index, startIndex] of [0, ...drives.map((drive) => drive.endIndex)].entries()) {
+    const part = points.slice(startIndex, (drives[index]?.startIndex ?? points.length) + 1);
+    if (sumDurationsMs(await listWindows(part, options)) >= MIN_STOP_MS) {
+      parts.push(part);
+    }
+  }
+  return parts;
 }
 
 /** Cuts travel by vehicle out of a walk. A track that is not a walk is returned whole. */
-export function removeDrives(segments) {
-  const windowLists = segments.map(listWindows);
+export async function removeDrives(segments, options) {
+  const windowLists = [];
+  for (const points of segments) {
+    windowLists.push(await listWindows(points, options));
+  }
   const driveLists = windowLists.map(findDrives);
   const walkingMs = sumDurationsMs(windowLists.flat().filter(isWalking));
   const isWalk =
     walkingMs >= MIN_WALKING_MS &&
     sumDurationsMs(driveLists.flat()) <= walkingMs * MAX_DRIVING_TO_WALKING_RATIO;
-  return isWalk
-    ? segments.flatMap((points, index) => splitAroundDrives(points, driveLists[index]))
-    : segments;
+  if (!isWalk) {
+    return segments;
+  }
+  const walkedSegments = [];
+  for (const [index, points] of segments.entries()) {
+    walkedSegments.push(...(await splitAroundDrives(points, driveLists[index], options)));
+  }
+  return walkedSegments;
 }

@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 import { deflateSync } from 'node:zlib';
+import { sampleEachTurn } from '../../test/support/sampleEachTurn';
 import { decodeTrack, encodeTrack, encodeTrackAsync, quantisePoint } from './trackCodec';
 
-test('decodes what it encoded', () => {
+const LONG_TRACK = [
+  Array.from({ length: 9000 }, (_, t) => ({ lat: 54, lon: -3, eleM: t % 97, t })),
+];
+
+test('decodes what it encoded', async () => {
   const createNumbers = (min, max) => fc.double({ min, max, noNaN: true });
   const points = fc
     .record({
@@ -12,9 +17,9 @@ test('decodes what it encoded', () => {
       t: fc.option(createNumbers(0, 2e12)),
     })
     .map(quantisePoint);
-  fc.assert(
-    fc.property(fc.array(fc.array(points)), (segments) => {
-      expect(decodeTrack(encodeTrack(segments))).toEqual(segments);
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.array(points)), async (segments) => {
+      expect(await decodeTrack(encodeTrack(segments))).toEqual(segments);
     }),
   );
 });
@@ -30,15 +35,35 @@ test('stores 24 hours of noisy fixes at 1 Hz in under 1 MB', () => {
 });
 
 test('encodes a long track to the same bytes with and without yielding', async () => {
-  const points = Array.from({ length: 9000 }, (_, t) => ({ lat: 54, lon: -3, eleM: t % 97, t }));
-  const bytes = await encodeTrackAsync([points]);
-  expect([bytes, decodeTrack(bytes)]).toEqual([encodeTrack([points]), [points]]);
+  const bytes = await encodeTrackAsync(LONG_TRACK);
+  expect([bytes, await decodeTrack(bytes)]).toEqual([encodeTrack(LONG_TRACK), LONG_TRACK]);
 });
 
-test('explains a damaged track', () => {
-  expect(() => decodeTrack(Uint8Array.of(1, 2, 3))).toThrow('track is damaged');
+test('yields while it decodes a long track', async () => {
+  const bytes = encodeTrack(LONG_TRACK);
+  expect((await sampleEachTurn(() => decodeTrack(bytes))).length).toBeGreaterThan(5);
 });
 
-test('explains a track from a newer version', () => {
-  expect(() => decodeTrack(deflateSync('{"version":2}'))).toThrow('newer Fellmark');
+test('reads format 1', async () => {
+  const json = '{"version":1,"segments":[[[54000000,1],[-3000000,-2],[null,105],[1000,500]]]}';
+  expect(await decodeTrack(deflateSync(json))).toEqual([
+    [
+      { lat: 54, lon: -3, eleM: null, t: 1000 },
+      { lat: 54.000001, lon: -3.000002, eleM: 10.5, t: 1500 },
+    ],
+  ]);
+});
+
+test.each([
+  ['no bytes', new Uint8Array(0)],
+  ['bytes that are not zlib', Uint8Array.of(1, 2, 3)],
+  ['truncated bytes', encodeTrack(LONG_TRACK).subarray(0, -20)],
+  ['a missing column', deflateSync('{"version":1,"segments":[[[1],[1],[1]]]}')],
+  ['a short column', deflateSync('{"version":1,"segments":[[[1,1],[1,1],[1],[1,1]]]}')],
+])('explains that a track with %s is damaged', async (_, bytes) => {
+  await expect(decodeTrack(bytes)).rejects.toThrow('track is damaged');
+});
+
+test('explains a track from a newer version', async () => {
+  await expect(decodeTrack(deflateSync('{"version":2}'))).rejects.toThrow('newer Fellmark');
 });

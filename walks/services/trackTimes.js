@@ -1,5 +1,6 @@
 import { DAY_MS } from '../../common/format/dates';
 import { getDistanceM } from '../../common/geo/distance';
+import { filterPoints, visitPoints } from './forEachPoint';
 
 const EARLIEST_TIME = Date.UTC(1995, 0, 1);
 const MAX_CREDIBLE_SPEED_MPS = 70;
@@ -7,15 +8,16 @@ const DECISIVE_STEP_COUNT = 100;
 const MIN_GROWING_INTERVAL_COUNT = 15;
 
 /** Clears times that no receiver could have written, or that are later than both neighbours'. */
-export function clearInvalidTimes(points) {
+export function clearInvalidTimes(points, { timeSlicer }) {
   const latestTime = Date.now() + DAY_MS;
-  points.forEach((point, index) => {
+  function clearInvalidTime(point, index) {
     const nextTime = points[index + 1]?.t ?? Infinity;
     const isSpike = point.t > nextTime && nextTime > (points[index - 1]?.t ?? EARLIEST_TIME);
     if (point.t < EARLIEST_TIME || point.t > latestTime || isSpike) {
       point.t = null;
     }
-  });
+  }
+  return visitPoints(points, clearInvalidTime, { timeSlicer });
 }
 
 function hasCredibleSpeeds(timedPoints) {
@@ -50,8 +52,8 @@ function hasOnlyGrowingIntervals(timedPoints) {
 }
 
 /** False when most points have no time, or the times cannot be those of a journey. */
-export function hasCredibleTimes(points) {
-  const timedPoints = points.filter((point) => point.t !== null);
+export async function hasCredibleTimes(points, { timeSlicer }) {
+  const timedPoints = await filterPoints(points, (point) => point.t !== null, { timeSlicer });
   return (
     timedPoints.length * 2 >= points.length &&
     hasCredibleSpeeds(timedPoints) &&

@@ -1,5 +1,6 @@
 import { getDistanceM } from '../../../common/geo/distance';
 import { getMedian } from '../../../common/numbers';
+import { flattenSegments } from '../../services/forEachPoint';
 
 const NOT_ON_FOOT_PATTERN =
   /rid(e\b|ing)|cycl|bik(e|ing)|swim|row|kayak|canoe|paddl|sail|surf|boat|driv|motor|fly|virtual/i;
@@ -27,8 +28,8 @@ function hasConstantSpeed(points) {
   );
 }
 
-/** @returns {?('untimed'|'not-on-foot'|'constant-speed')} why the review leaves a track unticked */
-export function findImportWarning({ summary, segments, sport }) {
+/** @returns {Promise<?('untimed'|'not-on-foot'|'constant-speed')>} why a track is left unticked */
+export async function findImportWarning({ summary, segments, sport = '' }, { timeSlicer }) {
   if (summary.startedAt === null) {
     return 'untimed';
   }
@@ -38,5 +39,6 @@ export function findImportWarning({ summary, segments, sport }) {
   ) {
     return 'not-on-foot';
   }
-  return hasConstantSpeed(segments.flat()) ? 'constant-speed' : null;
+  const points = await flattenSegments(segments, { timeSlicer });
+  return hasConstantSpeed(points) ? 'constant-speed' : null;
 }

@@ -50,7 +50,8 @@ async function analyseOutings(cleanSegments, sport, options) {
   const analyses = [];
   for (const outing of splitIntoOutings(cleanSegments)) {
     const analysis = await analyseCleanTrack(outing, options);
-    analyses.push({ ...analysis, warning: findImportWarning({ ...analysis, sport }) });
+    const warning = await findImportWarning({ ...analysis, sport }, options);
+    analyses.push({ ...analysis, warning });
   }
   return analyses;
 }
@@ -73,8 +74,8 @@ async function analyseSource(source, options) {
 }
 
 /**
- * Reads picked files and archives one track at a time, and awaits `onCandidate(candidate, segments)`
- * for each walk. A bad file does not stop the rest.
+ * Reads picked files and archives one track at a time, and awaits
+ * `onCandidate(candidate, segments, { timeSlicer })` for each walk. A bad file stops no other.
  * @returns {Promise<{ fileName: string, reason: string }[]>} the files that were refused
  */
 export async function readCandidates({ pickedFiles, onCandidate, onProgress, onError, signal }) {
@@ -110,7 +111,7 @@ export async function readCandidates({ pickedFiles, onCandidate, onProgress, onE
       recordFailure(source, error),
     );
     for (const { candidate, segments } of results) {
-      await onCandidate(candidate, segments);
+      await onCandidate(candidate, segments, { timeSlicer });
     }
   }
   return failures;

@@ -2,8 +2,9 @@ import { removeDuplicates, splitIntoChunks } from '../../../common/arrays';
 import { createTimeSlicer } from '../../../common/async';
 import { createStorageError } from '../../../common/errors';
 import { ascents } from '../../../hills/services/collections';
+import { matchNewTrack } from '../../ghosts/services/matchedEfforts';
 import { walks } from '../../services/collections';
-import { encodeTrackAsync } from '../../services/trackCodec';
+import { decodeTrack, encodeTrackAsync } from '../../services/trackCodec';
 import {
   findSameWalk,
   isFullerTrack,
@@ -52,6 +53,7 @@ function selectNewCandidates(database, candidates) {
     const addition = {
       ...candidate,
       summits: newSummits,
+      trackSummits: candidate.summits,
       offeredHillIds: candidate.offeredHillIds.filter((hillId) => offeredHillIds.includes(hillId)),
       warning: null,
       extendsStoredWalk: true,
@@ -68,10 +70,10 @@ export async function prepareImport({ database, files, importId, ...readOptions 
   const distinctCandidates = [];
   let readCount = 0;
 
-  async function stageCandidate(readCandidate, segments) {
+  async function stageCandidate(readCandidate, segments, { timeSlicer }) {
     readCount += 1;
     const stagedPath = `${STAGING_DIRECTORY}/${importId}/${readCount}`;
-    const trackBytes = await encodeTrackAsync(segments, { signal: readOptions.signal });
+    const trackBytes = await encodeTrackAsync(segments, { timeSlicer });
     await files.write(stagedPath, trackBytes).catch((error) => {
       throw createStorageError(error);
     });
@@ -91,6 +93,18 @@ export async function prepareImport({ database, files, importId, ...readOptions 
   return { candidates, duplicateCount: readCount - candidates.length, failures };
 }
 
+async function saveEntries({ database, progress, entries }) {
+  const storedWalks = await saveTrackedWalks({ database, progress, entries });
+  for (const [index, { walk: candidate, trackBytes }] of entries.entries()) {
+    // The walker may log a ride or a planner's invented times, but neither is a time on foot.
+    if (!candidate.warning) {
+      const loadSegments = () => decodeTrack(trackBytes);
+      await matchNewTrack({ database, walk: storedWalks[index], loadSegments });
+    }
+  }
+  return storedWalks;
+}
+
 /** Stores reviewed candidates and resolves to the stored walks. Repeating it adds nothing. */
 export async function commitImport({ database, progress, files, candidates, onProgress, signal }) {
   const timeSlicer = createTimeSlicer({ signal });
@@ -101,7 +115,7 @@ export async function commitImport({ database, progress, files, candidates, onPr
     const entries = await Promise.all(
       chunk.map(async (walk) => ({ walk, trackBytes: await files.readBytes(walk.stagedPath) })),
     );
-    storedWalks.push(...(await saveTrackedWalks({ database, progress, entries })));
+    storedWalks.push(...(await saveEntries({ database, progress, entries })));
   }
   return storedWalks;
 }

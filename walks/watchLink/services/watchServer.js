@@ -3,6 +3,7 @@ import { createSerialQueue } from '../../../common/async';
 import { createEmitter } from '../../../common/emitter';
 import { MINUTE_MS } from '../../../common/format/dates';
 import { getPreference, setPreference } from '../../../common/storage/preferences';
+import { matchNewTrack } from '../../ghosts/services/matchedEfforts';
 import { decodeTrack } from '../../services/trackCodec';
 import { saveTrack } from '../../services/trackedWalks';
 import { createPayloadAssembler, splitPayload } from './chunks';
@@ -129,7 +130,11 @@ class WatchServer {
     if (!bytes) {
       throw new WatchLinkError('invalid');
     }
-    await saveTrack({ database, progress, id, source: 'watch', segments: decodeTrack(bytes) });
+    const segments = await decodeTrack(bytes);
+    const walk = await saveTrack({ database, progress, id, source: 'watch', segments });
+    if (walk) {
+      await matchNewTrack({ database, walk, loadSegments: () => segments }).catch(this.onError);
+    }
     await database.put(watchReceipts, { id });
     this.publishState({ transfer: null, problem: null });
   }
