@@ -5,10 +5,11 @@ import { parsePastDate } from '../format/parseDate';
 import ChipGroup from './ChipGroup';
 import Column from './Column';
 import IconButton from './IconButton';
-import Row from './Row';
 import Sheet from './Sheet';
 import TextField from './TextField';
 import ThemedCalendar from './ThemedCalendar';
+
+const SELECTED_MARKING = { fillColor: 'primary', textColor: 'text', description: 'selected' };
 
 export const toDateText = (date) => (date ? formatPartialDate(date) : '');
 
@@ -29,39 +30,37 @@ export default function PastDateField({ label = 'Date', text, onChangeText, erro
   }
 
   return (
-    <Column gap={0}>
+    <Column gap={2}>
       <TextField
         label={label}
         value={text}
         onChangeText={onChangeText}
-        placeholder="A day, a month or just a year"
+        placeholder="A day, a month or a year"
         hint={date && toDateText(date) !== text ? toDateText(date) : null}
         error={error}
         autoCorrect={false}
-      />
-      <Row spread gap={0}>
-        <Column fill>
-          <ChipGroup
-            isScrollable
-            label="Shortcuts"
-            options={shortcuts}
-            value={date}
-            onChange={selectDate}
+        trailing={
+          <IconButton
+            icon="calendar-outline"
+            label="Open the calendar"
+            color="link"
+            onPress={() => setIsCalendarOpen(true)}
           />
-        </Column>
-        <IconButton
-          icon="calendar-outline"
-          label="Open the calendar"
-          color="link"
-          onPress={() => setIsCalendarOpen(true)}
-        />
-      </Row>
+        }
+      />
+      <ChipGroup
+        isScrollable
+        label="Shortcuts"
+        options={shortcuts}
+        value={date}
+        onChange={selectDate}
+      />
       {isCalendarOpen && (
         <Sheet title="Choose a day" onClose={() => setIsCalendarOpen(false)}>
           <ThemedCalendar
             current={selectedDay}
             maxDate={getToday()}
-            markedDates={{ [selectedDay]: { selected: true } }}
+            markedDates={{ [selectedDay]: SELECTED_MARKING }}
             onDayPress={(day) => selectDate(day.dateString)}
           />
         </Sheet>

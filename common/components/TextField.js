@@ -1,20 +1,38 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE } from '../theme';
 import AppText, { MAX_FONT_SCALE } from './AppText';
 import Column from './Column';
 
-/** A labelled input with its hint or error. In a Sheet, pass BottomSheetTextInput as `Input`. */
+function FieldMessage({ hint, error }) {
+  if (!error && !hint) {
+    return null;
+  }
+  return (
+    <AppText
+      variant="caption"
+      role={error ? 'alert' : undefined}
+      color={error ? 'dangerText' : 'muted'}
+    >
+      {error || hint}
+    </AppText>
+  );
+}
+
+/**
+ * A labelled input with its hint or error. `trailing` is an IconButton inside its right edge.
+ * In a Sheet, pass BottomSheetTextInput as `Input`.
+ */
 export default function TextField({
   label,
   isLabelHidden,
   hint,
   error,
   fill,
+  trailing,
   Input = TextInput,
   style,
   ...inputProps
 }) {
-  const message = error || hint;
   return (
     <Column gap={6} fill={fill}>
       {!isLabelHidden && (
@@ -22,28 +40,24 @@ export default function TextField({
           {label}
         </AppText>
       )}
-      <Input
-        aria-label={label}
-        keyboardAppearance="dark"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.muted}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          Boolean(error) && styles.invalid,
-          style,
-        ]}
-        {...inputProps}
-      />
-      {Boolean(message) && (
-        <AppText
-          variant="caption"
-          role={error ? 'alert' : undefined}
-          color={error ? 'dangerText' : 'muted'}
-        >
-          {message}
-        </AppText>
-      )}
+      <View>
+        <Input
+          aria-label={label}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.muted}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            Boolean(error) && styles.invalid,
+            Boolean(trailing) && styles.besideTrailing,
+            style,
+          ]}
+          {...inputProps}
+        />
+        {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+      <FieldMessage hint={hint} error={error} />
     </Column>
   );
 }
@@ -60,5 +74,7 @@ const styles = StyleSheet.create({
     fontSize: 16,
   },
   multiline: { minHeight: 96, maxHeight: 220, textAlignVertical: 'top' },
+  besideTrailing: { paddingRight: TOUCH_TARGET_SIZE },
+  trailing: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
   invalid: { borderColor: colors.danger },
 });

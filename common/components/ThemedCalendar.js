@@ -1,28 +1,29 @@
+import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { colors } from '../theme';
+import { spacing } from '../theme';
+import CalendarDay from './CalendarDay';
 import CalendarHeader from './CalendarHeader';
 
-const CALENDAR_THEME = {
-  calendarBackground: 'transparent',
-  dayTextColor: colors.text,
-  monthTextColor: colors.text,
-  textMonthFontWeight: '700',
-  textSectionTitleColor: colors.muted,
-  textDisabledColor: colors.outline,
-  todayTextColor: colors.link,
-  selectedDayBackgroundColor: colors.primary,
-  selectedDayTextColor: colors.text,
-  textDayFontWeight: '400',
-};
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
+/** A month that extends over the padding of its card or sheet, to make the days wide. */
 export default function ThemedCalendar(calendarProps) {
   return (
-    <Calendar
-      firstDay={1}
-      hideExtraDays
-      theme={CALENDAR_THEME}
-      customHeader={CalendarHeader}
-      {...calendarProps}
-    />
+    <View style={styles.container}>
+      <Calendar
+        firstDay={1}
+        hideExtraDays
+        theme={CALENDAR_THEME}
+        customHeader={CalendarHeader}
+        dayComponent={CalendarDay}
+        style={styles.calendar}
+        {...calendarProps}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { marginHorizontal: -spacing.page },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+});

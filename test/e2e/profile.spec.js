@@ -104,4 +104,18 @@ test('analytics open with Premium', async ({ page }) => {
   await expect(getVisibleText(page, '2 hill days in Jun 2022')).toBeVisible();
   await expect(getButton(page, /^Longest walk/)).toContainText('21.5 km');
   await expectAccessible(page);
+
+  await test.step('touch targets are as large as a 320 px screen allows', async () => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    const getSize = async (locator) => {
+      const { width, height } = await locator.boundingBox();
+      return { width: Math.round(width), height: Math.round(height) };
+    };
+    await expect
+      .poll(() => getSize(getButton(page, '18 Jun 2022, a hill day')))
+      .toEqual({ width: 46, height: 48 });
+    expect(await getSize(page.getByRole('radio', { name: 'May 2022' }))).toMatchObject({
+      width: 48,
+    });
+  });
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../../../common/components/AppText';
-import CalendarHeader from '../../../common/components/CalendarHeader';
 import Card from '../../../common/components/Card';
 import Column from '../../../common/components/Column';
 import ListRow from '../../../common/components/ListRow';
@@ -9,10 +9,13 @@ import ThemedCalendar from '../../../common/components/ThemedCalendar';
 import { formatPartialDate } from '../../../common/format/dates';
 import { formatCount, joinDetails } from '../../../common/format/text';
 import useFormatters from '../../../common/hooks/useFormatters';
-import { colors } from '../../../common/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../../common/theme';
 import { getHill } from '../../../hills/services/hillTable';
 import { getWalkTitle } from '../../../walks/services/walkTitle';
 import { getFirstDay, truncateDate } from '../../services/calendar';
+
+// Seven touch targets, inside the page margins and the card's borders.
+const MIN_WIDTH_FOR_MARGINS = 7 * TOUCH_TARGET_SIZE + 2 * (spacing.page + 1);
 
 function HillDayRows({ day }) {
   const navigation = useNavigation();
@@ -43,21 +46,20 @@ function HillDayRows({ day }) {
 }
 
 export default function HillDayCalendar({ initialMonth, days }) {
+  const { width } = useWindowDimensions();
   const [month, setMonth] = useState(initialMonth);
   const [selectedDate, setSelectedDate] = useState(null);
   const monthDays = days.filter((day) => day.date.startsWith(month));
   const selectedDay = monthDays.find((day) => day.date === selectedDate) ?? monthDays.at(-1);
   const getMarking = (day) => ({
-    selected: true,
-    selectedColor: day === selectedDay ? colors.warning : colors.bagged,
-    selectedTextColor: colors.page,
-    accessibilityLabel: `${formatPartialDate(day.date)}, a hill day`,
+    fillColor: day === selectedDay ? 'warning' : 'bagged',
+    textColor: 'page',
+    description: 'a hill day',
   });
 
   return (
-    <Card>
+    <Card style={width < MIN_WIDTH_FOR_MARGINS && styles.fullWidth}>
       <ThemedCalendar
-        customHeader={CalendarHeader}
         current={getFirstDay(initialMonth)}
         markedDates={Object.fromEntries(monthDays.map((day) => [day.date, getMarking(day)]))}
         onMonthChange={({ dateString }) => setMonth(truncateDate(dateString, 'month'))}
@@ -70,3 +72,12 @@ export default function HillDayCalendar({ initialMonth, days }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: {
+    marginHorizontal: -spacing.page,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
+});
