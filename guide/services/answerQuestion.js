@@ -1,5 +1,6 @@
 import { removeDuplicates } from '../../common/arrays';
 import { toDeviceDay } from '../../common/format/dates';
+import { joinNames } from '../../common/format/text';
 import { createUnitFormatters } from '../../common/format/units';
 import { getPreference, unitsPreference } from '../../common/storage/preferences';
 import { HANDLERS_BY_INTENT } from './answers';
@@ -18,6 +19,7 @@ import { resolveHills } from './query/resolveHills';
  * @typedef {object} GuideSources
  * @property {object} database
  * @property {object} progress
+ * @property {object} regions the installed map packs
  * @property {number} now
  * @property {(options?: { isUrgent: boolean }) => Promise<?object>} getPosition
  * @property {() => Promise<Map<string, object>>} loadForecasts saved forecasts by hill id
@@ -29,6 +31,8 @@ const MAX_CHOICE_COUNT = 8;
 const INTENTS_WITHOUT_HILLS = [
   'help',
   'notUnderstood',
+  'lostReference',
+  'missingHill',
   'unsupportedTopic',
   'possibleEmergency',
   'tooLong',
@@ -42,12 +46,14 @@ export const createHillContext = (hill) => ({
   focusTokens: [createHillToken([hill])],
 });
 
-function listFocusTokens(query, { hills = query.hills, routes = query.routes, date, subset } = {}) {
+function listFocusTokens(query, focus = {}) {
+  const { hills = query.hills, routes = query.routes, date, subset } = focus;
+  const { period = date && toPeriod(date) } = focus;
   return [
     ...(routes.length > 0
       ? routes.map((route) => ({ type: 'namedRoute', value: [route] }))
       : hills.map((hill) => createHillToken([hill]))),
-    ...(date ? [{ type: 'period', value: createFixedReading(toPeriod(date)) }] : []),
+    ...(period ? [{ type: 'period', value: createFixedReading(period) }] : []),
     ...(subset
       ? [
           {
@@ -60,13 +66,21 @@ function listFocusTokens(query, { hills = query.hills, routes = query.routes, da
   ];
 }
 
+/** After "is Tryfan safe?", "it" is still Tryfan. */
+function createDeclinedContext({ tokens }) {
+  const subjects = selectTokens(tokens, ['hill', 'namedRoute']);
+  const isOnlySubject = subjects.length === 1 && !tokens.some(({ value }) => value === 'abroad');
+  return { ...EMPTY_CONTEXT, followsDecline: true, focusTokens: isOnlySubject ? subjects : [] };
+}
+
 function getNextContext(query, reply, context) {
   if (query.intent === 'pleasantry') {
     return context;
   }
   return reply.kind === 'decline'
-    ? { ...EMPTY_CONTEXT, followsDecline: true }
+    ? createDeclinedContext(query)
     : {
+        intent: query.intent,
         tokens: removeLinks(query.tokens),
         focusTokens: listFocusTokens(query, reply.focus),
         earlierFocusTokens: context.focusTokens,
@@ -91,6 +105,10 @@ function describeAssumption({ token, hills, hasNamesakes, isAmbiguous }) {
   }
   return (hasNamesakes || hill.rank >= WELL_KNOWN_RANK) && `That is ${hill.name}, ${hill.area}.`;
 }
+
+const describeSkipped = ({ skippedTexts = [] }) =>
+  skippedTexts.length > 0 &&
+  `I took no account of ${joinNames(skippedTexts.map((text) => `“${text}”`))}.`;
 
 function createMessage({ kind, text, notes = [], citations, choices = [], isEmergency = false }) {
   const citationsByKey = new Map(
@@ -123,7 +141,10 @@ async function answerOneQuestion(question, sources, context) {
     ? askWhichHill(ambiguousName, query, answerSources)
     : await HANDLERS_BY_INTENT[query.intent](query, answerSources);
   return {
-    reply: { ...reply, notes: [...usedNames.map(describeAssumption), ...(reply.notes ?? [])] },
+    reply: {
+      ...reply,
+      notes: [describeSkipped(query), ...usedNames.map(describeAssumption), ...(reply.notes ?? [])],
+    },
     intent: query.intent,
     hillIds: query.hills.map((hill) => hill.id),
     period: reply.period ?? query.period,
@@ -131,10 +152,28 @@ async function answerOneQuestion(question, sources, context) {
   };
 }
 
-/** "How high is it and when did I climb it?" Null unless there are several parts, all understood. */
-async function answerEachPart(question, sources, context) {
+/** A message is split if it is not understood whole, or if each part is a question by itself. */
+function splitIntoQuestions(question, whole, { database, now }) {
   const parts = question.split(QUESTION_BREAK_PATTERN).filter((part) => part.trim());
-  if (parts.length < 2 || parts.length > MAX_PART_COUNT) {
+  if (parts.length < 2 || parts.length > MAX_PART_COUNT || whole.reply.isEmergency) {
+    return [];
+  }
+  function isSelfContained(part) {
+    const { intent, tokens } = interpretQuestion(part, EMPTY_CONTEXT, {
+      database,
+      today: toDeviceDay(now),
+    });
+    return (
+      !INTENTS_WITHOUT_HILLS.includes(intent) &&
+      tokens.some(({ clause }) => clause?.kind === 'question')
+    );
+  }
+  return whole.intent === 'notUnderstood' || parts.every(isSelfContained) ? parts : [];
+}
+
+/** "How high is it and when did I climb it?" Null unless there are parts, all understood. */
+async function answerEachPart(parts, sources, context) {
+  if (parts.length === 0) {
     return null;
   }
   const results = [];
@@ -154,8 +193,11 @@ async function answerEachPart(question, sources, context) {
  */
 export async function answerQuestion(question, sources, context = EMPTY_CONTEXT) {
   const whole = await answerOneQuestion(question, sources, context);
-  const inParts =
-    whole.intent === 'notUnderstood' ? await answerEachPart(question, sources, context) : null;
+  const inParts = await answerEachPart(
+    splitIntoQuestions(question, whole, sources),
+    sources,
+    context,
+  );
   const { reply, ...result } = inParts ?? whole;
   return { ...result, message: createMessage(reply) };
 }

@@ -62,6 +62,13 @@ export const createWeekdaySeason = (label, weekdays) => ({
   contains: (date) => weekdays.includes(new Date(date).getUTCDay()),
 });
 
+/** @returns {Season} the day and month of `day`, in any year */
+export const createAnniversarySeason = (day) => ({
+  label: `on any ${formatDay(day, 'd MMMM')}`,
+  precision: 'day',
+  contains: (date) => date.slice(5) === day.slice(5),
+});
+
 /** @returns {'inside'|'outside'|'uncertain'} uncertain if `date` is too vague to tell */
 export function locateDate(date, period) {
   if (date === null) {
@@ -97,3 +104,5 @@ export const describeDate = (date) => (date ? describePeriod(toPeriod(date)) : '
 
 export const listDays = (period) =>
   Array.from({ length: countDays(period) }, (_, index) => addDaysTo(period.from, index));
+
+export const DAYS_PER_UNIT = { week: 7, month: 365.25 / 12, year: 365.25 };

@@ -12,6 +12,7 @@ export default {
     guide: createGuide({
       database,
       progress: services.progress,
+      regions: services.regions,
       createId: drivers.random.createUuid,
       getPosition: createPositionReader({
         location: drivers.location,

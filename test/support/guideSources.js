@@ -1,7 +1,7 @@
 import { routes } from '../../routes/services/collections';
 import { createRouting } from '../../routes/services/routing';
 
-const NO_REGIONS = { findCovering: () => [], findIntersecting: () => [] };
+const NO_REGIONS = { listInstalled: () => [], findCovering: () => [], findIntersecting: () => [] };
 
 /** GuideSources for a phone at 09:00 on `today`, with no map region downloaded. */
 export function createGuideSources(
@@ -16,6 +16,7 @@ export function createGuideSources(
   return {
     database,
     progress,
+    regions: NO_REGIONS,
     now: new Date(`${today}T09:00`).getTime(),
     getPosition: async () => position,
     loadForecasts: async () => new Map(forecasts.map((forecast) => [forecast.hillId, forecast])),

@@ -1,5 +1,8 @@
+import { formatClockTime } from '../../../common/format/dates';
 import { joinNames } from '../../../common/format/text';
+import { HILL_DATA_VERSION } from '../../../hills/services/hillTable';
 import { MAX_QUESTION_LENGTH } from '../collections';
+import { describeDate } from '../periods';
 import { chooseHills } from '../query/choices';
 import { selectTokens } from '../query/conditions';
 import { HAZARD_TOPICS, UNSUPPORTED_TOPICS } from '../vocabulary/unsupportedTopics';
@@ -16,6 +19,15 @@ export const answerCapabilities = () =>
     'I answer from what is on this phone: the Database of British and Irish Hills, and your own records.',
     SCOPE_TEXT,
   ]);
+
+export const answerDataSource = () =>
+  createAnswer([
+    `Hill facts are from the Database of British and Irish Hills, version ${HILL_DATA_VERSION}, which is stored on this phone.`,
+    'Everything else is from your own log, routes and gear, and the forecasts and reports that you have fetched.',
+  ]);
+
+export const answerCurrentTime = (query, { now, today }) =>
+  createAnswer(`It is ${formatClockTime(now)} ${describeDate(today)}.`);
 
 export const answerPleasantry = (query) =>
   createAnswer(query.has('thanks') ? 'You’re welcome.' : ['Hello.', SCOPE_TEXT]);
@@ -40,6 +52,9 @@ export function answerConversion({ bounds, tokens }, { formatters }) {
 }
 
 export const askForHill = () => createClarification('Which hill do you mean?');
+
+export const declineLostReference = () =>
+  createDecline('I couldn’t answer your last question, so please ask this one in full.');
 
 export const declineLongQuestion = () =>
   createDecline(`That is too long for me. Keep a question to ${MAX_QUESTION_LENGTH} characters.`);

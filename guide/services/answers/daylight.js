@@ -75,7 +75,6 @@ function getStartAt(query, { now, today }) {
 }
 
 export const answerRouteSchedule = requireRoute((route, query, sources) => {
-  const details = { citations: [citeRoute(route)], focus: { routes: [route] } };
   const isDeadline =
     !query.has('start') &&
     query.tokens.some(({ type, text }) => type === 'clock' && text.startsWith('by '));
@@ -95,6 +94,10 @@ export const answerRouteSchedule = requireRoute((route, query, sources) => {
         ? 'It is longer than the daylight.'
         : `To finish by sunset with nothing to spare, start by ${formatClockTime(latestStartAt)}.`,
     ],
-    { ...details, period: toPeriod(day), notes: [`${TIMING_NOTE} Carry a head torch.`] },
+    {
+      citations: [citeRoute(route)],
+      period: toPeriod(day),
+      notes: [`${TIMING_NOTE} Carry a head torch.`],
+    },
   );
 });

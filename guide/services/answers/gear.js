@@ -37,11 +37,17 @@ function describeExtremes(list, query, formatWeight) {
   return `the ${adjective} ${items.length > 1 ? 'items are' : 'item is'} ${joinItems(items, formatWeight)}, of ${formatWeight(getGearWeights(list.items).totalG)} in all`;
 }
 
-const describeNamedItems = (list, query, formatWeight) =>
-  joinItems(
-    list.items.filter((item) => query.gearItems.includes(item)),
-    formatWeight,
-  );
+function describeNamedItems(list, { gearItems }, formatWeight) {
+  const items = list.items.filter((item) => gearItems.includes(item));
+  return items.length > 0 ? joinItems(items, formatWeight) : 'that is not on the list';
+}
+
+function describeWithoutItems(list, query, formatWeight) {
+  const isExcluded = (item) => query.excludedGearItems.includes(item);
+  const items = list.items.filter((item) => !isExcluded(item));
+  return `without ${joinItems(list.items.filter(isExcluded), formatWeight)}, ${describeWeights({ items }, query, formatWeight)}`;
+}
+
 const describeUnpacked = (list, query, formatWeight) =>
   `${joinItems(
     listTakenItems(list).filter((item) => !item.isPacked),
@@ -57,6 +63,7 @@ const describeContents = (list, query, formatWeight) =>
   `${formatCount(listTakenItems(list).length, 'item')}, ${joinItems(listTakenItems(list), formatWeight)}`;
 
 const DESCRIBERS = [
+  [['excludedGearItem'], describeWithoutItems],
   [['gearItem'], describeNamedItems],
   [['gearCategory'], describeCategories],
   [['unpacked', 'remaining'], describeUnpacked],
@@ -65,26 +72,49 @@ const DESCRIBERS = [
   [['weight', 'howMuch', 'otherUnit'], describeWeights],
 ];
 
-export function answerGear(query, { database, formatters }) {
-  const candidates = query.has('gearList') ? query.gearLists : database.list(gearLists);
-  const lists = candidates
-    .filter(
-      (list) => !query.has('gearItem') || list.items.some((item) => query.gearItems.includes(item)),
-    )
-    .sort((a, b) => b.createdAt - a.createdAt);
+function selectLists(query, database) {
+  const hasNamedItem = (list) => list.items.some((item) => query.gearItems.includes(item));
+  const lists = query.has('gearList')
+    ? query.gearLists
+    : database.list(gearLists).filter((list) => !query.has('gearItem') || hasNamedItem(list));
+  return [...lists].sort((a, b) => b.createdAt - a.createdAt);
+}
+
+function createNoListReply(database) {
+  const names = database.list(gearLists).map(({ name }) => name);
+  return createMissing(
+    names.length > 0
+      ? `I found that in none of your gear lists: ${joinNames(names, MAX_LIST_COUNT)}.`
+      : ['You have no gear lists yet.', 'Make one under Profile, and I can add up its weight.'],
+    { citations: [citeScreen('gearLists', 'Gear lists')] },
+  );
+}
+
+const comparesLists = (query) =>
+  (query.gearLists.length > 1 || query.has('lists', 'listNoun')) &&
+  query.has('heaviest', 'lightest', 'compare', 'more', 'fewer', 'most') &&
+  !query.has('item', 'gearItem', 'gearCategory');
+
+function describeHeaviestList(lists, formatWeight) {
+  const getTotalG = (list) => getGearWeights(list.items).totalG;
+  const [first, second] = selectGreatest(lists, getTotalG, 2);
+  return `${first.name} is heavier than ${second.name}, by ${formatWeight(getTotalG(first) - getTotalG(second))} in all.`;
+}
+
+export function answerGear(query, { database, formatters: { formatWeight } }) {
+  const lists = selectLists(query, database);
   if (lists.length === 0) {
-    const headline =
-      database.list(gearLists).length > 0
-        ? 'None of your gear lists matches that.'
-        : 'You have no gear lists yet.';
-    return createMissing([headline, 'Make one under Profile, and I can add up its weight.'], {
-      citations: [citeScreen('gearLists', 'Gear lists')],
-    });
+    return createNoListReply(database);
   }
-  const describeList = DESCRIBERS.find(([terms]) => query.has(...terms))?.[1] ?? describeContents;
-  const formatList = (list) =>
-    `${list.name}: ${describeList(list, query, formatters.formatWeight)}.`;
-  return createAnswer(formatLines(lists, formatList, MAX_LIST_COUNT), {
-    citations: lists.map((list) => citeRecord('gearList', list)),
-  });
+  const isComparison = lists.length > 1 && comparesLists(query);
+  const describeAsked = DESCRIBERS.find(([terms]) => query.has(...terms))?.[1] ?? describeContents;
+  const describeList = isComparison ? describeWeights : describeAsked;
+  const formatList = (list) => `${list.name}: ${describeList(list, query, formatWeight)}.`;
+  return createAnswer(
+    [
+      isComparison && describeHeaviestList(lists, formatWeight),
+      formatLines(lists, formatList, MAX_LIST_COUNT),
+    ],
+    { citations: lists.map((list) => citeRecord('gearList', list)) },
+  );
 }

@@ -10,10 +10,11 @@ import { isWithinBound } from '../query/buildQuery';
 import { selectTokens } from '../query/conditions';
 import {
   describeHills,
+  filterHills,
   formatHillCount,
   listAreaNotes,
-  selectHills,
   replaceListIds,
+  selectHills,
 } from './hillFilters';
 import { describeHillHistory } from './hillHistory';
 import { HILL_ORDERINGS, listOrders, selectGreatest } from './ranking';
@@ -75,6 +76,8 @@ const FIELD_DESCRIBERS = {
   gridRef: (hill) => `The summit of ${hill.name} is at ${hill.gridRef}.`,
   coordinates: (hill) =>
     `${hill.name} is at latitude ${hill.lat.toFixed(4)}, longitude ${hill.lon.toFixed(4)}.`,
+  hillNumber: (hill) =>
+    `${hill.name} is number ${hill.id} in the Database of British and Irish Hills.`,
   location: describeLocation,
   mapSheet: describeMapSheets,
   feature: ({ name, feature }) =>
@@ -235,11 +238,12 @@ export function answerHillRank(query, sources) {
   );
 }
 
-export function answerNamesakes({ hills }, { formatters }) {
+export function answerNamesakes(query, { formatters }) {
+  const hills = filterHills(query, query.hills);
   const formatHill = (hill) => formatHillWithArea(hill, formatters);
   return createAnswer(
     [
-      `I know ${formatCount(hills.length, 'hill')} by that name.`,
+      `I know ${formatHillCount(query, hills.length)} by that name.`,
       ...formatLines(hills, formatHill),
     ],
     { citations: hills.map(citeHill) },

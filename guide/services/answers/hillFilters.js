@@ -55,7 +55,14 @@ export const replaceListIds = (query, listIds) => ({ ...query, listIds, isListUn
 
 /** With no list named, "remaining" means on the lists that the walker is working through. */
 export function applyDefaultLists(query, sources) {
-  return query.listIds.length > 0 ? query : replaceListIds(query, getActiveListIds(sources));
+  if (query.listIds.length > 0) {
+    return query;
+  }
+  const activeIds = getActiveListIds(sources);
+  const localIds = activeIds.filter((listId) =>
+    query.areas.some((area) => getListHills(listId).some(area.contains)),
+  );
+  return replaceListIds(query, localIds.length > 0 ? localIds : activeIds);
 }
 
 /** With no list named, a suggestion uses the same lists as the one on the Lists tab. */
@@ -66,12 +73,12 @@ export function applyMainLists(query, { database, progress }) {
     : replaceListIds(query, selectMainListIds(followedIds, progress));
 }
 
-function describeLists({ listIds, isListUnion }, count) {
+function describeLists({ listIds, isListUnion, has }, count) {
   const names = listIds.map(getHillList).map((list) => (count === 1 ? list.memberName : list.name));
   if (names.length === 0) {
     return count === 1 ? 'hill' : 'hills';
   }
-  if (names.length > MAX_NAMED_LIST_COUNT) {
+  if (names.length > (has('list') || count !== 1 ? MAX_NAMED_LIST_COUNT : 1)) {
     return `${count === 1 ? 'hill' : 'hills'} on your lists`;
   }
   if (!isListUnion) {

@@ -6,6 +6,7 @@ import { POPULAR_LIST_IDS } from '../../../hills/services/nextHill';
 import { walks } from '../../../walks/services/collections';
 import { countDays, describeDate } from '../periods';
 import { citeWalk, describeWhen, listAscents, selectLog } from './logSelection';
+import { selectGreatest } from './ranking';
 import { citeHill, createAnswer } from './replies';
 import { formatOrdinal, formatSentence, joinWords } from './wording';
 
@@ -89,6 +90,17 @@ function describeNotes(ascents, ascentWalks) {
   return notes.length > 0 ? notes.slice(-MAX_DATE_COUNT) : ['You wrote no notes.'];
 }
 
+function describeSeveralHills(ascentsByHillId, { hills, has }) {
+  if (!has('more', 'most', 'fewer', 'compare')) {
+    return `You have climbed ${ascentsByHillId.size} of these ${hills.length}.`;
+  }
+  const countAscents = (hill) => ascentsByHillId.get(hill.id)?.length ?? 0;
+  const [first, second] = selectGreatest(hills, countAscents, 2);
+  return countAscents(first) === countAscents(second)
+    ? `You have climbed ${first.name} and ${second.name} equally often.`
+    : `You have climbed ${first.name} more often than ${second.name}.`;
+}
+
 export function answerHillHistory(parsedQuery, sources) {
   // "Was it 2024 or 2025?" is answered by every date.
   const query = parsedQuery.has('periodPair') ? { ...parsedQuery, period: null } : parsedQuery;
@@ -102,7 +114,7 @@ export function answerHillHistory(parsedQuery, sources) {
   const undatedCount = ascents.filter(({ date }) => !date).length;
   return createAnswer(
     [
-      hills.length > 1 && `You have climbed ${ascentsByHillId.size} of these ${hills.length}.`,
+      hills.length > 1 && describeSeveralHills(ascentsByHillId, query),
       ...hills.flatMap((hill) => [
         describeHillAscents(hill, ascentsByHillId.get(hill.id) ?? [], query, sources),
         query.has('rank', 'ordinal', 'first', 'last') &&

@@ -218,22 +218,33 @@ function searchHills(parsedQuery, sources) {
   return createAnswer(lines, {
     citations: [...shownHills.map(citeHill), ...lists.map((list) => citeRecord('list', list))],
     notes: [note, selection.uncertaintyNote, ...listAreaNotes(query, sources.formatters)],
-    focus: { hills: shownHills.length === 1 ? shownHills : [], subset, listedHills: shownHills },
+    focus: {
+      hills:
+        shownHills.length === 1 || !query.has('plural', 'number', 'count', 'remaining', 'logged')
+          ? shownHills.slice(0, MAX_LINE_COUNT)
+          : [],
+      subset,
+      listedHills: shownHills,
+    },
   });
 }
 
+/** "The highest Munro and Corbett" asks for one of each, as does "the highest in England and Wales". */
+function splitIntoScopes(query) {
+  const isForEach =
+    query.has('compare', 'more') ||
+    (query.has('and') && (listOrders(query).length > 0 || query.has('count')));
+  if (isForEach && query.listIds.length > 1 && query.isListUnion) {
+    return query.listIds.map((listId) => replaceListIds(query, [listId]));
+  }
+  return isForEach && query.areas.length > 1 && query.isAreaUnion
+    ? query.areas.map((area) => ({ ...query, areas: [area] }))
+    : [query];
+}
+
 export function answerHillSearch(query, sources) {
-  // "The highest Munro and Corbett" asks for one of each.
-  const ranksEachList =
-    query.listIds.length > 1 &&
-    query.isListUnion &&
-    query.has('and') &&
-    listOrders(query).length > 0;
-  return ranksEachList
-    ? joinReplies(
-        query.listIds.map((listId) => searchHills(replaceListIds(query, [listId]), sources)),
-      )
-    : searchHills(query, sources);
+  const replies = splitIntoScopes(query).map((scope) => searchHills(scope, sources));
+  return replies.length > 1 ? joinReplies(replies) : replies[0];
 }
 
 /** "Have I done the five highest Corbetts?" */

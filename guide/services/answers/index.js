@@ -1,39 +1,53 @@
 import { answerAreaProgress, answerAreaRanking } from './areaTotals';
+import { answerNthAscent, answerUndatedAscents } from './ascentOrder';
+import { answerAverage } from './averages';
+import { answerBadges } from './badges';
 import {
   answerCapabilities,
   answerConversion,
+  answerCurrentTime,
+  answerDataSource,
   answerDropDefinition,
   answerPleasantry,
   answerPrivacy,
   askForHill,
   declineLongQuestion,
+  declineLostReference,
   declineQuestion,
   declineTopic,
 } from './conversation';
 import { answerDaylight, answerRouteSchedule } from './daylight';
+import { answerDownloadedMaps, answerSavedForecasts } from './downloads';
 import { answerEmergency, answerHelp, answerPosition, declinePossibleEmergency } from './emergency';
-import { answerForecast, answerForecastBestDay, answerForecastBestHill } from './forecasts';
+import { answerForecastBestDay, answerForecastBestHill } from './forecastRanking';
+import { answerForecast } from './forecasts';
 import { answerGear } from './gear';
 import { answerHillCompare, answerHillDistance } from './hillComparisons';
 import { answerHillFacts, answerHillRank, answerNamesakes } from './hillFacts';
 import { answerHillHistory } from './hillHistory';
+import { answerHillPartners } from './hillPartners';
 import { answerHillSearch, answerRankedHillHistory } from './hillSearch';
+import { answerHillStatistics } from './hillStatistics';
 import {
-  answerBadges,
   answerListDefinition,
   answerListOverview,
-  answerListProjection,
   answerMilestone,
   answerMilestoneDate,
   answerProgress,
 } from './listProgress';
-import { answerNthAscent, answerUndatedAscents, answerWalkList } from './logEntries';
-import { answerHillsNear, answerNextHill } from './nearbyHills';
+import { answerListProjection } from './listProjection';
+import { answerWalkList } from './logEntries';
+import { answerHabits, answerLogShare, answerNewAndRepeated } from './logPatterns';
+import { answerHillAtPoint, answerHillsNear } from './nearbyHills';
+import { answerNextHill } from './nextHill';
+import { answerNoteSearch } from './noteSearch';
 import { answerAllRecords, answerFastestWalk, answerRecord, answerRepeatedHills } from './records';
 import { answerReports } from './reports';
-import { answerRouteEfforts, answerRouteFacts, answerSavedRoutes } from './routeFacts';
+import { answerRouteEfforts } from './routeEfforts';
+import { answerRouteFacts } from './routeFacts';
+import { answerSavedRoutes } from './savedRoutes';
 import { answerLongestGap, answerStreak } from './streaks';
-import { answerAverage, answerBreakdown, answerPeriodCompare, answerTotals } from './totals';
+import { answerBreakdown, answerPeriodCompare, answerTotals } from './totals';
 import { answerFindWalks } from './walkFinder';
 
 /** Each takes `(query, sources)` and returns a Reply or a promise of one. */
@@ -46,7 +60,10 @@ export const HANDLERS_BY_INTENT = {
   breakdown: answerBreakdown,
   capabilities: answerCapabilities,
   conversion: answerConversion,
+  currentTime: answerCurrentTime,
+  dataSource: answerDataSource,
   daylight: answerDaylight,
+  downloadedMaps: answerDownloadedMaps,
   dropDefinition: answerDropDefinition,
   emergency: answerEmergency,
   fastestWalk: answerFastestWalk,
@@ -55,23 +72,31 @@ export const HANDLERS_BY_INTENT = {
   forecastBestDay: answerForecastBestDay,
   forecastBestHill: answerForecastBestHill,
   gear: answerGear,
+  habits: answerHabits,
   help: answerHelp,
+  hillAtPoint: answerHillAtPoint,
   hillCompare: answerHillCompare,
   hillDistance: answerHillDistance,
   hillFacts: answerHillFacts,
   hillHistory: answerHillHistory,
+  hillPartners: answerHillPartners,
   hillRank: answerHillRank,
   hillSearch: answerHillSearch,
   hillsNear: answerHillsNear,
+  hillStatistics: answerHillStatistics,
   listDefinition: answerListDefinition,
   listOverview: answerListOverview,
   listProjection: answerListProjection,
+  logShare: answerLogShare,
   longestGap: answerLongestGap,
+  lostReference: declineLostReference,
   milestone: answerMilestone,
   milestoneDate: answerMilestoneDate,
   missingHill: askForHill,
   namesakes: answerNamesakes,
+  newAndRepeated: answerNewAndRepeated,
   nextHill: answerNextHill,
+  noteSearch: answerNoteSearch,
   notUnderstood: declineQuestion,
   nthAscent: answerNthAscent,
   periodCompare: answerPeriodCompare,
@@ -87,6 +112,7 @@ export const HANDLERS_BY_INTENT = {
   routeEfforts: answerRouteEfforts,
   routeFacts: answerRouteFacts,
   routeSchedule: answerRouteSchedule,
+  savedForecasts: answerSavedForecasts,
   savedRoutes: answerSavedRoutes,
   streak: answerStreak,
   tooLong: declineLongQuestion,

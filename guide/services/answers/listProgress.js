@@ -1,5 +1,4 @@
 import { formatCount, formatNumber, joinNames } from '../../../common/format/text';
-import { badges } from '../../../hills/services/collections';
 import { getHill, getHillList, HILL_LISTS } from '../../../hills/services/hillTable';
 import {
   COMPLETION_THRESHOLD,
@@ -7,9 +6,7 @@ import {
   getRequiredHillCount,
 } from '../../../hills/services/milestones';
 import { getPercentage } from '../../../hills/services/progress';
-import { toAchievements } from '../../../profile/services/achievements/achievements';
 import { listCompletionBadges } from '../../../profile/services/completions';
-import { getListTrend } from '../../../profile/services/listTrend';
 import { describeDate } from '../periods';
 import {
   describeHills,
@@ -19,14 +16,15 @@ import {
   applyDefaultLists,
   replaceListIds,
 } from './hillFilters';
-import { citeHill, citeRecord, citeScreen, createAnswer, createMissing } from './replies';
+import { citeHill, citeRecord, createAnswer } from './replies';
 import { formatLines } from './wording';
 
 const MAX_NAMED_REMAINING_COUNT = 6;
 const MAX_SHOWN_COUNT = 8;
 
-const citeList = (list) => citeRecord('list', list);
-const selectLists = (query, sources) => applyDefaultLists(query, sources).listIds.map(getHillList);
+export const citeList = (list) => citeRecord('list', list);
+export const selectLists = (query, sources) =>
+  applyDefaultLists(query, sources).listIds.map(getHillList);
 
 function describeTarget(query, baggedCount, hillCount) {
   const targetCount = query.percentage
@@ -76,11 +74,15 @@ export function answerProgress(query, sources) {
     'percentage',
     'complete',
   );
-  const lists = countsAnyHill ? [] : selectLists(query, sources);
+  const lists = countsAnyHill && !query.has('area') ? [] : selectLists(query, sources);
   const listScopes = lists
     .map((list) => replaceListIds(query, [list.id]))
     .filter((scope) => query.has('list') || selectHills(scope).length > 0);
-  const scopes = listScopes.length > 0 && query.isListUnion ? listScopes : [query];
+  // "The Eastern Fells" may mean the Wainwrights there or every hill, so both are counted.
+  const scopes =
+    listScopes.length > 0 && query.isListUnion
+      ? [...(countsAnyHill ? [query] : []), ...listScopes]
+      : [query];
   return createAnswer(
     scopes.flatMap((scope) => describeProgress(scope, sources)),
     {
@@ -184,46 +186,4 @@ export function answerMilestoneDate(query, { progress }) {
     notes: [!firstAscents[0].date && 'I counted your undated ascents first.'],
     focus: { hills: [hill] },
   });
-}
-
-export function answerListProjection(query, sources) {
-  const trends = selectLists(query, sources).map((list) => ({
-    list,
-    ...getListTrend({
-      firstAscents: sources.progress.getFirstAscents(list.id),
-      hillCount: list.hillCount,
-      today: sources.today,
-    }),
-  }));
-  const lines = trends.map(({ list, remainingCount, finishDate, hillsPerYear }) => {
-    if (remainingCount === 0) {
-      return `You have finished the ${list.name}.`;
-    }
-    const left = formatCount(remainingCount, list.memberName, list.name);
-    return finishDate
-      ? `With ${left} left, at about ${formatNumber(hillsPerYear)} a year you would finish ${describeDate(finishDate)}.`
-      : `You have ${left} left, and too few new ones in the last two years to project a finish.`;
-  });
-  const createReply = trends.some((trend) => trend.finishDate || trend.remainingCount === 0)
-    ? createAnswer
-    : createMissing;
-  return createReply(lines, { citations: trends.map(({ list }) => citeList(list)) });
-}
-
-export function answerBadges(query, { database }) {
-  const isAskedFor = (badge) =>
-    query.has('list')
-      ? query.listIds.includes(badge.listId)
-      : !query.has('milestone') || badge.listId;
-  const achievements = toAchievements(database.list(badges).filter(isAskedFor));
-  const formatAchievement = ({ rule, badge }) => `${rule.name}, ${describeDate(badge.earnedOn)}`;
-  return createAnswer(
-    achievements.length > 0
-      ? [
-          `You have earned ${formatCount(achievements.length, 'badge')}. Newest first:`,
-          ...formatLines(achievements, formatAchievement, MAX_SHOWN_COUNT),
-        ]
-      : 'You have not earned one yet.',
-    { citations: [citeScreen('achievements', 'Achievements')] },
-  );
 }

@@ -1,38 +1,40 @@
-import { formatPartialDate, isFullDate } from '../../../common/format/dates';
-import { formatCount, joinNames } from '../../../common/format/text';
-import { getHill } from '../../../hills/services/hillTable';
+import { formatClockTime, formatPartialDate } from '../../../common/format/dates';
+import { joinNames } from '../../../common/format/text';
 import { getHistory } from '../../../profile/services/history';
 import { getTotals } from '../../../profile/services/totals';
-import { countDays, toPeriod } from '../periods';
+import { countDays } from '../periods';
 import { isWithinBound } from '../query/buildQuery';
-import { describeAskedFields } from './hillFacts';
-import { describeHills, formatHillCount, listHillPredicates } from './hillFilters';
+import { describeHills, listHillPredicates } from './hillFilters';
 import { describeLoggedDate, toHillQuery } from './hillHistory';
 import {
   citeWalk,
   describeImprecise,
-  describeUncertainOrder,
   describeWhen,
   isLogEmpty,
   listAscentHills,
   listAscents,
-  selectFirstAscents,
   selectLog,
 } from './logSelection';
-import { hasFigure, listAskedMeasures, MEASURES } from './measures';
+import {
+  describeSpeed,
+  hasFigure,
+  listAskedMeasures,
+  MEASURES,
+  selectTimedWalks,
+} from './measures';
 import { getResultCount } from './ranking';
 import { citeHill, createAnswer, createEmptyLogReply, createMissing } from './replies';
-import {
-  formatLines,
-  formatOrdinal,
-  formatSentence,
-  joinWords,
-  MAX_LINE_COUNT,
-  MAX_NAME_COUNT,
-} from './wording';
+import { formatLines, formatSentence, joinWords, MAX_LINE_COUNT } from './wording';
 
 const FIGURE_NAMES = ['distance', 'ascent', 'duration'];
 const END_TERMS = ['first', 'last', 'elapsed'];
+
+function describeClockTimes({ walks }) {
+  const timedWalks = walks.filter(({ startedAt, endedAt }) => startedAt && endedAt);
+  return timedWalks.length > 0
+    ? `from ${formatClockTime(timedWalks[0].startedAt)} to ${formatClockTime(timedWalks.at(-1).endedAt)}`
+    : 'no start or finish time logged';
+}
 
 function describeDay(group, query, { formatters }) {
   const totals = getTotals({ dateGroups: [group] });
@@ -47,7 +49,15 @@ function describeDay(group, query, { formatters }) {
   const notes = query.has('notes')
     ? [...group.walks, ...group.ascents].map((record) => record.notes && `“${record.notes}”`)
     : [];
-  return [walkNames, hillNames || 'no summits', figures.join(', '), ...notes]
+  const timedWalks = selectTimedWalks([group]);
+  return [
+    walkNames,
+    hillNames || 'no summits',
+    figures.join(', '),
+    query.has('clockTime', 'start', 'complete', 'back') && describeClockTimes(group),
+    query.has('speed') && timedWalks.length > 0 && describeSpeed(timedWalks, formatters),
+    ...notes,
+  ]
     .filter(Boolean)
     .join(' · ');
 }
@@ -147,110 +157,4 @@ export function answerWalkList(query, sources) {
   return absent
     ? createMissing([`Your log has no ${absent.figureName} for that.`, ...lines], details)
     : createAnswer(lines, details);
-}
-
-/** As on a list's own screen, undated hills are counted before dated ones. */
-function selectOrdinalAscent(ascents, query) {
-  const ordered = query.has('last') ? [...ascents].reverse() : selectFirstAscents(ascents);
-  return {
-    position: joinWords(formatOrdinal(query.ordinal), query.has('last') && 'last'),
-    selected: ordered.slice(query.ordinal - 1, query.ordinal),
-  };
-}
-
-/** An ascent dated only "2026" has no position within 2026, so it is used only if all are so. */
-function selectSortableAscents(ascents, { period }) {
-  const dated = ascents.filter(({ date }) => date);
-  const narrower = period
-    ? dated.filter(({ date }) => isFullDate(date) || countDays(toPeriod(date)) < countDays(period))
-    : [];
-  return narrower.length > 0 ? narrower : dated;
-}
-
-function selectEndAscents(ascents, query) {
-  const dated = selectSortableAscents(ascents, query);
-  const count = query.has('when', 'year', 'month', 'elapsed')
-    ? (query.number ?? 1)
-    : getResultCount(query);
-  const ends = [
-    query.has('first') && {
-      position: 'first',
-      selected: selectFirstAscents(dated).slice(0, count),
-    },
-    query.has('last', 'elapsed') && {
-      position: 'latest',
-      selected: selectFirstAscents([...dated].reverse()).slice(0, count),
-    },
-  ];
-  return ends.filter(Boolean);
-}
-
-function describeAscents({ position, selected }, query, today) {
-  const describeAscent = ({ hillId, date }) =>
-    `${getHill(hillId).name}, ${describeLoggedDate(date, query, today)}`;
-  const subject = joinWords(
-    'Your',
-    position,
-    selected.length > 1 && selected.length,
-    query.has('new') && 'new',
-    describeHills(query, selected.length),
-    describeWhen(query),
-  );
-  return selected.length === 1
-    ? [`${subject} was ${describeAscent(selected[0])}.`]
-    : [`${subject}:`, ...formatLines(selected, describeAscent)];
-}
-
-export function answerNthAscent(query, sources) {
-  const { dateGroups, uncertaintyNote } = selectLog(query, sources);
-  const ascents = listAscents(dateGroups).filter(({ hillId }) => getHill(hillId));
-  const selections = query.ordinal
-    ? [selectOrdinalAscent(ascents, query)]
-    : selectEndAscents(ascents, query);
-  const selected = selections.flatMap((selection) => selection.selected);
-  const undatedCount = ascents.filter(({ date }) => !date).length;
-  const undatedNote = `You have ${formatCount(undatedCount, 'undated ascent')}, which could change this.${query.ordinal ? ' I counted undated hills first.' : ''}`;
-  const notes = [
-    uncertaintyNote,
-    undatedCount > 0 && undatedNote,
-    describeUncertainOrder(selected, ascents),
-  ];
-  if (selected.length === 0) {
-    const logged = query.ordinal
-      ? `only ${formatHillCount(query, listAscentHills(ascents).length)}`
-      : `no dated ${describeHills(query)}`;
-    return createMissing(formatSentence('Your log has', logged, describeWhen(query)), { notes });
-  }
-  const hills = listAscentHills(selected);
-  return createAnswer(
-    [
-      ...selections.flatMap((selection) => describeAscents(selection, query, sources.today)),
-      ...describeAskedFields(hills, query, sources),
-    ],
-    {
-      notes,
-      citations: hills.map(citeHill),
-      focus: {
-        hills,
-        subset: hills.length > 1 ? hills : null,
-        date: selected.length === 1 ? selected[0].date : null,
-      },
-    },
-  );
-}
-
-export function answerUndatedAscents(query, sources) {
-  const ascents = listAscents(selectLog(query, sources).dateGroups.filter(({ date }) => !date));
-  const hills = listAscentHills(ascents);
-  return createAnswer(
-    [
-      `You have ${formatCount(ascents.length, 'undated ascent')} of ${describeHills(query)}.`,
-      hills.length > 0 &&
-        `${joinNames(
-          hills.map((hill) => hill.name),
-          MAX_NAME_COUNT,
-        )}.`,
-    ],
-    { citations: hills.map(citeHill) },
-  );
 }

@@ -1,3 +1,5 @@
+import { secondsInHour } from 'date-fns/constants';
+import { sumBy } from '../../../common/arrays';
 import { formatCount, formatNumber } from '../../../common/format/text';
 import { formatDuration } from '../../../common/format/units';
 import { describeHills, listHillPredicates } from './hillFilters';
@@ -60,7 +62,7 @@ export function listAskedMeasures(query) {
     [query.has('days'), MEASURES.days],
     [query.has('times') && query.has('out', 'walk'), MEASURES.days],
     [query.has('walks'), MEASURES.walks],
-    [query.has('times'), MEASURES.ascents],
+    [query.has('times') && !query.has('distinct'), MEASURES.ascents],
     [query.has('hillNoun', 'list', 'count', 'new'), MEASURES.hills],
   ];
   return counts
@@ -86,3 +88,12 @@ export function describeMissingFigures(dateGroups, measure) {
     `Not counted: ${formatCount(dayCount, 'day')} with no ${measure.figureName} logged.`
   );
 }
+
+export const selectTimedWalks = (dateGroups) =>
+  dateGroups.flatMap((group) => group.walks).filter((walk) => walk.distanceM && walk.durationS);
+
+export const getMetresPerHour = (walks) =>
+  (sumBy(walks, (walk) => walk.distanceM) / sumBy(walks, (walk) => walk.durationS)) * secondsInHour;
+
+export const describeSpeed = (walks, { formatDistance }) =>
+  `${formatDistance(getMetresPerHour(walks))} an hour`;

@@ -1,33 +1,21 @@
-import { joinNames } from '../../../common/format/text';
 import { formatCompassPoint } from '../../../common/format/units';
 import { getBearingDeg, getDistanceM } from '../../../common/geo/distance';
-import { getHillList } from '../../../hills/services/hillTable';
-import { POPULAR_LIST_IDS, suggestNextHills } from '../../../hills/services/nextHill';
+import { findNearestHills } from '../../../hills/services/hillTable';
+import { POPULAR_LIST_IDS } from '../../../hills/services/nextHill';
 import { isWithinBound } from '../query/buildQuery';
 import { describeAskedFields } from './hillFacts';
 import {
-  describeHills,
-  listHillPredicates,
-  matchesStatus,
-  MAX_NAMED_LIST_COUNT,
-  selectHills,
   applyDefaultLists,
-  applyMainLists,
+  describeHills,
+  matchesStatus,
   replaceListIds,
+  selectHills,
 } from './hillFilters';
 import { describeStatus } from './hillSearch';
 import { findNamedOrigin, findOrigin, findPlace, findWalker, removeOriginArea } from './origin';
 import { listOrders, selectGreatest, selectRanked } from './ranking';
-import { citeHill, citeScreen, createAnswer, createNoPositionReply } from './replies';
-import {
-  formatHillWithArea,
-  formatLines,
-  formatOrdinal,
-  formatSentence,
-  joinWords,
-  MAX_LINE_COUNT,
-  numberLines,
-} from './wording';
+import { citeHill, createAnswer, createNoPositionReply } from './replies';
+import { formatLines, formatOrdinal, formatSentence, joinWords, MAX_LINE_COUNT } from './wording';
 
 const WIDE_RADIUS_M = 15_000;
 const NEIGHBOUR_RADIUS_M = 5000;
@@ -143,60 +131,12 @@ export async function answerHillsNear(parsedQuery, sources) {
   );
 }
 
-const SUGGESTION_BASES = {
-  history: () => 'nearest to your last ten summits',
-  position: (origin) => `nearest to ${origin.name}`,
-  starter: () => 'hills that walkers often start with',
-};
-
-function listSuggestions(query, origin, { database, progress }) {
-  const count = Math.min(query.number ?? SUGGESTION_COUNT, MAX_LINE_COUNT);
-  const isFiltered = listHillPredicates(replaceListIds(query, [])).length > 0;
-  const { basis, suggestions } = suggestNextHills({
-    database,
-    progress,
-    origin: origin?.point,
-    listIds: query.listIds,
-    maxCount: isFiltered ? 1 : count,
-  });
-  if (!isFiltered || suggestions.length === 0) {
-    return { basis, hills: suggestions.map(({ hill }) => hill) };
-  }
-  const center = origin?.point ?? suggestions[0].hill;
-  const remaining = selectHills(query).filter((hill) => !progress.isBagged(hill.id));
-  return { basis, hills: selectGreatest(remaining, (hill) => -getDistanceM(center, hill), count) };
-}
-
-export async function answerNextHill(parsedQuery, sources) {
-  const isNear = parsedQuery.has('near', 'here');
-  const origin = isNear ? await findOrigin(parsedQuery, sources) : findNamedOrigin(parsedQuery);
-  if (isNear && !origin) {
-    return createNoPositionReply();
-  }
-  const query = applyMainLists(
-    isNear ? removeOriginArea(parsedQuery, origin) : parsedQuery,
-    sources,
+/** "Which hill is at NY 215 072?" */
+export function answerHillAtPoint(query, { formatters }) {
+  const origin = findPlace(query);
+  const [hill] = findNearestHills(origin.point, { maxCount: 1 });
+  return createAnswer(
+    `The nearest summit to ${origin.name} is ${formatNearbyHill(hill, origin, formatters)}, ${hill.area}.`,
+    { citations: [citeHill(hill)], focus: { hills: [hill] } },
   );
-  const { basis, hills } = listSuggestions(query, origin, sources);
-  if (hills.length === 0) {
-    return createAnswer([
-      `You have no ${describeHills(query)} left.`,
-      'Name another list and I will look there.',
-    ]);
-  }
-  const listNames = joinNames(
-    query.listIds.map((listId) => getHillList(listId).name),
-    MAX_NAMED_LIST_COUNT,
-  );
-  const formatHill = (hill) => formatHillWithArea(hill, sources.formatters);
-  return createAnswer([`Try ${hills[0].name} next.`, ...numberLines(hills.map(formatHill))], {
-    citations: [
-      ...hills.map(citeHill),
-      ...(query.period ? [citeScreen('whereToGo', 'Where to go')] : []),
-    ],
-    notes: [
-      `From your remaining ${listNames}: ${SUGGESTION_BASES[basis](origin)}. This takes no account of weather or difficulty.`,
-    ],
-    focus: { hills: hills.slice(0, 1), subset: hills },
-  });
 }

@@ -37,7 +37,8 @@ export function getResultCount(query) {
   const asksForOne = query.tokens.some(({ clause }) =>
     SINGULAR_PATTERN.test(clause?.typedWords.join(' ')),
   );
-  const defaultCount = query.has('plural') && !asksForOne ? DEFAULT_PLURAL_COUNT : 1;
+  const pluralCount = query.has('sorted') ? MAX_LINE_COUNT : DEFAULT_PLURAL_COUNT;
+  const defaultCount = query.has('plural') && !asksForOne ? pluralCount : 1;
   return Math.min(query.number ?? defaultCount, MAX_LINE_COUNT);
 }
 

@@ -1,4 +1,3 @@
-import { secondsInHour } from 'date-fns/constants';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import { groupBy } from '../../../common/arrays';
@@ -22,9 +21,22 @@ import {
   listAscents,
   selectLog,
 } from './logSelection';
-import { describeDayFilter, listAskedMeasures, MEASURES } from './measures';
+import {
+  describeDayFilter,
+  describeSpeed,
+  getMetresPerHour,
+  listAskedMeasures,
+  MEASURES,
+  selectTimedWalks,
+} from './measures';
 import { getResultCount, selectGreatest } from './ranking';
-import { citeHill, citeScreen, createAnswer, createEmptyLogReply, createMissing } from './replies';
+import {
+  citeHill,
+  createAnswer,
+  createEmptyLogReply,
+  createMissing,
+  LOGBOOK_CITATION,
+} from './replies';
 import { createNoFigureReply } from './totals';
 import { formatOrdinal, formatSentence, joinWords, MAX_LINE_COUNT, numberLines } from './wording';
 
@@ -113,6 +125,10 @@ function describeResults(results, { unit, measure, adjective }, query, sources) 
     : [`${title}, and the runners-up:`, ...numberLines(results.map(formatResult))];
 }
 
+function getOccasionFocus({ dateGroups: [{ date }] }, unit) {
+  return unit === 'walk' ? { date } : { period: getCalendarPeriod(date, unit) };
+}
+
 function resolveRecordQuery(query, { database }) {
   const measure = selectRecordMeasure(query, getHistory(database).walks.length > 0);
   const unit =
@@ -156,26 +172,24 @@ export function answerRecord(parsedQuery, sources) {
         uncertaintyNote,
         describeImprecise(measure.figureName ? [] : dateGroups, unit),
       ],
-      focus: { date: truncateDate(results[0].dateGroups[0].date, unit.replace('walk', 'day')) },
+      focus: getOccasionFocus(results[0], unit),
     },
   );
 }
 
 export function answerFastestWalk(query, sources) {
-  const timedWalks = selectLog(query, sources)
-    .dateGroups.flatMap((group) => group.walks)
-    .filter((walk) => walk.distanceM && walk.durationS);
+  const timedWalks = selectTimedWalks(selectLog(query, sources).dateGroups);
   if (timedWalks.length === 0) {
     return createNoFigureReply(MEASURES.duration, query);
   }
-  const getMetresPerHour = ({ distanceM, durationS }) => (distanceM / durationS) * secondsInHour;
-  const [walk] = selectGreatest(timedWalks, getMetresPerHour, 1);
+  const [adjective, sign] = query.has('slowest') ? ['slowest', -1] : ['fastest', 1];
+  const [walk] = selectGreatest(timedWalks, (candidate) => sign * getMetresPerHour([candidate]), 1);
   return createAnswer(
     formatSentence(
-      'Your fastest walk',
+      `Your ${adjective} walk`,
       describeDayFilter(query, []),
       describeWhen(query),
-      `: ${sources.formatters.formatDistance(getMetresPerHour(walk))} an hour,`,
+      `: ${describeSpeed([walk], sources.formatters)},`,
       `${describeDate(walk.date)} (${citeWalk(walk, sources).label})`,
     ),
     { citations: [citeWalk(walk, sources)], focus: { date: walk.date } },
@@ -227,7 +241,11 @@ export function answerRepeatedHills(query, sources) {
     frequency,
     describeWhen(query),
   );
-  return createReply([headline, ...ranked.map(formatEntry)], ranked);
+  const hiddenCount = counts.length - ranked.length;
+  return createReply(
+    [headline, ...ranked.map(formatEntry), hiddenCount > 0 && `And ${hiddenCount} more.`],
+    ranked,
+  );
 }
 
 export function answerAllRecords(query, sources) {
@@ -238,6 +256,6 @@ export function answerAllRecords(query, sources) {
   const formatRecord = ({ title, unit, value, date, hillId }) =>
     `${title}: ${formatAmount(unit, value, sources.formatters)}, ${getHill(hillId)?.name ?? describeDate(date)}`;
   return createAnswer(['Your records:', ...records.map(formatRecord)], {
-    citations: [citeScreen('logbook', 'Your logbook')],
+    citations: [LOGBOOK_CITATION],
   });
 }

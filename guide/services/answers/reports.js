@@ -10,6 +10,7 @@ import {
 import { findNearestHills, getHill } from '../../../hills/services/hillTable';
 import { getRoutePoints } from '../../../routes/services/routeLine';
 import { describePeriod, locateDate } from '../periods';
+import { replaceTerms } from '../query/buildQuery';
 import { answerForecast } from './forecasts';
 import { describeHills, filterHills } from './hillFilters';
 import { findWalker } from './origin';
@@ -118,10 +119,8 @@ function citeReport(report) {
 
 /** "Is there snow on Helvellyn" gets the saved forecast beside the reports. */
 async function addForecast(reply, query, sources) {
-  const hasTerm = (...terms) =>
-    query.has(...terms) ||
-    (query.has('snow') && terms.some((term) => ['snowfall', 'freezingLevel'].includes(term)));
-  const forecast = await answerForecast({ ...query, has: hasTerm }, sources);
+  const snowTerms = query.has('snow') ? { snowfall: true, freezingLevel: true } : {};
+  const forecast = await answerForecast(replaceTerms(query, snowTerms), sources);
   const isAhead = query.period?.from > sources.today;
   if (forecast.kind !== 'answer' && !isAhead) {
     return reply;

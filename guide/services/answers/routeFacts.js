@@ -1,38 +1,26 @@
-import { formatCount, formatNumber, joinNames } from '../../../common/format/text';
-import { formatDuration } from '../../../common/format/units';
+import { formatNumber, joinNames } from '../../../common/format/text';
 import { formatGridReference } from '../../../common/geo/gridReference';
 import { getHill } from '../../../hills/services/hillTable';
-import { getHistory } from '../../../profile/services/history';
 import { GROUND_LABELS, GROUND_TYPES } from '../../../routes/services/ground';
 import { findHazards } from '../../../routes/services/hazards';
 import { getRoutePoints } from '../../../routes/services/routeLine';
 import { getGroundShares } from '../../../routes/services/routeSummary';
-import { getBestEffort } from '../../../walks/ghosts/services/efforts';
-import { formatSeconds } from '../../../walks/ghosts/services/gapText';
-import { describeDate } from '../periods';
-import { isWithinBound } from '../query/buildQuery';
+import { getCumulativeFigures } from '../../../routes/services/timing';
 import { selectTokens } from '../query/conditions';
-import { filterHills, formatHillCount, listHillPredicates } from './hillFilters';
+import { filterHills, formatHillCount } from './hillFilters';
 import { selectGreatest } from './ranking';
-import { answerWalkList } from './logEntries';
-import { citeWalk } from './logSelection';
-import { citeHill, createAnswer, createMissing } from './replies';
-import {
-  citeRoute,
-  createNoRouteReply,
-  describeRouteFigures,
-  requireRoute,
-  selectRoutes,
-} from './routeSelection';
-import { formatLines, formatSentence, joinWords } from './wording';
+import { citeHill, createAnswer } from './replies';
+import { citeRoute, describeRouteFigures, listRouteDays, requireRoute } from './routeSelection';
+import { formatSentence } from './wording';
 
+const GRADIENT_WINDOW_M = 200;
 export const TIMING_NOTE = 'Times allow for gradient and ground, but not for stops, snow or wind.';
 // 'other' is also a word of the questions, where it does not mean open hill.
 const MAPPED_GROUND_TYPES = GROUND_TYPES.filter((ground) => ground !== 'other');
 
-const findAskedGround = (query) => MAPPED_GROUND_TYPES.find((ground) => query.has(ground));
+export const findAskedGround = (query) => MAPPED_GROUND_TYPES.find((ground) => query.has(ground));
 
-function getGroundShare(route, ground) {
+export function getGroundShare(route, ground) {
   return (
     getGroundShares(getRoutePoints(route)).find((share) => share.ground === ground) ?? {
       ground,
@@ -45,7 +33,7 @@ function getGroundShare(route, ground) {
 const formatShare = ({ ground, share, distanceM }, { formatDistance }) =>
   `${formatNumber(share * 100)}% ${GROUND_LABELS[ground].toLowerCase()} (${formatDistance(distanceM)})`;
 
-function describeGround(route, query, { formatters }) {
+export function describeGround(route, query, { formatters }) {
   const ground = findAskedGround(query);
   const shares = ground ? [getGroundShare(route, ground)] : getGroundShares(getRoutePoints(route));
   const unmapped = getGroundShare(route, 'other');
@@ -56,10 +44,10 @@ function describeGround(route, query, { formatters }) {
   ];
 }
 
-function listRouteHills(route, query, { progress }) {
+export function listRouteHills(route, query, { progress }) {
   const hills = filterHills(query, route.hillIds.map(getHill).filter(Boolean));
-  return query.has('remaining', 'new')
-    ? hills.filter((hill) => !progress.isBagged(hill.id))
+  return query.has('remaining', 'new', 'done')
+    ? hills.filter((hill) => progress.isBagged(hill.id) !== query.has('remaining', 'new'))
     : hills;
 }
 
@@ -73,7 +61,9 @@ function describeSummits(route, query, sources) {
     route.name,
     'takes in',
     formatHillCount(query, hills.length),
-    query.has('remaining', 'new') && 'that you have left',
+    query.has('remaining', 'new')
+      ? 'that you have left'
+      : query.has('done') && 'that you have climbed',
     hills.length > 0 && `: ${joinNames(hills.map(formatHill))}`,
   );
 }
@@ -90,13 +80,39 @@ function describeHazards(route, query, { formatters }) {
 
 const describeStart = ({ name, waypoints: [start] }) =>
   formatSentence(name, 'starts at', start.name && `${start.name},`, formatGridReference(start));
-const describeFigures = (route, query, { formatters }) =>
-  `${route.name}: ${describeRouteFigures(route, formatters)}.`;
+
+export function describeFigures(route, query, { formatters }) {
+  const days = route.dayBreaks.length > 0 ? listRouteDays(route) : [];
+  return [
+    `${route.name}: ${describeRouteFigures(route, formatters)}.`,
+    ...days.map((day) => `Day ${day.dayNumber}: ${describeRouteFigures(day, formatters)}.`),
+  ];
+}
+
+function describeGradient(route, query, { formatters: { formatDistance, formatHeight } }) {
+  if (route.ascentM === null) {
+    return `I have no heights for ${route.name}.`;
+  }
+  const points = getRoutePoints(route);
+  const { distancesM } = getCumulativeFigures(points);
+  let steepest = { gradient: 0, offsetM: 0 };
+  let start = 0;
+  for (let end = 1; end < points.length; end += 1) {
+    while (distancesM[end] - distancesM[start + 1] >= GRADIENT_WINDOW_M) {
+      start += 1;
+    }
+    const runM = Math.max(distancesM[end] - distancesM[start], GRADIENT_WINDOW_M);
+    const gradient = Math.abs(points[end].eleM - points[start].eleM) / runM;
+    steepest = gradient > steepest.gradient ? { gradient, offsetM: distancesM[start] } : steepest;
+  }
+  return `The steepest stretch of ${route.name} is about ${formatNumber(steepest.gradient * 100)}%, ${formatDistance(steepest.offsetM)} from the start. It climbs ${formatHeight(route.ascentM)} in ${formatDistance(route.distanceM)}.`;
+}
 
 const FACT_DESCRIBERS = [
   [['ground', 'path'], describeGround],
   [['hazards'], describeHazards],
-  [['hillNoun', 'list', 'highest', 'remaining', 'new'], describeSummits],
+  [['gradient'], describeGradient],
+  [['hillNoun', 'list', 'highest', 'remaining', 'new', 'done'], describeSummits],
   [['start', 'location'], describeStart],
   [['distance', 'ascent', 'duration', 'howLong'], describeFigures],
 ];
@@ -127,131 +143,4 @@ export function answerRouteFacts(query, sources) {
   return isComparison
     ? describeRoutes(query.routes, query, sources)
     : requireRoute((route) => describeRoutes([route], query, sources))(query, sources);
-}
-
-const describeEfforts = requireRoute((route, query, sources) => {
-  const best = getBestEffort(sources.database, route);
-  const walks = getHistory(sources.database)
-    .walks.filter((walk) => walk.routeId === route.id)
-    .reverse();
-  const details = {
-    citations: [citeRoute(route), ...walks.map((walk) => citeWalk(walk, sources))],
-    focus: { routes: [route] },
-  };
-  if (!best && walks.length === 0) {
-    return createMissing(
-      [
-        `You have no recorded walk on ${route.name} yet.`,
-        'Start a recording from the route to set a time.',
-      ],
-      details,
-    );
-  }
-  const bestLine = best
-    ? `Your best time on ${route.name} is ${formatSeconds(best.totalSeconds)}, set ${describeDate(best.date)}.`
-    : `You have no time for the whole of ${route.name}.`;
-  const formatWalk = (walk) =>
-    formatSentence(
-      describeDate(walk.date),
-      walk.durationS && `: ${formatDuration(walk.durationS)}`,
-    );
-  const walkLines = [
-    `You have recorded ${formatCount(walks.length, 'walk')} on ${route.name}.`,
-    ...formatLines(walks, formatWalk),
-  ];
-  return createAnswer(
-    query.has('fastest', 'best', 'records') ? bestLine : [...walkLines, bestLine],
-    details,
-  );
-});
-
-/** With no saved route over a hill, its times are those of the days on which it was climbed. */
-export function answerRouteEfforts(query, sources) {
-  const hasRoute = query.has('namedRoute') || selectRoutes(query, sources).length > 0;
-  return hasRoute ? describeEfforts(query, sources) : answerWalkList(query, sources);
-}
-
-function selectRouteMeasure(query, sources) {
-  const ground = findAskedGround(query);
-  const measures = [
-    [ground, { name: ground, getValue: (route) => getGroundShare(route, ground).distanceM }],
-    [query.has('ascent'), { name: 'ascent', getValue: (route) => route.ascentM ?? 0 }],
-    [
-      query.has('duration', 'fastest'),
-      { name: 'walking time', getValue: (route) => route.estMinutes },
-    ],
-    [
-      query.has('most', 'least') && query.has('hillNoun', 'list'),
-      {
-        name: 'of those summits',
-        getValue: (route) => listRouteHills(route, query, sources).length,
-      },
-    ],
-  ];
-  return (
-    measures.find(([isAsked]) => isAsked)?.[1] ?? {
-      name: 'distance',
-      getValue: (route) => route.distanceM,
-    }
-  );
-}
-
-function orderRoutes(routes, query, sources) {
-  if (query.has('first', 'last')) {
-    const [word, sign] = query.has('last') ? ['newest', 1] : ['oldest', -1];
-    return {
-      headline: `Your ${word} saved route:`,
-      shown: selectGreatest(routes, (route) => sign * route.createdAt, 1),
-    };
-  }
-  if (query.has('longest', 'shortest', 'fastest', 'most', 'least')) {
-    const { name, getValue } = selectRouteMeasure(query, sources);
-    const [word, sign] = query.has('longest', 'most') ? ['most', 1] : ['least', -1];
-    return {
-      headline: `Your saved route with the ${word} ${name}:`,
-      shown: selectGreatest(routes, (route) => sign * getValue(route), 1),
-    };
-  }
-  const isFiltered = query.has(
-    'hill',
-    'list',
-    'area',
-    'remaining',
-    'durationBound',
-    'distanceBound',
-    'ascentBound',
-  );
-  return {
-    headline: `${joinWords(`You have ${formatCount(routes.length, 'saved route')}`, isFiltered && 'like that')}:`,
-    shown: routes,
-  };
-}
-
-export function answerSavedRoutes(query, sources) {
-  const saved = selectRoutes(query, sources);
-  if (saved.length === 0) {
-    return createNoRouteReply(query);
-  }
-  const { distance, ascent, duration } = query.bounds;
-  const needsHills = listHillPredicates(query).length > 0 || query.has('remaining', 'new');
-  const routes = saved
-    .filter(
-      (route) =>
-        isWithinBound(route.distanceM, distance) &&
-        isWithinBound(route.ascentM, ascent) &&
-        isWithinBound(route.estMinutes * 60, duration),
-    )
-    .filter((route) => !needsHills || listRouteHills(route, query, sources).length > 0);
-  if (routes.length === 0) {
-    return createAnswer('None of your saved routes fits that.');
-  }
-  const { headline, shown } = orderRoutes(routes, query, sources);
-  const describeRoute = query.has('ground', 'path') ? describeGround : describeFigures;
-  return createAnswer(
-    [headline, ...formatLines(shown, (route) => describeRoute(route, query, sources)).flat()],
-    {
-      citations: shown.map(citeRoute),
-      focus: { routes: shown },
-    },
-  );
 }

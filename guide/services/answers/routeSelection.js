@@ -2,8 +2,16 @@ import { joinNames } from '../../../common/format/text';
 import { formatDuration } from '../../../common/format/units';
 import { getHill } from '../../../hills/services/hillTable';
 import { routes } from '../../../routes/services/collections';
+import { encodeRouteLine, getRoutePoints } from '../../../routes/services/routeLine';
+import { splitIntoDays } from '../../../routes/services/routeSummary';
 import { omitTokens, selectTokens } from '../query/conditions';
-import { citeRecord, citeScreen, createClarification, createMissing } from './replies';
+import {
+  citeRecord,
+  citeScreen,
+  createAnswer,
+  createClarification,
+  createMissing,
+} from './replies';
 import { formatSentence } from './wording';
 
 export const citeRoute = (route) => citeRecord('route', route);
@@ -56,6 +64,38 @@ export function createNoRouteReply(query) {
   );
 }
 
+export const listRouteDays = (route) => splitIntoDays(route, getRoutePoints(route));
+
+/** One day of a multi-day route, in the shape of a route. Null if it has no such day. */
+function getRouteDay(route, dayNumber) {
+  const day = listRouteDays(route)[dayNumber - 1];
+  if (!day) {
+    return null;
+  }
+  const [start, end] = [0, ...route.dayBreaks]
+    .slice(dayNumber - 1)
+    .map((index) => route.waypoints[index]);
+  const points = getRoutePoints(route).slice(start.pointIndex, end && end.pointIndex + 1);
+  return {
+    ...route,
+    ...day,
+    name: `${route.name}, day ${dayNumber}`,
+    waypoints: [start],
+    dayBreaks: [],
+    line: encodeRouteLine(points),
+  };
+}
+
+function answerRouteOrDay(answerRoute, route, query, sources) {
+  const part = query.routeDay ? getRouteDay(route, query.routeDay) : route;
+  const reply = part
+    ? answerRoute(part, query, sources)
+    : createAnswer(`${route.name} has no day ${query.routeDay}.`, {
+        citations: [citeRoute(route)],
+      });
+  return { ...reply, focus: { routes: [route] } };
+}
+
 /** Wraps `answerRoute(route, query, sources)`, which runs only when the query selects exactly one route. */
 export const requireRoute = (answerRoute) => (query, sources) => {
   const candidates = selectRoutes(query, sources);
@@ -63,7 +103,7 @@ export const requireRoute = (answerRoute) => (query, sources) => {
     return createNoRouteReply(query);
   }
   if (candidates.length === 1) {
-    return answerRoute(candidates[0], query, sources);
+    return answerRouteOrDay(answerRoute, candidates[0], query, sources);
   }
   const otherTokens = omitTokens(query.tokens, ['hill', 'namedRoute']);
   const choices = candidates.map((route) => ({

@@ -2,11 +2,17 @@ import { formatPartialDate, isFullDate } from '../../../common/format/dates';
 import { formatCount } from '../../../common/format/text';
 import { getDayIndex } from '../../../profile/services/calendar';
 import { getHistory } from '../../../profile/services/history';
-import { getStreaks } from '../../../profile/services/streaks';
+import { getStreaks, listStreakSteps } from '../../../profile/services/streaks';
 import { describeHills, listHillPredicates } from './hillFilters';
 import { describeImprecise, describeWhen, isLogEmpty, selectLog } from './logSelection';
 import { selectGreatest } from './ranking';
-import { citeScreen, createAnswer, createEmptyLogReply, createMissing } from './replies';
+import {
+  citeScreen,
+  createAnswer,
+  createEmptyLogReply,
+  createMissing,
+  LOGBOOK_CITATION,
+} from './replies';
 import { formatSentence } from './wording';
 
 export function answerStreak(query, sources) {
@@ -15,8 +21,17 @@ export function answerStreak(query, sources) {
   }
   const askedUnits = ['day', 'week', 'month'].filter((unit) => query.has(unit, `${unit}s`));
   const lines = (askedUnits.length > 0 ? askedUnits : ['week', 'month']).map((unit) => {
-    const { current, longest } = getStreaks(getHistory(sources.database), unit, sources.today);
-    return `Your streak is ${formatCount(current, unit)} in a row, and your longest is ${formatCount(longest, unit)}.`;
+    const history = getHistory(sources.database);
+    const { current, longest } = getStreaks(history, unit, sources.today);
+    const steps = listStreakSteps(history, unit);
+    const endIndex = steps.findLastIndex(({ length }) => length === longest);
+    const dates = [endIndex - longest + 1, endIndex].map((index) => steps[index]?.group.date);
+    return formatSentence(
+      `Your streak is ${formatCount(current, unit)} in a row, and your longest is ${formatCount(longest, unit)}`,
+      longest > 1 &&
+        query.has('when', 'longest', 'start') &&
+        `(${dates.map(formatPartialDate).join(' to ')})`,
+    );
   });
   return createAnswer(lines, { citations: [citeScreen('achievements', 'Achievements')] });
 }
@@ -43,7 +58,7 @@ export function answerLongestGap(query, sources) {
       `was ${formatCount(dayCount, 'day')}, from ${formatPartialDate(from)} to ${formatPartialDate(to)}`,
     ),
     {
-      citations: [citeScreen('logbook', 'Your logbook')],
+      citations: [LOGBOOK_CITATION],
       notes: [uncertaintyNote, describeImprecise(dateGroups, 'day')],
     },
   );

@@ -1,9 +1,6 @@
 import { formatCount, formatNumber, joinNames } from '../../../common/format/text';
-import { getFirstDay } from '../../../profile/services/calendar';
 import { getTotals, listTotalsBy } from '../../../profile/services/totals';
 import { formatPartialDate } from '../../../common/format/dates';
-import { sumBy } from '../../../common/arrays';
-import { countDays } from '../periods';
 import { getCurrentCounterpart, truncateToElapsedDays } from './comparedPeriods';
 import { listAreaNotes } from './hillFilters';
 import {
@@ -25,17 +22,16 @@ import {
 } from './measures';
 import {
   citeHill,
-  citeScreen,
   createAnswer,
   createClarification,
   createEmptyLogReply,
   createMissing,
+  LOGBOOK_CITATION,
 } from './replies';
 import { formatLines, formatSentence, joinWords, MAX_LINE_COUNT } from './wording';
 
 const MAX_NAMED_HILL_COUNT = 2;
-const DAYS_PER_UNIT = { week: 7, month: 365.25 / 12, year: 365.25 };
-const LOGBOOK_CITATION = citeScreen('logbook', 'Your logbook');
+const EVEREST_HEIGHT_M = 8849;
 
 export const createNoFigureReply = (measure, query) =>
   createMissing([
@@ -104,6 +100,8 @@ export function answerTotals(query, sources) {
         describeTotals(totals, measures, query, sources),
       ),
       measures[0] === MEASURES.hills && nameFewHills(dateGroups, totals, query),
+      query.has('everests') &&
+        `That is ${formatNumber(totals.ascentM / EVEREST_HEIGHT_M, 1)} times the height of Everest.`,
       hasRepeats && `That is ${formatCount(totals.ascentCount, 'ascent')}, counting repeats.`,
     ],
     {
@@ -154,9 +152,10 @@ export function answerPeriodCompare(query, sources) {
     return { ...log, query: { ...query, period }, totals: getTotals(log) };
   });
   const dateGroups = sides.flatMap((side) => side.dateGroups);
-  const [measure] = query.has('nearer')
+  const measures = query.has('nearer')
     ? [MEASURES.distance]
     : selectMeasures(query, getTotals({ dateGroups }));
+  const [measure] = measures;
   if (lacksFigure(dateGroups, measure)) {
     return createNoFigureReply(measure, query);
   }
@@ -166,7 +165,7 @@ export function answerPeriodCompare(query, sources) {
     [
       describeSides(sides, measure, query, sources),
       ...sides.map((side) => [
-        formatSentence(describeTotals(side.totals, [measure], side.query, sources)),
+        formatSentence(describeTotals(side.totals, measures, side.query, sources)),
         isSum && measure === MEASURES.hills && nameFewHills(side.dateGroups, side.totals, query),
       ]),
     ],
@@ -205,83 +204,6 @@ export function answerBreakdown(query, sources) {
     {
       citations: [LOGBOOK_CITATION],
       notes: [uncertaintyNote, describeImprecise(dateGroups, unit)],
-    },
-  );
-}
-
-function answerAverageSpeed(dateGroups, query, { formatDistance }) {
-  const timedWalks = dateGroups
-    .flatMap((group) => group.walks)
-    .filter((walk) => walk.distanceM && walk.durationS);
-  if (timedWalks.length === 0) {
-    return createNoFigureReply(MEASURES.duration, query);
-  }
-  const metresPerHour =
-    (sumBy(timedWalks, (walk) => walk.distanceM) / sumBy(timedWalks, (walk) => walk.durationS)) *
-    3600;
-  const headline = formatSentence(
-    `You average ${formatDistance(metresPerHour)} an hour over ${formatCount(timedWalks.length, 'walk')}`,
-    describeDayFilter(query, []),
-    describeWhen(query),
-  );
-  return createAnswer(headline, { citations: [LOGBOOK_CITATION] });
-}
-
-/** Calendar units run from the period's start, or the first entry, to its end or today. */
-function countUnits(dateGroups, measure, query, today) {
-  const unit = Object.keys(DAYS_PER_UNIT).find((name) => query.has(name));
-  if (unit) {
-    const { from = getFirstDay(dateGroups[0].date), to = today } = query.period ?? {};
-    return {
-      unit,
-      count: Math.max(
-        1,
-        Math.round((10 * countDays({ from, to: to < today ? to : today })) / DAYS_PER_UNIT[unit]) /
-          10,
-      ),
-    };
-  }
-  return measure.figureName
-    ? {
-        unit: 'walk',
-        count: dateGroups
-          .flatMap((group) => group.walks)
-          .filter((walk) => walk[measure.field] !== null).length,
-      }
-    : { unit: 'hill day', count: dateGroups.length };
-}
-
-export function answerAverage(query, sources) {
-  const log = selectLog(query, sources);
-  const dateGroups = log.dateGroups.filter(({ date }) => date);
-  if (query.has('speed')) {
-    return answerAverageSpeed(dateGroups, query, sources.formatters);
-  }
-  const [asked = MEASURES.distance] = query.has('howLong')
-    ? [MEASURES.duration]
-    : listAskedMeasures(query);
-  const measure = asked === MEASURES.hills ? MEASURES.ascents : asked;
-  const total = getTotals({ dateGroups })[measure.field];
-  if (total === 0) {
-    return createMissing(
-      formatSentence('Your log has nothing of that kind to average', describeWhen(query)),
-    );
-  }
-  const { unit, count } = countUnits(dateGroups, measure, query, sources.today);
-  const amount = measure.format(total / count, query, sources.formatters);
-  return createAnswer(
-    formatSentence(
-      `You average ${amount} a ${unit}`,
-      describeDayFilter(query, [measure]),
-      describeWhen(query),
-    ),
-    {
-      citations: [LOGBOOK_CITATION],
-      notes: [
-        `From ${measure.format(total, query, sources.formatters)}, divided by ${formatNumber(count, Number.isInteger(count) ? 0 : 1)}.`,
-        log.uncertaintyNote,
-        describeImprecise(log.dateGroups, 'year'),
-      ],
     },
   );
 }

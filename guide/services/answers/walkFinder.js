@@ -1,12 +1,19 @@
 import { joinNames } from '../../../common/format/text';
 import { formatDuration } from '../../../common/format/units';
+import { getDistanceM } from '../../../common/geo/distance';
 import { getHill } from '../../../hills/services/hillTable';
-import { suggestNextHills } from '../../../hills/services/nextHill';
 import { MIN_NEW_SUMMIT_COUNT } from '../../../routes/services/loops/generateLoops';
 import { isWithinBound } from '../query/buildQuery';
 import { describeHills, formatHillCount, applyDefaultLists } from './hillFilters';
+import { describeHillGroup, findHillGroups } from './hillGroups';
 import { findNamedOrigin, findWalker } from './origin';
-import { citeScreen, createAnswer, createMissing, createNoPositionReply } from './replies';
+import {
+  citeHill,
+  citeScreen,
+  createAnswer,
+  createMissing,
+  createNoPositionReply,
+} from './replies';
 import { TIMING_NOTE } from './routeFacts';
 import { describeRouteFigures } from './routeSelection';
 import { joinWords, numberLines } from './wording';
@@ -14,23 +21,23 @@ import { joinWords, numberLines } from './wording';
 const DEFAULT_MINUTES = 8 * 60;
 const MAX_MINUTES = 14 * 60;
 const SHOWN_WALK_COUNT = 3;
+const NEAR_HILL_RADIUS_M = 6000;
 // Per second or metre. A typical hill day covers 2.5 km and climbs 200 m in an hour.
 const MINUTES_PER_UNIT = { duration: 1 / 60, distance: 60 / 2500, ascent: 60 / 200 };
 
-/** With no place named, the search is centred on the hill that the app would suggest next. */
-async function findSearchOrigin(query, sources) {
+/** With no place named, the search is centred on the nearest group of enough remaining hills. */
+async function findSearchOrigin(query, minCount, sources) {
   const named = findNamedOrigin(query);
   if (named || query.has('near', 'here')) {
     return named ?? findWalker(sources);
   }
-  const { database, progress } = sources;
-  const [suggestion] = suggestNextHills({
-    database,
-    progress,
+  const walker = query.has('durationBound', 'period') ? await findWalker(sources) : null;
+  const [[hill] = []] = findHillGroups(sources, {
+    origin: walker?.point,
     listIds: query.listIds,
-    maxCount: 1,
-  }).suggestions;
-  return suggestion ? { point: suggestion.hill, name: suggestion.hill.name } : findWalker(sources);
+    minCount,
+  });
+  return hill ? { point: hill, name: hill.name } : findWalker(sources);
 }
 
 /** The finder searches by time, so a limit on distance or ascent is turned into one. */
@@ -74,21 +81,58 @@ function describeWalk(walk, query, formatters) {
   return `${walk.routeId ? walk.name : 'A loop'}${start}: ${summary}. Over ${names}.`;
 }
 
+function createNoWalkReply({ criteria, groups, isCovered, finderCitation }, formatters) {
+  const createReply = isCovered || groups.length > 0 ? createAnswer : createMissing;
+  return createReply(
+    [
+      groups.length > 0 && 'These hills that you have left lie close together:',
+      numberLines(groups.map((group) => describeHillGroup(group, formatters))),
+      isCovered
+        ? `I found no ready-made walk ${criteria}. Try more hours, fewer summits or another place.`
+        : `You have no saved walk ${criteria}. Download the map region there and I can work out loops and their times.`,
+    ],
+    {
+      citations: [
+        isCovered ? finderCitation : citeScreen('regions', 'Map regions'),
+        ...groups.map(([hill]) => citeHill(hill)),
+      ],
+      notes: [
+        groups.length > 0 &&
+          'Distances are straight lines. The ground between the hills may not be walkable.',
+      ],
+    },
+  );
+}
+
+/** A walk "on" a hill crosses it, and one "near" a hill crosses a neighbour. */
+function passesNamedHills({ hillIds }, query) {
+  const radiusM = query.has('near') ? NEAR_HILL_RADIUS_M : 0;
+  return query.hills.every((hill) =>
+    hillIds.some((hillId) => getDistanceM(hill, getHill(hillId)) <= radiusM),
+  );
+}
+
 export async function answerFindWalks(parsedQuery, sources) {
   const scope = applyDefaultLists(parsedQuery, sources);
-  const origin = await findSearchOrigin(scope, sources);
+  const { listIds } = scope;
+  const { maxMinutes, minCount } = readLimits(scope);
+  const origin = await findSearchOrigin(scope, minCount, sources);
   if (!origin) {
     return createNoPositionReply();
   }
   const query = { ...parsedQuery, areas: [] };
-  const { maxMinutes, minCount } = readLimits(query);
   const center =
     query.has('hill') && !query.has('near')
       ? { hillId: query.hills[0].id }
       : { point: { lat: origin.point.lat, lon: origin.point.lon } };
-  const result = await sources.findWalks({ ...center, maxMinutes, listIds: scope.listIds });
-  const walks = result.walks
+  const { walks: foundWalks, isCovered } = await sources.findWalks({
+    ...center,
+    maxMinutes,
+    listIds,
+  });
+  const walks = foundWalks
     .filter((walk) => walk.newHillIds.length >= minCount && isWithinBounds(walk, query.bounds))
+    .filter((walk) => passesNamedHills(walk, query))
     .slice(0, SHOWN_WALK_COUNT);
   const criteria = describeCriteria(query, origin, { maxMinutes, minCount });
   const finderCitation = {
@@ -96,18 +140,8 @@ export async function answerFindWalks(parsedQuery, sources) {
     params: { ...center, hours: Math.ceil(maxMinutes / 60) },
   };
   if (walks.length === 0) {
-    return result.isCovered
-      ? createAnswer(
-          [`I found no walk ${criteria}.`, 'Try more hours, fewer summits or another place.'],
-          { citations: [finderCitation] },
-        )
-      : createMissing(
-          [
-            `You have no saved walk ${criteria}.`,
-            'Download the map region there and I can work out new ones.',
-          ],
-          { citations: [citeScreen('regions', 'Map regions')] },
-        );
+    const groups = findHillGroups(sources, { origin: origin.point, listIds, minCount });
+    return createNoWalkReply({ criteria, groups, isCovered, finderCitation }, sources.formatters);
   }
   const savedCitations = walks
     .filter((walk) => walk.routeId)

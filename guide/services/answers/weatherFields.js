@@ -6,7 +6,8 @@ import {
   listForecastDays,
   listForecastHours,
 } from '../../../conditions/services/forecast/forecast';
-import { summariseHours } from '../../../conditions/services/forecast/summary';
+import { selectDaytimeHours, summariseHours } from '../../../conditions/services/forecast/summary';
+import { getWeatherType } from '../../../conditions/services/forecast/weatherCodes';
 import {
   createWeatherFormatters,
   describePrecipitation,
@@ -60,6 +61,8 @@ const OVERVIEW_TERMS = ['thunder', 'temperature', 'wind', 'rain'];
 
 export const WIND_NOTE = 'Wind is not corrected for height, so expect more on the top.';
 
+export const hasThunder = (day) => getWeatherType(day.weatherCode)?.kind === 'thunder';
+
 export const listAskedFields = (query) =>
   Object.keys(WEATHER_FIELDS)
     .filter((term) => query.has(term))
@@ -84,11 +87,29 @@ function applyTime(day, forecast, time) {
   };
 }
 
-/** The forecast's days in `periods`, each with a `label`. */
-export function selectForecastDays(forecast, { periods, time }, now) {
-  return listForecastDays(forecast, now)
-    .filter(({ date }) => periods.some(({ from, to }) => date >= from && date <= to))
-    .map((day) => applyTime(day, forecast, time));
+/** The daytime hours of `day` that are still to come, or the day itself if its hours are not held. */
+function splitIntoHours(day, forecast, now) {
+  const hours = listForecastHours(forecast, {
+    from: Math.max(now, day.firstHourAt),
+    to: day.lastHourAt,
+  });
+  const entries = selectDaytimeHours(hours, day).map((hour) => ({
+    ...day,
+    ...summariseHours([hour]),
+    label: `${formatDay(day.date, 'EEE')} ${formatBritishTime(hour.at)}`,
+  }));
+  return entries.length > 0 ? entries : applyTime(day, forecast, null);
+}
+
+/** The forecast's days in the query's periods, or one day's hours, each with a `label`. */
+export function selectForecastDays(forecast, { periods, time, has }, now) {
+  const days = listForecastDays(forecast, now).filter(({ date }) =>
+    periods.some(({ from, to }) => date >= from && date <= to),
+  );
+  const isHourly = days.length === 1 && !time && has('hourly', 'when');
+  return days.flatMap((day) =>
+    isHourly ? splitIntoHours(day, forecast, now) : applyTime(day, forecast, time),
+  );
 }
 
 /** The figures that were asked for. Hazards are always added. */

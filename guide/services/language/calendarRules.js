@@ -1,42 +1,23 @@
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
-import { easter as getEasterSunday } from 'date-easter';
 import { isFullDate, isValidPartialDate } from '../../../common/format/dates';
 import { parsePastDate } from '../../../common/format/parseDate';
 import { getLastDay, shiftMonth } from '../../../profile/services/calendar';
-import { addDaysTo, createMonthSeason, getCalendarPeriod, shiftDay, toPeriod } from '../periods';
+import {
+  addDaysTo,
+  createAnniversarySeason,
+  createMonthSeason,
+  getCalendarPeriod,
+  shiftDay,
+  toPeriod,
+} from '../periods';
+import { EASTER_OFFSETS, getEasterPeriod, HOLIDAYS } from './holidays';
 import { compileRules } from './words';
 
 const MONTHS =
   'january|february|march|april|may|june|july|august|september|october|november|december';
 const WEEKDAYS = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday';
 const SEASON_START_MONTHS = { spring: 3, summer: 6, autumn: 9, winter: 12 };
-const HOLIDAYS = {
-  'christmas eve': '12-24',
-  'christmas day': '12-25',
-  'boxing day': '12-26',
-  'st stephens day': '12-26',
-  'stephens day': '12-26',
-  hogmanay: '12-31',
-  'new years eve': '12-31',
-  'new years day': '01-01',
-  neerday: '01-01',
-  'burns night': '01-25',
-  'valentines day': '02-14',
-  'st davids day': '03-01',
-  'st patricks day': '03-17',
-  'paddys day': '03-17',
-  halloween: '10-31',
-  'bonfire night': '11-05',
-  'st andrews day': '11-30',
-};
-const EASTER_OFFSETS = {
-  'good friday': [-2, -2],
-  'easter sunday': [0, 0],
-  'easter monday': [1, 1],
-  'easter weekend': [-2, 1],
-  easter: [-2, 1],
-};
 const MAX_YEARS_AHEAD = 2;
 const OFFSETS = { this: 0, current: 0, last: -1, next: 1 };
 const VAGUE_COUNTS = { a: 1, one: 1, few: 3, 'a few': 3, 'couple of': 2, 'a couple of': 2 };
@@ -92,7 +73,7 @@ function readAnnual(getPeriod, { which, yearText, today }) {
 }
 
 function readWrittenDate([dateText, yearText], today) {
-  const text = dateText.replace('first', '1').replace(' the ', ' ');
+  const text = dateText.replace('first', '1').replace(/ (the|of) /, ' ');
   // Forecasts and daylight are asked for ahead, so the parser's limit is moved on.
   const latestDay = shiftDay(today, 'year', MAX_YEARS_AHEAD);
   function parseDay(dayText) {
@@ -141,14 +122,6 @@ function readDayOfMonth([dayText], today) {
     .filter(isValidPartialDate);
   const [past, future] = [days.findLast((day) => day <= today), days.find((day) => day >= today)];
   return past && future && { past: toPeriod(past), future: toPeriod(future) };
-}
-
-function getEasterPeriod(name, year) {
-  const { month, day } = getEasterSunday(year);
-  const [from, to] = EASTER_OFFSETS[name].map((offset) =>
-    addDaysTo(`${year}-${padNumber(month)}-${padNumber(day)}`, offset),
-  );
-  return { from, to };
 }
 
 function readDecade([century, decade], today) {
@@ -221,6 +194,13 @@ export const CALENDAR_RULES = compileRules([
     (groups, today) => readYearToDate(shiftDay(today, 'year', -1)),
   ],
   [
+    `in ${COUNT} (day|week)s? time|${COUNT} (day|week)s? from (?:now|today)`,
+    (groups, today) => {
+      const [count, unit] = groups.filter(Boolean);
+      return createFixedReading(toPeriod(shiftDay(today, unit, parseCount(count))));
+    },
+  ],
+  [
     `(?:(?:${WEEKDAYS}) )?(?:the )?(\\d{4}-\\d\\d-\\d\\d|\\d\\d?/\\d\\d?(?:/\\d{2,4})?|${DAY} (?:of )?(?:${MONTHS})(?: \\d\\d(?= |$))?|(?:${MONTHS}) (?:the )?${DAY})${OF_YEAR}`,
     readWrittenDate,
   ],
@@ -247,7 +227,7 @@ export const CALENDAR_RULES = compileRules([
     toPeriod(`${year}-${name === 'christmas' ? '12-25' : '01-01'}`),
   ),
   createAnnualRule(
-    'over christmas(?: and new year)?|(?:christmas|festive) (?:holidays|break|period|season)',
+    'over christmas(?: and new year| week)?|(?:christmas|festive) (?:holidays|break|period|season|week)|between christmas and (?:the )?new year',
     (name, year) => ({ from: `${year}-12-24`, to: `${year + 1}-01-01` }),
   ),
   createAnnualRule('q[1-4]', (name, year) => getMonthsPeriod(year, name[1] * 3 - 2, 3)),
@@ -280,7 +260,11 @@ function readSeason(name, today) {
 /** A season with no year, which may mean every one or the latest. */
 export const SEASON_RULES = compileRules([
   [
-    `(?:in|during) (${joinKeys(SEASON_START_MONTHS)})(?! (?:of |in )?(?:\\d|this|last))|(winter)(?= (?:munro|ascent|walk|hill))`,
-    ([name, adjective], today) => readSeason(name ?? adjective, today),
+    '(?:on )?this (?:day|date) in (?:history|(?:any |a )?(?:previous|past|other|earlier) years?)|on this (?:day|date)$',
+    (groups, today) => createAnniversarySeason(today),
+  ],
+  [
+    `(?:in|during) (${joinKeys(SEASON_START_MONTHS)})(?! (?:of |in )?(?:\\d|this|last))|(winter)(?= (?:munro|ascent|walk|hill|day))|(${joinKeys(SEASON_START_MONTHS)}) (?:months|time)`,
+    (groups, today) => readSeason(groups.find(Boolean), today),
   ],
 ]);

@@ -86,6 +86,14 @@ export function matchExactHill(typedWords) {
   if (hills[0].rank < WELL_KNOWN_RANK) {
     return { tokens, cost: 1.1 + articleCost };
   }
+  // Without its article, an obscure name such as The Hawes is more likely a village.
+  if (
+    typedWords.length === 1 &&
+    hills[0].rank >= APPROXIMATE_HILL_COUNT &&
+    hills[0].name.startsWith('The ')
+  ) {
+    return null;
+  }
   if (!nameWords.every(isDictionaryWord)) {
     return { tokens, cost: 1.3 + articleCost };
   }
@@ -95,9 +103,11 @@ export function matchExactHill(typedWords) {
 /** "Scafell Pike's height", whose apostrophe has been dropped. */
 export function matchPossessiveHill(typedWords) {
   const lastWord = typedWords.at(-1);
-  const isPossessive = lastWord.endsWith('s') && !getLexicon().words.has(lastWord);
+  const isPossessive =
+    lastWord.endsWith('s') && !getLexicon().words.has(lastWord) && !typedWords.every(isCommonWord);
   const match = isPossessive && matchExactHill([...typedWords.slice(0, -1), lastWord.slice(0, -1)]);
-  return match && { ...match, cost: match.cost + 0.25 };
+  const isWellKnown = match && match.tokens[0].value.hills[0].rank < WELL_KNOWN_RANK;
+  return isWellKnown && { ...match, cost: match.cost + 0.25 };
 }
 
 function getMaxEdits(keyLength, { rank, isShortened }, hasOnlyCommonWords) {

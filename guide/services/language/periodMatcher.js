@@ -1,4 +1,4 @@
-import { addDaysTo, countDays, EARLIEST_DAY, toPeriod } from '../periods';
+import { addDaysTo, countDays, EARLIEST_DAY, shiftDay, toPeriod } from '../periods';
 import { CALENDAR_RULES, createFixedReading, SEASON_RULES } from './calendarRules';
 import { createDayPart } from './quantities';
 import { applyRules, compileRules } from './words';
@@ -58,6 +58,10 @@ const RELATIVE_RULES = compileRules([
   [
     '(up|down) on(?= last (?:week|month|year)| this time| the same| \\d{4}\\b)',
     ([side]) => [{ type: side === 'up' ? 'more' : 'fewer' }],
+  ],
+  [
+    '(?:the )?(?:summer|winter|spring|autumn|christmas|easter) before(?: that)?$|(?:the )?same (?:month|week|period|time) (?:the|a) (?:year before|previous year|year earlier)|(?:the )?same (?:month|week) last year',
+    () => createShift('year', -1),
   ],
   ['(?:the )?next day', () => createShift('day', 1)],
   ['(before|after) that', ([side]) => createShift('one', side === 'before' ? -1 : 1)],
@@ -128,10 +132,24 @@ function matchDayRanges(text, today) {
     }));
 }
 
+/** "What was I climbing this time last year?" asks about the weeks on either side. */
+function readWeeksAroundLastYear(today) {
+  const day = shiftDay(today, 'year', -1);
+  return createFixedReading({ from: shiftDay(day, 'week', -2), to: shiftDay(day, 'week', 2) });
+}
+
 /** Periods at the start of `text`. Each `value` is its tokens. */
-export function matchPeriods(text, { today, isComparison, isCumulative, hasThisPeriod }) {
+export function matchPeriods(text, options) {
+  const { today, isComparison, isCumulative, isRunningTotal, hasThisPeriod } = options;
   if (/^may (i|we|be|have)\b/.test(text)) {
     return [];
+  }
+  // Beside "this year", "by this time last year" starts on 1 January too.
+  if (hasThisPeriod && /^(by|up to|until) (this|the same) /.test(text)) {
+    return [];
+  }
+  if (text.startsWith('this time last year') && !isRunningTotal) {
+    return [{ wordCount: 4, value: [createPeriodToken(readWeeksAroundLastYear(today))] }];
   }
   const readings = [
     ...applyRules(CALENDAR_RULES, text, today),

@@ -3,7 +3,8 @@ import { applyRules, compileRules } from './words';
 
 const NUMBER = '(\\d+(?:\\.\\d+)?|one|an?(?= hour| miles))';
 const UNIT = '(?: (metres|feet|km|miles|hours?|minutes))?';
-const ABOVE = 'over|above|exceeding|(?:more|higher|taller|bigger|greater|longer|further) than';
+const ABOVE =
+  'over|above|exceeding|exceeds?|in excess of|upwards of|(?:more|higher|taller|bigger|greater|longer|further) than';
 const BELOW = 'under|below|sub|(?:less|lower|smaller|shorter|fewer) than';
 const AT_MOST =
   'at most|up to|within|inside|max|maximum(?: of)?|no (?:more|longer|higher|further) than';
@@ -11,11 +12,12 @@ const HILL_NOUN =
   '(?:munros|wainwrights|corbetts|grahams|marilyns|hewitts|nuttalls|birketts|hills|fells|mountains|summits|peaks|ascents)';
 const EMERGENCY_NUMBER = `(?:999|112)\\b(?! ${HILL_NOUN})`;
 const YEAR_PATTERN = /^(19\d\d|20(?!00)\d\d)$/;
-const SUFFIX = '(?: (?:high|tall|long|away|in height))?';
+const SUFFIX = '(?: (?:high|tall|long|away|in height|mark))?';
 // Bounds are inclusive, so a strict comparison moves its limit by this much.
 const STRICT_MARGIN = 1e-6;
 const MIN_UNITLESS_HEIGHT = 100;
 const SHORT_WALK_HOURS = '4';
+const SMALL_HILL_HEIGHT_M = '600';
 const MAX_HEIGHT_M = 1400;
 
 /** Each unit's token type, and its size in metres, seconds or items. */
@@ -111,6 +113,16 @@ const createExactCount = (count) => [
 ];
 
 const RULES = compileRules([
+  ['day ([1-9]|one)', ([day]) => [{ type: 'routeDay', value: parseAmount(day) }]],
+  [
+    `(?:(${ABOVE})|${BELOW}) (?:minus )?\\d+ (mph|kph|kmh|degrees|c)`,
+    ([above, unitName]) =>
+      [
+        'weather',
+        /^(degrees|c)$/.test(unitName) ? 'temperature' : 'wind',
+        above ? 'aboveLimit' : 'belowLimit',
+      ].map((type) => ({ type })),
+  ],
   // "Over 100 Munros" is a count, where "Munros over 1000" is a height.
   [
     `(?:${ABOVE}|at least|up to) (\\d{3})(?= ${HILL_NOUN})`,
@@ -150,7 +162,10 @@ const RULES = compileRules([
     () => [...createBound('atLeast', ['2']), { type: 'times' }],
   ],
   [`first time(?= ${HILL_NOUN})`, () => [{ type: 'new' }]],
-  ['(once|twice)', ([word]) => createExactCount(word === 'once' ? 1 : 2)],
+  [
+    '(once|twice)(?! (?:more|again|i|we|ive))',
+    ([word]) => createExactCount(word === 'once' ? 1 : 2),
+  ],
   ['(\\d+) times', ([count]) => createExactCount(Number(count))],
   ['(\\d+) (?:percent|per cent)', ([amount]) => createPercentage(Number(amount))],
   ['(?:half ?way|half)(?: point| mark| round)?', () => createPercentage(50)],
@@ -158,6 +173,15 @@ const RULES = compileRules([
     'half (?:a )?day|short(?= walks?| routes?| day)',
     () => createBound('atMost', [SHORT_WALK_HOURS, 'hours']),
   ],
+  [
+    '(?:small|wee|little|low)(?= (?:hills?|fells?|wainwrights?|marilyns?)\\b(?! than))',
+    () => createBound('below', [SMALL_HILL_HEIGHT_M, 'metres']),
+  ],
+  [
+    '(a|one|2) (?:3th|thirds)(?: of the way)?(?= of| through|$)',
+    ([count]) => createPercentage(count === '2' ? 66.6 : 33.3),
+  ],
+  ['(?:till|until|til) (\\d\\d?)(?= today| tonight| tomorrow)', createClock],
   ['(a|3) quarters?(?: of the way)?', ([count]) => createPercentage(count === 'a' ? 25 : 75)],
   ['(?:at |by |around |about )?(\\d\\d?)(?:[:.](\\d\\d))? (am|pm)', createClock],
   ['(?:at |by |around |about )?(\\d\\d?)[:.](\\d\\d)', createClock],

@@ -4,6 +4,7 @@ import { gearLists } from '../../../gear/services/collections';
 import { countEdits } from '../../../hills/services/hillSearch';
 import { routes } from '../../../routes/services/collections';
 import { getLexicon, isCommonWord } from '../vocabulary/lexicon';
+import { toStandardWord } from '../vocabulary/standardWords';
 
 const NAMED_ROUTE_PATTERN =
   /^(?:ring of (\w+)|(.+) (?:loop|horseshoe|round|circuit|circular|traverse|ridge|edge|way|skyline|arete|track))$/;
@@ -11,6 +12,8 @@ const ROUTE_NOUNS = ['route', 'walk', 'loop', 'round', 'circuit'];
 const GEAR_NOUNS = ['kit', 'gear', 'pack', 'list', 'bag', 'rucksack', 'sack', 'setup'];
 const GEAR_QUESTION_PATTERN =
   /\b(weigh|wieg|heav|light(er|est)|kit|gear|pack|rucksack|backpack|carry|\w+ list\b)/;
+// A list may be named after an activity, as in "where can I wild camp?".
+const ACTIVITY_PATTERN = /\b(where|near|spots?|places?|legal|allowed|(can|could|may|did) (i|we))\b/;
 const NAME_TYPES = ['hill', 'area', 'topic'];
 
 const wordsByRecord = new WeakMap();
@@ -30,23 +33,35 @@ export function isNameWord(word) {
 
 const isTopicWord = (word) => getLexicon().tokensByPhrase.get(word)?.[0]?.type === 'topic';
 
-const isSameWord = (typedWord, word) =>
-  typedWord === word ||
-  (word.length > 4 && typedWord[0] === word[0] && countEdits(typedWord, word) <= 1);
+const removeInflection = (word) => word.replace(/(...)(ing|s)$/, '$1');
+const hasSameStem = (typedWord, word) => removeInflection(typedWord) === removeInflection(word);
+
+function isSimilarWord(typedWord, word) {
+  const maxEdits = word.length > 5 && typedWord.slice(0, 3) === word.slice(0, 3) ? 2 : 1;
+  return (
+    hasSameStem(typedWord, word) ||
+    (word.length > 4 && typedWord[0] === word[0] && countEdits(typedWord, word) <= maxEdits)
+  );
+}
 
 /** Records whose name has every typed word. Whole names beat partial ones. */
 function findByName(records, typedWords) {
   // A single misspelt word is more likely the hill that a route is named after.
   const allowsTypos = typedWords.length > 1;
-  const matches = records.filter((record) =>
+  const isSameWord = allowsTypos ? isSimilarWord : hasSameStem;
+  const isWholeName = (record) =>
+    [typedWords, typedWords.map(toStandardWord)].some(
+      (words) => getNameWords(record).join('') === words.join(''),
+    );
+  const hasEveryWord = (record) =>
     typedWords.every((typedWord) =>
-      getNameWords(record).some((word) =>
-        allowsTypos ? isSameWord(typedWord, word) : typedWord === word,
+      getNameWords(record).some(
+        (word) => isSameWord(typedWord, word) || toStandardWord(typedWord) === toStandardWord(word),
       ),
-    ),
-  );
+    );
+  const matches = records.filter((record) => isWholeName(record) || hasEveryWord(record));
   const wholeMatches = matches.filter(
-    (record) => getNameWords(record).length === typedWords.length,
+    (record) => isWholeName(record) || getNameWords(record).length === typedWords.length,
   );
   return {
     records: wholeMatches.length > 0 ? wholeMatches : matches,
@@ -97,11 +112,20 @@ function matchUnsavedGear(words) {
   return isName ? { tokens, cost: 1.96 } : null;
 }
 
-/** A gear list, category or item. Their names are everyday words, so the question must be on gear. */
-export function matchGear(span, database, sentenceText) {
-  if (!GEAR_QUESTION_PATTERN.test(sentenceText)) {
-    return null;
-  }
+/** Gear names are everyday words, so they are matched only in a question on gear. */
+export const isGearQuestion = (sentenceText, database) =>
+  GEAR_QUESTION_PATTERN.test(sentenceText) ||
+  database
+    .list(gearLists)
+    .some(
+      (list) =>
+        sentenceText.includes(
+          `${getNameWords(list).length > 1 ? '' : 'my '}${getNameWords(list).join(' ')}`,
+        ) && !ACTIVITY_PATTERN.test(sentenceText),
+    );
+
+/** A gear list, category or item. */
+export function matchGear(span, database) {
   const lists = database.list(gearLists);
   const text = span.words.join(' ');
   const readings = [

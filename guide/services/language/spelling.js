@@ -57,11 +57,17 @@ function listCorrections(typedWord) {
     .sort(compareCorrections);
 }
 
+/** "Climbin" without its g, or a known word with an added s, as in "ascent's" and "suggests". */
+function findInflectedWord(word) {
+  const candidates = [word.replace(/in$/, 'ing'), word.replace(/([a-z]{4})s$/, '$1')];
+  return candidates.find((candidate) => candidate !== word && isPhrase(candidate));
+}
+
 /**
  * The lexicon word that `words[index]` is a typo of, or the word itself. A frequent word is never
  * changed, and what may be an unknown name is never turned into a filler.
  */
-export function correctWord(words, index) {
+function correctTypo(words, index) {
   const word = words[index];
   if (
     word.length < MIN_WORD_LENGTH ||
@@ -92,3 +98,6 @@ export function correctWord(words, index) {
     );
   return best ? toStandardWord(best.word) : word;
 }
+
+export const correctWord = (words, index) =>
+  findInflectedWord(words[index]) ?? correctTypo(words, index);

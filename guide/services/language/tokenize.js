@@ -1,9 +1,10 @@
-import { findTown } from '../vocabulary/areas';
+import { findTown, findUplandPlace } from '../vocabulary/areas';
 import { getLexicon, isCommonWord } from '../vocabulary/lexicon';
+import { matchHillFilters } from './hillFilterPhrases';
 import { matchApproximateHill, matchExactHill, matchPossessiveHill } from './hillMatcher';
 import { matchPeriods } from './periodMatcher';
 import { matchQuantities } from './quantities';
-import { isNameWord, matchGear, matchRoute } from './savedNames';
+import { isGearQuestion, isNameWord, matchGear, matchRoute } from './savedNames';
 import { correctWord } from './spelling';
 import { splitSentence } from './words';
 
@@ -23,7 +24,8 @@ const MAX_NAME_WORD_COUNT = 5;
 const MAX_CORRECTED_WORD_COUNT = 6;
 const UNKNOWN_WORD_COST = 10;
 const CORRECTION_COST = 0.5;
-const WORDS_BEFORE_TOWNS = ['near', 'around', 'round', 'from', 'in', 'to', 'of', 'at', 'by', 'for'];
+const WORDS_BEFORE_SMALL_PLACES = ['near', 'around', 'round', 'from', 'in', 'to', 'of', 'at', 'by'];
+const WORDS_BEFORE_TOWNS = [...WORDS_BEFORE_SMALL_PLACES, 'for'];
 const NON_NAME_EDGE_PATTERN =
   /^(is|of|on|in|up|to|for|the|and|or|i|at|it|my|me|do|did|was|are|than|near|from|high|done|have|vs)$/;
 
@@ -39,6 +41,16 @@ function matchTown({ typedWords, words, previousWord }) {
     (WORDS_BEFORE_TOWNS.includes(previousWord) || words.length > 1 || !isCommonWord(words[0]));
   const town = isPlausible && findTown(typedWords.join(' '));
   return town && { tokens: [{ type: 'area', value: town }], cost: 1.2 };
+}
+
+/** A small place may be named like a hill or a typo, so it needs a preposition and costs more. */
+function matchUplandPlace({ typedWords, words, previousWord }) {
+  const isPlausible =
+    words.some(isNameWord) &&
+    WORDS_BEFORE_SMALL_PLACES.includes(previousWord) &&
+    !(words.length === 1 && isCommonWord(words[0]));
+  const place = isPlausible && findUplandPlace(typedWords.join(' '));
+  return place && { tokens: [{ type: 'area', value: place }], cost: 1.45 };
 }
 
 function getSpan({ words, typedWords, clauses }, start, end) {
@@ -74,12 +86,16 @@ function removeHarmlessEmergencies(matches) {
 }
 
 function matchVocabulary(sentence, today) {
-  const { words, clauses } = sentence;
+  const { words, typedWords, clauses } = sentence;
   const sentenceText = words.join(' ');
   const periodOptions = {
     today,
     isComparison: /\b(compar|difference)/.test(sentenceText),
     isCumulative: /\b(had|total|tally|was i on)\b/.test(sentenceText),
+    isRunningTotal:
+      /\b(by|had|ahead|behind|more|fewer|less|better|compar\w*|versus|against|than|many|much|far|on this|same)\b/.test(
+        sentenceText,
+      ),
     hasThisPeriod: /\bthis (week|month|year)/.test(sentenceText),
   };
   const valueMatches = words.flatMap((word, start) => {
@@ -89,7 +105,11 @@ function matchVocabulary(sentence, today) {
       start === 0 && clauses[0] !== clauses[1] && /^(morning|afternoon|evening) /.test(text);
     const results = isGreeting
       ? [{ wordCount: 1, value: [] }]
-      : [...matchPeriods(text, periodOptions), ...matchQuantities(text)];
+      : [
+          ...matchPeriods(text, periodOptions),
+          ...matchQuantities(text),
+          ...matchHillFilters(typedWords.slice(start).join(' ')),
+        ];
     return results.map(({ wordCount, value }) => ({
       tokens: value,
       cost: 0.98 - wordCount / 100,
@@ -101,14 +121,19 @@ function matchVocabulary(sentence, today) {
   return [...valueMatches, ...removeHarmlessEmergencies(phraseMatches)];
 }
 
-function matchNames(sentence, database) {
-  const sentenceText = sentence.words.join(' ');
+function matchNames(sentence, { database, followsGearQuestion }) {
+  const isAboutGear =
+    followsGearQuestion || isGearQuestion(sentence.typedWords.join(' '), database);
   return [
     ...matchSpans(sentence, MAX_PHRASE_WORD_COUNT, (span) => matchExactHill(span.typedWords)),
     ...matchSpans(sentence, MAX_PHRASE_WORD_COUNT, (span) => matchRoute(span, database)),
-    ...matchSpans(sentence, MAX_NAME_WORD_COUNT, (span) => matchGear(span, database, sentenceText)),
+    ...matchSpans(
+      sentence,
+      MAX_NAME_WORD_COUNT,
+      (span) => isAboutGear && matchGear(span, database),
+    ),
     ...matchSpans(sentence, MAX_NAME_WORD_COUNT, (span) => matchPossessiveHill(span.typedWords)),
-    ...matchSpans(sentence, 3, matchTown),
+    ...matchSpans(sentence, 3, (span) => matchTown(span) || matchUplandPlace(span)),
   ];
 }
 
@@ -179,10 +204,13 @@ function listUnknownIndexes(matches, words) {
 }
 
 /** @returns {Token[]} every word of `text` but the fillers */
-export function tokenize(text, { database, today }) {
+export function tokenize(text, { database, today, followsGearQuestion }) {
   const sentence = splitSentence(text);
   const { words, typedWords, clauses } = sentence;
-  const matches = [...matchVocabulary(sentence, today), ...matchNames(sentence, database)];
+  const matches = [
+    ...matchVocabulary(sentence, today),
+    ...matchNames(sentence, { database, followsGearQuestion }),
+  ];
   const exactMatches = selectMatches(matches, words.length);
   const unknownIndexes = listUnknownIndexes(exactMatches, words);
   if (unknownIndexes.length > 0) {

@@ -11,6 +11,7 @@ const parseSmallNumber = (word) =>
 
 const REPLACEMENTS = [
   [/ ['’‘]([0-3]\d)\b/g, ' 20$1'],
+  [/\b(ascent|climb|distance|route|walk|hill|munro|day)['’]s\b/g, '$1'],
   [/[\u0300-\u036f'’‘`]/g, ''],
   [/\b1:(25|50)(k|[, ]?000)?\b|\b(25|50)k(?= (map|sheet|os))/g, ' mapscale '],
   [/(\d),(\d{3})(?!\d)/g, '$1$2'],
@@ -23,6 +24,18 @@ const REPLACEMENTS = [
   [/\b(how (?:high|tall|far|long|many|much|heavy|windy|cold|big))s\b/g, '$1 is'],
   [/\bcairngorm(?= (munro|corbett|hill|mountain)s)/g, 'cairngorms'],
   [/\bhow (may|man)\b(?! (i|we)\b)/g, 'how many'],
+  [/\bquestion mark\b/g, '?'],
+  [/\b(full stop|comma)\b/g, ','],
+  [/([a-z])\1{2,}\b/g, '$1'],
+  [/\b(to?m\w*w|\w+day|sat|sun) am\b(?! i\b)/g, '$1 morning'],
+  [/\b(to?m\w*w|\w+day|sat|sun|this) pm\b/g, '$1 afternoon'],
+  [/\b(three|four) thousands\b/g, (match, count) => `${parseSmallNumber(count)}000s`],
+  [/^mean |\b(?:my|the) mean /g, 'average '],
+  [/\bthe hundred and\b/g, 'the one hundred and'],
+  [
+    /\b(last|this|in the|during the|next) fall\b|\bfall(?= (of )?20\d\d)/g,
+    (match, word = '') => `${word} autumn`,
+  ],
   [/%/g, ' percent '],
   [/[&+]/g, ' and '],
   [/>=?/g, ' over '],
@@ -41,7 +54,18 @@ const REPLACEMENTS = [
     (match, tens, units, ordinal) =>
       `${parseSmallNumber(tens) + parseSmallNumber(units ?? ordinal)}${ordinal ? 'th' : ''}`,
   ],
-  [/\btwenty[ -](twenty|[2-9]\d)\b/g, (match, ending) => `20${parseSmallNumber(ending)}`],
+  [
+    /\b([1-9])00 and (\d\d?|(?:twen|thir|for|fif|six|seven|eigh|nine)t(?:y|ieth))(th)?\b/g,
+    (match, hundreds, rest, suffix = '') =>
+      `${hundreds}${toStandardWord(rest).padStart(2, '0')}${suffix}`,
+  ],
+  [/\btwenty[ -](twenty|\w+teen|[2-9]\d)\b/g, (match, ending) => `20${parseSmallNumber(ending)}`],
+  // A remark can follow a question with no punctuation: "what next im bored".
+  [
+    / (?=(because|in case|cos|coz|cuz|bc|cba|so (that )?(i|we) (can|know)|as (im|i am|we are)|i forgot about)\b)/g,
+    ',',
+  ],
+  [/ (?=im (bored|knackered|skint|keen|buzzing|tired|curious|planning|thinking|trying)\b)/g, ','],
   [/[?!;,\n—…]|[.:](?!\d)| [-–] /g, CLAUSE_BREAK],
 ];
 
@@ -50,11 +74,11 @@ const LEAD_IN =
 const QUESTION_WORD = 'what|whats|which|when|whens|where|wheres|how|hows';
 const EMBEDDED_QUESTION = `${QUESTION_WORD}|(?:i was |was |im |i )?(?:wonder|wondering|wondered|curious)|(?:id |i )?(?:want|wanted|like|need|love) to know|(?:i )?(?:cant|dont) (?:remember|recall|mind)|(?:tell|remind|show|give) me|find out|look up|(?:needs?|wants?)(?= to know| the (?:height|grid|number|distance|date))|(?:is|will) (?:it|there)|(?:have|did|am|will|can|should|do) (?:i|we|you)|could you`;
 const STATEMENT_OPENER =
-  'i|im|ive|id|ill|we|weve|were|my|our|me and|its|theres|there is|thats|that|this is|off|got|been|had|did(?! i| we)|back|not sure|[a-z]{2,}ing';
+  'i|im|ive|id|ill|we|weve|were|my|our|me and|its|theres|there is|thats|that|this is|off|got|been|had|did(?! i| we)|back|not sure|[a-z]{2,}ing|because|cba|in case|as (?:im|i am|we are)|it (?:is|was|feels|seems|has|looks)|someone|somebody|apparently|the \\w+s (?:go|are|were)';
 
 const EMBEDDED_QUESTION_PATTERN = new RegExp(`^(?:${EMBEDDED_QUESTION})\\b`);
 const QUESTION_PATTERN = new RegExp(
-  `^${LEAD_IN}(?:${EMBEDDED_QUESTION}|is|are|was|has|does|will|would|who|whos|why|any|anything|list|name|find|suggest|recommend|write|sing|explain|convert)\\b`,
+  `^${LEAD_IN}(?:${EMBEDDED_QUESTION}|is|are|was|has|does|will|would|who|whos|why|any|anything|list|name|find|suggest|recommend|write|sing|explain|convert|compare|read|(?:may|might|shall|could|must|ought) (?:i|we)|(?:at|in|on|for|of|by|to|from) (?:what|which|how))\\b`,
 );
 const STATEMENT_PATTERN = new RegExp(`^${LEAD_IN}(?:${STATEMENT_OPENER})\\b`);
 
@@ -85,7 +109,7 @@ function splitClause(typedWords) {
  * @typedef {object} Sentence three arrays with an entry for each word
  * @property {string[]} typedWords lower case, with no accents or apostrophes
  * @property {string[]} words with abbreviations, dialect and number words made standard
- * @property {{ kind: 'question'|'statement'|'fragment', typedWords: string[] }[]} clauses
+ * @property {{ kind: 'question'|'statement'|'fragment', typedWords: string[], start: number }[]} clauses
  */
 
 /** @returns {Sentence} */
@@ -97,7 +121,11 @@ export function splitSentence(text) {
   const clauses = cleanText
     .split(CLAUSE_BREAK)
     .flatMap((part) => splitClause(part.match(WORD_PATTERN) ?? []));
-  const typedWords = clauses.flatMap((clause) => clause.typedWords);
+  const typedWords = [];
+  for (const clause of clauses) {
+    clause.start = typedWords.length;
+    typedWords.push(...clause.typedWords);
+  }
   return {
     typedWords,
     words: typedWords.map(toStandardWord),

@@ -2,9 +2,10 @@ import { groupBy } from '../../../common/arrays';
 import { buildQuery } from './buildQuery';
 import { hasToken, omitTokens, selectTokens } from './conditions';
 import { isOptionalTerm } from './impliedTerms';
+import { NOUNS, SUBJECTS } from './tokenGroups';
 
 const RESTRICTION_PATTERN =
-  /^(in|on|at|with|without|by|for|from|since|before|after|during|not|only|except|excluding|ignoring|including|counting|using|leaving|setting|starting|if|when|while)$/;
+  /^(in(?! case)|on|at|with|without|by|for(?! (the|my|our|a) )|from|since(?! (i|im|we) )|before|after|during|not|only|except|excluding|ignoring|including|counting|using|leaving|setting|starting|if|when|while)\b/;
 const PLACE_TYPES = ['hill', 'namedRoute', 'area', 'here'];
 const WHERE_AND_WHEN = ['hill', 'namedRoute', 'area', 'period', 'clock', 'dayPart'];
 
@@ -29,24 +30,31 @@ const INHERITED_TYPES_BY_INTENT = {
 
 const hasRequiredTerm = (tokens) => tokens.some(({ type }) => !isOptionalTerm(type));
 
+/** True for a clause such as "not counting repeats", which narrows the question. */
+export const isRestriction = (clauseTokens) =>
+  RESTRICTION_PATTERN.test(clauseTokens[0].clause.typedWords.join(' ')) ||
+  hasToken(clauseTokens.slice(0, 2), ['exclude', 'followUp']);
+
+const isPurpose = (clauseTokens) =>
+  clauseTokens[0].clause.typedWords[0] === 'for' &&
+  !clauseTokens.some(({ value }) => value === 'otherPerson');
+
 function isAside(clauseTokens, questionStart) {
   const { clause, start } = clauseTokens[0];
-  const isRestriction =
-    RESTRICTION_PATTERN.test(clause.typedWords[0]) ||
-    hasToken(clauseTokens, ['exclude', 'followUp']);
   // In "I've done how many?", the statement is the question's own verb.
   const isOnlyVerb = !hasRequiredTerm(omitTokens(clauseTokens, ['done', 'remaining']));
   if (
     clause.kind === 'question' ||
-    isRestriction ||
+    isRestriction(clauseTokens) ||
     (isOnlyVerb && hasToken(clauseTokens, ['done', 'remaining', 'haveI']))
   ) {
     return false;
   }
-  return (
-    clause.kind === 'statement' ||
-    (start < questionStart && hasToken(clauseTokens, ['unknown', 'topic']))
-  );
+  if (hasToken(clauseTokens, ['unknown', 'topic'])) {
+    return clause.kind === 'statement' || start < questionStart || isPurpose(clauseTokens);
+  }
+  // In "which is lighter, my winter kit or my camping kit?", the statement holds the choices.
+  return clause.kind === 'statement' && !(start > questionStart && hasToken(clauseTokens, ['or']));
 }
 
 /** Separates the question from the chat around it, such as "I am off to Mayo next week". */
@@ -60,7 +68,8 @@ export function splitAsides(tokens) {
   // In "my first Munro, and when?", the statement is the subject of the question.
   const isSubjectInAside =
     !hasRequiredTerm(omitTokens(main, ['when', 'location'])) &&
-    !hasToken(main, ['me', 'it', 'them']) &&
+    !hasToken(main, ['me', 'them']) &&
+    !(hasToken(main, ['it']) && hasToken(asides, SUBJECTS)) &&
     !hasToken(asides, ['unknown', 'topic']);
   return hasQuestion && !isSubjectInAside ? { main, asides } : { main: tokens, asides: [] };
 }
@@ -74,10 +83,15 @@ function listConflictingTypes(type) {
 
 function listReferencedTypes(main, today) {
   const isIncomplete = !buildQuery(main, today).intent;
+  // In "we were on Cat Bells, when did I last go up?", the verb has no object.
+  const lacksObject =
+    hasToken(main, ['first', 'last', 'times']) && !hasToken(main, [...NOUNS, 'walk', 'out', 'day']);
+  const needsSubject = isIncomplete || lacksObject || hasToken(main, ['it', 'them']);
   return [
-    ...(isIncomplete || hasToken(main, ['it', 'them']) ? ['hill', 'namedRoute', 'gearList'] : []),
+    ...(needsSubject ? SUBJECTS : []),
     ...(hasToken(main, ['there']) ? ['area'] : []),
     ...(isIncomplete || hasToken(main, ['them']) ? ['list'] : []),
+    ...(isIncomplete ? ['durationBound'] : []),
     ...(hasToken(main, ['then']) ? ['period'] : []),
   ];
 }

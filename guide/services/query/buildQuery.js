@@ -28,6 +28,8 @@ const FUTURE_INTENTS = [
   'routeSchedule',
   'nextHill',
   'findWalks',
+  'savedRoutes',
+  'listProjection',
 ];
 // A second one of these would be dropped, so it adds a term that no intent accepts.
 const SINGLE_VALUE_TYPES = ['number', 'ordinal', 'percentage', 'clock', 'season'];
@@ -56,8 +58,17 @@ function hasCrossedPairs(tokens) {
   );
 }
 
+/** "Last winter, December to February" names one period twice. */
+function listPeriodReadings(tokens) {
+  const entries = listValues(tokens, 'period').map((reading) => [
+    reading.past.from + reading.past.to,
+    reading,
+  ]);
+  return [...new Map(entries).values()];
+}
+
 function listValueTerms(tokens, today) {
-  const readings = listValues(tokens, 'period');
+  const readings = listPeriodReadings(tokens);
   const weekAgo = addDaysTo(today, -6);
   const flags = {
     hillPair:
@@ -108,9 +119,7 @@ function readUnits(tokens, bounds) {
 export function buildQuery(tokens, today) {
   const terms = deriveTerms([...tokens.map(({ type }) => type), ...listValueTerms(tokens, today)]);
   const intent = selectIntent(terms);
-  const periods = listValues(tokens, 'period').map(
-    (reading) => reading[selectTense(intent, terms)],
-  );
+  const periods = listPeriodReadings(tokens).map((reading) => reading[selectTense(intent, terms)]);
   const bounds = Object.fromEntries(
     BOUND_NAMES.map((name) => [name, mergeBounds(listValues(tokens, `${name}Bound`))]),
   );
@@ -138,7 +147,16 @@ export function buildQuery(tokens, today) {
     units: readUnits(tokens, bounds),
     routes: listValues(tokens, 'namedRoute').flat(),
     gearLists: listValues(tokens, 'gearList').flat(),
+    keywords: listValues(tokens, 'keyword'),
+    routeDay: getValue('routeDay'),
+    excludedGearItems: listValues(tokens, 'excludedGearItem').flat(),
     gearItems: listValues(tokens, 'gearItem').flat(),
     gearCategories: listValues(tokens, 'gearCategory').flat(),
   };
 }
+
+/** `query` with each term of `presenceByTerm` added or removed. */
+export const replaceTerms = (query, presenceByTerm) => ({
+  ...query,
+  has: (...terms) => terms.some((term) => presenceByTerm[term] ?? query.has(term)),
+});

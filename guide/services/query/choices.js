@@ -73,8 +73,9 @@ export function matchChoices(text, tokens, choices) {
   if (isQuestion || hasToken(tokens, ['which', 'count', 'how', 'haveI', 'plural'])) {
     return [];
   }
+  // "The one above Buttermere" gives a place, and not an order.
   const filterTokens = omitTokens(tokens, ['near', 'hillNoun']).filter(
-    ({ type }) => !isOptionalTerm(type),
+    (token) => !isOptionalTerm(token.type) && token.text !== 'above',
   );
   return filterTokens.length > 0 || hasToken(tokens, ['both', 'all'])
     ? filterTokens.reduce(narrowChoices, choices)

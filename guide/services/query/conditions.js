@@ -17,3 +17,4 @@ export const createHillToken = (hills) => ({ type: 'hill', value: { hills, isRes
 export const selectTokens = (tokens, types) => tokens.filter(({ type }) => types.includes(type));
 export const omitTokens = (tokens, types) => tokens.filter(({ type }) => !types.includes(type));
 export const hasToken = (tokens, types) => tokens.some(({ type }) => types.includes(type));
+export const retypeToken = (token, type) => ({ ...token, type });

@@ -7,6 +7,9 @@ const MAX_INCIDENT_AGE_DAYS = 2;
 const MAX_NAME_WORD_COUNT = 2;
 const LOOKUP_TERMS = splitOnSpaces(`list lists about count height gridRef highest lowest biggest
   best fastest percent progress plural records period top`);
+// No report of an accident has one of these.
+const STATISTICS_TERMS = splitOnSpaces(`count average longest shortest fastest biggest streak badges
+  milestone undated summary`);
 const ACCIDENT_TOPICS = ['avalanche', 'riverLevel', 'otherPerson'];
 const SUBJECT_OR_VERB_PATTERN =
   /\b(i|im|ive|we|were|weve|us|my|our|hes|shes|its|is|are|has|have|was|cant|wont|isnt)\b/;
@@ -20,7 +23,16 @@ const ADVICE_REQUEST_PATTERN =
 const matchesClause = (tokens, pattern) =>
   tokens.some(({ clause }) => pattern.test(clause.typedWords.join(' ')));
 
-/** Any emergency term counts, unless it is in an aside dated more than two days ago. */
+const asksForListTotals = (tokens) =>
+  hasToken(tokens, ['list', 'hillNoun']) &&
+  hasToken(tokens, ['plural']) &&
+  hasToken(tokens, ['haveI', 'past']) &&
+  hasToken(tokens, ['count', 'more', 'fewer']);
+
+/**
+ * Any emergency term counts, unless it is in an aside that is dated more than two days ago or that
+ * stands beside a question on list totals.
+ */
 export function isEmergency({ main, asides }, today) {
   const earliestDay = addDaysTo(today, -MAX_INCIDENT_AGE_DAYS);
   const isHistorical = ({ clause }) =>
@@ -30,23 +42,24 @@ export function isEmergency({ main, asides }, today) {
   return (
     hasToken(main, ['emergency']) ||
     matchesClause([...main, ...asides], FALL_PATTERN) ||
-    !selectTokens(asides, ['emergency']).every(isHistorical)
+    !(asksForListTotals(main) || selectTokens(asides, ['emergency']).every(isHistorical))
   );
 }
 
+const hasAccidentTopic = (tokens) =>
+  selectTokens(tokens, ['topic']).some(({ value }) => ACCIDENT_TOPICS.includes(value));
+
 /** A search typed as keywords: an unknown name, or a subject such as "campsites near Keswick". */
 function isKeywordSearch(tokens) {
-  const topics = selectTokens(tokens, ['topic']).map(({ value }) => value);
   if (
     matchesClause(tokens, SUBJECT_OR_VERB_PATTERN) ||
-    (topics.some((topic) => ACCIDENT_TOPICS.includes(topic)) &&
-      !matchesClause(tokens, /\bforecast\b/))
+    (hasAccidentTopic(tokens) && !matchesClause(tokens, /\bforecast\b/))
   ) {
     return false;
   }
   return (
     !hasToken(tokens, ['unknown']) ||
-    topics.length > 0 ||
+    hasToken(tokens, ['topic']) ||
     hasToken(tokens, LOOKUP_TERMS) ||
     (tokens.at(-1).end <= MAX_NAME_WORD_COUNT && selectTokens(tokens, ['unknown']).length === 1)
   );
@@ -66,6 +79,9 @@ export function mayBeEmergency(tokens) {
     tokens.some(({ clause }) => clause.kind === 'question') ||
     matchesClause(tokens, INDIRECT_QUESTION_PATTERN);
   const isAboutList =
-    hasToken(tokens, ['list']) && hasToken(tokens, ['plural']) && !hasToken(tokens, ['topic']);
-  return !hasQuestion && !isAboutList && !isKeywordSearch(tokens);
+    hasToken(tokens, ['list']) &&
+    hasToken(tokens, ['plural', 'remaining', 'suggest', 'done']) &&
+    !hasAccidentTopic(tokens);
+  const isLookup = hasQuestion || isAboutList || hasToken(tokens, STATISTICS_TERMS);
+  return !isLookup && !isKeywordSearch(tokens);
 }

@@ -1,12 +1,12 @@
-import { listAdjacentAscentReadings } from './adjacentAscents';
 import { buildQuery } from './buildQuery';
-import { createHillToken, hasToken, omitTokens, selectTokens } from './conditions';
-import { countParts, isFragment, hasFollowUpMarker, replaceInPrevious } from './fragments';
+import { hasToken, omitTokens, selectTokens } from './conditions';
+import { listEarlierAnswerReadings, resolveListedHill } from './earlierAnswers';
+import { dependsOnPrevious, isFragment, hasFollowUpMarker, replaceInPrevious } from './fragments';
 import { isOptionalTerm } from './impliedTerms';
 import { HILL_ORDERS, MEASURES } from './termGroups';
 import {
-  FIELDS,
   NOUNS,
+  PAIR_COMPARISONS,
   parseTypes,
   PLACES,
   QUESTIONS,
@@ -23,6 +23,7 @@ import {
  * @property {object[]} earlierFocusTokens the `focusTokens` of the answer before the last
  * @property {object[]} listedHills the hills that the last answer named, in its order
  * @property {import('./choices').Choice[]} choices
+ * @property {string} [intent] of the last question
  * @property {boolean} [followsDecline]
  */
 
@@ -38,7 +39,6 @@ export const EMPTY_CONTEXT = {
 const SET_FILTERS = parseTypes(
   'list hillNoun plural area excludedList excludedArea heightBound dropBound period season new',
 );
-const PAIR_COMPARISONS = parseTypes('higher lower longer compare nearer compass');
 const COMPARISONS = [...PAIR_COMPARISONS, 'from'];
 const LINKS = parseTypes(
   'followUp and or it there them then any greeting thanks existential contentWord',
@@ -51,18 +51,26 @@ const BARE_QUESTION_TYPES = [
 ];
 const SET_INTENTS = parseTypes('progress hillSearch totals nthAscent milestone listProjection');
 const PARTITIVE_WORDS = ['which', 'any', 'either', 'both', 'all'];
+const PROFORM_PATTERN = /\b(nearest|closest|which|new|next|unclimbed) one\b/;
 const LOCATED_TERMS = ['weather', 'daylight', 'reports'];
 const LOCATED_INTENTS = ['forecast', 'daylight', 'reports'];
 
 /** The token types, other than SET_FILTERS, that define the set which `previous` asked about. */
 function listSetTypes(previous) {
   return [
-    ...parseTypes('route saved walks badges undated'),
+    ...parseTypes('route saved walks days badges undated'),
     // Without its conjunction, a union of lists or areas would become an intersection.
     ...(previous.listIds.length > 1 || previous.areas.length > 1 ? ['and', 'or'] : []),
     ...(previous.has('walks') ? ['walk'] : []),
     ...(previous.has('near', 'distanceBound') ? parseTypes('hill near here distanceBound') : []),
   ];
+}
+
+function listStatuses({ has, intent }) {
+  if (has('remaining')) {
+    return ['remaining'];
+  }
+  return has('logged') || intent === 'progress' ? ['logged'] : [];
 }
 
 /** "Name them" and "how many of those are left" keep the last question's set of hills or walks. */
@@ -83,9 +91,7 @@ function inheritSet(tokens, { tokens: previousTokens, focusTokens }, today) {
   ]);
   // What remains has no date.
   const droppedTypes = hasToken(tokens, ['remaining', 'toDo']) ? ['period', 'season'] : [];
-  const status = hasToken(tokens, STATUSES)
-    ? []
-    : ['remaining', 'logged'].filter((type) => previous.has(type));
+  const status = hasToken(tokens, STATUSES) ? [] : listStatuses(previous);
   return [
     ...omitTokens(inherited, [...overriddenTypes, ...droppedTypes]),
     ...(isReference ? selectTokens(focusTokens, ['area']) : []),
@@ -123,7 +129,13 @@ function lacksSubject(tokens, intent) {
   const isBareOccasion =
     hasToken(tokens, ['when']) &&
     omitTokens(tokens, [...LINKS, 'when', 'past', 'first', 'last']).length === 0;
-  return isBareLists || ((!intent || isBareCount || isBareOccasion) && !hasToken(tokens, NOUNS));
+  const isBareNotes =
+    intent === 'noteSearch' && !hasToken(tokens, ['period', 'total', 'all', 'walk']);
+  return (
+    isBareLists ||
+    isBareNotes ||
+    ((!intent || isBareCount || isBareOccasion) && !hasToken(tokens, NOUNS))
+  );
 }
 
 /** In "where is it calmest?" and "how many Munros is that I've done?", the pronoun has no referent. */
@@ -168,6 +180,12 @@ function omitsNoun(tokens, intent) {
     ...UNITS,
     ...parseTypes(`${MEASURES} walk out times any`),
   ]);
+  if (
+    !hasOwnNoun &&
+    tokens.some(({ clause }) => PROFORM_PATTERN.test(clause?.typedWords.join(' ')))
+  ) {
+    return true;
+  }
   if (hasOwnNoun || (intent && !SET_INTENTS.includes(intent))) {
     return false;
   }
@@ -195,39 +213,6 @@ function refersToNamedHills(tokens, previousTokens) {
   return namedHills && hasToken(tokens, ['them']) && !hasToken(tokens, SUBJECTS);
 }
 
-/** After a question on each of two hills, "which is higher?" compares them. */
-function listPairReadings(tokens, { focusTokens, earlierFocusTokens }) {
-  const hillTokens = selectTokens([...earlierFocusTokens, ...focusTokens], ['hill']);
-  const isPair =
-    selectTokens(focusTokens, ['hill']).length === 1 &&
-    hillTokens.length === 2 &&
-    hillTokens[0].value.hills[0] !== hillTokens[1].value.hills[0];
-  const refersToPair =
-    (hasToken(tokens, PAIR_COMPARISONS) || tokens.some(({ text }) => text?.endsWith('apart'))) &&
-    !hasToken(tokens, [...PLACES, ...NOUNS, 'it', 'any', 'period']);
-  return isPair && refersToPair ? [[...hillTokens, ...tokens]] : [];
-}
-
-/** "Was that more than 2023?" compares the last question's period, by the same measure. */
-function listPeriodPairReadings(tokens, previousTokens) {
-  const isComparison =
-    hasToken(tokens, ['more', 'fewer', 'compare']) &&
-    [tokens, previousTokens].every((side) => selectTokens(side, ['period']).length === 1) &&
-    !hasToken(tokens, [...NOUNS, ...FIELDS, ...SUBJECTS, 'me']);
-  return isComparison ? [[...previousTokens, ...tokens]] : [];
-}
-
-/** After a choice between namesakes, "and the other one?" asks the same of the rest. */
-function listNamesakeReadings(tokens, previousTokens) {
-  const chosenToken = previousTokens.find(({ value }) => value?.chosenHills);
-  if (!chosenToken || !hasToken(tokens, ['other']) || countParts(tokens) > 1) {
-    return [];
-  }
-  const { hills, chosenHills } = chosenToken.value;
-  const value = { hills: hills.filter((hill) => !chosenHills.includes(hill)) };
-  return [previousTokens.map((token) => (token === chosenToken ? { ...token, value } : token))];
-}
-
 /** After a count in a period, "how many hills?" counts in the same period. */
 const changesOnlyCountedNoun = (tokens, previousTokens) =>
   hasToken(previousTokens, ['period']) &&
@@ -241,18 +226,9 @@ function listFocusReadings(tokens, intent, context) {
   return usesFocus ? inheritFocus(tokens, context) : [];
 }
 
-/** "Where is the second one?" names a hill by its index in the last answer. */
-function resolveListedHill(token, { listedHills }) {
-  const index = { first: 0, last: -1, ordinal: token.value - 1 }[token.type];
-  const isReference =
-    index !== undefined && token.clause.typedWords.join(' ').includes(`the ${token.text} one`);
-  const hill = isReference && listedHills.length > 1 && listedHills.at(index);
-  return hill ? { ...token, ...createHillToken([hill]) } : token;
-}
-
 /** The ways to read `typedTokens` after the last question, likeliest first. */
 export function listReadings(typedTokens, context, today) {
-  const resolvedTokens = typedTokens.map((token) => resolveListedHill(token, context));
+  const resolvedTokens = resolveListedHill(typedTokens, context);
   const tokens = context.tokens.length > 0 ? addImpliedReference(resolvedTokens) : resolvedTokens;
   const { intent } = buildQuery(tokens, today);
   const { tokens: previousTokens } = context;
@@ -271,10 +247,7 @@ export function listReadings(typedTokens, context, today) {
     refersToSet(tokens, intent) ||
     (!intent && omitTokens(tokens, BARE_QUESTION_TYPES).length === 0);
   return [
-    ...listPairReadings(tokens, context),
-    ...listPeriodPairReadings(tokens, previousTokens),
-    ...listNamesakeReadings(tokens, previousTokens),
-    ...listAdjacentAscentReadings(tokens, previousTokens, today),
+    ...listEarlierAnswerReadings(tokens, context, today),
     ...(isFragment(tokens, previousTokens) || changesOnlyCountedNoun(tokens, previousTokens)
       ? [replaceInPrevious(tokens, previousTokens, today), extended]
       : []),
@@ -283,6 +256,22 @@ export function listReadings(typedTokens, context, today) {
     // "When?" or "by how much?" asks more of the same question.
     omitTokens(tokens, [...LINKS, ...QUESTIONS]).length === 0 ? extended : tokens,
   ];
+}
+
+/** True if `tokens` would mean something else without the question before them. */
+export function needsPreviousQuestion(typedTokens, { focusTokens }, today) {
+  const tokens = addImpliedReference(typedTokens);
+  const { intent } = buildQuery(tokens, today);
+  if (hasToken(tokens, ['it']) && focusTokens.length > 0) {
+    return false;
+  }
+  const hasReference =
+    hasToken(tokens, ['them', 'then']) || (hasToken(tokens, ['it']) && hasToken(tokens, ['times']));
+  return (
+    dependsOnPrevious(tokens) ||
+    (hasReference && !hasToken(tokens, SUBJECTS)) ||
+    (Boolean(intent) && omitsNoun(tokens, intent))
+  );
 }
 
 export const removeLinks = (tokens) =>

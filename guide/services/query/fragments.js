@@ -13,6 +13,10 @@ import {
   UNITS,
 } from './tokenGroups';
 
+const CONDITION_SOURCES = ['weather', 'reports', 'daylight'];
+/** With no "and", one of these is a question of its own. */
+const STANDALONE_TYPES = parseTypes('summary streak badges records gear progress');
+
 // Each row: the types of a new token, and the types that it replaces in the last question.
 const REPLACEMENTS = [
   [PLACES, PLACES],
@@ -23,13 +27,20 @@ const REPLACEMENTS = [
   ],
   [FIELDS, [...FIELDS, ...UNITS]],
   [parseTypes(MEASURES), parseTypes('list hillNoun walks days')],
+  [CONDITION_SOURCES, [...CONDITION_SOURCES, ...FIELDS]],
   [ORDERS, [...ORDERS, 'ordinal']],
   [['times'], ['first', 'last']],
   [STATUSES, STATUSES],
   [['remaining'], ['period']],
   [QUESTIONS, QUESTIONS],
   [parseTypes('period season total'), parseTypes('period season more fewer compare')],
-  ...['clock dayPart', 'day week month year', 'number countBound', 'gearItem gearCategory']
+  ...[
+    'clock dayPart',
+    'day week month year',
+    'number countBound',
+    'gearItem gearCategory',
+    'routeDay each',
+  ]
     .map(parseTypes)
     .map((types) => [types, types]),
 ];
@@ -70,7 +81,7 @@ function changesSubject(tokens, previousTokens) {
 }
 
 const isOwnQuestion = (tokens) =>
-  hasToken(tokens, ['me', 'my']) ||
+  hasToken(tokens, ['me', 'my', ...STANDALONE_TYPES]) ||
   selectTokens(tokens, SUBJECTS).some(({ clause }) => clause.kind === 'question') ||
   (hasToken(tokens, ORDERS) && hasToken(tokens, ['hillNoun'])) ||
   (hasToken(tokens, ['total']) && countParts(tokens) > 0) ||
@@ -101,8 +112,15 @@ export function dependsOnPrevious(tokens) {
   );
 }
 
+/** "What's that in Fahrenheit?" */
+const changesOnlyUnit = (tokens) =>
+  hasToken(tokens, ['otherUnit']) && tokens.every(({ type }) => isOptionalTerm(type));
+
 /** A fragment changes part of the last question: "and Corbetts?", "in feet". */
 export function isFragment(tokens, previousTokens) {
+  if (changesOnlyUnit(tokens)) {
+    return true;
+  }
   if (hasToken(tokens, [...QUESTIONS, 'define', 'about', 'it', 'them', 'haveI', 'past'])) {
     return false;
   }

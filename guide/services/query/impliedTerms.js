@@ -1,11 +1,12 @@
-import { WEAK_TERMS } from '../vocabulary/grammarTerms';
 import { splitOnSpaces } from '../vocabulary/phrases';
+import { WEAK_TERMS } from '../vocabulary/weakTerms';
 import { meetsCondition, parseCondition } from './conditions';
 
 const OPTIONAL_TERMS = new Set([
   ...Object.keys(WEAK_TERMS).flatMap(splitOnSpaces),
   ...splitOnSpaces(`plural top define logged pastPeriod futurePeriod impliedBound heightHint heightUnit
-    distanceUnit otherUnit walks terse regions listIntersection remainingInPeriod mountainStatus`),
+    distanceUnit otherUnit walks terse regions listIntersection remainingInPeriod mountainStatus
+    sorted`),
 ]);
 
 /** An optional term may go unused. Any other must be accepted by the intent. */
@@ -41,8 +42,8 @@ const RULES = [
   'hill list progress remaining !me !plural => +height',
   'ordered hill => +rank -ordered',
   'ordered !lowest => +highest',
-  'height rank plural !hill !lowest => +highest',
-  'ordered => -ordered',
+  'height rank plural !hill !lowest => +highest +sorted',
+  'ordered => +sorted -ordered',
   'hill periodPair futurePeriod or|more|best !past !haveI => +weather +best -more',
   'ascent first|last|ordinal !hill !walk !day !out !howMuch !count !heightUnit !total => +hillNoun +logged -ascent',
   'route|walk|listNoun best|good|suggest howMuch list|hillNoun => +multiSummit +walk -howMuch -listNoun',
@@ -64,6 +65,18 @@ const RULES = [
   'complete which my list plural !future !when !percent !rate !count !near => +done -complete',
   'hill rank list past !height !highest !lowest => +done',
   'listNoun countBound|number with list|hillNoun !hill !past => +walk -listNoun',
+  'hillPair times more|most|fewer|compare|or => +logged',
+  'weather stored|saved plural|which !hill !namedRoute !wind !rain !temperature !cloud !freezingLevel !snow !thunder !best !worst !least !most !good !period !age => +savedForecasts',
+  'weather haveI|me hillNoun plural which !hill !area !list !wind !rain !temperature !cloud !freezingLevel !snow !thunder !best !worst !least !most !good !period !suggest => +savedForecasts',
+  'hill count terse !list !hillNoun !heightUnit !distanceUnit !lists !me !namesakes !duration !reports !plural !hillPair !weather !daylight => +times',
+  'most day|month me go !past !haveI !my !weather !suggest !remaining => +habit',
+  'weather when age => -when',
+  'habit hill|first|last|ordinal past => +when -habit -day',
+  'together remaining plural !hill !past !done => +walk',
+  'multiSummit list|hillNoun !walk !route !day !days !past !haveI => +suggest',
+  'durationBound go|suggest !past !haveI !hill !namedRoute => +walk',
+  'percent it !hill !namedRoute !list !weather => +progress',
+  'namedRoute distance from me|here|area !my !hill => +near',
   'done|haveI|repeat|undated|times => +logged',
   'me past => +logged',
   'walks|days count|out walk|out terse !suggest !toDo !near !remaining !saved !existential !area !hill !list !hillNoun !durationBound => +logged',

@@ -3,16 +3,24 @@ import { tokenize } from '../language/tokenize';
 import { inheritFromAsides, splitAsides } from './asides';
 import { buildQuery } from './buildQuery';
 import { chooseHills, matchChoices } from './choices';
+import { extractClaimQuestion } from './claims';
 import { hasToken, omitTokens } from './conditions';
 import { isEmergency, mayBeEmergency } from './emergencyDetection';
-import { EMPTY_CONTEXT, listReadings } from './followUps';
-import { dependsOnPrevious, ranksWholeLog } from './fragments';
+import { EMPTY_CONTEXT, listReadings, needsPreviousQuestion } from './followUps';
+import { ranksWholeLog } from './fragments';
 import { isOptionalTerm } from './impliedTerms';
-import { applyModifiers, markPersonNames } from './modifiers';
+import { applyModifiers } from './modifiers';
+import { readNoteSearch } from './noteKeywords';
+import { markPersonNames } from './personNames';
 import { resolvePeriods } from './relativePeriods';
+import { findRelaxedQuery } from './relaxations';
+import { NOUNS } from './tokenGroups';
 
 const INTENTS_WITHOUT_PRONOUN = ['progress', 'listOverview', 'listDefinition', 'hillsNear'];
+const WHOLE_LOG_INTENTS = ['hillSearch', 'totals', 'nthAscent', 'repeatedHills', 'walkList'];
+const SCOPE_TERMS = [...NOUNS, 'area', 'period', 'elapsed', 'walk', 'out', 'day', 'them', 'total'];
 const UNANSWERED_INTENTS = ['notUnderstood', 'unsupportedTopic', 'missingHill'];
+const THANKS_TYPES = ['thanks', 'greeting', 'it', 'good', 'past', 'and', 'all', 'howMuch', 'now'];
 const PLACEHOLDER_HILL = { type: 'hill', value: {} };
 
 function selectFixedIntent(main) {
@@ -22,7 +30,8 @@ function selectFixedIntent(main) {
   if (hasToken(main, ['unknown'])) {
     return 'notUnderstood';
   }
-  return omitTokens(main, ['greeting', 'thanks']).length === 0 ? 'pleasantry' : null;
+  const pleasantryTypes = hasToken(main, ['thanks']) ? THANKS_TYPES : ['greeting'];
+  return omitTokens(main, pleasantryTypes).length === 0 ? 'pleasantry' : null;
 }
 
 function readChoice(text, tokens, context) {
@@ -40,11 +49,21 @@ function readChoice(text, tokens, context) {
     : context.tokens.map((token) => (token === hillToken ? { ...token, value: { hills } } : token));
 }
 
-/** With no hill to refer to, "is it a Munro?" must not be read as "Munros". */
-const hasUnresolvedPronoun = (query) =>
-  query.has('it') &&
-  !query.has('hill', 'namedRoute', 'me', 'count', 'period', 'there', 'meaning') &&
-  INTENTS_WITHOUT_PRONOUN.includes(query.intent);
+const isPronounObject = (tokens) =>
+  tokens.some(
+    ({ type }, index) => type === 'it' && ['go', 'done'].includes(tokens[index - 1]?.type),
+  );
+
+/** With no hill to refer to, "is it a Munro?" is not "Munros", nor "have I done it?" the whole log. */
+function hasUnresolvedPronoun(query) {
+  if (!query.has('it') || query.has('hill', 'namedRoute')) {
+    return false;
+  }
+  return WHOLE_LOG_INTENTS.includes(query.intent)
+    ? !query.has(...SCOPE_TERMS) || (isPronounObject(query.tokens) && !query.has(...NOUNS))
+    : INTENTS_WITHOUT_PRONOUN.includes(query.intent) &&
+        !query.has('me', 'count', 'percent', 'period', 'there', 'meaning');
+}
 
 function selectContext({ main, asides }, context) {
   // In "I was up Mont Blanc, how high is it?", "it" is not the hill of the last answer.
@@ -60,13 +79,16 @@ function readQuestion({ main, asides }, context, today) {
     { main: resolvePeriods(applyModifiers(main), context, today), asides },
     today,
   );
-  if (context.followsDecline && dependsOnPrevious(ownTokens)) {
-    return { ...buildQuery(ownTokens, today), intent: 'notUnderstood' };
+  if (context.followsDecline && needsPreviousQuestion(ownTokens, context, today)) {
+    return { ...buildQuery(ownTokens, today), intent: 'lostReference' };
   }
   const readings = listReadings(ownTokens, selectContext({ main, asides }, context), today);
   const query = readings.map((reading) => buildQuery(reading, today)).find(({ intent }) => intent);
   if (query && !hasUnresolvedPronoun(query)) {
     return query;
+  }
+  if (hasToken(ownTokens, ['it']) && asides.some(({ value }) => value === 'abroad')) {
+    return { ...buildQuery(asides, today), intent: 'unsupportedTopic' };
   }
   const lacksOnlyHill =
     !hasToken(ownTokens, ['hill', 'namedRoute', 'area', 'period', 'plural', 'walk', 'route']) &&
@@ -83,6 +105,22 @@ function readRequest(parts, context, today) {
   return intent
     ? { ...buildQuery(parts.main, today), intent }
     : readQuestion(parts, context, today);
+}
+
+/** A message that may report an accident is never relaxed into a lookup. */
+function readMessage(parts, context, today) {
+  const query = readRequest(parts, context, today);
+  if (
+    !UNANSWERED_INTENTS.includes(query.intent) ||
+    mayBeEmergency([...parts.main, ...parts.asides])
+  ) {
+    return query;
+  }
+  const relaxedQuery = findRelaxedQuery(parts, (relaxedParts) => {
+    const candidate = readRequest(relaxedParts, context, today);
+    return [...UNANSWERED_INTENTS, 'pleasantry'].includes(candidate.intent) ? null : candidate;
+  });
+  return relaxedQuery ?? query;
 }
 
 /** "Can you help" is a call for help unless it comes with a question that has an answer. */
@@ -105,9 +143,11 @@ function escalateIntent({ intent }, tokens, { asides }) {
     : intent;
 }
 
-/** @returns {import('./buildQuery').Query} always with an intent, if only 'notUnderstood' */
-export function interpretQuestion(text, context, { database, today }) {
-  const tokens = markPersonNames(tokenize(text.slice(0, MAX_QUESTION_LENGTH), { database, today }));
+function interpretText(text, context, { database, today }) {
+  const followsGearQuestion = context.intent === 'gear';
+  const tokens = markPersonNames(
+    tokenize(text.slice(0, MAX_QUESTION_LENGTH), { database, today, followsGearQuestion }),
+  );
   const parts = splitAsides(tokens);
   if (isEmergency(parts, today)) {
     return { ...buildQuery([], today), intent: 'emergency' };
@@ -115,14 +155,23 @@ export function interpretQuestion(text, context, { database, today }) {
   if (text.length > MAX_QUESTION_LENGTH) {
     return { ...buildQuery([], today), intent: 'tooLong' };
   }
-  const chosenTokens = readChoice(text, tokens, context);
-  if (chosenTokens) {
-    return buildQuery(chosenTokens, today);
+  const resolvedTokens = readChoice(text, tokens, context) ?? readNoteSearch(tokens);
+  if (resolvedTokens) {
+    return buildQuery(resolvedTokens, today);
   }
-  const query = readRequest(
+  const query = readMessage(
     { ...parts, main: omitTokens(parts.main, ['politeHelp']) },
     context,
     today,
   );
   return { ...query, intent: escalateIntent(query, tokens, parts) };
+}
+
+/** @returns {import('./buildQuery').Query} always with an intent, if only 'notUnderstood' */
+export function interpretQuestion(text, context, options) {
+  const query = interpretText(text, context, options);
+  const isUnanswered = [...UNANSWERED_INTENTS, 'possibleEmergency'].includes(query.intent);
+  const claimQuestion = isUnanswered && extractClaimQuestion(text);
+  const claimQuery = claimQuestion && interpretText(claimQuestion, EMPTY_CONTEXT, options);
+  return claimQuery && !UNANSWERED_INTENTS.includes(claimQuery.intent) ? claimQuery : query;
 }

@@ -13,11 +13,14 @@ import {
 
 /** @type {import('./intents').IntentRow[]} questions about the log, a list or a set of hills */
 export const LOG_INTENTS = [
+  ['noteSearch', 'keyword', `${FILTERS} period`],
+  ['noteSearch', 'notes !first !last', `${LOG} count`],
   ['longestGap', 'longestGap', `${LOG} times days howLong when`],
+  ['habits', 'habit', `${TOTALS} day month quarter most least best worst each average`],
   [
     'streak',
     'streak',
-    'done longest best most records howLong count day days week month each walk out hillNoun',
+    'done longest best most records howLong count day days week month each walk out hillNoun when start',
   ],
   [
     'milestone',
@@ -25,12 +28,18 @@ export const LOG_INTENTS = [
     `${PROGRESS} next distance near nearest when more until howLong badges`,
     '!area !excludedArea !excludedList !heightBound !dropBound',
   ],
-  ['badges', 'badges|milestone', 'done count last list'],
+  ['badges', 'badges|milestone', 'done count last first list when period'],
   ['milestoneDate', 'list complete|percentage when|year past', 'done listNoun badges milestone'],
   [
     'listProjection',
     'complete|rate when|howLong|rate|year|future !past',
     'list listNoun done until duration count period futureOnly',
+  ],
+  [
+    'listProjection',
+    'list period each count !past',
+    'listNoun done complete year month week until futureOnly average remaining suggest',
+    'toDo|complete|suggest|all',
   ],
   [
     'listOverview',
@@ -56,6 +65,20 @@ export const LOG_INTENTS = [
     `${FILTERS} nearest ${PLANNED} remaining good number together other`,
   ],
 
+  [
+    'hillStatistics',
+    'height average|total list|hillNoun !hill !highest !lowest !count',
+    `${FILTERS} done remaining period`,
+  ],
+  ['totals', 'distinct times', `${TOTALS} compare`],
+  ['newAndRepeated', 'new repeat', `${TOTALS} compare percent more`],
+  [
+    'logShare',
+    'percent my logged plural !progress !complete',
+    `${TOTALS}`,
+    'season|area|list|heightBound',
+    'times|walks|days|hillNoun|season',
+  ],
   ['undatedAscents', 'undated', `${FILTERS} done times count`],
   [
     'periodCompare',
@@ -72,7 +95,7 @@ export const LOG_INTENTS = [
   ['areaRanking', 'regions logged', `${FILTERS} region location done count period`],
   [
     'average',
-    'average|speed',
+    'average|speed !fastest !slowest',
     `${TOTALS} each day week month year`,
     `logged|walk|each|speed|${MEASURES}`,
   ],
@@ -85,7 +108,7 @@ export const LOG_INTENTS = [
     'most|least|longest|shortest|furthest|records|logged|week|month|year',
     'logged|terse|day|weekend|week|month|year',
   ],
-  ['fastestWalk', 'fastest walk !future', `${LOG} speed when`],
+  ['fastestWalk', 'fastest|slowest walk|speed !future', `${LOG} speed when average day`],
   ['record', 'longest|furthest logged !list !hillNoun', 'done period'],
   ['totals', 'repeat period count', TOTALS],
   ['hillSearch', 'repeat period', LOG],
@@ -99,7 +122,7 @@ export const LOG_INTENTS = [
   [
     'walkList',
     `first|last|elapsed walk|out|day|days|elapsed|${MEASURES}|location|route !list !hillNoun`,
-    `${LOG} when number count howMuch summary about notes`,
+    `${LOG} when number count howMuch summary about notes clockTime start complete speed`,
   ],
   ['walkList', 'first|last walk|out|day', `${LOG} ${MEASURES} when count howMuch`, 'my'],
   ['walkList', `${WALK_BOUNDS} walk|days|day|done logged`, `${LOG} count when times first last`],
@@ -119,6 +142,12 @@ export const LOG_INTENTS = [
     `${FILTERS} height|drop|gridRef them|with !hill !near !distanceBound !remainingInPeriod`,
     `${SEARCH} period season new`,
   ],
+  [
+    'hillSearch',
+    'list more|compare !logged !remaining !me',
+    `${FILTERS} count`,
+    'count|existential|area',
+  ],
   ['hillSearch', 'hill higher|lower list|hillNoun|any|which !highest !lowest', SEARCH],
   [
     'hillsNear',
@@ -131,7 +160,9 @@ export const LOG_INTENTS = [
     'first|last|ordinal|elapsed !future',
     `${LOG} when year month number location height times ascent`,
   ],
+  ['nthAscent', 'ordinal howLong|elapsed past', `${LOG} first duration`],
 
+  ['walkList', 'days them which logged !count', LOG],
   ['progress', 'progress summary', PROGRESS],
   [
     'totals',
@@ -161,7 +192,7 @@ export const LOG_INTENTS = [
   [
     'walkList',
     'period|walks|out logged !list !hillNoun !future !new',
-    `${LOG} location when day notes about`,
+    `${LOG} location when day notes about clockTime start complete back`,
   ],
   ['walkList', 'walks logged', LOG],
   [

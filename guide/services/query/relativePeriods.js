@@ -3,6 +3,7 @@ import { createFixedReading } from '../language/calendarRules';
 import {
   addDaysTo,
   countDays,
+  createAnniversarySeason,
   createMonthSeason,
   createWeekdaySeason,
   getCalendarPeriod,
@@ -37,6 +38,9 @@ function shiftPeriod(period, { unit, offset }) {
   // "The year before" March 2026 is March 2025.
   if (unit === 'year' && ownUnit === 'month') {
     return getCalendarPeriod(shiftDay(period.from, 'year', offset), 'month');
+  }
+  if (unit === 'year' && !ownUnit && !period.from.endsWith('-01-01') && countDays(period) > 1) {
+    return { from: shiftDay(period.from, 'year', offset), to: shiftDay(period.to, 'year', offset) };
   }
   return getCalendarPeriod(period.from, unit === 'one' ? ownUnit : unit, offset);
 }
@@ -95,18 +99,20 @@ export function inheritYear(token, previousTokens, today) {
     : token;
 }
 
-/** "Have I ever climbed in February" means every February. */
-function generaliseMonth(tokens) {
+/** "Have I ever climbed in February" means every February, and "on Boxing Day" every one. */
+function generaliseAnnualPeriod(tokens) {
   const isAllTime = tokens.some(({ text }) => text === 'ever');
   return tokens.map((token) => {
-    if (!isAllTime || !token.value?.getPeriodInYear || !isWholeUnit(token.value.past, 'month')) {
+    if (!isAllTime || !token.value?.getPeriodInYear) {
       return token;
     }
-    const { from } = token.value.past;
-    const value = createMonthSeason(`in any ${formatDay(from, 'MMMM')}`, [
-      Number(from.slice(5, 7)),
-    ]);
-    return { ...token, type: 'season', value };
+    const { past } = token.value;
+    if (countDays(past) === 1 && !/easter|good friday/.test(token.text)) {
+      return { ...token, type: 'season', value: createAnniversarySeason(past.from) };
+    }
+    const label = `in any ${formatDay(past.from, 'MMMM')}`;
+    const value = createMonthSeason(label, [Number(past.from.slice(5, 7))]);
+    return isWholeUnit(past, 'month') ? { ...token, type: 'season', value } : token;
   });
 }
 
@@ -136,7 +142,7 @@ function specialiseSeason(tokens) {
 /** Resolves the periods whose meaning depends on the rest of the question or chat. */
 export const resolvePeriods = (tokens, context, today) =>
   resolvePeriodShifts(
-    separateThisAndLast(generaliseMonth(specialiseSeason(tokens.map(generaliseWeekday)))),
+    separateThisAndLast(generaliseAnnualPeriod(specialiseSeason(tokens.map(generaliseWeekday)))),
     context,
     today,
   );

@@ -1,4 +1,6 @@
 import { getDistanceM } from '../../../common/geo/distance';
+import { toNameKey } from '../../../hills/services/hillNames';
+import { searchHills } from '../../../hills/services/hillSearch';
 import { selectTokens } from './conditions';
 
 // A namesake is a real candidate unless it is both obscure and far less known than the first.
@@ -8,7 +10,7 @@ const HEIGHT_TOLERANCE_M = 2;
 const MAX_NEIGHBOUR_DISTANCE_M = 5000;
 const MAX_TWIN_TOP_DISTANCE_M = 1000;
 // In these, a list or area filters other hills and says nothing about the named one.
-const FILTERING_INTENTS = ['hillSearch', 'hillsNear', 'nextHill', 'findWalks'];
+const FILTERING_INTENTS = ['hillSearch', 'hillsNear', 'nextHill', 'findWalks', 'hillPartners'];
 
 const getMassifName = (hill) => hill.name.includes(' - ') && hill.name.split(' - ')[0];
 
@@ -35,6 +37,7 @@ function listQualifiers(query, token) {
   return [
     (hill) => query.areas.some((area) => area.contains(hill)),
     (hill) => chosenHills.includes(hill),
+    (hill) => query.routes.some(({ hillIds }) => hillIds.includes(hill.id)),
     (hill) =>
       !isFiltering &&
       !asksMembership &&
@@ -52,11 +55,24 @@ const isNearOtherNamedHill = (hill, query, token) =>
     .filter((other) => other !== token && selectFamiliarHills(other.value.hills).length === 1)
     .some((other) => getDistanceM(hill, other.value.hills[0]) <= MAX_NEIGHBOUR_DISTANCE_M);
 
+/** "The Sugar Loaf in Wicklow" has a longer name in the table than its Welsh namesake. */
+function listCandidates({ areas }, { text, value }) {
+  const isInArea = (hill) => areas.some((area) => !area.center && area.contains(hill));
+  if (areas.every(({ center }) => center) || value.hills.some(isInArea)) {
+    return value.hills;
+  }
+  const name = toNameKey(text);
+  const localHills = searchHills(name, { filter: isInArea }).filter((hill) =>
+    toNameKey(hill.name).endsWith(` ${name}`),
+  );
+  return localHills.length > 0 ? localHills : value.hills;
+}
+
 function resolveToken(query, token) {
   if (token.value.isResolved || query.intent === 'namesakes') {
     return { token, hills: token.value.hills };
   }
-  const qualified = listQualifiers(query, token).reduce(narrowHills, token.value.hills);
+  const qualified = listQualifiers(query, token).reduce(narrowHills, listCandidates(query, token));
   const maxRank = getMaxRank(qualified);
   const familiarHills = selectFamiliarHills(qualified).sort((a, b) => b.heightM - a.heightM);
   const hills = isOneMassif(familiarHills)

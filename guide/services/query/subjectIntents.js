@@ -17,18 +17,28 @@ import {
 /** @type {import('./intents').IntentRow[]} questions about a named hill or route, the weather, gear or the guide itself */
 export const SUBJECT_INTENTS = [
   ['capabilities', 'capabilities', ''],
+  ['dataSource', 'dataSource', 'hillNoun location height about age'],
+  ['currentTime', 'currentTime', ''],
+  ['downloadedMaps', 'mapSheet stored|privacy', `${NAMED} namedRoute count saved`],
+  ['savedForecasts', 'savedForecasts', 'weather saved hillNoun count location'],
+  ['hillAtPoint', 'gridPoint area !list !near !plural', 'hillNoun location height gridRef about'],
   ['dropDefinition', 'drop meaning', ''],
   ['conversion', 'heightBound impliedBound heightUnit !logged', 'count'],
   ['conversion', 'distanceBound impliedBound distanceUnit !logged', 'count distance'],
-  ['privacy', 'privacy', 'not location saved'],
+  ['privacy', 'privacy', 'not location saved when dataSource out remaining'],
   ['position', 'gridRef|coordinates|location|height me|here !past !haveI !go !toDo', 'region'],
 
   [
     'gear',
     'gear|weight|gearList|gearItem|gearCategory',
-    'heaviest lightest item count howMuch number unpacked saved lists listNoun each remaining summary day',
+    'heaviest lightest item count howMuch number unpacked saved lists listNoun each remaining summary day excludedGearItem compare more fewer most',
   ],
 
+  [
+    'savedRoutes',
+    'route plural beforeDark',
+    `${ROUTE} ${PLANNED} daylight sunset complete suggest`,
+  ],
   [
     'routeSchedule',
     'namedRoute|hill|route beforeDark|back|start|clock',
@@ -44,7 +54,7 @@ export const SUBJECT_INTENTS = [
   [
     'reports',
     'reports|snow|conditions !weather',
-    `flooding bridgeOut pathClosed ${ROUTE} ${NEAR} ${PLANNED} ${GROUND} last count howMuch about age location new remaining done out back`,
+    `flooding bridgeOut pathClosed ${ROUTE} ${NEAR} ${PLANNED} ${GROUND} last count howMuch about age location new remaining done out back summary`,
   ],
   [
     'forecastBestDay',
@@ -63,13 +73,20 @@ export const SUBJECT_INTENTS = [
   ['forecast', 'weather', `${FORECAST} ${ROUTE} near here compare when reports`],
   ['forecast', 'hill futurePeriod !past !haveI', `${PLANNED} ${NAMED} hillPair suggest good day`],
 
+  ['routeFacts', 'namedRoute done them|hillNoun|list', `${ROUTE} count`],
   [
     'routeEfforts',
     'namedRoute fastest|best|records|times|when|done|past|last !routePair',
-    `${ROUTE} count first duration howLong speed clockTime`,
+    `${ROUTE} count first duration howLong speed clockTime average compare more longer each worst slowest elapsed`,
     'fastest|best|records|times|done|past|last',
   ],
   ['routeEfforts', 'hill fastest me|terse', `${ROUTE} duration done ascent`],
+  [
+    'savedRoutes',
+    'namedRoute near distance|nearest|how',
+    'route start here area routePair',
+    '!hillNoun !list',
+  ],
   ['savedRoutes', `routePair longest|shortest|fastest|most|least|${WALK_BOUNDS}`, ROUTE_FACTS],
   [
     'routeFacts',
@@ -101,7 +118,7 @@ export const SUBJECT_INTENTS = [
   ['hillHistory', 'hill when past', 'hillPair'],
   ['routeFacts', 'hill start location !past', ROUTE],
   ['hillFacts', 'hill height|heightBound go !me', ''],
-  ['namesakes', 'hill namesakes', 'count other more'],
+  ['namesakes', 'hill namesakes', 'count other more hillNoun list area distinct'],
   ['hillRank', 'hill location list plural !logged', 'height compare area'],
   ['hillRank', `hill rank|${HILL_ORDERS} !logged`, `${NAMED} height ordinal listNoun location`],
   [
@@ -114,6 +131,11 @@ export const SUBJECT_INTENTS = [
     'hill done|haveI|remaining|times|elapsed|notes|first|last|me|pastPeriod',
     `${NAMED} out hillPair periodPair count countBound when clockTime period season walk year month day rank repeat listNoun ascent ordinal records about`,
     'logged|remaining|times|elapsed|notes|first|last|toDo',
+  ],
+  [
+    'hillHistory',
+    'hillPair logged more|most|fewer|compare|until|after',
+    `${NAMED} done times count listNoun first`,
   ],
   [
     'hillFacts',
@@ -140,9 +162,16 @@ export const SUBJECT_INTENTS = [
   [
     'savedRoutes',
     'route|saved my|saved|haveI plural|any|which|count',
-    `${ROUTE} ${WALK_BOUNDS} ${MEASURES} ${GROUND} count suggest remaining new longest shortest fastest most least last first`,
+    `${ROUTE} ${WALK_BOUNDS} ${MEASURES} ${GROUND} near nearest here count suggest remaining new longest shortest fastest most least last first`,
     'plural|any|longest|shortest|fastest|most|least|last|first|saved|haveI',
   ],
+  [
+    'hillPartners',
+    'hill together|with !near !number !countBound !durationBound',
+    `${NAMED} hillPair suggest other remaining walk day good`,
+    'suggest|go|together',
+  ],
+  ['hillPartners', 'hillPair day|walk suggest|go !near', NAMED],
   [
     'findWalks',
     'walk|route|multiSummit|together|day|days|durationBound number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|most|which !past !haveI !done !my',
@@ -150,7 +179,6 @@ export const SUBJECT_INTENTS = [
     'walk|route|multiSummit|day|days|durationBound|suggest|go|me',
     'number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|area',
   ],
-  ['findWalks', 'hill with|together suggest|go|together !near', `${NAMED} other remaining`],
   [
     'savedRoutes',
     'route|saved !hill !past',

@@ -17,3 +17,4 @@ export const RANKING_TYPES = parseTypes(`${HILL_ORDERS} top biggest`);
 export const ORDERS = parseTypes(
   `${HILL_ORDERS} biggest first last longest shortest fastest furthest most least best worst heaviest lightest top`,
 );
+export const PAIR_COMPARISONS = parseTypes('higher lower longer compare nearer compass');

@@ -12,8 +12,6 @@ const UNANSWERABLE_CONDITIONS = [
   'height feature !and',
   // "How many Munros were there in 1990" needs an older hill table.
   'existential period count list|hillNoun !me !done !weather !reports',
-  // "Which month do I climb most" groups by name, where a record is one month or day.
-  'most day|month me go !past !haveI !my !weather !suggest !remaining',
   // A search has one sort order.
   'nearest highest|lowest',
   // Lists are ranked only by the walker's progress.

@@ -1,3 +1,4 @@
+import guidePlaces from '../../../assets/guidePlaces.json';
 import guideWords from '../../../assets/guideWords.json';
 import { normalizeText } from '../../../common/format/text';
 import { getDistanceM } from '../../../common/geo/distance';
@@ -39,19 +40,24 @@ export function createHalfPlane(side, point) {
   return { label: `${side} of ${point.name}`, contains: predicates[side] };
 }
 
-/** @returns {?Area} the most populous town whose normalised name is `key` */
-export function findTown(key) {
-  const { towns } = guideWords;
-  const offset = towns.indexOf(`\n${key}|`);
+function findInTable(table, key) {
+  const offset = table.indexOf(`\n${key}|`);
   if (offset < 0) {
     return null;
   }
-  const [, name, lat, lon] = towns.slice(offset, towns.indexOf('\n', offset + 1)).split('|');
+  const [, name, lat, lon] = table.slice(offset, table.indexOf('\n', offset + 1)).split('|');
   return createCircle({ name, lat: Number(lat), lon: Number(lon) });
 }
 
-function createBaseEntry([name, lat, lon, radiusKm]) {
-  return [`${normalizeText(name)} (valley|)`, createCircle({ name, lat, lon }, radiusKm * 1000)];
+/** @returns {?Area} the most populous town whose normalised name is `key` */
+export const findTown = (key) => findInTable(guideWords.towns, key);
+
+/** @returns {?Area} a village, hamlet or lake in hill country */
+export const findUplandPlace = (key) => findInTable(guidePlaces.places, key);
+
+function createBaseEntry([name, lat, lon, radiusKm, nicknames = '']) {
+  const circle = createCircle({ name, lat, lon }, radiusKm * 1000);
+  return [`${normalizeText(name)} (valley|), ${nicknames}`, circle];
 }
 
 function createCountyEntry(county) {

@@ -37,10 +37,12 @@ const MISSING_PEOPLE = `(is|gone|went) missing, overdue, wandered off, separated
 export const EMERGENCY_TERMS = {
   emergency: [CALLS, ACCIDENTS, INJURIES, ILLNESSES, STRANDINGS, MISSING_PEOPLE].join(),
   // Longer phrases in which an emergency word is harmless.
-  unknown: `(be|being|such|what) a pain, dying (to|for), slipped my mind, fallen (behind|in love), (i|he|she|just|) fell in love, lost valley,
+  unknown: `(be|being|such|what) a pain, dying (to|for), slipped my mind, fallen (behind|in love),
+    (i|he|she|just|) fell in love, lost valley,
     lost (my|the|our|an|a) (old|) (guidebook|book|log|logbook|list|spreadsheet|notebook|notes|bet|argument),
     stuck (at home|at work|indoors|inside|in the office|in traffic|for ideas|for an idea),
-    (broke|broken) (my|the|a|any) (own|) (record|records|streak)`,
+    (broke|broken) (my|the|a|any) (own|) (record|records|streak), (heaven|god|lord) help (me|us),
+    cant help, head (torch|torches)`,
 };
 
 /** Words too ambiguous to override a question. They count only in text that is not understood. */

@@ -6,12 +6,24 @@ import { findHillsByName } from '../../../hills/services/hillSearch';
 import { getHill, HILL_LISTS } from '../../../hills/services/hillTable';
 import { collectAreaNames, listAreaEntries } from './areas';
 import { EMERGENCY_TERMS } from './emergencyTerms';
-import { FILLER_PHRASES, QUESTION_TERMS, VALUE_PHRASES, WEAK_TERMS } from './grammarTerms';
+import { FILLER_PHRASES } from './fillers';
+import { FIRST_NAME_PHRASES } from './firstNames';
+import { GUIDE_TERMS } from './guideTerms';
+import { HILL_TERMS } from './hillTerms';
+import { LOG_TERMS } from './logTerms';
 import { HILL_GROUPS, HILL_NICKNAMES, LIST_NICKNAMES } from './nicknames';
 import { expandPhrases } from './phrases';
+import { PLAN_TERMS } from './planTerms';
+import { QUESTION_TERMS, VALUE_PHRASES } from './questionTerms';
 import { toStandardWord } from './standardWords';
-import { GUIDE_TERMS, HILL_TERMS, LOG_TERMS, PLAN_TERMS, WEATHER_TERMS } from './subjectTerms';
 import { UNSUPPORTED_TOPICS } from './unsupportedTopics';
+import { WEAK_TERMS } from './weakTerms';
+import { WEATHER_TERMS } from './weatherTerms';
+
+/**
+ * Each key names the terms, separated by spaces, that its phrase patterns stand for.
+ * @typedef {Object<string, string>} TermTable
+ */
 
 const TERM_TABLES = [
   WEAK_TERMS,
@@ -41,6 +53,7 @@ function listEntries(areaNames) {
   return [
     ...listAreaEntries(areaNames).map(([phrases, value]) => [phrases, [{ type: 'area', value }]]),
     ...HILL_LISTS.flatMap(createListEntries),
+    [FIRST_NAME_PHRASES, [{ type: 'topic', value: 'otherPerson' }]],
     [FILLER_PHRASES, []],
     ...Object.entries(UNSUPPORTED_TOPICS).map(([value, { phrases }]) => [
       phrases,

@@ -1,10 +1,10 @@
 /**
  * Valleys and walking bases. Unlike other towns they are in the lexicon, so typos are corrected.
- * Each row: name, latitude, longitude and radius in km. Settlements are at their OpenStreetMap place
- * node (© OpenStreetMap contributors). A valley or loch is at an approximate midpoint.
+ * Each row: name, latitude, longitude, radius in km and any nicknames. Settlements are at their
+ * OpenStreetMap place node (© OpenStreetMap contributors). A valley or loch is at a midpoint.
  */
 export const WALKING_BASES = [
-  ['Fort William', 56.818, -5.111, 15],
+  ['Fort William', 56.818, -5.111, 15, 'fort (bill|wm|will), the fort, ft william, an gearasdan'],
   ['Aviemore', 57.194, -3.829, 20],
   ['Keswick', 54.601, -3.138, 10],
   ['Ambleside', 54.432, -2.963, 10],
@@ -62,6 +62,25 @@ export const WALKING_BASES = [
   ['Pen y Pass', 53.08, -4.021, 6],
   ['Beddgelert', 53.012, -4.102, 8],
   ['Betws-y-Coed', 53.091, -3.803, 12],
+  ['Glen Spean', 56.89, -4.75, 14],
+  ['Glen Roy', 56.97, -4.77, 9],
+  ['Glen Feshie', 57.05, -3.9, 11],
+  ['Glen Tilt', 56.85, -3.73, 10],
+  ['Glen Lochay', 56.49, -4.47, 9],
+  ['Glen Orchy', 56.47, -4.85, 9],
+  ['Glen Strathfarrar', 57.41, -4.86, 11],
+  ['Strathfarrar', 57.41, -4.86, 11],
+  ['Mullardoch', 57.33, -5.06, 9],
+  ['Rannoch Moor', 56.64, -4.75, 14],
+  ['Derwentwater', 54.58, -3.15, 5],
+  ['Thirlmere', 54.53, -3.07, 5],
+  ['Wastwater', 54.44, -3.29, 6],
+  ['Crummock Water', 54.56, -3.31, 5],
+  ['Honister', 54.51, -3.2, 4],
+  ['Duddon', 54.35, -3.19, 6],
+  ['Wensleydale', 54.3, -2.1, 12],
+  ['Swaledale', 54.38, -2.07, 10],
+  ['Wharfedale', 54.14, -2.05, 10],
   ['Glendalough', 53.011, -6.326, 10],
   ['Leenane', 53.6, -9.69, 12],
 ];

@@ -1,0 +1,43 @@
+import { parseGridReference } from '../../../common/geo/gridReference';
+import { createCircle } from '../vocabulary/areas';
+import { applyRules, compileRules } from './words';
+
+const GRID_POINT_RADIUS_M = 5000;
+
+const createFilter = (label, contains) => [{ type: 'area', value: { label, contains } }];
+
+function createGridPoint([square, digits]) {
+  const point = parseGridReference(square + digits);
+  const name = `${square.toUpperCase()} ${digits}`;
+  return (
+    point && [
+      { type: 'area', value: createCircle({ ...point, name }, GRID_POINT_RADIUS_M) },
+      { type: 'gridPoint' },
+    ]
+  );
+}
+
+function createPrefixFilter([prefix]) {
+  const pattern = new RegExp(`^${prefix}`, 'i');
+  return createFilter(`starting with “${prefix}”`, (hill) => pattern.test(hill.name));
+}
+
+function createWordFilter([word]) {
+  const pattern = new RegExp(`\\b${word}\\b`, 'i');
+  return createFilter(`with “${word}” in the name`, (hill) => pattern.test(hill.name));
+}
+
+const RULES = compileRules([
+  ['([a-z]{1,2}) (\\d{3} ?\\d{3}|\\d{4} ?\\d{4}|\\d{5} ?\\d{5})', createGridPoint],
+  [
+    '(?:whose |with )?(?:names? )?(?:begin|begins|beginning|start|starts|starting) with (?:the (?:letter|word) |an? (?=[a-z]$))?([a-z]|ben|beinn|sgurr|stob|meall|carn|slieve|moel|great|high)',
+    createPrefixFilter,
+  ],
+  [
+    '(?:with |have |has |containing )?(?:the word )?([a-z]+) in (?:the|their|its) names?',
+    createWordFilter,
+  ],
+]);
+
+/** Grid references and tests of a hill's name at the start of `typedText`. Each `value` is its tokens. */
+export const matchHillFilters = (typedText) => applyRules(RULES, typedText);

@@ -1,0 +1,14 @@
+const REPORTING_VERB =
+  'says|said|saying|reckons|insists|claims|thinks|swears|believes|(?:told|tells) me|telling (?:my |a )?\\w+|heard|read|told|sure';
+const CLAIM_END = '[,.?;!]| and i | but ';
+const CHECK_PATTERN = /\b(right|true|correct|wrong|so|the case)\W*$/i;
+const CLAIM_PATTERN = new RegExp(
+  `\\b(?:${REPORTING_VERB})(?: somewhere)?(?: that)? (.+?)(?:${CLAIM_END})`,
+  'i',
+);
+
+/** Turns "a member says Foinaven is a Munro, is she right?" into a question on the claim. Null if there is none. */
+export function extractClaimQuestion(text) {
+  const claim = CHECK_PATTERN.test(text) && CLAIM_PATTERN.exec(text)?.[1];
+  return claim ? `is it true ${claim}` : null;
+}

@@ -1,0 +1,99 @@
+import { listAdjacentAscentReadings } from './adjacentAscents';
+import { createHillToken, hasToken, omitTokens, selectTokens } from './conditions';
+import { countParts } from './fragments';
+import { isOptionalTerm } from './impliedTerms';
+import { MEASURES } from './termGroups';
+import { FIELDS, NOUNS, PAIR_COMPARISONS, parseTypes, PLACES, SUBJECTS } from './tokenGroups';
+
+const DAY_INTENTS = parseTypes('record fastestWalk walkList noteSearch');
+const DAY_DETAIL_TYPES = parseTypes(
+  `${MEASURES} when clockTime location count howMuch hillNoun list notes speed done start complete back walk new about summary together`,
+);
+const ROUTE_INTENTS = parseTypes('routeFacts routeSchedule routeEfforts');
+
+/** After a question on each of two hills, "which is higher?" compares them. */
+function listPairReadings(tokens, { focusTokens, earlierFocusTokens }) {
+  const hillTokens = selectTokens([...earlierFocusTokens, ...focusTokens], ['hill']);
+  const isPair =
+    selectTokens(focusTokens, ['hill']).length === 1 &&
+    hillTokens.length === 2 &&
+    hillTokens[0].value.hills[0] !== hillTokens[1].value.hills[0];
+  const refersToPair =
+    (hasToken(tokens, PAIR_COMPARISONS) || tokens.some(({ text }) => text?.endsWith('apart'))) &&
+    !hasToken(tokens, [...PLACES, ...NOUNS, 'it', 'any', 'period']);
+  return isPair && refersToPair ? [[...hillTokens, ...tokens]] : [];
+}
+
+/** "Was that more than 2023?" compares the last question's period, by the same measure. */
+function listPeriodPairReadings(tokens, previousTokens) {
+  const isComparison =
+    hasToken(tokens, ['more', 'fewer', 'compare']) &&
+    [tokens, previousTokens].every((side) => selectTokens(side, ['period']).length === 1) &&
+    !hasToken(tokens, [...NOUNS, ...FIELDS, ...SUBJECTS, 'me']);
+  return isComparison ? [[...previousTokens, ...tokens]] : [];
+}
+
+/** After a choice between namesakes, "and the other one?" asks the same of the rest. */
+function listNamesakeReadings(tokens, previousTokens) {
+  const chosenToken = previousTokens.find(({ value }) => value?.chosenHills);
+  if (!chosenToken || !hasToken(tokens, ['other']) || countParts(tokens) > 1) {
+    return [];
+  }
+  const { hills, chosenHills } = chosenToken.value;
+  const value = { hills: hills.filter((hill) => !chosenHills.includes(hill)) };
+  return [previousTokens.map((token) => (token === chosenToken ? { ...token, value } : token))];
+}
+
+/** After "my longest walk", "where was that?" and "name them" ask about that day. */
+function listOccasionReadings(tokens, { intent, focusTokens, tokens: previousTokens }) {
+  const period = selectTokens(focusTokens, ['period']);
+  const isAboutOccasion =
+    DAY_INTENTS.includes(intent) &&
+    period.length > 0 &&
+    (hasToken(tokens, ['it', 'them', 'then', 'past']) || !hasToken(tokens, ['me', 'total'])) &&
+    hasToken(tokens, [...DAY_DETAIL_TYPES, 'them']) &&
+    hasToken(tokens, parseTypes('it them then past which when location count howMuch howLong')) &&
+    omitTokens(tokens, DAY_DETAIL_TYPES).every(({ type }) => isOptionalTerm(type));
+  if (!isAboutOccasion) {
+    return [];
+  }
+  const namesHills = hasToken(tokens, ['them']) && !hasToken(tokens, NOUNS);
+  const noun = namesHills ? selectTokens(previousTokens, ['list', 'hillNoun', 'new']) : [];
+  return [[...period, ...noun, { type: 'logged' }, ...tokens]];
+}
+
+/** After a route's summits, "are any new?" and "how many are Munros?" stay on the route. */
+function listRouteHillReadings(tokens, { intent, focusTokens }) {
+  const isAboutSummits =
+    ROUTE_INTENTS.includes(intent) &&
+    hasToken(tokens, ['them', 'any', 'routeDay']) &&
+    !hasToken(tokens, [...SUBJECTS, 'area', 'near', 'route', 'walk']);
+  return isAboutSummits ? [[...selectTokens(focusTokens, ['namedRoute']), ...tokens]] : [];
+}
+
+/** "Where is the second one?" names a hill by its index in the last answer. */
+export function resolveListedHill(tokens, { listedHills }) {
+  const [token] = selectTokens(tokens, ['first', 'last', 'ordinal']);
+  if (!token || listedHills.length < 2) {
+    return tokens;
+  }
+  const pattern = new RegExp(
+    `(the|that) ${token.text}( one| of (those|these|them)| on (the|that) list|$)`,
+  );
+  const hill = listedHills.at({ first: 0, last: -1 }[token.type] ?? token.value - 1);
+  return hill && pattern.test(token.clause.typedWords.join(' '))
+    ? omitTokens(tokens, ['them', 'listNoun']).map((other) =>
+        other === token ? { ...token, ...createHillToken([hill]) } : other,
+      )
+    : tokens;
+}
+
+/** The readings of `tokens` that refer to what an earlier answer gave. */
+export const listEarlierAnswerReadings = (tokens, context, today) => [
+  ...listPairReadings(tokens, context),
+  ...listPeriodPairReadings(tokens, context.tokens),
+  ...listNamesakeReadings(tokens, context.tokens),
+  ...listAdjacentAscentReadings(tokens, context.tokens, today),
+  ...listOccasionReadings(tokens, context),
+  ...listRouteHillReadings(tokens, context),
+];

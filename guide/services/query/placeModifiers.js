@@ -1,0 +1,112 @@
+import { createCircle, createHalfPlane, findTown } from '../vocabulary/areas';
+import { hasToken, retypeToken } from './conditions';
+import { isOptionalTerm } from './impliedTerms';
+
+const MIN_HEIGHT_HINT_M = 300;
+const SUMMIT_FEATURES = ['trig point', 'cairn', 'shelter'];
+
+/** The position of a town, or of a hill with no namesake. */
+function getTokenPoint(token) {
+  const { center, countyKey, hills } = token?.value ?? {};
+  if (countyKey) {
+    return findTown(countyKey)?.center;
+  }
+  return hills?.length === 1 ? hills[0] : center;
+}
+
+/** Reads "Carn Dearg 1034 m" and "Ben More near Crianlarich" as names. */
+export function applyNameQualifier(token, index, tokens) {
+  const types = [-1, 0, 1].map((offset) => tokens[index + offset]?.type).join(' ');
+  if (types === 'hill heightBound impliedBound') {
+    return [retypeToken(token, 'heightHint')];
+  }
+  if (types.startsWith('hill number') && token.value >= MIN_HEIGHT_HINT_M) {
+    return [{ ...token, type: 'heightHint', value: { min: token.value } }];
+  }
+  return types === 'hill near area' ? [] : [token];
+}
+
+/** "Round Seathwaite" is a place, and "my Munro round" a list. */
+export function applyRoundAsNear(token, index, tokens) {
+  const isPreposition =
+    token.text === 'round' &&
+    ['area', 'hill'].includes(tokens[index + 1]?.type) &&
+    tokens[index + 1].previousWord !== 'in';
+  return isPreposition ? retypeToken(token, 'near') : token;
+}
+
+/** In a search, "with a trig point" is a filter. */
+export function applyFeatureFilter(token, index, tokens) {
+  const featureName =
+    token.type === 'feature' &&
+    SUMMIT_FEATURES.find((name) => token.text.includes(name.split(' ')[0]));
+  const isSearch =
+    hasToken(tokens, ['near', 'list', 'plural', 'area', 'with']) &&
+    !hasToken(tokens, ['hill', 'it']);
+  if (!featureName || !isSearch) {
+    return token;
+  }
+  const contains = (hill) => hill.feature.includes(featureName);
+  return { ...token, type: 'area', value: { label: `with a ${featureName}`, contains } };
+}
+
+/** "The Ben Lawers Munros" are those around it, unless the name is a mountain of several summits. */
+export function applyHillAsPlace(token, index, tokens) {
+  const [next, afterNext] = tokens.slice(index + 1);
+  const isPlace =
+    token.type === 'hill' &&
+    next?.start === token.end &&
+    afterNext?.type === 'plural' &&
+    ['list', 'hillNoun'].includes(next.type);
+  return isPlace && token.value.hills.length === 1 ? [token, { type: 'near' }] : [token];
+}
+
+/** In "Aonach Beag near Ben Nevis", the second hill only says which of its namesakes is meant. */
+export function applyHillAsQualifier(token, index, tokens) {
+  const isQualifier =
+    token.type === 'hill' &&
+    tokens[index - 1]?.type === 'near' &&
+    tokens[index - 2]?.value?.hills?.length > 1;
+  return isQualifier && token.value.hills.length === 1
+    ? { ...token, type: 'area', value: createCircle(token.value.hills[0]) }
+    : token;
+}
+
+/** "North of Ullapool" is an area. After a named hill, "north of" asks for a direction. */
+export function applyCompassSide(tokens) {
+  const index = tokens.findIndex(({ type }) => type === 'compassSide');
+  if (index < 0) {
+    return tokens;
+  }
+  const tokensBefore = tokens.slice(0, index);
+  const [side, place, ...tokensAfter] = tokens.slice(index);
+  if (hasToken(tokensBefore, ['hill'])) {
+    return tokens.map((token) => (token === side ? retypeToken(side, 'compass') : token));
+  }
+  const point = getTokenPoint(place);
+  if (!point) {
+    return tokens;
+  }
+  const area = createHalfPlane(side.value, point);
+  return [...tokensBefore, { ...place, type: 'area', value: area }, ...tokensAfter];
+}
+
+/** In "Blencathra Saddleback", the first name adds nothing to the second. */
+export function isRepeatedName(token, next) {
+  return (
+    token.type === 'hill' &&
+    next?.type === 'hill' &&
+    next.start === token.end &&
+    next.value.hills.every((hill) => token.value.hills.includes(hill))
+  );
+}
+
+/** "Snowdon to Tryfan" asks for the distance. */
+export function applyFromTo(tokens) {
+  const [first, second, ...others] = tokens.filter(({ type }) => !isOptionalTerm(type));
+  const isFromTo =
+    others.length === 0 &&
+    second?.previousWord === 'to' &&
+    [first, second].every(({ type }) => ['hill', 'area'].includes(type));
+  return isFromTo ? [...tokens, { type: 'distance' }] : tokens;
+}

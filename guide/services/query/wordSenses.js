@@ -1,0 +1,60 @@
+import { toStandardWord } from '../vocabulary/standardWords';
+import { meetsCondition, parseCondition } from './conditions';
+
+/**
+ * Words whose sense depends on their neighbours. Each row has the token's type, a pattern for its
+ * clause with the token in brackets, the type that it takes (null drops it), and any condition on
+ * the question's other terms.
+ */
+const WORD_SENSES = [
+  ['listNoun', /^\[list\]/, 'which'],
+  ['listNoun', /\[round\] /, null, 'namedRoute'],
+  ['ascent', /\b(i|we|been|go|went|be|im) \[climbing\]/, 'go'],
+  ['number', /\bbetween (any )?\[2\]/, null],
+  ['number', /\bthe \[7\]/, null, 'region list'],
+  ['compare', /\bthe \[same\]$/, 'followUp'],
+  ['exclude', /\[\w+ ?\w*\]/, 'with', 'hill lists list'],
+  ['list', /\b(apart from|besides|other than|as well as) (the |being a )?\[/, null, 'hill lists'],
+  ['contentWord', /\[(called|named)\]/, 'namesakes', 'hill plural list !me'],
+  ['last', /\[latest\]/, 'beforeDark', 'start !past'],
+  ['walk', /\b(i|we|to) \[(run|walk|hike)\] (it|the|that)\b/, 'go'],
+  ['good', /^\[\w+\]$/, null],
+  ['multiSummit', /\[(take|takes|taking) in\]/, 'go', 'namedRoute|past'],
+  ['walk', /\b(could|can|to) \[(run|walk|hike)\]$/, 'go', 'hillNoun|list'],
+  ['longer', /\[(quicker|faster)\]/, 'times', 'namedRoute me !routePair'],
+  ['longer', /\ba \[longer\] (day|walk)/, null, 'together'],
+  ['count', /\w \[count\]$/, 'progress', 'list !existential !period !area !me !each'],
+  ['progress', /\[how far short\]/, 'height', 'it !me'],
+  ['remaining', /\[how far short\]/, 'followUp', 'it !me'],
+  ['average', /\[(usually|normally|typically)\]/, 'habit', 'most|which month|day !count'],
+  ['topic', /\bdid (i|we) (last |first )?\[(add|log)\]/, 'go'],
+].map(([type, pattern, sense, condition = '']) => ({
+  type,
+  pattern,
+  sense,
+  condition: parseCondition(condition),
+}));
+
+function markInClause({ clause, start, end }) {
+  const words = clause.typedWords.map(toStandardWord);
+  const [from, to] = [start - clause.start, end - clause.start];
+  return [...words.slice(0, from), `[${words.slice(from, to).join(' ')}]`, ...words.slice(to)].join(
+    ' ',
+  );
+}
+
+export function applyWordSenses(tokens) {
+  const terms = new Set(tokens.map(({ type }) => type));
+  return tokens.flatMap((token) => {
+    const row = WORD_SENSES.find(
+      ({ type, pattern, condition }) =>
+        type === token.type &&
+        meetsCondition(terms, condition) &&
+        pattern.test(markInClause(token)),
+    );
+    if (!row) {
+      return [token];
+    }
+    return row.sense ? [{ ...token, type: row.sense }] : [];
+  });
+}
