@@ -3,13 +3,29 @@ rules_version = '2';
 // Whatever no rule allows is denied. The functions use the Admin SDK, which bypasses these rules.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // A session from a custom token dates from the token's minting, not from its exchange.
+    function getSessionTimeS(token) {
+      return token.firebase.sign_in_provider == 'custom' ? token.get('mintedAtS', 0) : token.auth_time;
+    }
+
+    // functions/account/claims/claimMarks.js repeats this check.
+    function isTokenAfterClaim(token, mark) {
+      return token.get('email_verified', false)
+        && token.email == mark.get('email', token.email)
+        && (!('claimedAt' in mark)
+          || getSessionTimeS(token) >= math.floor(mark.claimedAt.toMillis() / 1000.0));
+    }
+
     // An ID token stays valid for up to an hour after its account is deleted, or is claimed by the
     // real owner of an address that the token's holder never proved.
     function isSignedIn() {
       return request.auth != null
         && !exists(/databases/$(database)/documents/deletedAccounts/$(request.auth.uid))
-        && (request.auth.token.get('email_verified', false)
-          || !exists(/databases/$(database)/documents/claimedAccounts/$(request.auth.uid)));
+        && isCurrentHolder(/databases/$(database)/documents/claimedAccounts/$(request.auth.uid));
+    }
+
+    function isCurrentHolder(markPath) {
+      return !exists(markPath) || isTokenAfterClaim(request.auth.token, get(markPath).data);
     }
 
     function isUser(uid) {
@@ -169,7 +185,9 @@ service cloud.firestore {
     // A track or photo of up to 128 chunks of 256 KiB. The count of stored chunks cannot skip one.
     match /users/{uid}/blobs/{id} {
       function isValidManifest(data) {
-        return hasExactFields(data, ['recordKey', 'chunkCount', 'storedChunkCount'])
+        let unownedSince = data.get('unownedSince', null);
+        return data.keys().hasOnly(['recordKey', 'chunkCount', 'storedChunkCount', 'unownedSince'])
+          && (unownedSince == null || unownedSince == request.time)
           && isText(data.recordKey, 220)
           && data.chunkCount is int
           && data.chunkCount <= 128
@@ -214,6 +232,10 @@ service cloud.firestore {
     }
 
     match /signInCodes/{id} {
+      allow read, write: if false;
+    }
+
+    match /accountHolders/{uid} {
       allow read, write: if false;
     }
 
@@ -321,6 +343,18 @@ service cloud.firestore {
       allow read: if isUser(uid);
       allow create, update: if isSyncedWrite(uid, id, ['reason'])
         && (isTombstone() || request.resource.data.reason in ['activityRemoved', 'disconnected']);
+    }
+
+    match /users/{uid}/heldSummits/{id} {
+      function isValidHeldSummit(data) {
+        return isId(data.walkId)
+          && isHillId(data.hillId)
+          && isPartialDate(data.date)
+          && isNumberOrNull(data.reachedAt);
+      }
+      allow read: if isUser(uid);
+      allow create, update: if isSyncedWrite(uid, id, ['walkId', 'hillId', 'date', 'reachedAt'])
+        && (isTombstone() || isValidHeldSummit(request.resource.data));
     }
 
     match /users/{uid}/efforts/{id} {

@@ -33,6 +33,18 @@ export function createAuthentication({ drivers, session, sync }) {
     await completeSignIn(await auth.signInWithCustomToken(customToken));
   }
 
+  // The password may come from Firebase's own reset link, after which the server must remove the
+  // account's earlier holder before this phone uploads its log.
+  async function signInWithPassword(credentials) {
+    await callSignIn('startPasswordSignIn', { email: credentials.email }).catch((error) => {
+      // Firebase has the clearer message for a malformed address.
+      if (error.code !== 'invalid-argument') {
+        throw error;
+      }
+    });
+    await completeSignIn(await auth.signInWithPassword(credentials));
+  }
+
   async function requestAuthorizationCode(url) {
     const { code, error } = await consent.authorize({ url });
     if (DECLINED_ERRORS.includes(error)) {
@@ -56,9 +68,7 @@ export function createAuthentication({ drivers, session, sync }) {
     register: requireNetwork(async (credentials) =>
       completeSignIn(await auth.register(credentials)),
     ),
-    signInWithPassword: requireNetwork(async (credentials) =>
-      completeSignIn(await auth.signInWithPassword(credentials)),
-    ),
+    signInWithPassword: requireNetwork(signInWithPassword),
     sendEmailVerification: requireNetwork(() => auth.sendEmailVerification()),
     refreshIdentity: requireNetwork(async () =>
       session.applyIdentity(await auth.refreshIdentity()),

@@ -1,3 +1,4 @@
+import { CloudError } from '../../common/cloudError';
 import { createEmitter } from '../../common/emitter';
 import { createDevicePair, outings, UID } from '../../test/support/syncFixtures';
 import { createAuthentication } from './authentication';
@@ -70,6 +71,13 @@ beforeEach(async () => {
   await startApp();
   await authentication.signInWithPassword(WALKER_A);
   await device.database.put(outings, { id: 'earlier' });
+});
+
+test('a password sign-in fails if the server cannot review the account', async () => {
+  await authentication.signOut();
+  device.cloud.intercept = () => Promise.reject(new CloudError('server'));
+  await expect(authentication.signInWithPassword(WALKER_A)).rejects.toThrow('had a problem');
+  expect(auth.identity).toBeNull();
 });
 
 describe('during a recording', () => {

@@ -1,6 +1,8 @@
-import { defineHttpEndpoint } from '../common/endpoints';
+import { defineHttpEndpoint, defineSchedule } from '../common/endpoints';
 import { defineOperations } from '../common/operations';
 import { createNotificationHandler, redeemReceipt } from './billing/receipts';
+import { reviewAllAccounts } from './claims/reviewAccount';
+import { startPasswordSignIn } from './signIn/accounts';
 import { resetPassword, sendCode, verifyCode } from './signIn/codes';
 import {
   finishPasskeyRegistration,
@@ -21,6 +23,7 @@ export { legalPage } from './legalPage';
 export const signIn = defineOperations(
   { requiresAuth: false },
   {
+    startPasswordSignIn,
     sendCode,
     verifyCode,
     resetPassword,
@@ -41,6 +44,8 @@ export const account = defineOperations(
     redeemReceipt,
   },
 );
+
+export const accountSchedule = defineSchedule('every 24 hours', reviewAllAccounts);
 
 const CALLBACK_HANDLERS = new Map([
   ['sign-in', forwardProviderResult],

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { onCall, onRequest } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
 import * as v from 'valibot';
 import { REGION } from '../../common/cloudRegion';
-import { assertTokenIsCurrent } from '../account/claimedAccounts';
+import { assertTokenIsCurrent } from '../account/claims/sessions';
 import { assertAccountExists } from './deletedAccounts';
 import { createRefusal } from './refusal';
 
@@ -45,10 +46,10 @@ export function defineCallable(
       if (!auth) {
         throw createRefusal('unauthenticated', 'Sign in to do this.');
       }
-      await Promise.all([
-        assertTokenIsCurrent(auth),
-        allowsDeletedAccount || assertAccountExists(auth.uid),
-      ]);
+      if (!allowsDeletedAccount) {
+        await assertAccountExists(auth.uid);
+      }
+      await assertTokenIsCurrent(auth);
     }
     return handleCall({
       data: parseRequestData(schema, data),
@@ -61,3 +62,6 @@ export function defineCallable(
 
 export const defineHttpEndpoint = (options, handleRequest) =>
   onRequest({ ...DEFAULT_OPTIONS, ...options }, handleRequest);
+
+export const defineSchedule = (schedule, runTask) =>
+  onSchedule({ schedule, region: REGION, timeoutSeconds: 1800 }, runTask);

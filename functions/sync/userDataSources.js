@@ -14,6 +14,7 @@ import { deletePartyData } from '../party/membership';
 export default {
   users: { isKeyedByUid: true },
   entitlements: { isKeyedByUid: true },
+  accountHolders: { isKeyedByUid: true },
   claimedAccounts: { isKeyedByUid: true },
   passkeys: { ownerField: 'userId' },
   passkeyChallenges: { ownerField: 'userId' },

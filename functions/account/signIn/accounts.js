@@ -1,28 +1,47 @@
-import { auth } from '../../common/admin';
+import { emailSchema } from '../../../account/services/signInInputs';
+import { HOUR_MS } from '../../../common/format/dates';
+import { auth, mapMissingUserToNull } from '../../common/admin';
+import { enforceRateLimit } from '../../common/rateLimit';
 import { createRefusal } from '../../common/refusal';
-import { claimAccount } from '../claimedAccounts';
+import { claimAccount } from '../claims/claimAccount';
+import { reviewAccount } from '../claims/reviewAccount';
 
-export function mapMissingUserToNull(error) {
-  if (error.code !== 'auth/user-not-found') {
-    throw error;
-  }
-  return null;
+async function findReviewedUser(email) {
+  const user = await auth.getUserByEmail(email).catch(mapMissingUserToNull);
+  return user && (await reviewAccount(user)) ? user : null;
 }
 
-/** Call this once the caller has proved ownership of `email`. Resolves to the user as it was. */
+/** Completes a claim before its owner can upload anything. The reply is the same for any address. */
+export const startPasswordSignIn = {
+  input: { email: emailSchema },
+  async handle({ data, clientAddress }) {
+    await enforceRateLimit({
+      name: 'passwordSignIns',
+      key: clientAddress,
+      limit: 120,
+      windowMs: HOUR_MS,
+    });
+    await findReviewedUser(data.email);
+  },
+};
+
+/**
+ * Call this once the caller has proved ownership of `email`. Resolves to the user as it was, or to
+ * null if the address is left with no account.
+ */
 export async function claimIfUnverified(email) {
-  const user = await auth.getUserByEmail(email).catch(mapMissingUserToNull);
-  if (user && !user.emailVerified) {
-    await claimAccount(user);
+  const user = await findReviewedUser(email);
+  if (!user || user.emailVerified) {
+    return user;
   }
-  return user;
+  return (await claimAccount(user)) ? user : null;
 }
 
 /** The account of someone who has proved that they receive mail at `email`. */
 export async function resolveEmailAccount(email) {
   const user =
     (await claimIfUnverified(email)) ?? (await auth.createUser({ email, emailVerified: true }));
-  return { uid: user.uid, wasPasswordRemoved: !user.emailVerified };
+  return { uid: user.uid, email, wasPasswordRemoved: !user.emailVerified };
 }
 
 /** The account of someone who has proved that they receive texts at `phoneNumber`. */
@@ -34,5 +53,5 @@ export async function resolvePhoneAccount(phoneNumber) {
   if (user.email) {
     throw createRefusal('permission-denied', 'Sign in to this account with its e-mail address.');
   }
-  return { uid: user.uid, wasPasswordRemoved: false };
+  return { uid: user.uid, email: null, wasPasswordRemoved: false };
 }

@@ -1,7 +1,6 @@
-import { auth, firestore } from '../../common/admin';
+import { auth, firestore, mapMissingUserToNull } from '../../common/admin';
 import { postForm } from '../serviceRequest';
 import { hashText } from '../tokens';
-import { mapMissingUserToNull } from './accounts';
 import { createAppleClient } from './providerClients';
 
 // Apple requires an account's tokens to be revoked when it is deleted. They have no other use here.

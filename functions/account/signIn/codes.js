@@ -12,6 +12,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../common/format/dates';
 import { auth, firestore } from '../../common/admin';
 import { enforceRateLimit } from '../../common/rateLimit';
 import { createRefusal } from '../../common/refusal';
+import { mintCustomToken } from '../claims/sessions';
 import { createRandomToken, hashText } from '../tokens';
 import { resolveEmailAccount, resolvePhoneAccount } from './accounts';
 import { createMailSender, createSmsSender } from './codeDelivery';
@@ -118,8 +119,8 @@ export const verifyCode = {
   input: { requestToken: v.string(), code: codeSchema },
   async handle({ data }) {
     const { channel, address } = await redeemCode(data);
-    const { uid, wasPasswordRemoved } = await CHANNELS[channel].resolveAccount(address);
-    return { customToken: await auth.createCustomToken(uid), wasPasswordRemoved };
+    const { uid, email, wasPasswordRemoved } = await CHANNELS[channel].resolveAccount(address);
+    return { customToken: await mintCustomToken({ uid, email }), wasPasswordRemoved };
   },
 };
 
@@ -131,8 +132,8 @@ export const resetPassword = {
     if (channel !== 'email') {
       throw createRefusal('invalid-argument', 'Use an e-mailed code to reset a password.');
     }
-    const { uid } = await resolveEmailAccount(address);
+    const { uid, email } = await resolveEmailAccount(address);
     await auth.updateUser(uid, { password: data.password });
-    return { customToken: await auth.createCustomToken(uid) };
+    return { customToken: await mintCustomToken({ uid, email }) };
   },
 };

@@ -4,6 +4,7 @@ import { auth, firestore } from '../../common/admin';
 import { enforceRateLimit } from '../../common/rateLimit';
 import { createRefusal } from '../../common/refusal';
 import { requireServiceSettings } from '../../common/settings';
+import { mintCustomToken } from '../claims/sessions';
 import { hashText } from '../tokens';
 
 const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
@@ -171,7 +172,7 @@ export const finishPasskeySignIn = {
       'credential.counter': authenticationInfo.newCounter,
       lastUsedAt: Date.now(),
     });
-    return { customToken: await auth.createCustomToken(passkey.userId) };
+    return { customToken: await mintCustomToken({ uid: passkey.userId, email: passkey.email }) };
   },
 };
 

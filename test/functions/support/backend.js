@@ -11,7 +11,7 @@ export * from '../../support/backend';
 setLogLevel('silent');
 afterAll(() => Promise.all([...getApps().map(deleteApp), firestore.terminate()]));
 
-function createClient() {
+export function createClient() {
   const app = initializeApp(stack.firebaseSettings, randomUUID());
   const clientAuth = initializeAuth(app);
   connectAuthEmulator(clientAuth, stack.authUrl, { disableWarnings: true });
