@@ -1,3 +1,5 @@
+import { BLOB_RETENTION_DAYS } from '../sync/services/blobDocuments';
+
 const TERMS = [
   {
     title: 'On the hill',
@@ -41,6 +43,10 @@ const PRIVACY = [
   {
     title: 'Crash reports',
     text: 'When Fellmark fails it sends us the error and the app’s version. A report holds no positions and nothing that you asked the guide.',
+  },
+  {
+    title: 'Deleting a walk or a photo',
+    text: `We keep a deleted track or photo for ${BLOB_RETENTION_DAYS} days, in case you have edited its walk on another phone, and erase it within a day after that.`,
   },
   {
     title: 'Deleting your account',

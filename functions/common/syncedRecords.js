@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import {
   createBlobChunkWrites,
   createBlobDeletions,
+  createOwnershipWrite,
   fetchBlob,
   getChunkCount,
 } from '../../account/sync/services/blobDocuments';
@@ -29,7 +30,7 @@ function buildQuery(uid, collectionName, filters = []) {
   );
 }
 
-function applyWrites(batch, writes) {
+export function applyWrites(batch, writes) {
   for (const { path, data, merge = false } of writes) {
     if (data) {
       batch.set(firestore.doc(path), data, { merge });
@@ -39,14 +40,21 @@ function applyWrites(batch, writes) {
   }
 }
 
-async function listReleasedBlobDeletions(transaction, { uid, collection, record }) {
-  const retainedIds = isLive(record) ? collection.getBlobIds(record) : [];
-  const manifests = await transaction.get(
-    buildQuery(uid, 'blobs', [['recordKey', '==', getRecordKey(collection, record.id)]]),
+/** A function removes only a linked service's track, which has no retention period. */
+async function prepareBlobWrites({ uid, collection, record }, stored) {
+  const [previousIds, nextIds] = [stored, record].map((version) =>
+    isLive(version) ? collection.getBlobIds(version) : [],
   );
-  return manifests.docs
-    .filter((manifest) => !retainedIds.includes(manifest.id))
-    .flatMap((manifest) => createBlobDeletions(uid, manifest.id, manifest.data()));
+  // Every change of ownership writes the head, which is locked, so this read needs no lock.
+  const filters = [['recordKey', '==', getRecordKey(collection, record.id)]];
+  const manifests = await buildQuery(uid, 'blobs', filters).get();
+  return manifests.docs.flatMap((manifest) => {
+    const blobId = manifest.id;
+    if (nextIds.includes(blobId)) {
+      return [createOwnershipWrite({ uid, blobId, unownedSince: null })];
+    }
+    return previousIds.includes(blobId) ? createBlobDeletions(uid, blobId, manifest.data()) : [];
+  });
 }
 
 async function prepareWrites(transaction, uid, { collection, fields, deletedAt }) {
@@ -66,7 +74,7 @@ async function prepareWrites(transaction, uid, { collection, fields, deletedAt }
   const serverTime = FieldValue.serverTimestamp();
   return [
     createRecordWrite({ ...entry, writerId: SERVER_WRITER_ID, serverTime }),
-    ...(collection.hasBlobs ? await listReleasedBlobDeletions(transaction, entry) : []),
+    ...(collection.hasBlobs ? await prepareBlobWrites(entry, stored) : []),
   ];
 }
 
@@ -115,9 +123,10 @@ export async function listRecords(uid, collection, filters) {
 export async function writeBlob(uid, { collection, recordId, blobId, bytes }) {
   await assertAccountExists(uid);
   const recordKey = getRecordKey(collection, recordId);
+  const serverTime = FieldValue.serverTimestamp();
   for (let index = 0; index < getChunkCount(bytes); index += 1) {
     const batch = firestore.batch();
-    applyWrites(batch, createBlobChunkWrites({ uid, recordKey, blobId, bytes, index }));
+    applyWrites(batch, createBlobChunkWrites({ uid, recordKey, blobId, bytes, index, serverTime }));
     await batch.commit();
   }
 }

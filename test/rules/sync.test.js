@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
+import { createOwnershipWrite } from '../../account/sync/services/blobDocuments';
 import { accountPreferences } from '../../common/storage/preferences';
 import { listPrivateCollectionNames, listTopLevelCollectionNames } from '../support/rulePaths';
 import {
@@ -41,6 +42,7 @@ describeCollection({
   invalidFields: {
     'too many chunks': { chunkCount: 129 },
     'a skipped chunk': { storedChunkCount: 3 },
+    'an unownedSince from the phone’s clock': { unownedSince: new Date(0) },
   },
 });
 
@@ -73,6 +75,12 @@ test('a commit cannot move the head back in time', async () => {
   const path = `users/${uid}`;
   await adminClient.commit([{ path, data: { ...HEAD, syncedAt: new Date('2100-01-01') } }]);
   expect(await isAllowed(createClientAs(uid).commit([{ path, data: HEAD }]))).toBe(false);
+});
+
+test('an erased blob cannot be marked as owned', async () => {
+  const uid = randomUUID();
+  const write = createOwnershipWrite({ uid, blobId: 'track', unownedSince: null });
+  expect(await isAllowed(createClientAs(uid).commit([write]))).toBe(false);
 });
 
 test('the unexpired token of a deleted account cannot write', async () => {

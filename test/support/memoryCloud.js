@@ -1,6 +1,6 @@
 import { CloudError } from '../../common/cloudError';
 
-const SERVER_TIME = Symbol('serverTime');
+export const SERVER_TIME = Symbol('serverTime');
 
 function resolveServerTimes(data, time) {
   const resolve = (value) => (value === SERVER_TIME ? time : value);
@@ -19,9 +19,13 @@ export function createMemoryServer() {
   const documents = new Map();
   let commitCount = 0;
 
-  function isStale({ path, data }) {
+  function isStale({ path, data, merge }) {
     const stored = documents.get(path);
-    return Boolean(stored?.revision) && data.revision !== stored.revision + 1;
+    if (!stored) {
+      // The rules refuse part of a manifest.
+      return Boolean(merge) && path.includes('/blobs/');
+    }
+    return Boolean(stored.revision) && data.revision !== stored.revision + 1;
   }
 
   function applyWrite({ path, data, merge }, time) {
@@ -29,10 +33,11 @@ export function createMemoryServer() {
       documents.delete(path);
       return;
     }
-    const stored = resolveServerTimes(data, time);
-    if (merge) {
+    const previous = merge ? documents.get(path) : null;
+    const stored = { ...previous, ...resolveServerTimes(data, time) };
+    if (data.collectionTimes) {
       const times = resolveServerTimes(data.collectionTimes, time);
-      stored.collectionTimes = { ...documents.get(path)?.collectionTimes, ...times };
+      stored.collectionTimes = { ...previous?.collectionTimes, ...times };
     }
     documents.set(path, stored);
   }

@@ -1,6 +1,9 @@
 import * as v from 'valibot';
+import { createBlobDeletions } from '../../account/sync/services/blobDocuments';
+import { createHeadWrite, getCollectionPath } from '../../account/sync/services/documents';
+import { CloudError } from '../../common/cloudError';
 import { defineCollection } from '../../common/storage/defineCollection';
-import { createMemoryCloud, createMemoryServer } from './memoryCloud';
+import { createMemoryCloud, createMemoryServer, SERVER_TIME } from './memoryCloud';
 import { createSyncDevice } from './syncDevice';
 
 export const UID = 'walker-a';
@@ -19,19 +22,44 @@ export const outings = defineCollection({
   canSync: (outing) => outing.name !== 'draft',
 });
 
-/** Two phones signed in to one account on an in-memory server. */
+/** A phone signed in to the account UID on an in-memory server. */
+export const createDevice = (server, options) =>
+  createSyncDevice({
+    cloud: createMemoryCloud(server),
+    collections: [outings],
+    uid: UID,
+    ...options,
+  });
+
 export async function createDevicePair(firstOptions, secondOptions) {
   const server = createMemoryServer();
-  const createDevice = (options) =>
-    createSyncDevice({
-      cloud: createMemoryCloud(server),
-      collections: [outings],
-      uid: UID,
-      ...options,
-    });
   return {
     server,
-    first: await createDevice(firstOptions),
-    second: await createDevice(secondOptions),
+    first: await createDevice(server, firstOptions),
+    second: await createDevice(server, secondOptions),
   };
 }
+
+/** Syncs on a connection that fails before any track or photo arrives. */
+export const syncWithoutDownloads = (device) =>
+  device.syncThrough(({ method, argument }, respond) =>
+    method === 'getDocument' && argument.includes('/blobChunks/')
+      ? Promise.reject(new CloudError('offline'))
+      : respond(),
+  );
+
+/** Erases the blobs that are marked as unowned, as the server does after their retention period. */
+export function eraseUnownedBlobs(server) {
+  const deletions = server
+    .queryDocuments({ path: getCollectionPath(UID, 'blobs') })
+    .filter(({ data }) => data.unownedSince)
+    .flatMap(({ id, data }) => createBlobDeletions(UID, id, data));
+  const headWrite = createHeadWrite({ uid: UID, collections: [outings], serverTime: SERVER_TIME });
+  server.commit([...deletions, headWrite]);
+}
+
+export const listServerChunkIds = (server) =>
+  server
+    .queryDocuments({ path: getCollectionPath(UID, 'blobChunks') })
+    .map(({ id }) => id)
+    .sort();

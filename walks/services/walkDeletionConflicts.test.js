@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { CloudError } from '../../common/cloudError';
 import { ascents } from '../../hills/services/collections';
 import { syncSequentially } from '../../test/support/syncDevice';
-import { createDevicePair } from '../../test/support/syncFixtures';
+import { createDevicePair, eraseUnownedBlobs } from '../../test/support/syncFixtures';
 import { efforts } from '../ghosts/services/collections';
 import { addEffortWithdrawalHook } from '../ghosts/services/publicEfforts';
 import { walks } from './collections';
@@ -38,7 +38,7 @@ const EFFORT = {
 async function createSyncedDevices() {
   let now = 0;
   const options = { collections: [ascents, walks, efforts], getNow: () => (now += 1) };
-  const { first: deleter, second: editor } = await createDevicePair(options, options);
+  const { server, first: deleter, second: editor } = await createDevicePair(options, options);
   for (const { database } of [deleter, editor]) {
     addEffortWithdrawalHook(database);
     addWalkDeletionConflictHook(database);
@@ -50,7 +50,7 @@ async function createSyncedDevices() {
     ASCENTS.forEach((ascent) => transaction.put(ascents, ascent));
   });
   await syncSequentially(deleter, editor, deleter);
-  return { deleter, editor };
+  return { server, deleter, editor };
 }
 
 const deleteWalk = ({ database }) =>
@@ -112,13 +112,15 @@ describe('a walk edited on one phone and deleted on another', () => {
     expect(devices.deleter.listFields(efforts)).toMatchObject([EFFORT]);
   });
 
-  test('stops referring to a track that no phone has', async () => {
-    const { deleter, editor } = await createSyncedDevices();
+  test('stops referring to a track that no phone has and the server has erased', async () => {
+    const { server, deleter, editor } = await createSyncedDevices();
     watchRestoredWalks({ database: editor.database });
     await editor.database.blobs.remove(WALK.trackBlobId);
     await deleteWalk(deleter);
     await renameWalk(editor);
-    await syncSequentially(deleter, editor, editor, deleter);
+    await deleter.sync.syncNow();
+    eraseUnownedBlobs(server);
+    await syncSequentially(editor, editor, deleter);
     expect(deleter.listFields(walks)).toMatchObject([{ name: 'Renamed', trackBlobId: null }]);
   });
 

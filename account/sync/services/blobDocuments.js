@@ -1,7 +1,9 @@
 // A blob is a manifest in `blobs` and its bytes in `blobChunks`. firestore.rules repeats the sizes.
+// While no record owns the blob, its manifest has `unownedSince`, from which its retention counts.
 import { sumBy } from '../../../common/arrays';
 import { getCollectionPath } from './documents';
 
+export const BLOB_RETENTION_DAYS = 30;
 // Small enough for one request to finish on a weak signal.
 const CHUNK_BYTE_COUNT = 256 * 1024;
 
@@ -14,18 +16,28 @@ const listChunkPaths = (uid, blobId, manifest) =>
 export const getChunkCount = (bytes) => Math.max(1, Math.ceil(bytes.length / CHUNK_BYTE_COUNT));
 
 /** One chunk, with a manifest that counts it, so that an interrupted upload can resume. */
-export function createBlobChunkWrites({ uid, recordKey, blobId, bytes, index }) {
+export function createBlobChunkWrites({ uid, recordKey, blobId, bytes, index, serverTime }) {
   const offset = index * CHUNK_BYTE_COUNT;
   return [
     {
       path: getManifestPath(uid, blobId),
-      data: { recordKey, chunkCount: getChunkCount(bytes), storedChunkCount: index + 1 },
+      data: {
+        recordKey,
+        chunkCount: getChunkCount(bytes),
+        storedChunkCount: index + 1,
+        unownedSince: serverTime,
+      },
     },
     {
       path: getChunkPath(uid, blobId, index),
       data: { bytes: bytes.subarray(offset, offset + CHUNK_BYTE_COUNT) },
     },
   ];
+}
+
+/** Commit it with the record. The rules refuse it if the blob has been erased in the meantime. */
+export function createOwnershipWrite({ uid, blobId, unownedSince }) {
+  return { path: getManifestPath(uid, blobId), data: { unownedSince }, merge: true };
 }
 
 export function createBlobDeletions(uid, blobId, manifest) {

@@ -1,7 +1,7 @@
 import { splitIntoChunks } from '../../../common/arrays';
 import {
   createBlobChunkWrites,
-  createBlobDeletions,
+  createOwnershipWrite,
   fetchBlob,
   getChunkCount,
 } from './blobDocuments';
@@ -11,43 +11,58 @@ import { getCollectionPath } from './documents';
 const CHUNK_REQUEST_OPTIONS = { timeoutMs: 120_000 };
 const PARALLEL_DOWNLOAD_COUNT = 4;
 
+/** Resolves to whether any chunk was sent. */
 async function uploadBlob({ cloud, database, uid }, { recordKey, blobId, manifest }) {
   const firstIndex = manifest?.storedChunkCount ?? 0;
   const bytes = firstIndex === manifest?.chunkCount ? null : await database.blobs.read(blobId);
   if (!bytes) {
-    return;
+    return false;
   }
+  const serverTime = cloud.SERVER_TIME;
   for (let index = firstIndex; index < getChunkCount(bytes); index += 1) {
-    const writes = createBlobChunkWrites({ uid, recordKey, blobId, bytes, index });
+    const writes = createBlobChunkWrites({ uid, recordKey, blobId, bytes, index, serverTime });
     await cloud.commit(writes, CHUNK_REQUEST_OPTIONS);
   }
+  return true;
+}
+
+async function uploadRecordBlobs(session, { collection, record, manifests }) {
+  const { cloud, uid } = session;
+  const recordKey = getRecordKey(collection, record.id);
+  const recordManifests = manifests.filter(({ data }) => data.recordKey === recordKey);
+  const createRelease = ({ id }) =>
+    createOwnershipWrite({ uid, blobId: id, unownedSince: cloud.SERVER_TIME });
+  if (!isLive(record)) {
+    return recordManifests.map(createRelease);
+  }
+  const ownedIds = collection.getBlobIds(record);
+  const ownershipWrites = recordManifests
+    .filter(({ id, data }) => !ownedIds.includes(id) && !data.unownedSince)
+    .map(createRelease);
+  for (const blobId of ownedIds) {
+    const manifest = recordManifests.find(({ id }) => id === blobId)?.data;
+    const wasUploaded = await uploadBlob(session, { recordKey, blobId, manifest });
+    if (wasUploaded || manifest?.unownedSince) {
+      ownershipWrites.push(createOwnershipWrite({ uid, blobId, unownedSince: null }));
+    }
+  }
+  return ownershipWrites;
 }
 
 /**
- * Uploads the blobs of `records` that the server lacks. Resolves to the deletions of the blobs that
- * they no longer own, which must be committed together with the records.
+ * Uploads the blobs of `records` that the server lacks. Resolves to the writes that mark blobs as
+ * owned or unowned, which must be committed together with the records.
  */
 export async function uploadBlobs(session, collection, records) {
-  const recordKeys = records.map((record) => getRecordKey(collection, record.id));
   const manifests = await session.cloud.queryDocuments({
     path: getCollectionPath(session.uid, 'blobs'),
-    where: [['recordKey', 'in', recordKeys]],
+    where: [['recordKey', 'in', records.map((record) => getRecordKey(collection, record.id))]],
   });
-  const liveRecords = records.filter(isLive);
-  for (const record of liveRecords) {
-    for (const blobId of collection.getBlobIds(record)) {
-      const manifest = manifests.find(({ id }) => id === blobId)?.data;
-      await uploadBlob(session, {
-        recordKey: getRecordKey(collection, record.id),
-        blobId,
-        manifest,
-      });
-    }
+  const ownershipWrites = [];
+  for (const record of records) {
+    ownershipWrites.push(...(await uploadRecordBlobs(session, { collection, record, manifests })));
   }
-  const ownedIds = liveRecords.flatMap(collection.getBlobIds);
-  return manifests
-    .filter(({ id }) => !ownedIds.includes(id))
-    .flatMap(({ id, data }) => createBlobDeletions(session.uid, id, data));
+  return ownershipWrites;
 }
 
 async function fetchAndStoreBlob({ cloud, database, uid, assertIsActive }, blobId) {

@@ -1,8 +1,17 @@
 import fc from 'fast-check';
 import { CloudError } from '../../../common/cloudError';
 import { decodeText, encodeText } from '../../../common/format/bytes';
+import { createMemoryServer } from '../../../test/support/memoryCloud';
 import { syncSequentially } from '../../../test/support/syncDevice';
-import { createDevicePair, outings, UID } from '../../../test/support/syncFixtures';
+import {
+  createDevice,
+  eraseUnownedBlobs,
+  listServerChunkIds,
+  outings,
+  syncWithoutDownloads,
+} from '../../../test/support/syncFixtures';
+
+const RECORD_IDS = ['a', 'b'];
 
 // Every edit adds a unique token to a record's notes or photos. A token may be lost only if a
 // device that could see it deleted it.
@@ -44,6 +53,11 @@ const ACTIONS = {
     await device.database.remove(outings, id);
   },
   sync: ({ device }) => device.sync.syncNow(),
+  syncWithoutDownloads: ({ device }) => syncWithoutDownloads(device),
+  syncAnotherDuringRequest(step) {
+    const otherDevice = step.devices.find((device) => device !== step.device);
+    return syncWithFault(step, (respond) => otherDevice.sync.syncNow().then(respond));
+  },
   syncTogether: ({ devices }) => Promise.all(devices.map((device) => device.sync.syncNow())),
   loseRequest: (step) => syncWithFault(step, () => Promise.reject(new CloudError('offline'))),
   loseResponse: (step) =>
@@ -63,65 +77,93 @@ const ACTIONS = {
 const stepsArbitrary = fc.array(
   fc.record({
     action: fc.constantFrom(...Object.keys(ACTIONS)),
-    deviceIndex: fc.nat(1),
-    id: fc.constantFrom('a', 'b'),
+    deviceIndex: fc.nat(5),
+    id: fc.constantFrom(...RECORD_IDS),
     faultIndex: fc.nat(6),
     clock: fc.constantFrom(1000, 1001, 4e12),
   }),
   { minLength: 10, maxLength: 50, size: 'max' },
 );
 
-async function runUntilSynced(steps) {
+/** Gives every device each record, and only the first device its photo. */
+async function seedRecords({ devices, model }) {
+  for (const id of RECORD_IDS) {
+    await ACTIONS.addPhoto({ device: devices[0], id, model });
+  }
+  for (const device of devices) {
+    await syncWithoutDownloads(device);
+  }
+}
+
+async function runUntilSynced({ steps, deviceCount, isSeeded }) {
   let now = 1000;
-  const options = { getNow: () => now };
-  const { server, first, second } = await createDevicePair(options, options);
-  const devices = [first, second];
+  const server = createMemoryServer();
+  const devices = await Promise.all(
+    Array.from({ length: deviceCount }, () => createDevice(server, { getNow: () => now })),
+  );
   const model = { addedTokens: [], deletedTokens: new Set() };
+  if (isSeeded) {
+    await seedRecords({ devices, model });
+  }
   for (const step of steps) {
     now = step.clock;
-    await ACTIONS[step.action]({ ...step, device: devices[step.deviceIndex], devices, model });
+    const device = devices[step.deviceIndex % deviceCount];
+    await ACTIONS[step.action]({ ...step, device, devices, model });
   }
-  await syncSequentially(first, second, first);
+  await syncSequentially(...devices, ...devices);
   const keptTokens = model.addedTokens.filter((token) => !model.deletedTokens.has(token));
-  return { server, first, second, keptTokens };
+  return { server, devices, keptTokens, records: devices[0].listFields(outings) };
 }
 
 function assertForRandomHistories(checkOutcome) {
-  const property = fc.asyncProperty(stepsArbitrary, async (steps) =>
-    checkOutcome(await runUntilSynced(steps)),
+  const historyArbitrary = fc.record({
+    steps: stepsArbitrary,
+    deviceCount: fc.constantFrom(2, 3),
+    isSeeded: fc.boolean(),
+  });
+  const property = fc.asyncProperty(historyArbitrary, async (history) =>
+    checkOutcome(await runUntilSynced(history)),
   );
   return fc.assert(property, { numRuns: 60 });
 }
 
 beforeAll(() => jest.useFakeTimers());
 
-describe('two devices with random edits, outages, restarts and clocks', () => {
+describe('two or three devices with random edits, outages, restarts and clocks', () => {
   test('end with equal logs and nothing unsent', () =>
-    assertForRandomHistories(({ first, second }) => {
-      expect(first.listFields(outings)).toEqual(second.listFields(outings));
-      for (const device of [first, second]) {
+    assertForRandomHistories(({ devices, records }) => {
+      for (const device of devices) {
+        expect(device.listFields(outings)).toEqual(records);
         expect(device.faults).toEqual([]);
         expect(device.sync.getStatus()).toMatchObject({ waitingCount: 0, failures: [] });
       }
     }));
 
-  test('keep every note and photo that neither deleted', () =>
-    assertForRandomHistories(async ({ first, second, keptTokens }) => {
-      const records = first.listFields(outings);
+  test('keep every note and photo that none deleted', () =>
+    assertForRandomHistories(({ records, keptTokens }) => {
       expect(records.flatMap(getTokens)).toEqual(expect.arrayContaining(keptTokens));
-      const photoIds = records.flatMap(outings.getBlobIds).filter((id) => keptTokens.includes(id));
-      for (const { database } of [first, second]) {
+    }));
+
+  test('each hold every blob of a live record', () =>
+    assertForRandomHistories(async ({ devices, records }) => {
+      const photoIds = records.flatMap(outings.getBlobIds);
+      for (const { database } of devices) {
         const photos = await Promise.all(photoIds.map((id) => database.blobs.read(id)));
         expect(photos.map((bytes) => bytes && decodeText(bytes))).toEqual(photoIds);
       }
     }));
 
+  test('leave exactly the blobs of live records on the server after the retention period', () =>
+    assertForRandomHistories(({ server, records }) => {
+      eraseUnownedBlobs(server);
+      const expectedChunkIds = records.flatMap(outings.getBlobIds).map((id) => `${id}.0`);
+      expect(listServerChunkIds(server)).toEqual(expectedChunkIds.sort());
+    }));
+
   test('agree on deletions made after they have synced', () =>
-    assertForRandomHistories(async ({ server, first, second }) => {
-      const photoIds = first.listFields(outings).flatMap(outings.getBlobIds);
-      await Promise.all(['a', 'b'].map((id) => second.database.remove(outings, id)));
+    assertForRandomHistories(async ({ devices: [first, second] }) => {
+      await Promise.all(RECORD_IDS.map((id) => second.database.remove(outings, id)));
       await syncSequentially(second, first);
       expect(first.listFields(outings)).toEqual([]);
-      expect(photoIds.filter((id) => server.getDocument(`users/${UID}/blobs/${id}`))).toEqual([]);
     }));
 });

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { downloadBlob } from './blobTransfer';
 import { syncCursors } from './collections';
 import { getCollectionPath, getHeadPath } from './documents';
 import { storeRemoteRecords } from './reconcileRecord';
@@ -34,10 +35,10 @@ function parseDocument(collection, { id, data }) {
   return result.success ? Object.assign(record, result.output) : null;
 }
 
-function storePage(session, { collection, cursor, documents, completedAt }) {
+function stagePage(transaction, session, { collection, cursor, documents, completedAt }) {
   const remoteRecords = documents.map((entry) => parseDocument(collection, entry)).filter(Boolean);
   const lastDocument = documents.at(-1);
-  return session.transact((transaction) => ({
+  return {
     changedCount: storeRemoteRecords(transaction, {
       collection,
       remoteRecords,
@@ -52,7 +53,37 @@ function storePage(session, { collection, cursor, documents, completedAt }) {
       }),
       ...(remoteRecords.length < documents.length && { skippedByVersion: session.appVersion }),
     }),
-  }));
+  };
+}
+
+/** The blobs of the records that the page deletes, and that an unsent edit will restore. */
+function listConflictingBlobIds(transaction, { collection, documents }) {
+  return documents
+    .filter(({ data }) => data.deletedAt)
+    .map(({ id }) => transaction.get(collection, id))
+    .filter((record) => record && record.syncState !== 'sent')
+    .flatMap(collection.getBlobIds);
+}
+
+/**
+ * The server may erase a deleted record's blobs before the edit that restores it is pushed, so they
+ * are downloaded first. The check is inside the transaction, so that it sees every earlier edit.
+ */
+async function storePage(session, page, checkedBlobIds = new Set()) {
+  const { blobIds, result } = await session.transact((transaction) => {
+    const ids = listConflictingBlobIds(transaction, page).filter((id) => !checkedBlobIds.has(id));
+    return ids.length > 0 ? { blobIds: ids } : { result: stagePage(transaction, session, page) };
+  });
+  if (result) {
+    return result;
+  }
+  for (const blobId of blobIds) {
+    if (!(await session.database.blobs.has(blobId))) {
+      await downloadBlob(session, blobId);
+    }
+    checkedBlobIds.add(blobId);
+  }
+  return storePage(session, page, checkedBlobIds);
 }
 
 async function pullCollection(session, collection, changedAt) {

@@ -64,12 +64,12 @@ async function commitBatch(session, { collection, records }) {
   if (collection.limitAction) {
     await requestSlot(session, collection, records[0]);
   }
-  const blobDeletions = collection.hasBlobs ? await uploadBlobs(session, collection, records) : [];
+  const blobWrites = collection.hasBlobs ? await uploadBlobs(session, collection, records) : [];
   await cloud.commit([
     ...records.map((record) =>
       createRecordWrite({ uid, collection, record, writerId, serverTime }),
     ),
-    ...blobDeletions,
+    ...blobWrites,
     createHeadWrite({ uid, collections: [collection], serverTime }),
   ]);
 }

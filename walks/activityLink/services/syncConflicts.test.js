@@ -1,5 +1,6 @@
 import { ascents } from '../../../hills/services/collections';
 import { createMemoryServer } from '../../../test/support/memoryCloud';
+import { eraseUnownedBlobs } from '../../../test/support/syncFixtures';
 import { createWalkPhone, syncWalkPhones } from '../../../test/support/walkPhones';
 import { FAIRFIELD_ID, getSampleTrack } from '../../../test/support/walkTracks';
 import { walks } from '../../services/collections';
@@ -13,6 +14,7 @@ const PHOTO_BYTES = Uint8Array.of(1, 2, 3);
 const ACTIVITY_IMPORT = { id: 'linked', walkId: 'linked', activityId: '42', name: 'Morning Hike' };
 const CLEARED_WALK = { name: '', externalActivityId: null, trackBlobId: null, distanceM: null };
 
+let server;
 let phone;
 let otherPhone;
 
@@ -21,7 +23,7 @@ const savePoints = ({ database, progress }, fields, points) =>
   saveTrack({ database, progress, segments: [points], ...fields });
 
 beforeEach(async () => {
-  const server = createMemoryServer();
+  server = createMemoryServer();
   phone = await createWalkPhone(server);
   otherPhone = await createWalkPhone(server);
 });
@@ -40,12 +42,14 @@ describe('an offline edit of a walk whose activity is removed', () => {
     await otherPhone.syncAndMerge();
   });
 
-  /** `otherPhone` makes the server's writes. */
+  /** `otherPhone` makes the server's writes. The server erases the service's track at once. */
   async function removeImport(stageWalkWrite) {
     await otherPhone.database.transact((transaction) => {
       stageWalkWrite(transaction, transaction.get(walks, 'linked'));
       transaction.remove(activityImports, 'linked');
     });
+    await otherPhone.syncAndMerge();
+    eraseUnownedBlobs(server);
     await syncPhones();
   }
 
