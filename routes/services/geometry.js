@@ -1,5 +1,6 @@
 import simplify from 'simplify-js';
 import { getBoundingBox, getRuler } from '../../common/geo/distance';
+import { projectOntoSegment } from '../../common/geo/projection';
 
 export const interpolatePoint = (from, to, fraction) => ({
   lat: from.lat + (to.lat - from.lat) * fraction,
@@ -23,17 +24,19 @@ export function simplifyLine(points, toleranceM) {
 
 /** The nearest position on a line. `offset` is a fractional index into `points`. */
 export function projectOntoLine(points, point) {
-  const ruler = getRuler(point.lat);
-  const position = [point.lon, point.lat];
-  const nearest = ruler.pointOnLine(
-    points.map(({ lon, lat }) => [lon, lat]),
-    position,
-  );
+  let nearest = { index: 0, fraction: 0, offsetM: Infinity };
+  for (let index = 0; index < points.length; index += 1) {
+    const from = points[index];
+    const { fraction, offsetM } = projectOntoSegment(point, from, points[index + 1] ?? from);
+    if (offsetM < nearest.offsetM) {
+      nearest = { index, fraction, offsetM };
+    }
+  }
+  const { index, fraction, offsetM } = nearest;
   return {
-    lon: nearest.point[0],
-    lat: nearest.point[1],
-    offset: nearest.index + nearest.t,
-    distanceM: ruler.distance(position, nearest.point),
+    ...interpolatePoint(points[index], points[index + 1] ?? points[index], fraction),
+    offset: index + fraction,
+    distanceM: offsetM,
   };
 }
 
