@@ -1,11 +1,13 @@
 import { DAY_MS, toBritishDay } from '../../common/format/dates';
 import { isLive } from '../../common/storage/transaction';
 import { ascents } from '../../hills/services/collections';
-import { summitOffers } from '../../walks/activityLink/services/collections';
+import { heldSummits, summitOffers } from '../../walks/activityLink/services/collections';
+import { clearSummitTime } from '../../walks/activityLink/services/serviceData';
 import { TRACK_FIELDS, walks } from '../../walks/services/collections';
 import { planMerge, stageNewWalk } from '../../walks/services/trackedWalks';
 import { getWalkAscentId, isSameWalk } from '../../walks/services/walkRecords';
 import { addTrackSummits } from '../../walks/services/walkSummits';
+import { findCompletingAscents } from './completingAscents';
 
 const SERVICE_FIELDS = [...TRACK_FIELDS, 'source', 'externalActivityId'];
 
@@ -24,13 +26,14 @@ async function findStoredWalk(transaction, walk) {
   return candidates.find((candidate) => isSameWalk(candidate, walk));
 }
 
+/** Collects `newAscents` without staging them. */
 async function createAscentWriter(transaction, walk) {
   const storedAscents = await transaction.list(ascents, createDateFilters(walk));
-  const ascentIds = [];
+  const newAscents = [];
   return {
-    ascentIds,
+    newAscents,
     getHillAscents: (hillId) => storedAscents.filter((ascent) => ascent.hillId === hillId),
-    putAscent: (ascent) => ascentIds.push(transaction.put(ascents, ascent).id),
+    putAscent: (ascent) => newAscents.push(ascent),
   };
 }
 
@@ -49,6 +52,12 @@ async function stageMerge(transaction, { stored, walk, ascentWriter }) {
   return transaction.put(walks, { ...stored, ...summitFields });
 }
 
+/** What `stored` gains outlasts the activity, so it gets none of the service's times or near misses. */
+function stageDuplicate(transaction, { stored, walk, ascentWriter }) {
+  const summitsOnly = { ...walk, summits: walk.summits.map(clearSummitTime), offeredHillIds: [] };
+  return stageMerge(transaction, { stored, walk: summitsOnly, ascentWriter });
+}
+
 /** Returns the service's data to the entry that an earlier disconnection left. */
 function stageReimport(transaction, { stored, walk, ascentWriter }) {
   transaction.remove(summitOffers, stored.id);
@@ -64,7 +73,16 @@ function selectStrategy(stored, walk) {
   if (!stored) {
     return stageNewWalk;
   }
-  return stored.trackBlobId ? stageMerge : stageReimport;
+  return stored.trackBlobId ? stageDuplicate : stageReimport;
+}
+
+/** Resolves to the ids of the staged ascents. One that would complete a list is held instead. */
+async function stageAscents(transaction, newAscents) {
+  const heldAscents = await findCompletingAscents(transaction, newAscents);
+  heldAscents.forEach((ascent) => transaction.put(heldSummits, ascent));
+  return newAscents
+    .filter((ascent) => !heldAscents.includes(ascent))
+    .map((ascent) => transaction.put(ascents, ascent).id);
 }
 
 /** Stages an activity's walk and ascents, or merges them into the logbook's walk of that outing. */
@@ -75,5 +93,5 @@ export async function stageWalk(transaction, walk) {
   ]);
   const stageRecords = selectStrategy(stored, walk);
   const savedWalk = await stageRecords(transaction, { stored, walk, ascentWriter });
-  return { savedWalk, ascentIds: ascentWriter.ascentIds };
+  return { savedWalk, ascentIds: await stageAscents(transaction, ascentWriter.newAscents) };
 }

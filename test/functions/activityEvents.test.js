@@ -79,11 +79,17 @@ describe('a finished hike', () => {
   test('becomes a private walk with its track', async () => {
     const [walk] = await walker.listRecords(walks);
     expect(walk).toMatchObject({ name: activity.name, date: '2020-06-01', isPublic: false });
-    expect(decodeTrack(await readBlob(walker.uid, walk.trackBlobId))[0][0].t).toBe(START_TIME);
+    const [points] = await decodeTrack(await readBlob(walker.uid, walk.trackBlobId));
+    expect(points[0].t).toBe(START_TIME);
   });
 
   test('bags its summits', async () => {
     expect(await listHillIds(walker)).toEqual([HELVELLYN_ID, CATSTYE_CAM_ID]);
+  });
+
+  test('marks its ascents with the writer id by which a phone recognises an import', async () => {
+    const [{ editIds }] = await walker.listRecords(ascents);
+    expect(editIds).toEqual([expect.stringMatching(/^server:/)]);
   });
 
   test('gains the block under the walker’s text', async () => {
@@ -172,19 +178,40 @@ test.each([
   expect(await listHillIds(walker)).toEqual([]);
 });
 
-test('a walk that was partly recorded in the app gains its summits and is not doubled', async () => {
-  const walker = await createLinkedWalker();
-  const { summary } = await analyseTrack([
-    addTimes(SAMPLE_HIKES.helvellyn.buildPoints()).slice(0, 300),
-  ]);
-  await walker.putRecord(walks, { ...summary, id: 'own', source: 'gps', trackBlobId: 'track' });
-  await walker.createActivity({ startedAt: START_TIME });
+describe('a walk that was partly recorded in the app', () => {
+  let walker;
+  let activity;
 
-  expect(await walker.listRecords(walks)).toMatchObject([
-    { id: 'own', externalActivityId: null, trackBlobId: 'track' },
-  ]);
-  expect(await walker.countBlobChunks()).toBe(0);
-  expect(await getDescription(walker)).toBe(HELVELLYN_BLOCK);
+  const listSummitTimes = async () =>
+    (await walker.listRecords(ascents)).map((ascent) => ascent.reachedAt);
+
+  beforeAll(async () => {
+    walker = await createLinkedWalker();
+    const { summary } = await analyseTrack([
+      addTimes(SAMPLE_HIKES.helvellyn.buildPoints()).slice(0, 300),
+    ]);
+    await walker.putRecord(walks, { ...summary, id: 'own', source: 'gps', trackBlobId: 'track' });
+    activity = await walker.createActivity({ startedAt: START_TIME });
+  });
+
+  test('gains its summits and is not doubled', async () => {
+    expect(await walker.listRecords(walks)).toMatchObject([
+      { id: 'own', externalActivityId: null, trackBlobId: 'track' },
+    ]);
+    expect(await walker.countBlobChunks()).toBe(0);
+    expect(await getDescription(walker)).toBe(HELVELLYN_BLOCK);
+  });
+
+  test('gains no summit times', async () => {
+    expect(await listSummitTimes()).toEqual([null, null]);
+  });
+
+  test('loses a summit time from an earlier version when the activity is deleted', async () => {
+    const [ascent] = await walker.listRecords(ascents);
+    await walker.putRecord(ascents, { ...ascent, reachedAt: START_TIME });
+    await walker.deleteActivity(activity);
+    expect(await listSummitTimes()).toEqual([null, null]);
+  });
 });
 
 test('a walk deleted in the app does not come back', async () => {

@@ -1,4 +1,4 @@
-import { summitOffers } from '../../walks/activityLink/services/collections';
+import { heldSummits, summitOffers } from '../../walks/activityLink/services/collections';
 import {
   describeCollection,
   describeServerOnlyCollection,
@@ -38,4 +38,15 @@ describeSyncedCollection({
   collection: summitOffers,
   fields: { reason: 'disconnected' },
   invalidFields: { 'an unknown reason': { reason: 'other' } },
+});
+
+describeSyncedCollection({
+  collection: heldSummits,
+  fields: { walkId: 'walk', hillId: '2515', date: '2020-06-01', reachedAt: null },
+  invalidFields: {
+    'no walk': { walkId: null },
+    'an invalid hill id': { hillId: 'Helvellyn' },
+    'an invalid date': { date: 'June' },
+    'a time that is not a number': { reachedAt: 'noon' },
+  },
 });

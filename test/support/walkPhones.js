@@ -1,8 +1,12 @@
 import { ascents, badges } from '../../hills/services/collections';
 import { createProgress } from '../../hills/services/progress';
-import { activityImports } from '../../walks/activityLink/services/collections';
+import { activityImports, heldSummits } from '../../walks/activityLink/services/collections';
 import { watchDuplicateWalks } from '../../walks/activityLink/services/duplicateWalks';
-import { clearRemovedImports } from '../../walks/activityLink/services/serviceData';
+import { holdPulledCompletions } from '../../walks/activityLink/services/heldSummits';
+import {
+  clearHeldSummitTimes,
+  clearRemovedImports,
+} from '../../walks/activityLink/services/serviceData';
 import { walks } from '../../walks/services/collections';
 import { mergeSyncedAscents } from '../../walks/services/syncedAscentDuplicates';
 import { watchSyncedDuplicates } from '../../walks/services/syncedDuplicates';
@@ -12,7 +16,7 @@ import { createMemoryCloud } from './memoryCloud';
 import { createSyncDevice } from './syncDevice';
 
 const SYNC_ROUND_COUNT = 4;
-const collections = [ascents, badges, walks, activityImports];
+const collections = [ascents, badges, walks, activityImports, heldSummits];
 
 /** A phone with the real sync engine and the app's rules for walks that conflict. */
 export async function createWalkPhone(server) {
@@ -27,6 +31,8 @@ export async function createWalkPhone(server) {
   database.addBeforeCommitHook((transaction) => mergeSyncedAscents(transaction, database));
   database.addBeforeCommitHook((transaction) => restoreSharedSummits(transaction, phone));
   database.addBeforeCommitHook((transaction) => clearRemovedImports(transaction, progress));
+  database.addBeforeCommitHook((transaction) => clearHeldSummitTimes(transaction, database));
+  database.addBeforeCommitHook((transaction) => holdPulledCompletions(transaction, progress));
   addWalkDeletionConflictHook(database);
   const options = { ...phone, collections, onError: (error) => faults.push(error) };
   const watchers = [watchSyncedDuplicates(options), watchDuplicateWalks(options)];

@@ -21,7 +21,7 @@ export const TRACK_FIELDS = [
 const optionalAmountSchema = v.nullish(v.pipe(v.number(), v.finite(), v.minValue(0)), null);
 
 /** @typedef {{ hillId: string, date: ?string, reachedAt: ?number }} Summit */
-const summitSchema = v.object({
+export const summitSchema = v.object({
   hillId: hillIdSchema,
   date: partialDateSchema,
   reachedAt: optionalAmountSchema,

@@ -1,5 +1,6 @@
 import CRC32 from 'crc-32';
 import { removeDuplicates } from '../../common/arrays';
+import { createTimeSlicer } from '../../common/async';
 import { MINUTE_MS } from '../../common/format/dates';
 import { ascents } from '../../hills/services/collections';
 import { analyseTrack } from './analyseTrack';
@@ -10,7 +11,7 @@ import { addTrackSummits, createAscentWriter } from './walkSummits';
 
 /**
  * A walk that is ready to store: a TrackSummary with an `id` and `source`, and optionally a `name`,
- * `notes` and `routeId`.
+ * `notes` and `routeId`. If `summits` omits those already logged, `trackSummits` has them all.
  * @typedef {import('./analyseTrack').TrackSummary} TrackedWalk
  */
 
@@ -42,6 +43,10 @@ export function findSameWalk(storedWalks, walk) {
   );
 }
 
+// A linked service's data goes when the link does, so the walker's own track takes its place.
+const replacesServiceTrack = (walk, stored) =>
+  stored.externalActivityId !== null && walk.startedAt !== null;
+
 /** What a second track adds to a stored walk. A top that the walker unticked stays unticked. */
 export function planMerge({ stored, walk, getStoredAscent }) {
   const isNewHill = (hillId) =>
@@ -53,10 +58,27 @@ export function planMerge({ stored, walk, getStoredAscent }) {
       ...stored.offeredHillIds,
       ...walk.offeredHillIds.filter(isNewHill),
     ]),
-    // A linked service's data goes when the link does, so the walker's own track takes its place.
-    replacesTrack:
-      (stored.externalActivityId !== null && walk.startedAt !== null) ||
-      isFullerTrack(walk, stored),
+    replacesTrack: replacesServiceTrack(walk, stored) || isFullerTrack(walk, stored),
+  };
+}
+
+/** Replaces a linked service's summit times and near misses with those of the walker's own track. */
+function replaceServiceSummits(transaction, { progress, stored, walk }) {
+  const trackSummits = walk.trackSummits ?? walk.summits;
+  const findOwnSummit = (hillId) => trackSummits.find((summit) => summit.hillId === hillId);
+  const applyOwnTime = (summit) => ({
+    ...summit,
+    reachedAt: findOwnSummit(summit.hillId)?.reachedAt ?? null,
+  });
+  progress
+    .getWalkAscents(stored.id)
+    .forEach((ascent) => transaction.put(ascents, applyOwnTime(ascent)));
+  return {
+    ...stored,
+    sharedSummits: stored.sharedSummits.map(applyOwnTime),
+    offeredHillIds: stored.offeredHillIds.filter(
+      (hillId) => walk.offeredHillIds.includes(hillId) || findOwnSummit(hillId),
+    ),
   };
 }
 
@@ -91,8 +113,11 @@ function stageWalks(transaction, { database, progress, trackedWalks }) {
   return trackedWalks.map((walk) => {
     const storedId = findSameWalk(knownWalks, walk)?.id;
     if (storedId) {
+      const stored = transaction.get(walks, storedId);
       return mergeWalk(transaction, {
-        stored: transaction.get(walks, storedId),
+        stored: replacesServiceTrack(walk, stored)
+          ? replaceServiceSummits(transaction, { progress, stored, walk })
+          : stored,
         walk,
         ascentWriter,
       });
@@ -129,13 +154,14 @@ export async function saveTrackedWalks({ database, progress, entries }) {
 
 /** Stores a recorder's track. Resolves to the stored walk, or to null if it has no line. */
 export async function saveTrack({ database, progress, segments, ...walkFields }) {
-  const analysis = await analyseTrack(segments, { isSeaLevel: true });
+  const timeSlicer = createTimeSlicer();
+  const analysis = await analyseTrack(segments, { isSeaLevel: true, timeSlicer });
   if (!analysis) {
     return null;
   }
   const entry = {
     walk: { ...walkFields, ...analysis.summary },
-    trackBytes: await encodeTrackAsync(analysis.segments),
+    trackBytes: await encodeTrackAsync(analysis.segments, { timeSlicer }),
   };
   const [walk] = await saveTrackedWalks({ database, progress, entries: [entry] });
   return walk;

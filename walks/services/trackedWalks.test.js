@@ -60,6 +60,14 @@ describe('duplicates', () => {
     });
   });
 
+  test('the walker’s own track leaves no summit time from a linked service', async () => {
+    await savePoints('linked', 'import', getSampleTrack(), { externalActivityId: '42' });
+    const [{ reachedAt }] = log.progress.getWalkAscents('linked');
+    const ownPoints = getSampleTrack(START_TIME + 7000).filter(({ t }) => t < reachedAt + 90_000);
+    await savePoints('phone', 'gps', ownPoints);
+    expect(listAscents().flatMap((ascent) => ascent.reachedAt ?? [])).toEqual([reachedAt + 7000]);
+  });
+
   test('a track elsewhere at the same time is another walk', async () => {
     await savePoints('phone', 'gps');
     await savePoints('file', 'import', crossHill('278'));

@@ -37,11 +37,12 @@ export function createAscentWriter(transaction, progress) {
 /** Adds summits to a stored walk with a track. Returns the walk's changed fields. */
 export function addTrackSummits(ascentWriter, walk, summits) {
   const sharedSummits = [...walk.sharedSummits];
+  const orderedHillIds = [...walk.offeredHillIds, ...summits.map((summit) => summit.hillId)];
   for (const summit of summits) {
     if (isLoggedOnDay(summit, ascentWriter.getHillAscents)) {
       sharedSummits.push(summit);
     } else {
-      const sequence = walk.offeredHillIds.indexOf(summit.hillId);
+      const sequence = orderedHillIds.indexOf(summit.hillId);
       ascentWriter.putAscent(buildAscent(walk, summit, sequence));
     }
   }

@@ -16,6 +16,7 @@ import useProgress from '../../../hills/hooks/useProgress';
 import { walks } from '../../services/collections';
 import { getWalkSummits } from '../../services/walkSummits';
 import DisconnectButton from './DisconnectButton';
+import HeldSummitCard from './HeldSummitCard';
 import LinkedWalksSection from './LinkedWalksSection';
 import LinkOptionsSection from './LinkOptionsSection';
 import MissingPermissionsNotice from './MissingPermissionsNotice';
@@ -74,6 +75,7 @@ export default function LinkDetails({ link }) {
       />
       <StatusCard athleteName={link.athleteName} linkedWalks={linkedWalks} />
       <MissingPermissionsNotice link={link} />
+      <HeldSummitCard />
       <SummitOfferCard />
       <ScanSection scan={link.scan} />
       <LinkedWalksSection title="Latest from Strava" walks={linkedWalks} />

@@ -12,6 +12,7 @@ import { useDatabaseValue } from '../../../common/hooks/useRecords';
 import useRuntime from '../../../common/hooks/useRuntime';
 import useActivityLink from '../hooks/useActivityLink';
 import { descriptionsPreference, findWalkImport } from '../services/collections';
+import HeldSummitCard from './HeldSummitCard';
 import SummitOfferCard from './SummitOfferCard';
 
 function UpdateDescriptionRow({ activityId }) {
@@ -63,9 +64,14 @@ function ActivitySection({ walk, activityImport: { activityId, url, deviceName }
 export default function WalkSourceSection({ walk }) {
   const navigation = useNavigation();
   const activityImport = useDatabaseValue((database) => findWalkImport(database, walk));
-  return activityImport ? (
-    <ActivitySection walk={walk} activityImport={activityImport} />
-  ) : (
-    <SummitOfferCard walkId={walk.id} onRemoved={navigation.goBack} />
+  return (
+    <>
+      <HeldSummitCard walkId={walk.id} />
+      {activityImport ? (
+        <ActivitySection walk={walk} activityImport={activityImport} />
+      ) : (
+        <SummitOfferCard walkId={walk.id} onRemoved={navigation.goBack} />
+      )}
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { defineCollection, idSchema } from '../../../common/storage/defineCollection';
 import { definePreference } from '../../../common/storage/preferences';
+import { summitSchema } from '../../services/collections';
 
 export const LINK_CACHE_ID = 'current';
 
@@ -44,6 +45,14 @@ export const summitOffers = defineCollection({
   label: 'Kept summits',
   isBackedUp: false,
   fields: { reason: v.picklist(['activityRemoved', 'disconnected']) },
+});
+
+/** An imported Summit that would complete a list. It has no ascent until the walker confirms it. */
+export const heldSummits = defineCollection({
+  name: 'heldSummits',
+  label: 'Summit to confirm',
+  isBackedUp: false,
+  fields: { walkId: idSchema, ...summitSchema.entries },
 });
 
 /**

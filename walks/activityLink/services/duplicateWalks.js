@@ -8,7 +8,7 @@ import { commitMerge, joinNotes, mergeOwnContent } from '../../services/mergeWal
 import { planMerge } from '../../services/trackedWalks';
 import { buildAscent, isSameWalk } from '../../services/walkRecords';
 import { addTrackSummits, createAscentWriter, getWalkSummits } from '../../services/walkSummits';
-import { activityImports, findWalkImport } from './collections';
+import { activityImports, findWalkImport, heldSummits } from './collections';
 import { mergeDetachedAscents } from './detachedAscents';
 import { getOwnName } from './ownContent';
 import { clearSummitTime } from './serviceData';
@@ -71,6 +71,12 @@ function mergeIntoOwnWalk({ database, progress, sync }, { linkedWalk, ownWalk, a
         ...mergeOwnContent(pair, copyIdsByBlobId),
         name: ownWalk.name || getOwnName(linkedWalk, activityImport),
       });
+      database
+        .list(heldSummits)
+        .filter(({ walkId }) => walkId === linkedWalk.id)
+        .forEach((summit) =>
+          transaction.put(heldSummits, { ...clearSummitTime(summit), walkId: ownWalk.id }),
+        );
       transaction.remove(walks, linkedWalk.id);
     },
   });

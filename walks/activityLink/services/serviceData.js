@@ -1,6 +1,6 @@
 import { ascents } from '../../../hills/services/collections';
 import { TRACK_FIELDS, walks } from '../../services/collections';
-import { activityImports } from './collections';
+import { activityImports, heldSummits } from './collections';
 import { getOwnName } from './ownContent';
 
 // An undefined field takes the collection's default.
@@ -21,6 +21,17 @@ export function clearServiceData(transaction, walk, walkAscents) {
   walkAscents.forEach((ascent) =>
     transaction.put(ascents, { ...clearSummitTime(ascent), source: 'manual' }),
   );
+}
+
+/** A before-commit hook. A held summit keeps the service's time only while its walk has that track. */
+export function clearHeldSummitTimes(transaction, database) {
+  const isLosingServiceTrack = ({ walkId }) =>
+    database.get(walks, walkId)?.externalActivityId &&
+    transaction.get(walks, walkId)?.externalActivityId === null;
+  database
+    .list(heldSummits)
+    .filter(isLosingServiceTrack)
+    .forEach(({ id }) => transaction.update(heldSummits, id, { reachedAt: null }));
 }
 
 const isImportRemoval = ({ collection, previous, next }) =>
