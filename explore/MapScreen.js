@@ -9,7 +9,7 @@ import useRuntime from '../common/hooks/useRuntime';
 import useWatchedPosition from '../common/hooks/useWatchedPosition';
 import MapView from '../map/components/MapView';
 import PositionLayer from '../map/layers/PositionLayer';
-import MapActions from './components/map/MapActions';
+import MapActions, { ACTION_ROW_HEIGHT } from './components/map/MapActions';
 import MapTopBar, { TOP_BAR_HEIGHT } from './components/map/MapTopBar';
 import SelectableLayers from './components/map/SelectableLayers';
 import SelectionSheet from './components/map/SelectionSheet';
@@ -62,14 +62,18 @@ function MapContent({ params }) {
         ref={mapRef}
         {...target.cameraProps}
         follow={isFollowing ? location.position : null}
-        padding={{ top: insets.top + TOP_BAR_HEIGHT, bottom: coveredHeight }}
+        padding={{
+          top: insets.top + TOP_BAR_HEIGHT,
+          bottom: Math.max(coveredHeight, ACTION_ROW_HEIGHT),
+        }}
+        footerBottom={coveredHeight}
         onCameraChange={setCamera}
         onPan={() => setIsFollowing(false)}
         onPress={() => setSelection(null)}
         onLongPress={(point) => showSelection({ point, zoom: camera.zoom })}
       >
         <SelectableLayers
-          hills={filter.hills}
+          filter={filter}
           selection={selection}
           onPressHill={(hill) => showSelection({ hill, point: hill, zoom: camera.zoom })}
         />

@@ -20,6 +20,14 @@ import RegionButtons from './components/regions/RegionButtons';
 import RegionSourceSection from './components/regions/RegionSourceSection';
 import useListCoverage from './hooks/useListCoverage';
 
+/** The hills of the list that comes first in the region's row. */
+function CoveredHillsLayer({ region }) {
+  const listCoveredLists = useListCoverage();
+  const listId = listCoveredLists(region)[0]?.list.id;
+  const listIds = useMemo(() => (listId ? [listId] : []), [listId]);
+  return <HillsLayer listIds={listIds} />;
+}
+
 function CoveredHillsSection({ region }) {
   const { isBagged } = useProgress();
   const listCoveredLists = useListCoverage();
@@ -61,7 +69,7 @@ export default function RegionDetailScreen({ route, navigation }) {
         onPress={() => navigation.push('Map', { box: region.bbox })}
       >
         <CoverageLayer coverage={region.coverage} />
-        <HillsLayer />
+        <CoveredHillsLayer region={region} />
       </MapPreview>
       <Column gap={2}>
         <AppText variant="title">{region.name}</AppText>

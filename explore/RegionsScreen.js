@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { groupBy } from '../common/arrays';
 import AppText from '../common/components/AppText';
 import Card from '../common/components/Card';
 import EmptyState from '../common/components/EmptyState';
@@ -7,12 +6,13 @@ import Notice from '../common/components/Notice';
 import Screen from '../common/components/Screen';
 import SearchField from '../common/components/SearchField';
 import Section from '../common/components/Section';
+import useActiveListIds from '../hills/hooks/useActiveListIds';
 import useInstalledPacks from '../map/hooks/useInstalledPacks';
 import useRegions from '../map/hooks/useRegions';
 import { describeStorage } from '../map/services/regionText';
 import RegionRow from './components/regions/RegionRow';
 import useListCoverage from './hooks/useListCoverage';
-import { filterRegions } from './services/regionHills';
+import { filterRegions, groupRegionsByCountry } from './services/regionHills';
 
 function CatalogueNotice({ hasServer, isOnline, refresh }) {
   if (!hasServer) {
@@ -35,6 +35,7 @@ export default function RegionsScreen() {
   const { regions, ...catalogueState } = useRegions();
   const packs = useInstalledPacks();
   const listCoveredLists = useListCoverage();
+  const [listId] = useActiveListIds();
   const [query, setQuery] = useState('');
   const matches = filterRegions(regions, query);
   const installed = matches.filter((region) => region.installedPack);
@@ -67,7 +68,7 @@ export default function RegionsScreen() {
           </AppText>
         </Section>
       )}
-      {[...groupBy(offered, (region) => region.country)].map(([country, group]) => (
+      {groupRegionsByCountry(offered, { listId, listCoveredLists }).map(([country, group]) => (
         <Section key={country} title={country}>
           {renderRows(group)}
         </Section>

@@ -11,6 +11,7 @@ import FollowButton from './components/FollowButton';
 import { formatTally } from './components/ListProgressSummary';
 import useProgress from './hooks/useProgress';
 import { HILL_LISTS } from './services/hillTable';
+import { formatDefinition } from './services/listDefinitions';
 
 const LIST_GROUPS = [...groupBy(HILL_LISTS, (list) => list.group)];
 
@@ -19,7 +20,7 @@ export default function AllListsScreen({ navigation }) {
 
   function describeList(list) {
     const listProgress = getListProgress(list.id);
-    return `${list.definition}\n${formatTally(listProgress)} · ${listProgress.percentage}%`;
+    return `${formatDefinition(list)}\n${formatTally(listProgress)} · ${listProgress.percentage}%`;
   }
 
   return (

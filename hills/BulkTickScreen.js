@@ -3,6 +3,7 @@ import AppText from '../common/components/AppText';
 import { formatCount, joinNames } from '../common/format/text';
 import useFeedback from '../common/hooks/useFeedback';
 import useRuntime from '../common/hooks/useRuntime';
+import { forEachInSteps } from '../common/steps';
 import AscentForm from './components/AscentForm';
 import useCompletionCheck from './hooks/useCompletionCheck';
 import { ascents } from './services/collections';
@@ -22,8 +23,8 @@ export default function BulkTickScreen() {
     if (!(await confirmCompletions(hillIds))) {
       return false;
     }
-    await database.transact((transaction) =>
-      hillIds.forEach((hillId, sequence) =>
+    await database.transactInSlices((transaction) =>
+      forEachInSteps(hillIds, (hillId, sequence) =>
         transaction.put(ascents, {
           id: drivers.random.createUuid(),
           hillId,

@@ -8,6 +8,7 @@ import usePreference from '../common/hooks/usePreference';
 import { onboardedPreference } from '../common/storage/preferences';
 import useFollowedLists from './hooks/useFollowedLists';
 import { getHillList, HILL_LISTS } from './services/hillTable';
+import { formatDefinition } from './services/listDefinitions';
 import { POPULAR_LIST_IDS } from './services/nextHill';
 
 export default function ChooseListsScreen() {
@@ -25,7 +26,7 @@ export default function ChooseListsScreen() {
           <CheckRow
             key={list.id}
             title={`${list.name} · ${formatNumber(list.hillCount)}`}
-            subtitle={list.definition}
+            subtitle={formatDefinition(list)}
             isChecked={followedIds.includes(list.id)}
             onChange={() => toggleFollowed(list.id)}
           />

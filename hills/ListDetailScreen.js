@@ -3,6 +3,7 @@ import { useScreenRequest } from '../bridges/useScreenRequest';
 import { removeDuplicates, toggleItem } from '../common/arrays';
 import Button from '../common/components/Button';
 import EmptyState from '../common/components/EmptyState';
+import LoadingState from '../common/components/LoadingState';
 import NotFoundScreen from '../common/components/NotFoundScreen';
 import Row from '../common/components/Row';
 import Screen from '../common/components/Screen';
@@ -46,7 +47,7 @@ function ListDetail({ list, navigation }) {
   const { formatDistance } = useFormatters();
   // Null while the search field is closed.
   const [query, setQuery] = useState(null);
-  const { items, emptyReason, origin, locationMessage } = useListItems({
+  const { items, isGrouped, isLoading, emptyReason, origin, locationMessage } = useListItems({
     listId: list.id,
     query: query ?? '',
   });
@@ -76,7 +77,7 @@ function ListDetail({ list, navigation }) {
           onChange: () => setTickedIds((ids) => toggleItem(ids, item.id)),
         }
       : { onPress: () => navigation.push('HillDetail', { hillId: item.id }) };
-    return <HillRow hill={item} detail={detail} {...actionProps} />;
+    return <HillRow hill={item} detail={detail} showsArea={!isGrouped} {...actionProps} />;
   }
 
   function tickAllRemaining() {
@@ -119,7 +120,13 @@ function ListDetail({ list, navigation }) {
             locationMessage={locationMessage}
           />
         }
-        ListEmptyComponent={<EmptyState {...EMPTY_STATES[emptyReason]} />}
+        ListEmptyComponent={
+          isLoading ? (
+            <LoadingState message="Sorting the hills…" />
+          ) : (
+            <EmptyState {...EMPTY_STATES[emptyReason]} />
+          )
+        }
       />
     </Screen>
   );

@@ -1,10 +1,12 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState, BackHandler, DeviceEventEmitter, Platform, TextInput } from 'react-native';
 import { createEmitter } from '../emitter';
+import { mapInSteps } from '../steps';
 import useBackButton from './useBackButton';
 import useFocusedInputScrolling from './useFocusedInputScrolling';
 import useForegroundStore from './useForegroundStore';
 import useNow from './useNow';
+import useSlicedMemo from './useSlicedMemo';
 
 function setAppState(state) {
   AppState.currentState = state;
@@ -69,4 +71,34 @@ test('an input that the keyboard hides is scrolled into view', () => {
 
 test('an input that stays visible is not scrolled', () => {
   expect(openKeyboard({ inputTop: 100 })).not.toHaveBeenCalled();
+});
+
+describe('useSlicedMemo', () => {
+  const createCountOptions = (itemCount) => ({
+    *createSteps() {
+      return (yield* mapInSteps(Array(itemCount), String)).length;
+    },
+  });
+  const renderCount = (itemCount) =>
+    renderHook(useSlicedMemo, { initialProps: createCountOptions(itemCount) });
+  const finishSlices = () => act(() => jest.runAllTimersAsync());
+
+  test('returns short work from the first render', () => {
+    expect(renderCount(300).result.current).toEqual({ value: 300, isPending: false });
+  });
+
+  test('keeps the previous value until long work finishes', async () => {
+    const { result, rerender } = renderCount(300);
+    rerender(createCountOptions(9000));
+    expect(result.current).toEqual({ value: 300, isPending: true });
+    await finishSlices();
+    expect(result.current).toEqual({ value: 9000, isPending: false });
+  });
+
+  test('discards long work that newer work has replaced', async () => {
+    const { result, rerender } = renderCount(9000);
+    rerender(createCountOptions(300));
+    await finishSlices();
+    expect(result.current.value).toBe(300);
+  });
 });

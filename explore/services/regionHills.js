@@ -1,4 +1,4 @@
-import { removeDuplicates } from '../../common/arrays';
+import { groupBy, removeDuplicates, sumBy } from '../../common/arrays';
 import { normalizeText } from '../../common/format/text';
 import { searchHills } from '../../hills/services/hillSearch';
 import { getHillList, getListPositions } from '../../hills/services/hillTable';
@@ -33,6 +33,17 @@ export function createListCoverage(activeListIds) {
     }
     return resultsByBox.get(bbox);
   };
+}
+
+/** `[country, regions]` pairs, starting with the country that has most of the hills of `listId`. */
+export function groupRegionsByCountry(regions, { listId, listCoveredLists }) {
+  const countHills = ([, group]) =>
+    sumBy(group.flatMap(listCoveredLists), ({ list, hillIds }) =>
+      list.id === listId ? hillIds.length : 0,
+    );
+  return [...groupBy(regions, (region) => region.country)].sort(
+    (a, b) => countHills(b) - countHills(a),
+  );
 }
 
 /** The regions whose name or country matches `query`, or else those that hold the hill it names. */

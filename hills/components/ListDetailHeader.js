@@ -5,7 +5,6 @@ import ActionTileRow from '../../common/components/ActionTileRow';
 import AppText from '../../common/components/AppText';
 import Button from '../../common/components/Button';
 import Card from '../../common/components/Card';
-import ChipGroup from '../../common/components/ChipGroup';
 import Column from '../../common/components/Column';
 import IconButton from '../../common/components/IconButton';
 import Notice from '../../common/components/Notice';
@@ -15,6 +14,7 @@ import SegmentedControl from '../../common/components/SegmentedControl';
 import Slot from '../../common/components/Slot';
 import { spacing } from '../../common/theme';
 import { listFilterChanged, listOrderChanged } from '../hillsSlice';
+import { formatDefinition } from '../services/listDefinitions';
 import ListProgressSummary from './ListProgressSummary';
 import MilestoneRow from './MilestoneRow';
 
@@ -27,7 +27,7 @@ const ORDERS = [
   { value: 'height', label: 'Height' },
   { value: 'name', label: 'Name' },
   { value: 'distance', label: 'Distance' },
-  { value: 'area', label: 'By area' },
+  { value: 'area', label: 'Area' },
 ];
 
 function SearchRow({ query, onChangeQuery }) {
@@ -57,7 +57,7 @@ export default function ListDetailHeader({
       {isSearching && <SearchRow query={query} onChangeQuery={onChangeQuery} />}
       {!isTicking && !isSearching && (
         <>
-          <AppText color="muted">{list.definition}</AppText>
+          <AppText color="muted">{formatDefinition(list)}</AppText>
           <Card>
             <ListProgressSummary list={list} />
             <MilestoneRow listId={list.id} />
@@ -68,7 +68,7 @@ export default function ListDetailHeader({
           </ActionTileRow>
         </>
       )}
-      <Column gap={spacing.xs}>
+      <Column gap={spacing.sm}>
         <Row gap={spacing.xs}>
           <Column fill>
             <SegmentedControl
@@ -82,8 +82,7 @@ export default function ListDetailHeader({
             <IconButton icon="search" label="Search this list" onPress={() => onChangeQuery('')} />
           )}
         </Row>
-        <ChipGroup
-          isScrollable
+        <SegmentedControl
           label="Sort"
           options={ORDERS}
           value={listOrder}

@@ -1,8 +1,11 @@
-import { useDeferredValue, useEffect, useEffectEvent, useMemo } from 'react';
+import { useCallback, useDeferredValue, useEffect, useEffectEvent, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import useCurrentPosition from '../../common/hooks/useCurrentPosition';
+import useSlicedMemo from '../../common/hooks/useSlicedMemo';
 import { buildListItems, searchListHills, sortListHills } from '../services/listItems';
 import useProgress from './useProgress';
+
+const NO_HILLS = [];
 
 /** The rows of List detail, for the chosen filter and order and the search `query`. */
 export default function useListItems({ listId, query }) {
@@ -22,10 +25,13 @@ export default function useListItems({ listId, query }) {
     }
   }, [isByDistance]);
 
-  const sortedHills = useMemo(
-    () => sortListHills({ listId, order, position }),
-    [listId, order, position],
-  );
+  const { value: sortedHills } = useSlicedMemo({
+    createSteps: useCallback(
+      () => sortListHills({ listId, order, position }),
+      [listId, order, position],
+    ),
+    initialValue: NO_HILLS,
+  });
   const matchingHills = useMemo(
     () => searchListHills({ listId, sortedHills, query: searchText }),
     [listId, sortedHills, searchText],
@@ -42,6 +48,8 @@ export default function useListItems({ listId, query }) {
   );
   return {
     items,
+    isGrouped,
+    isLoading: sortedHills === NO_HILLS,
     emptyReason: searchText === '' ? filter : 'search',
     origin: isByDistance ? position : null,
     locationMessage: isByDistance && (isLocating ? 'Finding where you are…' : errorMessage),

@@ -1,34 +1,32 @@
-import { removeDuplicates } from '../../common/arrays';
+import { filterInSteps, mapInSteps, sortInSteps } from '../../common/steps';
 import { createFeatureCollection, createPointFeature } from '../../map/services/geoJson';
 import { toMapLabel } from '../../map/services/style/fonts';
 import { removeQualifiers } from '../services/hillNames';
-import { getListHills } from '../services/hillTable';
-
-// Best-known hills get a symbol first. The rest are dots until the zoom leaves room for them.
-const SYMBOL_TIERS = [
-  { hillCount: 800, minZoom: 0 },
-  { hillCount: 2500, minZoom: 8 },
-  { hillCount: 7000, minZoom: 9 },
-  { hillCount: Infinity, minZoom: 10 },
-];
+import { decodeHillsInSteps } from '../services/hillTable';
 
 /** The name without its qualifiers, which the position on a map makes needless. */
 export const getHillLabel = (hill) => toMapLabel(removeQualifiers(hill.name).replace(/\s+/g, ' '));
 
-export const listHillsOnLists = (listIds) => removeDuplicates(listIds.flatMap(getListHills));
-
-export function createHillFeatures(hills, isBagged) {
-  const features = [...hills]
-    .sort((a, b) => a.rank - b.rank)
-    .map((hill, index) =>
-      createPointFeature(hill, {
-        id: hill.id,
-        name: getHillLabel(hill),
-        heightM: hill.heightM,
-        rank: index,
-        isBagged: isBagged(hill.id),
-        minZoom: SYMBOL_TIERS.find(({ hillCount }) => index < hillCount).minZoom,
-      }),
-    );
+/**
+ * Steps that return the GeoJSON of `hills`, or else of those on `listIds`, where null is every hill.
+ * `status` is all, remaining or bagged. A feature's `rank` is 0 for the best-known hill shown.
+ */
+export function* createHillFeatures({ hills, listIds, status = 'all', isBagged }) {
+  const sortedHills = yield* hills
+    ? sortInSteps(hills, (a, b) => a.rank - b.rank)
+    : decodeHillsInSteps(listIds);
+  const shownHills = yield* filterInSteps(
+    sortedHills,
+    ({ id }) => status === 'all' || isBagged(id) === (status === 'bagged'),
+  );
+  const features = yield* mapInSteps(shownHills, (hill, rank) =>
+    createPointFeature(hill, {
+      id: hill.id,
+      name: getHillLabel(hill),
+      heightM: hill.heightM,
+      rank,
+      isBagged: isBagged(hill.id),
+    }),
+  );
   return createFeatureCollection(features);
 }

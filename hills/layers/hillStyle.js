@@ -11,7 +11,14 @@ const chooseByBagged = (baggedValue, remainingValue) => [
   baggedValue,
   remainingValue,
 ];
-const HAS_SYMBOL = ['>=', ['zoom'], ['get', 'minZoom']];
+// Best-known hills get a symbol first. The rest are dots until the zoom leaves room for them.
+const SYMBOL_TIERS = [
+  { minRank: 800, minZoom: 8 },
+  { minRank: 2500, minZoom: 9 },
+  { minRank: 7000, minZoom: 10 },
+];
+const SYMBOL_STOPS = SYMBOL_TIERS.flatMap(({ minRank, minZoom }) => [minRank, minZoom]);
+const HAS_SYMBOL = ['>=', ['zoom'], ['step', ['get', 'rank'], 0, ...SYMBOL_STOPS]];
 const ICON_LAYOUT = {
   'icon-image': chooseByBagged('hill-bagged', 'hill-remaining'),
   'icon-allow-overlap': true,

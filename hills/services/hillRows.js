@@ -30,10 +30,13 @@ const COUNTRIES_BY_CODE = {
  * @property {string[]} mapSheets50k
  * @property {string[]} mapSheets25k
  * @property {string} feature what marks the top; may be empty
- * @property {string[]} listIds
+ * @property {string[]} listIds shared between hills: copy it before sorting
  */
 
 const splitValues = (text, separator) => (text ? text.split(separator) : []);
+
+// Thousands of hills share a few hundred combinations of lists.
+const listIdsByText = new Map();
 
 /** Packs one hill into a string. `internString` returns an index into the table's shared strings. */
 export function encodeHillRow(hill, internString) {
@@ -62,7 +65,11 @@ export function encodeHillRow(hill, internString) {
 
 export function decodeListIds(table, rank) {
   const row = table.rows[rank];
-  return splitValues(table.strings[row.slice(row.lastIndexOf(FIELD_SEPARATOR) + 1)], ' ');
+  const text = table.strings[row.slice(row.lastIndexOf(FIELD_SEPARATOR) + 1)];
+  if (!listIdsByText.has(text)) {
+    listIdsByText.set(text, splitValues(text, ' '));
+  }
+  return listIdsByText.get(text);
 }
 
 /** @returns {Hill} */

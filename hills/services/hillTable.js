@@ -2,6 +2,7 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import table from '../../assets/hills.json';
+import { mapInSteps } from '../../common/steps';
 import { decodeHillRow, decodeListIds } from './hillRows';
 import { LIST_DEFINITIONS } from './listDefinitions';
 
@@ -50,7 +51,7 @@ export function getHill(hillId) {
 /** A hill's lists, without the cost of decoding its row. */
 export function getHillListIds(hillId) {
   const rank = findRank(hillId);
-  return rank >= 0 ? decodeListIds(table, rank) : [];
+  return rank >= 0 ? (decodedHills[rank]?.listIds ?? decodeListIds(table, rank)) : [];
 }
 
 /** A list's hills, best known first. The array is shared: copy it before sorting. */
@@ -63,6 +64,18 @@ export function getListHills(listId) {
 
 /** Decodes every row, so keep it off the start-up path. */
 export const getAllHills = () => table.rows.map((row, rank) => getHillByRank(rank));
+
+function listRanks(listIds) {
+  const ranks = new Set(listIds.flatMap((listId) => table.ranksByListId[listId]));
+  return Uint32Array.from(ranks).sort();
+}
+
+/** The hills on any of `listIds`, or every hill if that is null, best known first. */
+export function decodeHillsInSteps(listIds) {
+  return listIds
+    ? mapInSteps(listRanks(listIds), getHillByRank)
+    : mapInSteps(table.rows, (row, rank) => getHillByRank(rank));
+}
 
 /** A list's `{ id, lat, lon }` with no row decoded. */
 export function getListPositions(listId) {

@@ -106,6 +106,9 @@ const ROWS_BY_GROUP = {
   ],
 };
 
+/** A list's definition for the screen, where a height must not wrap away from its unit. */
+export const formatDefinition = (list) => list.definition.replace(/(\d) (m|ft)\b/g, '$1\u00a0$2');
+
 export const LIST_DEFINITIONS = Object.entries(ROWS_BY_GROUP).flatMap(([group, rows]) =>
   rows.map(([id, name, memberName, regions, definition]) => ({
     id,

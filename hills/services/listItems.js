@@ -1,9 +1,10 @@
 import { groupBy, removeDuplicates } from '../../common/arrays';
 import { normalizeText } from '../../common/format/text';
 import { getDistanceM } from '../../common/geo/distance';
+import { mapInSteps, sortInSteps } from '../../common/steps';
 import { toNameKey } from './hillNames';
 import { searchHills } from './hillSearch';
-import { getListHills } from './hillTable';
+import { decodeHillsInSteps } from './hillTable';
 
 const MAX_NAME_MATCH_COUNT = 100;
 const MIN_AREA_QUERY_LENGTH = 3;
@@ -14,20 +15,19 @@ const FILTERS = {
   remaining: (isBagged) => !isBagged,
 };
 
-function sortByKey(items, getKey) {
-  return items
-    .map((item) => ({ item, key: getKey(item) }))
-    .sort((a, b) => (a.key > b.key) - (a.key < b.key))
-    .map(({ item }) => item);
+function* sortByKey(items, getKey) {
+  const entries = yield* mapInSteps(items, (item) => ({ item, key: getKey(item) }));
+  const sortedEntries = yield* sortInSteps(entries, (a, b) => (a.key > b.key) - (a.key < b.key));
+  return sortedEntries.map(({ item }) => item);
 }
 
-/** `order` is name, height, area, or distance from `position`. */
-export function sortListHills({ listId, order, position }) {
-  const hills = getListHills(listId);
+/** Steps that return the list's hills. `order` is name, height, area, or distance from `position`. */
+export function* sortListHills({ listId, order, position }) {
+  const hills = yield* decodeHillsInSteps([listId]);
   if (order === 'name') {
-    return sortByKey(hills, (hill) => hill.name.toLowerCase());
+    return yield* sortByKey(hills, (hill) => hill.name.toLowerCase());
   }
-  return sortByKey(
+  return yield* sortByKey(
     hills,
     order === 'distance' && position
       ? (hill) => getDistanceM(position, hill)
@@ -83,12 +83,12 @@ export function buildListItems({ sortedHills, filter, isGrouped, isBagged }) {
   if (!isGrouped) {
     return filterHills(sortedHills);
   }
-  return sortByKey([...groupBy(sortedHills, getAreaTitle)], ([title]) => title).flatMap(
-    ([title, hills]) => {
-      const shownHills = filterHills(hills);
-      const baggedCount = hills.filter((hill) => isBagged(hill.id)).length;
-      const heading = { id: title, isHeading: true, title, baggedCount, hillCount: hills.length };
-      return shownHills.length > 0 ? [heading, ...shownHills] : [];
-    },
-  );
+  const hillsByTitle = groupBy(sortedHills, getAreaTitle);
+  return [...hillsByTitle.keys()].sort().flatMap((title) => {
+    const hills = hillsByTitle.get(title);
+    const shownHills = filterHills(hills);
+    const baggedCount = hills.filter((hill) => isBagged(hill.id)).length;
+    const heading = { id: title, isHeading: true, title, baggedCount, hillCount: hills.length };
+    return shownHills.length > 0 ? [heading, ...shownHills] : [];
+  });
 }

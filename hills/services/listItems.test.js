@@ -1,18 +1,19 @@
+import { runToCompletion } from '../../common/steps';
 import { getHill } from './hillTable';
 import { buildListItems, searchListHills, sortListHills } from './listItems';
 
 const CAT_BELLS_ID = '2490';
 const isBagged = (hillId) => hillId === CAT_BELLS_ID;
-const sortedHills = sortListHills({ listId: 'wainwrights', order: 'height' });
+const sortWainwrights = (order) =>
+  runToCompletion(sortListHills({ listId: 'wainwrights', order, position: getHill(CAT_BELLS_ID) }));
+const sortedHills = sortWainwrights('height');
 
 test.each([
   ['name', 'Allen Crags'],
   ['height', 'Scafell Pike'],
   ['distance', 'Cat Bells'],
 ])('order %s starts with %s', (order, expectedName) => {
-  expect(
-    sortListHills({ listId: 'wainwrights', order, position: getHill(CAT_BELLS_ID) })[0].name,
-  ).toBe(expectedName);
+  expect(sortWainwrights(order)[0].name).toBe(expectedName);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { comparePartialDates } from '../../common/format/dates';
+import { forEachInSteps } from '../../common/steps';
 import { badges } from './collections';
 import { getHillListIds, HILL_LISTS } from './hillTable';
 
@@ -40,21 +41,22 @@ export function previewListGains(progress, hillIds) {
   });
 }
 
-function getEarliestDatesByListId(changedAscents) {
+function* getEarliestDatesByListId(changedAscents) {
   const datesByListId = new Map();
-  for (const { hillId, date } of changedAscents) {
+  yield* forEachInSteps(changedAscents, ({ hillId, date }) => {
     for (const listId of getHillListIds(hillId)) {
       if (!datesByListId.has(listId) || comparePartialDates(date, datesByListId.get(listId)) < 0) {
         datesByListId.set(listId, date);
       }
     }
-  }
+  });
   return datesByListId;
 }
 
 /** Awards milestones that have been reached, and corrects the dates of those an edit has moved. */
-function reconcileMilestones(transaction, { progress, added, removed }) {
-  const [earliestAdded, earliestRemoved] = [added, removed].map(getEarliestDatesByListId);
+function* reconcileMilestones(transaction, { progress, added, removed }) {
+  const earliestAdded = yield* getEarliestDatesByListId(added);
+  const earliestRemoved = yield* getEarliestDatesByListId(removed);
   const isLoad = added.length + removed.length === 0;
   const affectedLists = HILL_LISTS.filter(
     ({ id }) => isLoad || earliestAdded.has(id) || earliestRemoved.has(id),
@@ -74,7 +76,8 @@ function reconcileMilestones(transaction, { progress, added, removed }) {
       (threshold) =>
         threshold <= percentage && isOutdated(getMilestoneBadge(transaction, list.id, threshold)),
     );
-    const firstAscents = thresholds.length > 0 ? progress.getFirstAscents(list.id) : [];
+    const firstAscents =
+      thresholds.length > 0 ? yield* progress.getFirstAscentsInSteps(list.id) : [];
     thresholds.forEach((threshold) =>
       putMilestone(
         transaction,
@@ -107,7 +110,9 @@ function putMilestone(transaction, listId, threshold, ascent) {
 export function watchMilestones({ database, progress, onError }) {
   return progress.subscribe(({ added, removed }) => {
     database
-      .transact((transaction) => reconcileMilestones(transaction, { progress, added, removed }))
+      .transactInSlices((transaction) =>
+        reconcileMilestones(transaction, { progress, added, removed }),
+      )
       .catch(onError);
   });
 }

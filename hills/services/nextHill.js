@@ -1,13 +1,21 @@
-import { groupBy } from '../../common/arrays';
+import { groupBy, removeDuplicates, sumBy } from '../../common/arrays';
 import { getCentroid, getDistanceM } from '../../common/geo/distance';
 import { getPreference } from '../../common/storage/preferences';
 import { ascents, followedListsPreference } from './collections';
-import { findNearestHills, getHill, getHillList, getHillListIds, getListHills } from './hillTable';
+import {
+  findNearestHills,
+  getHill,
+  getHillList,
+  getHillListIds,
+  getListHillIds,
+  getListHills,
+} from './hillTable';
 import { compareAscents } from './progress';
 
 const RECENT_ASCENT_COUNT = 10;
 const MIN_HILL_COUNT_FOR_MAIN_LISTS = 10;
 const MIN_MAIN_LIST_SHARE = 0.15;
+const MAX_REMAINING_COUNT_TO_SCAN = 500;
 export const POPULAR_LIST_IDS = [
   'munros',
   'wainwrights',
@@ -46,12 +54,14 @@ const STARTER_HILL_IDS = [
 
 /** Each hill counts toward its best-known list only, so a log of Munros is not one of Marilyns. */
 function findMainListIds(hillIds) {
-  const hillIdsByListId = groupBy(hillIds, (hillId) => {
-    const listIds = getHillListIds(hillId);
-    return POPULAR_LIST_IDS.find((listId) => listIds.includes(listId));
-  });
+  const countsByListId = {};
+  // Hills on the same lists share one array, so each combination is looked up once.
+  for (const [listIds, group] of groupBy(hillIds, getHillListIds)) {
+    const listId = POPULAR_LIST_IDS.find((popularId) => listIds.includes(popularId));
+    countsByListId[listId] = (countsByListId[listId] ?? 0) + group.length;
+  }
   return POPULAR_LIST_IDS.filter(
-    (listId) => hillIdsByListId.get(listId)?.length >= hillIds.length * MIN_MAIN_LIST_SHARE,
+    (listId) => countsByListId[listId] >= hillIds.length * MIN_MAIN_LIST_SHARE,
   );
 }
 
@@ -80,11 +90,11 @@ export function selectMainListIds(followedIds, progress) {
 }
 
 function getRecentHills(database) {
-  const allAscents = database.list(ascents);
+  const stored = database.list(ascents);
+  // A log runs in either direction, and a scan from its newer end rarely has to replace an entry.
+  const isOldestFirst = stored.length > 0 && compareAscents(stored[0], stored.at(-1)) < 0;
   let recent = [];
-  // Ascents are mostly stored oldest first, so a backward scan rarely has to replace an entry.
-  for (let index = allAscents.length - 1; index >= 0; index -= 1) {
-    const ascent = allAscents[index];
+  for (const ascent of isOldestFirst ? [...stored].reverse() : stored) {
     const isRecent = recent.length < RECENT_ASCENT_COUNT || compareAscents(ascent, recent[0]) > 0;
     if (isRecent && getHill(ascent.hillId)) {
       recent = [...recent, ascent].sort(compareAscents).slice(-RECENT_ASCENT_COUNT);
@@ -97,6 +107,28 @@ function listStarterHills(listIds) {
   const isOnActiveList = (hill) => hill.listIds.some((listId) => listIds.includes(listId));
   const starters = STARTER_HILL_IDS.map(getHill).filter(isOnActiveList);
   return starters.length > 0 ? starters : getListHills(listIds[0]);
+}
+
+function findNearestRemainingHills(centre, { progress, listIds, maxCount }) {
+  const isRemaining = (hillId) => !progress.isBagged(hillId);
+  const countRemaining = (listId) =>
+    getHillList(listId).hillCount - progress.getListProgress(listId).baggedCount;
+  if (sumBy(listIds, countRemaining) > MAX_REMAINING_COUNT_TO_SCAN) {
+    return findNearestHills(centre, {
+      maxCount,
+      filter: (hill) => isRemaining(hill.id) && hill.listIds.some((id) => listIds.includes(id)),
+    });
+  }
+  // The spatial index would visit most of the table to find the last few hills of a list.
+  const unfinishedListIds = listIds.filter((listId) => countRemaining(listId) > 0);
+  return removeDuplicates(
+    unfinishedListIds.flatMap((listId) => getListHillIds(listId).filter(isRemaining)),
+  )
+    .map(getHill)
+    .map((hill) => ({ hill, distanceM: getDistanceM(centre, hill) }))
+    .sort((a, b) => a.distanceM - b.distanceM)
+    .slice(0, maxCount)
+    .map(({ hill }) => hill);
 }
 
 /**
@@ -117,11 +149,7 @@ export function suggestNextHills({
     return { basis: 'starter', suggestions: hills.map((hill) => ({ hill, distanceM: null })) };
   }
   const centre = origin ?? getCentroid(recentHills);
-  const hills = findNearestHills(centre, {
-    maxCount,
-    filter: (hill) =>
-      !progress.isBagged(hill.id) && hill.listIds.some((listId) => listIds.includes(listId)),
-  });
+  const hills = findNearestRemainingHills(centre, { progress, listIds, maxCount });
   return {
     basis: origin ? 'position' : 'history',
     suggestions: hills.map((hill) => ({ hill, distanceM: getDistanceM(centre, hill) })),

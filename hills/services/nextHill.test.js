@@ -32,6 +32,18 @@ test('an origin replaces the centroid', async () => {
   expect(getFirstName({ ...log, origin: getHill(BEN_LOMOND_ID) })).toBe('Ben Lomond');
 });
 
+test('the last hill of a list is offered, however far away it is', async () => {
+  const log = await openLogFollowing('munros');
+  const hillIds = getListHillIds('munros').filter((hillId) => hillId !== BEN_LOMOND_ID);
+  await log.logAscents(hillIds.map((hillId) => ({ hillId })));
+  expect(suggestNextHills(log).suggestions).toMatchObject([{ hill: { name: 'Ben Lomond' } }]);
+});
+
+test('with thousands of hills remaining, the nearest is offered', async () => {
+  const log = await openLogFollowing('marilyns');
+  expect(getFirstName({ ...log, origin: getHill(BEN_LOMOND_ID) })).toBe('Ben Lomond');
+});
+
 test('with no followed lists, a log of Munros and Wainwrights has only those main lists', async () => {
   const log = await openHillLog();
   const hillIds = ['munros', 'wainwrights'].flatMap((listId) =>

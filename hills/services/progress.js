@@ -1,8 +1,17 @@
+import isEqual from 'fast-deep-equal';
 import { createEmitter } from '../../common/emitter';
 import { comparePartialDates } from '../../common/format/dates';
-import { isLive } from '../../common/storage/transaction';
+import {
+  filterInSteps,
+  forEachInSteps,
+  mapInSteps,
+  runToCompletion,
+  sortInSteps,
+} from '../../common/steps';
+import { isLive, omitMetadata } from '../../common/storage/transaction';
+import { addAscent, copyAscentIndex, createAscentIndex, removeAscent } from './ascentIndex';
 import { ascents } from './collections';
-import { getHillList, getHillListIds, getListHillIds } from './hillTable';
+import { getHillList, getListHillIds } from './hillTable';
 
 const NO_ASCENTS = Object.freeze([]);
 
@@ -19,97 +28,86 @@ export function compareAscents(a, b) {
   );
 }
 
-function addToGroup(groups, key, ascent) {
-  const group = groups.get(key);
-  if (group) {
-    group.push(ascent);
-  } else {
-    groups.set(key, [ascent]);
-  }
+// Sync marks each batch of a large log as sent, which must not restart the work of every screen.
+const isMetadataChange = ({ previous, next }) =>
+  Boolean(previous && next) && isEqual(omitMetadata(previous), omitMetadata(next));
+
+function* applyChanges(index, changes) {
+  const added = [];
+  const removed = [];
+  let hasEdits = false;
+  const ascentChanges = changes.filter((change) => change.collection === ascents);
+  yield* forEachInSteps(ascentChanges, (change) => {
+    hasEdits ||= !isMetadataChange(change);
+    if (isLive(change.previous)) {
+      removeAscent(index, change.previous);
+      removed.push(change.previous);
+    }
+    if (isLive(change.next)) {
+      addAscent(index, change.next);
+      added.push(change.next);
+    }
+  });
+  return { updatedIndex: index, hasEdits, added, removed };
 }
 
-function removeFromGroup(groups, key, ascent) {
-  const remaining = groups.get(key).filter(({ id }) => id !== ascent.id);
-  if (remaining.length > 0) {
-    groups.set(key, remaining);
-  } else {
-    groups.delete(key);
-  }
-}
-
-/** Indexes the walker's ascents. A commit costs time in proportion to its own size. */
+/** Indexes the walker's ascents. A small commit costs time in proportion to its own size. */
 export function createProgress(database) {
-  const ascentsByHillId = new Map();
-  const ascentsByWalkId = new Map();
   const emitter = createEmitter();
-  let baggedCountsByListId = {};
+  const preparedUpdatesByChanges = new WeakMap();
+  let index = createAscentIndex();
 
-  function adjustListCounts(hillId, delta) {
-    getHillListIds(hillId).forEach((listId) => {
-      baggedCountsByListId[listId] = (baggedCountsByListId[listId] ?? 0) + delta;
-    });
-  }
+  // A large commit is applied to a copy, which replaces the index only once the commit is stored.
+  database.addCommitPreparer(function* (changes) {
+    const copy = yield* copyAscentIndex(index);
+    preparedUpdatesByChanges.set(changes, yield* applyChanges(copy, changes));
+  });
 
-  function addAscent(ascent) {
-    if (!ascentsByHillId.has(ascent.hillId)) {
-      adjustListCounts(ascent.hillId, 1);
-    }
-    addToGroup(ascentsByHillId, ascent.hillId, ascent);
-    if (ascent.walkId) {
-      addToGroup(ascentsByWalkId, ascent.walkId, ascent);
-    }
-  }
-
-  function removeAscent(ascent) {
-    removeFromGroup(ascentsByHillId, ascent.hillId, ascent);
-    if (ascent.walkId) {
-      removeFromGroup(ascentsByWalkId, ascent.walkId, ascent);
-    }
-    if (!ascentsByHillId.has(ascent.hillId)) {
-      adjustListCounts(ascent.hillId, -1);
+  function handleCommit(changes) {
+    const { updatedIndex, hasEdits, added, removed } =
+      preparedUpdatesByChanges.get(changes) ?? runToCompletion(applyChanges(index, changes));
+    index = updatedIndex;
+    if (hasEdits) {
+      emitter.emit({ added, removed });
     }
   }
 
   database.subscribe((event) => {
     if (event.type === 'load') {
-      ascentsByHillId.clear();
-      ascentsByWalkId.clear();
-      baggedCountsByListId = {};
-      database.list(ascents).forEach(addAscent);
+      index = createAscentIndex();
+      database.list(ascents).forEach((ascent) => addAscent(index, ascent));
       emitter.emit({ added: [], removed: [] });
-    }
-    const changes = event.changes?.filter((change) => change.collection === ascents) ?? [];
-    if (changes.length > 0) {
-      const removed = changes.map((change) => change.previous).filter(isLive);
-      const added = changes.map((change) => change.next).filter(isLive);
-      removed.forEach(removeAscent);
-      added.forEach(addAscent);
-      emitter.emit({ added, removed });
+    } else if (event.type === 'commit') {
+      handleCommit(event.changes);
     }
   });
 
   const sortAscents = (group) => (group ? [...group].sort(compareAscents) : NO_ASCENTS);
-  const getHillAscents = (hillId) => sortAscents(ascentsByHillId.get(hillId));
+  const getHillAscents = (hillId) => sortAscents(index.ascentsByHillId.get(hillId));
+
+  function* getFirstAscentsInSteps(listId) {
+    const hillIds = yield* filterInSteps(getListHillIds(listId), (id) =>
+      index.ascentsByHillId.has(id),
+    );
+    const firstAscents = yield* mapInSteps(hillIds, (hillId) => getHillAscents(hillId)[0]);
+    return yield* sortInSteps(firstAscents, compareAscents);
+  }
 
   return {
     /** Fires after the indexes change, with `{ added, removed }` ascents. An edit is in both. */
     subscribe: emitter.subscribe,
-    isBagged: (hillId) => ascentsByHillId.has(hillId),
-    getBaggedHillIds: () => [...ascentsByHillId.keys()],
-    getBaggedHillCount: () => ascentsByHillId.size,
+    isBagged: (hillId) => index.ascentsByHillId.has(hillId),
+    getBaggedHillIds: () => [...index.ascentsByHillId.keys()],
+    getBaggedHillCount: () => index.ascentsByHillId.size,
     getHillAscents,
-    getWalkAscents: (walkId) => sortAscents(ascentsByWalkId.get(walkId)),
+    getWalkAscents: (walkId) => sortAscents(index.ascentsByWalkId.get(walkId)),
     getListProgress(listId) {
       const { hillCount } = getHillList(listId);
-      const baggedCount = baggedCountsByListId[listId] ?? 0;
+      const baggedCount = index.baggedCountsByListId[listId] ?? 0;
       return { listId, baggedCount, hillCount, percentage: getPercentage(baggedCount, hillCount) };
     },
     /** The first ascent of each bagged hill on the list, in the order they were climbed. */
-    getFirstAscents(listId) {
-      return getListHillIds(listId)
-        .filter((hillId) => ascentsByHillId.has(hillId))
-        .map((hillId) => getHillAscents(hillId)[0])
-        .sort(compareAscents);
-    },
+    getFirstAscents: (listId) => runToCompletion(getFirstAscentsInSteps(listId)),
+    getFirstAscentsInSteps,
   };
 }

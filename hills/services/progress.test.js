@@ -50,3 +50,14 @@ test('after any edits the count equals the number of distinct hills', () => {
     }),
   );
 });
+
+test('marking an ascent as sent notifies no listener', async () => {
+  const { database, progress, logAscents } = await openHillLog();
+  const [ascent] = await logAscents([{ hillId: BEN_NEVIS_ID }]);
+  const listener = jest.fn();
+  progress.subscribe(listener);
+  await database.transact((transaction) =>
+    transaction.putStored(ascents, { ...ascent, revision: 1, syncState: 'sent' }),
+  );
+  expect(listener).not.toHaveBeenCalled();
+});

@@ -7,13 +7,13 @@ import { getScaleBar } from '../services/scaleBar';
 import { PACK_MIN_ZOOM } from '../services/style/zooms';
 
 /** The scale bar and the credit. */
-export default function MapFooter({ camera, padding }) {
+export default function MapFooter({ camera, padding, bottom = padding?.bottom ?? 0 }) {
   const pack = useCoveringPack({ point: camera.center });
   const { units } = useFormatters();
   const { label, widthPx } = getScaleBar(camera, units.distance);
   const isInvented = camera.zoom >= PACK_MIN_ZOOM && pack?.isInvented;
   return (
-    <View style={[styles.footer, { bottom: padding?.bottom ?? 0 }]}>
+    <View style={[styles.footer, { bottom }]}>
       <View
         accessible
         role="img"

@@ -19,6 +19,7 @@ const CAMERA_LIMITS = { minZoom: MIN_ZOOM, maxZoom: MAX_ZOOM, maxBounds: [-30, 4
  * - `box`, or `center` with `zoom`, moves the camera at first and whenever the numbers change.
  * - `follow` keeps a point centred. Clear it in `onPan`, which fires when the walker moves the map.
  * - `padding` is the pixels covered on each side, which the camera and the scale bar keep clear of.
+ *   `footerBottom` positions the scale bar instead, where it fits below floating controls.
  */
 export default function MapView({
   ref,
@@ -28,6 +29,7 @@ export default function MapView({
   onPress,
   onLongPress,
   onPan,
+  footerBottom,
   style,
   children,
   ...cameraProps
@@ -84,7 +86,7 @@ export default function MapView({
           >
             {children}
           </drivers.map.Renderer>
-          <MapFooter camera={camera} padding={cameraProps.padding} />
+          <MapFooter camera={camera} padding={cameraProps.padding} bottom={footerBottom} />
         </MapContext>
       )}
       {Boolean(errorMessage) && (

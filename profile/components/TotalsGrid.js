@@ -7,11 +7,12 @@ import useFormatters from '../../common/hooks/useFormatters';
 import { spacing } from '../../common/theme';
 
 export default function TotalsGrid({ totals }) {
-  const { formatDistance, formatHeight } = useFormatters();
+  const { units, formatDistance, formatHeight } = useFormatters();
+  const distance = totals.distanceM > 0 ? formatDistance(totals.distanceM) : `0 ${units.distance}`;
   const columns = [
     [
       { label: 'Hills', value: formatNumber(totals.hillCount) },
-      { label: 'Distance', value: formatDistance(totals.distanceM) },
+      { label: 'Distance', value: distance },
     ],
     [
       { label: 'Ascents', value: formatNumber(totals.ascentCount) },

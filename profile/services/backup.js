@@ -4,6 +4,7 @@ import { splitIntoChunks } from '../../common/arrays';
 import { createTimeSlicer } from '../../common/async';
 import { UserFacingError } from '../../common/errors';
 import { decodeText, MEGABYTE } from '../../common/format/bytes';
+import { forEachInSteps } from '../../common/steps';
 import { parseRecordFields } from '../../common/storage/defineCollection';
 
 // A backup is JSON Lines: a header, batches of records, one line for each blob, then an end mark.
@@ -165,8 +166,8 @@ export async function restoreBackup({ database, collections, file }) {
     if (!isComplete) {
       throw createDamageError();
     }
-    await database.transact((transaction) =>
-      entries.forEach((entry) => putRestoredRecord(transaction, entry)),
+    await database.transactInSlices((transaction) =>
+      forEachInSteps(entries, (entry) => putRestoredRecord(transaction, entry)),
     );
   } catch (error) {
     await Promise.allSettled(writtenBlobIds.map(database.blobs.remove));

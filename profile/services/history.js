@@ -1,5 +1,6 @@
 import { groupBy, removeDuplicates, sumBy } from '../../common/arrays';
 import { isFullDate } from '../../common/format/dates';
+import { mapInSteps, runToCompletion } from '../../common/steps';
 import { ascents } from '../../hills/services/collections';
 import { compareAscents } from '../../hills/services/progress';
 import { walks } from '../../walks/services/collections';
@@ -27,14 +28,16 @@ const cachesByDatabase = new WeakMap();
 const getDateKey = (record) => record.date ?? UNDATED_KEY;
 const compareWalks = (a, b) => (a.startedAt ?? 0) - (b.startedAt ?? 0) || (a.id < b.id ? -1 : 1);
 
-/** @returns {History} */
-export function buildHistory(records) {
+/** Steps that return a History. */
+export function* buildHistory(records) {
   const finishedWalks = records.walks.filter((walk) => walk.state === 'finished');
   const walksByDate = groupBy(finishedWalks, getDateKey);
+  yield;
   const ascentsByDate = groupBy(records.ascents, getDateKey);
+  yield;
   // Sorting the distinct dates natively is several times faster than comparing every record.
   const dateKeys = removeDuplicates([...walksByDate.keys(), ...ascentsByDate.keys()]).sort();
-  const dateGroups = dateKeys.map((dateKey) => {
+  const dateGroups = yield* mapInSteps(dateKeys, (dateKey) => {
     const groupWalks = walksByDate.get(dateKey)?.sort(compareWalks) ?? [];
     return {
       date: dateKey || null,
@@ -44,6 +47,7 @@ export function buildHistory(records) {
       ascentM: sumBy(groupWalks, (walk) => walk.ascentM ?? 0),
     };
   });
+  yield;
   return {
     dateGroups,
     days: dateGroups.filter((group) => isFullDate(group.date)),
@@ -52,17 +56,19 @@ export function buildHistory(records) {
   };
 }
 
-/** The same object until a walk or an ascent changes. */
-export function getHistory(database) {
+export function* getHistoryInSteps(database) {
   const records = { walks: database.list(walks), ascents: database.list(ascents) };
   const cache = cachesByDatabase.get(database);
   if (cache?.walks === records.walks && cache.ascents === records.ascents) {
     return cache.history;
   }
-  const history = buildHistory(records);
+  const history = yield* buildHistory(records);
   cachesByDatabase.set(database, { ...records, history });
   return history;
 }
+
+/** The same object until a walk or an ascent changes. */
+export const getHistory = (database) => runToCompletion(getHistoryInSteps(database));
 
 /** Caches `compute(history, unit)`. Results are shared, so copy an array before sorting it. */
 export function memoizeByHistory(compute) {

@@ -1,3 +1,4 @@
+import { runToCompletion } from '../../common/steps';
 import { parseRecordFields } from '../../common/storage/defineCollection';
 import { ascents } from '../../hills/services/collections';
 import { getDayAtIndex, getDayIndex } from '../../profile/services/calendar';
@@ -17,10 +18,12 @@ const createRecords = (collection, fieldSets = []) =>
 
 /** A History of `{ walks, ascents }`, each given by the fields that matter to a test. */
 export const createHistory = (log) =>
-  buildHistory({
-    walks: createRecords(walks, log.walks),
-    ascents: createRecords(ascents, log.ascents),
-  });
+  runToCompletion(
+    buildHistory({
+      walks: createRecords(walks, log.walks),
+      ascents: createRecords(ascents, log.ascents),
+    }),
+  );
 
 export const listSpacedDays = (firstDay, count, stepDays) =>
   Array.from({ length: count }, (_, index) =>

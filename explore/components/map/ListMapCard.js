@@ -2,7 +2,6 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import useActiveListIds from '../../../hills/hooks/useActiveListIds';
 import HillsLayer from '../../../hills/layers/HillsLayer';
-import { getListHills } from '../../../hills/services/hillTable';
 import MapPreview from '../../../map/components/MapPreview';
 import { getListsBox } from '../../services/mapTarget';
 
@@ -14,7 +13,8 @@ export default function ListMapCard() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [listId] = useActiveListIds();
-  const box = useMemo(() => getListsBox([listId]), [listId]);
+  const listIds = useMemo(() => [listId], [listId]);
+  const box = useMemo(() => getListsBox(listIds), [listIds]);
   const [isWaiting, setIsWaiting] = useState(true);
 
   useEffect(() => {
@@ -29,7 +29,7 @@ export default function ListMapCard() {
       box={box}
       onPress={() => navigation.push('Map', { listId })}
     >
-      <HillsLayer hills={getListHills(listId)} />
+      <HillsLayer listIds={listIds} />
     </MapPreview>
   );
 }

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
 import useRuntime from '../../../common/hooks/useRuntime';
-import { spacing } from '../../../common/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../../common/theme';
 import MapControls from '../../../map/components/MapControls';
 import PositionButton from './PositionButton';
 
 const FOOTER_HEIGHT = 30;
+/** From the bottom of the map to the top of the lowest row of buttons. */
+export const ACTION_ROW_HEIGHT = FOOTER_HEIGHT + TOUCH_TARGET_SIZE;
 
 /** The floating buttons. An open sheet leaves room only for the first, which is Emergency. */
 export default function MapActions({ camera, sheetHeight, ...positionProps }) {

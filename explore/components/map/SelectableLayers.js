@@ -3,7 +3,7 @@ import HillsLayer from '../../../hills/layers/HillsLayer';
 import PinLayer from '../../../map/layers/PinLayer';
 
 /** The hills, and a pin for a selection that is not a hill. */
-export default function SelectableLayers({ hills, selection, onPressHill }) {
+export default function SelectableLayers({ filter, selection, onPressHill }) {
   const pins = useMemo(
     () =>
       selection && !selection.hill
@@ -13,7 +13,12 @@ export default function SelectableLayers({ hills, selection, onPressHill }) {
   );
   return (
     <>
-      <HillsLayer hills={hills} selectedHillId={selection?.hill?.id} onPress={onPressHill} />
+      <HillsLayer
+        listIds={filter.listIds}
+        status={filter.status}
+        selectedHillId={selection?.hill?.id}
+        onPress={onPressHill}
+      />
       {pins.length > 0 && <PinLayer id="selected-point" pins={pins} radius={13} />}
     </>
   );

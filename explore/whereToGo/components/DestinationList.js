@@ -3,6 +3,7 @@ import AppText from '../../../common/components/AppText';
 import Button from '../../../common/components/Button';
 import ChipGroup from '../../../common/components/ChipGroup';
 import Column from '../../../common/components/Column';
+import LoadingState from '../../../common/components/LoadingState';
 import Row from '../../../common/components/Row';
 import VirtualList from '../../../common/components/VirtualList';
 import { MINUTE_MS } from '../../../common/format/dates';
@@ -65,7 +66,11 @@ export default function DestinationList({ origin, originName, initialDate, onCha
           />
         </Row>
       </Column>
-      <SearchStatus search={search} distanceLabel={distance.label} onSelectDate={setChosenDate} />
+      {search.isFindingHills ? (
+        <LoadingState message="Finding your remaining hills…" />
+      ) : (
+        <SearchStatus search={search} distanceLabel={distance.label} onSelectDate={setChosenDate} />
+      )}
     </Column>
   );
 

@@ -1,17 +1,15 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { sumBy } from '../../../common/arrays';
 import useRuntime from '../../../common/hooks/useRuntime';
+import useSlicedMemo from '../../../common/hooks/useSlicedMemo';
 import useForecasts from '../../../conditions/hooks/useForecasts';
 import useFollowedLists from '../../../hills/hooks/useFollowedLists';
 import useProgress from '../../../hills/hooks/useProgress';
 import { selectMainListIds } from '../../../hills/services/nextHill';
-import {
-  findFairDate,
-  findRemainingHills,
-  groupNeighbours,
-  rankDestinations,
-} from '../services/destinations';
+import { findCandidates, findFairDate, rankDestinations } from '../services/destinations';
 import { isFairOrBetter } from '../services/rating';
+
+const NO_CANDIDATES = { hills: [], groups: [] };
 
 /**
  * The walker's remaining hills near `origin`, ranked by their weather on `date`. If none is fair,
@@ -22,11 +20,14 @@ export default function useDestinations({ origin, maxDistanceM, date, dates, now
   const progress = useProgress();
   const { followedIds } = useFollowedLists();
   const listIds = useMemo(() => selectMainListIds(followedIds, progress), [followedIds, progress]);
-  const hills = useMemo(
-    () => findRemainingHills({ origin, maxDistanceM, listIds, isBagged: progress.isBagged }),
-    [origin, maxDistanceM, listIds, progress],
-  );
-  const groups = useMemo(() => groupNeighbours(hills), [hills]);
+  const { value: candidates, isPending } = useSlicedMemo({
+    createSteps: useCallback(
+      () => findCandidates({ origin, maxDistanceM, listIds, isBagged: progress.isBagged }),
+      [origin, maxDistanceM, listIds, progress],
+    ),
+    initialValue: NO_CANDIDATES,
+  });
+  const { hills, groups } = candidates;
   const { forecasts, ...request } = useForecasts({ hillIds: groups.map(([hill]) => hill.id) });
   const hasFailed = Boolean(request.errorMessage);
 
@@ -44,6 +45,7 @@ export default function useDestinations({ origin, maxDistanceM, date, dates, now
   const rankedCount = sumBy(destinations, ({ neighbours }) => neighbours.length + 1);
   return {
     ...request,
+    isFindingHills: isPending,
     destinations,
     listIds,
     fairerDate: destinations.some(isFairOrBetter)

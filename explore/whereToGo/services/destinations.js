@@ -1,5 +1,6 @@
 import { groupBy, removeDuplicates } from '../../../common/arrays';
 import { getDistanceM } from '../../../common/geo/distance';
+import { filterInSteps, mapInSteps } from '../../../common/steps';
 import {
   getForecastDay,
   isForecastStale,
@@ -15,13 +16,17 @@ const LONGITUDE_SCALE = 0.57;
 const ROW_STRIDE = 100_000;
 
 /** The hills still to do on these lists, within `maxDistanceM` in a straight line. */
-export function findRemainingHills({ origin, maxDistanceM, listIds, isBagged }) {
+function* findRemainingHills({ origin, maxDistanceM, listIds, isBagged }) {
   // Filtering positions first avoids decoding the row of every hill on the lists.
-  const hillIds = listIds
-    .flatMap(getListPositions)
-    .filter((position) => getDistanceM(origin, position) <= maxDistanceM && !isBagged(position.id))
-    .map((position) => position.id);
-  return removeDuplicates(hillIds).map(getHill);
+  const hillIdsByList = [];
+  for (const listId of listIds) {
+    const positions = yield* filterInSteps(
+      getListPositions(listId),
+      (position) => getDistanceM(origin, position) <= maxDistanceM && !isBagged(position.id),
+    );
+    hillIdsByList.push(positions.map((position) => position.id));
+  }
+  return yield* mapInSteps(removeDuplicates(hillIdsByList.flat()), getHill);
 }
 
 const getGridCell = ({ lat, lon }, sizeDeg) =>
@@ -36,16 +41,28 @@ function fitsOneRequest(hills, sizeDeg) {
  * Groups of neighbours, each highest first, few enough for one request to forecast every group's
  * first hill. The grid is fixed to the globe, so different walkers share the server's cache.
  */
-export function groupNeighbours(hills) {
+export function* groupNeighbours(hills) {
   if (hills.length <= MAX_HILLS_PER_REQUEST) {
     return hills.map((hill) => [hill]);
   }
   let sizeDeg = MIN_CELL_SIZE_DEG;
   while (!fitsOneRequest(hills, sizeDeg)) {
     sizeDeg *= CELL_GROWTH_FACTOR;
+    yield;
   }
-  const groups = groupBy(hills, (hill) => getGridCell(hill, sizeDeg));
-  return [...groups.values()].map((group) => group.sort((a, b) => b.heightM - a.heightM));
+  const groups = [];
+  yield;
+  for (const group of groupBy(hills, (hill) => getGridCell(hill, sizeDeg)).values()) {
+    groups.push(group.sort((a, b) => b.heightM - a.heightM));
+    yield;
+  }
+  return groups;
+}
+
+/** Steps that return the remaining `hills` near `origin`, and the same hills in `groups`. */
+export function* findCandidates(search) {
+  const hills = yield* findRemainingHills(search);
+  return { hills, groups: yield* groupNeighbours(hills) };
 }
 
 function rateGroup(group, { forecasts, date, now }) {

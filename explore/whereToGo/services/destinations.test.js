@@ -1,13 +1,9 @@
 import { DAY_MS } from '../../../common/format/dates';
 import { getDistanceM } from '../../../common/geo/distance';
+import { runToCompletion } from '../../../common/steps';
 import { getHill, getListHills } from '../../../hills/services/hillTable';
 import { createTestForecast } from '../../../test/support/createTestForecast';
-import {
-  findFairDate,
-  findRemainingHills,
-  groupNeighbours,
-  rankDestinations,
-} from './destinations';
+import { findCandidates, findFairDate, groupNeighbours, rankDestinations } from './destinations';
 import { getDayOptions } from './searchOptions';
 
 const NOW = Date.parse('2027-01-08T19:00Z');
@@ -33,12 +29,15 @@ function rankHills(entries, options) {
 
 describe('candidates', () => {
   const findNearHelvellyn = (isBagged) =>
-    findRemainingHills({
-      origin: HELVELLYN,
-      maxDistanceM: 500,
-      listIds: ['wainwrights', 'birketts'],
-      isBagged,
-    });
+    runToCompletion(
+      findCandidates({
+        origin: HELVELLYN,
+        maxDistanceM: 500,
+        listIds: ['wainwrights', 'birketts'],
+        isBagged,
+      }),
+    ).hills;
+  const groupHills = (hills) => runToCompletion(groupNeighbours(hills));
 
   test('a hill on two lists is found once', () => {
     expect(findNearHelvellyn(() => false)).toEqual([HELVELLYN]);
@@ -49,20 +48,20 @@ describe('candidates', () => {
   });
 
   test('100 hills each have their own forecast', () => {
-    expect(groupNeighbours(getListHills('wainwrights').slice(0, 100))).toHaveLength(100);
+    expect(groupHills(getListHills('wainwrights').slice(0, 100))).toHaveLength(100);
   });
 
   test.each(['munros', 'wainwrights', 'marilyns'])(
     'all the %s fit one request, with none dropped',
     (listId) => {
-      const groups = groupNeighbours(getListHills(listId));
+      const groups = groupHills(getListHills(listId));
       expect(groups.length).toBeLessThanOrEqual(100);
       expect(groups.flat()).toHaveLength(getListHills(listId).length);
     },
   );
 
   test('each Munro shares the forecast of one at least as high within 20 km', () => {
-    for (const [first, ...others] of groupNeighbours(getListHills('munros'))) {
+    for (const [first, ...others] of groupHills(getListHills('munros'))) {
       expect(
         others.filter((hill) => hill.heightM > first.heightM || getDistanceM(first, hill) > 20_000),
       ).toEqual([]);

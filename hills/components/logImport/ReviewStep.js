@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import AppText from '../../../common/components/AppText';
 import Button from '../../../common/components/Button';
 import Card from '../../../common/components/Card';
+import LoadingState from '../../../common/components/LoadingState';
 import Notice from '../../../common/components/Notice';
 import Section from '../../../common/components/Section';
 import StatRow from '../../../common/components/StatRow';
@@ -10,6 +11,7 @@ import { formatCount, formatNumber } from '../../../common/format/text';
 import useAsyncAction from '../../../common/hooks/useAsyncAction';
 import useFeedback from '../../../common/hooks/useFeedback';
 import useRuntime from '../../../common/hooks/useRuntime';
+import useSlicedMemo from '../../../common/hooks/useSlicedMemo';
 import useCompletionCheck from '../../hooks/useCompletionCheck';
 import useProgress from '../../hooks/useProgress';
 import { applyImport, planImport, undoImport } from '../../services/logImport/applyImport';
@@ -46,16 +48,13 @@ function UnmatchedRowsSection({ rows, onChooseHill }) {
   );
 }
 
-export default function ReviewStep({ wizard, onImported, ...stepProps }) {
+function ImportReview({ wizard, newRows, onImported, ...stepProps }) {
   const { source, rows, matchedRows, chooseHill, setStep } = wizard;
   const { database, drivers } = useRuntime();
   const { showToast } = useFeedback();
   const progress = useProgress();
   const confirmCompletions = useCompletionCheck();
-  const newHillIds = useMemo(
-    () => planImport(progress, matchedRows).newRows.map((row) => row.hillId),
-    [progress, matchedRows],
-  );
+  const newHillIds = useMemo(() => newRows.map((row) => row.hillId), [newRows]);
   const problemRows = rows.filter((row) => row.error);
   const skippedCount = countSourceRows(source.table.rows) - countSourceRows(rows);
 
@@ -114,7 +113,20 @@ export default function ReviewStep({ wizard, onImported, ...stepProps }) {
       {problemRows.length > 0 && (
         <UnmatchedRowsSection rows={problemRows} onChooseHill={chooseHill} />
       )}
-      <ListGainsCard hillIds={newHillIds} />
+      <ListGainsCard title="What this adds" hillIds={newHillIds} />
     </WizardStep>
+  );
+}
+
+export default function ReviewStep(props) {
+  const { matchedRows } = props.wizard;
+  const progress = useProgress();
+  const { value: plan } = useSlicedMemo({
+    createSteps: useCallback(() => planImport(progress, matchedRows), [progress, matchedRows]),
+  });
+  return plan ? (
+    <ImportReview {...props} newRows={plan.newRows} />
+  ) : (
+    <LoadingState message="Comparing with your log…" />
   );
 }

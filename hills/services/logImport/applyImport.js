@@ -1,4 +1,5 @@
 import { groupBy, removeDuplicates } from '../../../common/arrays';
+import { filterInSteps, forEachInSteps } from '../../../common/steps';
 import { ascents, logImports } from '../collections';
 
 const getDatePrecision = (row) => row.date?.length ?? 0;
@@ -15,11 +16,12 @@ function findLoggedIndex(loggedAscents, row) {
 }
 
 /** Splits rows into new ones and those already logged. A logged ascent accounts for one row. */
-export function planImport(progress, matchedRows) {
+export function* planImport(progress, matchedRows) {
   const newRows = [];
   const duplicatedAscents = [];
-  for (const [hillId, rows] of groupBy(matchedRows, (row) => row.hillId)) {
-    const loggedAscents = [...progress.getHillAscents(hillId)];
+  const rowGroups = [...groupBy(matchedRows, (row) => row.hillId).values()];
+  yield* forEachInSteps(rowGroups, (rows) => {
+    const loggedAscents = [...progress.getHillAscents(rows[0].hillId)];
     for (const row of rows.sort((a, b) => getDatePrecision(b) - getDatePrecision(a))) {
       const loggedIndex = findLoggedIndex(loggedAscents, row);
       if (loggedIndex < 0) {
@@ -28,7 +30,7 @@ export function planImport(progress, matchedRows) {
         duplicatedAscents.push(...loggedAscents.splice(loggedIndex, 1));
       }
     }
-  }
+  });
   return { newRows, duplicatedAscents };
 }
 
@@ -43,12 +45,12 @@ function createImportedId(transaction, row) {
 
 /** Resolves to the number of ascents added. */
 export function applyImport({ database, progress, importId, name, matchedRows }) {
-  return database.transact((transaction) => {
-    const { newRows, duplicatedAscents } = planImport(progress, matchedRows);
+  return database.transactInSlices(function* (transaction) {
+    const { newRows, duplicatedAscents } = yield* planImport(progress, matchedRows);
     if (newRows.length === 0) {
       return 0;
     }
-    newRows.forEach((row) =>
+    yield* forEachInSteps(newRows, (row) =>
       transaction.put(ascents, {
         ...row,
         id: createImportedId(transaction, row),
@@ -58,11 +60,11 @@ export function applyImport({ database, progress, importId, name, matchedRows })
       }),
     );
     // An ascent that two imports hold stays until both are undone.
-    duplicatedAscents
-      .filter((ascent) => ascent.importIds.length > 0)
-      .forEach(({ id, importIds }) =>
-        transaction.update(ascents, id, { importIds: removeDuplicates([...importIds, importId]) }),
-      );
+    yield* forEachInSteps(duplicatedAscents, ({ id, importIds }) => {
+      if (importIds.length > 0) {
+        transaction.update(ascents, id, { importIds: removeDuplicates([...importIds, importId]) });
+      }
+    });
     transaction.put(logImports, {
       id: importId,
       name: name.slice(0, 200),
@@ -74,17 +76,18 @@ export function applyImport({ database, progress, importId, name, matchedRows })
 }
 
 export function undoImport(database, importId) {
-  return database.transact((transaction) => {
-    for (const ascent of database
-      .list(ascents)
-      .filter(({ importIds }) => importIds.includes(importId))) {
+  return database.transactInSlices(function* (transaction) {
+    const importedAscents = yield* filterInSteps(database.list(ascents), ({ importIds }) =>
+      importIds.includes(importId),
+    );
+    yield* forEachInSteps(importedAscents, (ascent) => {
       const importIds = ascent.importIds.filter((id) => id !== importId);
       if (importIds.length > 0) {
         transaction.update(ascents, ascent.id, { importIds });
       } else {
         transaction.remove(ascents, ascent.id);
       }
-    }
+    });
     transaction.remove(logImports, importId);
   });
 }

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { createPickedFile, openHillLog } from '../../../test/support/hillLog';
+import { sampleEachTurn } from '../../../test/support/sampleEachTurn';
 import { ascents } from '../collections';
 import { serializeAscents } from '../exportAscents';
-import { getHillByRank, HILL_COUNT } from '../hillTable';
+import { getHillByRank, getListHillIds, HILL_COUNT } from '../hillTable';
+import { getMilestoneBadge } from '../milestones';
 import { applyImport, undoImport } from './applyImport';
 import { readLogFile } from './logTable';
 import { inferImportOptions, matchRows } from './matchRows';
@@ -55,6 +57,50 @@ test('undo leaves an ascent that a second import also holds', async () => {
   await importText(log, LOG_TEXT, 'second');
   await undoImport(log.database, 'first');
   expect(listHillIds(log)).toEqual(['278', '103']);
+});
+
+describe('an import of 1,100 Marilyns', () => {
+  const matchedRows = getListHillIds('marilyns')
+    .slice(0, 1100)
+    .map((hillId, index) => ({ hillId, index, date: index % 2 === 0 ? '2001' : '2002' }));
+  const importRows = (log) =>
+    applyImport({ ...log, importId: 'large', name: 'log.csv', matchedRows });
+  const countBagged = ({ progress }) => progress.getListProgress('marilyns').baggedCount;
+
+  test('shows no partial progress while it yields', async () => {
+    const log = await openHillLog();
+    const counts = await sampleEachTurn(
+      () => importRows(log),
+      () => countBagged(log),
+    );
+    expect([...new Set(counts), countBagged(log)]).toEqual([0, 1100]);
+  });
+
+  test('shows no partial progress while it is undone', async () => {
+    const log = await openHillLog();
+    await importRows(log);
+    const counts = await sampleEachTurn(
+      () => undoImport(log.database, 'large'),
+      () => countBagged(log),
+    );
+    expect([...new Set(counts), countBagged(log)]).toEqual([1100, 0]);
+  });
+
+  test('leaves progress unchanged when the disk fills', async () => {
+    const log = await openHillLog();
+    const [{ hillId }] = matchedRows;
+    const loggedAscents = await log.logAscents([{ hillId }]);
+    log.files.setFreeBytes(10_000);
+    await expect(importRows(log)).rejects.toThrow('storage is full');
+    expect([countBagged(log), log.progress.getHillAscents(hillId)]).toEqual([1, loggedAscents]);
+  });
+
+  test('dates each milestone by the ascent that reaches it', async () => {
+    const log = await openHillLog();
+    await importRows(log).then(log.waitForWrites);
+    const getDate = (threshold) => getMilestoneBadge(log.database, 'marilyns', threshold).earnedOn;
+    expect([25, 50].map(getDate)).toEqual(['2001', '2002']);
+  });
 });
 
 test('an export imports back unchanged', () => {

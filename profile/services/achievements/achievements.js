@@ -1,4 +1,5 @@
 import { comparePartialDates } from '../../../common/format/dates';
+import { runToCompletion } from '../../../common/steps';
 import { badges } from '../../../hills/services/collections';
 import { getHillList } from '../../../hills/services/hillTable';
 import {
@@ -52,7 +53,7 @@ function findBadgeRule(badge) {
 function measureProgress(rule, history, today) {
   return rule.streakUnit
     ? getStreaks(history, rule.streakUnit, today).current
-    : rule.measure(history, rule.threshold).value;
+    : runToCompletion(rule.measure(history, rule.threshold)).value;
 }
 
 /** @returns {Achievement[]} one for each of BADGE_RULES */

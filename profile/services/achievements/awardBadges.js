@@ -1,7 +1,8 @@
-import { createTimeSlicer } from '../../../common/async';
 import { comparePartialDates } from '../../../common/format/dates';
+import { forEachInSteps, runInSlices } from '../../../common/steps';
 import { badges } from '../../../hills/services/collections';
-import { getHistory } from '../history';
+import { getHill } from '../../../hills/services/hillTable';
+import { getHistoryInSteps } from '../history';
 import { BADGE_RULES } from './badgeRules';
 
 function putBadge(transaction, { rule, cause, allowsLaterDate }) {
@@ -19,27 +20,31 @@ function putBadge(transaction, { rule, cause, allowsLaterDate }) {
   }
 }
 
+function* findAwards(database) {
+  const history = yield* getHistoryInSteps(database);
+  // The first rule that reads hills would otherwise decode them all in one step.
+  yield* forEachInSteps(history.ascents, (ascent) => getHill(ascent.hillId));
+  const awards = [];
+  for (const rule of BADGE_RULES) {
+    const { cause } = yield* rule.measure(history, rule.threshold);
+    if (cause) {
+      awards.push({ rule, cause });
+    }
+    yield;
+  }
+  return awards;
+}
+
 /**
  * Awards each badge whose rule is met, and corrects the dates of the others. None is ever removed.
  * A half-synced log dates badges too late, so only a local edit should set `allowsLaterDate`.
  */
 export async function awardBadges(database, { allowsLaterDate = false } = {}) {
   const { partitionId } = database;
-  const timeSlicer = createTimeSlicer();
-  const history = getHistory(database);
-  const awards = [];
-  for (const rule of BADGE_RULES) {
-    if (timeSlicer.isYieldDue()) {
-      await timeSlicer.yieldToEventLoop();
-    }
-    const { cause } = rule.measure(history, rule.threshold);
-    if (cause) {
-      awards.push({ rule, cause, allowsLaterDate });
-    }
-  }
+  const awards = await runInSlices(findAwards(database));
   await database.transact((transaction) => {
     if (database.partitionId === partitionId) {
-      awards.forEach((award) => putBadge(transaction, award));
+      awards.forEach((award) => putBadge(transaction, { ...award, allowsLaterDate }));
     }
   });
 }

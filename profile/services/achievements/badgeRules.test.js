@@ -1,3 +1,4 @@
+import { runToCompletion } from '../../../common/steps';
 import { getListHills } from '../../../hills/services/hillTable';
 import { createHistory, listSpacedDays } from '../../../test/support/createHistory';
 import emblems from '../../components/badges/emblems';
@@ -80,7 +81,8 @@ const HIDDEN_LOGS_BY_ID = {
   'hidden.fullWeek': splitAtLast(logDates, listSpacedDays('2020-03-26', 7, 1)),
 };
 
-const findCause = (rule, log) => rule.measure(createHistory(log), rule.threshold).cause;
+const findCause = (rule, log) =>
+  runToCompletion(rule.measure(createHistory(log), rule.threshold)).cause;
 const getRule = (ruleId) => BADGE_RULES.find(({ id }) => id === ruleId);
 
 describe.each(BADGE_RULES)('$id', (rule) => {

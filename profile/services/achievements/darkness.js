@@ -8,8 +8,11 @@ const ALWAYS_LIGHT_HOURS = { from: 9.5, to: 14.5 };
 
 /** 'morning' or 'evening' if the sun was down when the summit was reached, otherwise null. */
 export function getDarkPeriod({ reachedAt, hillId }) {
+  if (!reachedAt) {
+    return null;
+  }
   const hour = (reachedAt % DAY_MS) / HOUR_MS;
-  const mayBeDark = reachedAt && (hour < ALWAYS_LIGHT_HOURS.from || hour > ALWAYS_LIGHT_HOURS.to);
+  const mayBeDark = hour < ALWAYS_LIGHT_HOURS.from || hour > ALWAYS_LIGHT_HOURS.to;
   const hill = mayBeDark && getHill(hillId);
   if (!hill) {
     return null;

@@ -1,7 +1,8 @@
+import { findInSteps } from '../../../common/steps';
 import { listStreakSteps } from '../streaks';
 
 /**
- * Each function here returns a rule's measure.
+ * Each function here returns a rule's measure, which gives its result through steps.
  * @callback Measure
  * @param {import('../history').History} history
  * @param {number} threshold
@@ -14,9 +15,9 @@ const getAscentCause = ({ date, walkId, hillId }) => ({ earnedOn: date, walkId, 
 const getStreakCause = ({ group }) =>
   group.walks.length > 0 ? getWalkCause(group.walks[0]) : getAscentCause(group.ascents[0]);
 
-function findFirstToReach(entries, threshold, { getValue, getCause }) {
+function* findFirstToReach(entries, threshold, { getValue, getCause }) {
   let value = 0;
-  const entry = entries.find((candidate) => {
+  const entry = yield* findInSteps(entries, (candidate) => {
     const candidateValue = getValue(candidate);
     value = candidateValue > value ? candidateValue : value;
     return value >= threshold;
