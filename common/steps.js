@@ -5,6 +5,7 @@ import { createTimeSlicer } from './async';
 // same code can run at once or in time slices. A job of one step never yields.
 
 const ITEMS_PER_STEP = 200;
+const COMPARISONS_PER_STEP = 1000;
 // Leaves room for one slow step and a garbage collection within 50 ms.
 const SLICE_DURATION_MS = 16;
 
@@ -65,7 +66,7 @@ export function* findInSteps(items, isMatch) {
   return undefined;
 }
 
-function mergeSorted(left, right, compare) {
+function* mergeSorted(left, right, compare) {
   const merged = [];
   let leftIndex = 0;
   let rightIndex = 0;
@@ -76,6 +77,9 @@ function mergeSorted(left, right, compare) {
     } else {
       merged.push(right[rightIndex]);
       rightIndex += 1;
+    }
+    if (merged.length % COMPARISONS_PER_STEP === 0) {
+      yield;
     }
   }
   return merged.concat(left.slice(leftIndex), right.slice(rightIndex));
@@ -91,5 +95,5 @@ export function* sortInSteps(items, compare) {
     halves.push(yield* sortInSteps(half, compare));
     yield;
   }
-  return mergeSorted(halves[0], halves[1], compare);
+  return yield* mergeSorted(halves[0], halves[1], compare);
 }
