@@ -5,7 +5,7 @@ import useAsyncAction from '../../common/hooks/useAsyncAction';
 import useFeedback from '../../common/hooks/useFeedback';
 import { useRecords } from '../../common/hooks/useRecords';
 import useRuntime from '../../common/hooks/useRuntime';
-import { createHillContext } from '../services/answerQuestion';
+import { createHillContext } from '../services/chatContext';
 import { guideMessages } from '../services/collections';
 import { sortMessages } from '../services/createGuide';
 

@@ -6,11 +6,9 @@ import { getPreference, unitsPreference } from '../../common/storage/preferences
 import { HANDLERS_BY_INTENT } from './answers';
 import { askWhichHill } from './answers/conversation';
 import { joinReplies } from './answers/replies';
-import { createFixedReading } from './language/calendarRules';
+import { getNextContext } from './chatContext';
 import { WELL_KNOWN_RANK } from './language/hillMatcher';
-import { toPeriod } from './periods';
-import { createHillToken, selectTokens } from './query/conditions';
-import { EMPTY_CONTEXT, removeLinks } from './query/followUps';
+import { EMPTY_CONTEXT } from './query/followUps';
 import { interpretQuestion } from './query/interpret';
 import { resolveHills } from './query/resolveHills';
 
@@ -39,55 +37,6 @@ const INTENTS_WITHOUT_HILLS = [
 ];
 const MAX_PART_COUNT = 3;
 const QUESTION_BREAK_PATTERN = /\?|(?= and (?:how|what|when|where|which|is|are|have|did|will))/i;
-
-/** The context of a chat that opens on a hill, so that "it" is that hill. */
-export const createHillContext = (hill) => ({
-  ...EMPTY_CONTEXT,
-  focusTokens: [createHillToken([hill])],
-});
-
-function listFocusTokens(query, focus = {}) {
-  const { hills = query.hills, routes = query.routes, date, subset } = focus;
-  const { period = date && toPeriod(date) } = focus;
-  return [
-    ...(routes.length > 0
-      ? routes.map((route) => ({ type: 'namedRoute', value: [route] }))
-      : hills.map((hill) => createHillToken([hill]))),
-    ...(period ? [{ type: 'period', value: createFixedReading(period) }] : []),
-    ...(subset
-      ? [
-          {
-            type: 'area',
-            value: { label: 'just named', contains: (hill) => subset.includes(hill) },
-          },
-        ]
-      : []),
-    ...selectTokens(query.tokens, ['gearList']),
-  ];
-}
-
-/** After "is Tryfan safe?", "it" is still Tryfan. */
-function createDeclinedContext({ tokens }) {
-  const subjects = selectTokens(tokens, ['hill', 'namedRoute']);
-  const isOnlySubject = subjects.length === 1 && !tokens.some(({ value }) => value === 'abroad');
-  return { ...EMPTY_CONTEXT, followsDecline: true, focusTokens: isOnlySubject ? subjects : [] };
-}
-
-function getNextContext(query, reply, context) {
-  if (query.intent === 'pleasantry') {
-    return context;
-  }
-  return reply.kind === 'decline'
-    ? createDeclinedContext(query)
-    : {
-        intent: query.intent,
-        tokens: removeLinks(query.tokens),
-        focusTokens: listFocusTokens(query, reply.focus),
-        earlierFocusTokens: context.focusTokens,
-        listedHills: reply.focus?.listedHills ?? reply.focus?.subset ?? [],
-        choices: reply.choices ?? [],
-      };
-}
 
 /** Says which hill was meant. An obscure one may share its name with a mountain abroad. */
 function describeAssumption({ token, hills, hasNamesakes, isAmbiguous }) {

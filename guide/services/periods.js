@@ -69,6 +69,17 @@ export const createAnniversarySeason = (day) => ({
   contains: (date) => date.slice(5) === day.slice(5),
 });
 
+/** @returns {?Season} the dates that are in any of `seasons` */
+export function joinSeasons(seasons) {
+  return seasons.length === 0
+    ? null
+    : {
+        label: seasons.map(({ label }) => label).join(' or '),
+        precision: seasons.some(({ precision }) => precision === 'day') ? 'day' : 'month',
+        contains: (date) => seasons.some((season) => season.contains(date)),
+      };
+}
+
 /** @returns {'inside'|'outside'|'uncertain'} uncertain if `date` is too vague to tell */
 export function locateDate(date, period) {
   if (date === null) {

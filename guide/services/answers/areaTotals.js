@@ -1,5 +1,5 @@
 import { groupBy } from '../../../common/arrays';
-import { formatNumber } from '../../../common/format/text';
+import { formatCount, formatNumber } from '../../../common/format/text';
 import { getHillList } from '../../../hills/services/hillTable';
 import { selectTokens } from '../query/conditions';
 import { describeHills, selectHills, applyDefaultLists, replaceListIds } from './hillFilters';
@@ -9,17 +9,29 @@ import { formatLines, formatSentence } from './wording';
 
 const MAX_AREA_COUNT = 8;
 
-/** @returns {[string, object[]][]} by country or county if the question says so, or else by area */
-function groupByRegion(hills, query) {
+const REGION_KINDS = [
+  {
+    pattern: /countr(y|ies)/,
+    names: ['country', 'countries'],
+    getName: (hill) => hill.countries[0],
+  },
+  { pattern: /count(y|ies)/, names: ['county', 'counties'], getName: (hill) => hill.counties[0] },
+  { pattern: /island/, names: ['island', 'islands'], getName: (hill) => hill.island },
+  {
+    pattern: /^/,
+    names: ['area', 'areas'],
+    getName: (hill) => hill.area.replace('Lake District - ', ''),
+  },
+];
+
+function selectRegionKind(query) {
   const regionText = selectTokens(query.tokens, ['region'])[0]?.text ?? '';
-  function getRegionName({ countries, counties, area }) {
-    if (/countr(y|ies)/.test(regionText)) {
-      return countries[0];
-    }
-    return (/count(y|ies)/.test(regionText) && counties[0]) || area.replace('Lake District - ', '');
-  }
-  return [...groupBy(hills, getRegionName)];
+  return REGION_KINDS.find(({ pattern }) => pattern.test(regionText));
 }
+
+/** @returns {[string, object[]][]} without the hills that are in no such region */
+const groupByRegion = (hills, query) =>
+  [...groupBy(hills, selectRegionKind(query).getName)].filter(([name]) => name);
 
 export function answerAreaRanking(parsedQuery, sources) {
   const query = parsedQuery.has('remaining')
@@ -34,7 +46,11 @@ export function answerAreaRanking(parsedQuery, sources) {
     );
   }
   return createAnswer([
-    formatSentence(describeHills(query), describeStatus(query), ', by area:'),
+    formatSentence(
+      describeHills(query),
+      describeStatus(query),
+      `, in ${formatCount(areas.length, ...selectRegionKind(query).names)}:`,
+    ),
     ...formatLines(
       areas,
       ([name, hills]) => `${name}: ${formatNumber(hills.length)}`,

@@ -51,6 +51,11 @@ export function answerConversion({ bounds, tokens }, { formatters }) {
   return createAnswer(`${text} is ${converted}.`);
 }
 
+export const answerComplaint = () =>
+  createClarification(
+    'Sorry. Please ask again in full, naming the hill, list or dates that you mean.',
+  );
+
 export const askForHill = () => createClarification('Which hill do you mean?');
 
 export const declineLostReference = () =>

@@ -2,6 +2,7 @@ import { sumBy } from '../../../common/arrays';
 import { formatCount, joinNames } from '../../../common/format/text';
 import { gearLists } from '../../../gear/services/collections';
 import { getGearWeights, getItemTotalG } from '../../../gear/services/weights';
+import { isWithinBound } from '../query/buildQuery';
 import { getResultCount, selectGreatest } from './ranking';
 import { citeRecord, citeScreen, createAnswer, createMissing } from './replies';
 import { formatLines, MAX_NAME_COUNT } from './wording';
@@ -62,7 +63,14 @@ const describeBreakdown = (list, query, formatWeight) =>
 const describeContents = (list, query, formatWeight) =>
   `${formatCount(listTakenItems(list).length, 'item')}, ${joinItems(listTakenItems(list), formatWeight)}`;
 
+function describeItemsInBound(list, query, formatWeight) {
+  const bound = query.bounds.weight;
+  const items = listTakenItems(list).filter((item) => isWithinBound(getItemTotalG(item), bound));
+  return `${describeWeights(list, query, formatWeight)}. Items ${bound.label}: ${joinItems(items, formatWeight)}`;
+}
+
 const DESCRIBERS = [
+  [['weightBound'], describeItemsInBound],
   [['excludedGearItem'], describeWithoutItems],
   [['gearItem'], describeNamedItems],
   [['gearCategory'], describeCategories],

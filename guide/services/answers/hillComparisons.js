@@ -5,6 +5,7 @@ import { createHalfPlane } from '../vocabulary/areas';
 import { findPlace, findWalker } from './origin';
 import { selectGreatest } from './ranking';
 import { citeHill, createAnswer, createNoPositionReply } from './replies';
+import { formatSentence } from './wording';
 
 const RELATIONS_BY_FIELD = {
   dropM: { greater: 'has more drop than', less: 'has less drop than' },
@@ -52,11 +53,18 @@ function describeCompassOrder({ tokens, hills }) {
   return `${first.name} is further ${side} than ${second.name}.`;
 }
 
+/** In "how far is A from B?" the origin is B. Otherwise it is the first hill. */
+function selectOriginHill({ tokens, hills }) {
+  const endsWithOrigin = selectTokens(tokens, ['hill']).at(-1).previousWord === 'from';
+  const hill = endsWithOrigin ? hills.at(-1) : hills[0];
+  return { point: hill, name: hill.name };
+}
+
 export async function answerHillDistance(query, sources) {
   const isBetweenHills =
     query.hills.length > 1 && !query.has('nearer', 'nearest', 'furthest', 'here');
   const origin = isBetweenHills
-    ? { point: query.hills[0], name: query.hills[0].name }
+    ? selectOriginHill(query)
     : (findPlace(query) ?? (await findWalker(sources)));
   if (!origin) {
     return createNoPositionReply();
@@ -66,8 +74,11 @@ export async function answerHillDistance(query, sources) {
     .map((hill) => ({ hill, distanceM: getDistanceM(origin.point, hill) }))
     .sort((a, b) => a.distanceM - b.distanceM)
     .map(({ hill, distanceM }) => {
-      const direction = formatCompassPoint(getBearingDeg(origin.point, hill));
-      return `${hill.name} is ${sources.formatters.formatDistance(distanceM)} ${direction} of ${origin.name}.`;
+      const bearingDeg = getBearingDeg(origin.point, hill);
+      return formatSentence(
+        `${hill.name} is ${sources.formatters.formatDistance(distanceM)} ${formatCompassPoint(bearingDeg)} of ${origin.name}`,
+        query.has('direction') && `, on a true bearing of ${Math.round(bearingDeg + 360) % 360}°`,
+      );
     });
   return createAnswer([describeCompassOrder(query), lines], {
     citations: query.hills.map(citeHill),

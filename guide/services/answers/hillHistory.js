@@ -1,10 +1,10 @@
 import { groupBy } from '../../../common/arrays';
 import { formatClockTime, formatPartialDate, isFullDate } from '../../../common/format/dates';
-import { formatCount, joinNames } from '../../../common/format/text';
+import { formatCount, formatNumber, joinNames } from '../../../common/format/text';
 import { getHillList } from '../../../hills/services/hillTable';
 import { POPULAR_LIST_IDS } from '../../../hills/services/nextHill';
 import { walks } from '../../../walks/services/collections';
-import { countDays, describeDate } from '../periods';
+import { countDays, DAYS_PER_UNIT, describeDate, toPeriod } from '../periods';
 import { citeWalk, describeWhen, listAscents, selectLog } from './logSelection';
 import { selectGreatest } from './ranking';
 import { citeHill, createAnswer } from './replies';
@@ -17,11 +17,16 @@ export const formatTimes = (count) =>
 
 /** "on Sat 26 Dec 2026", with the days since then if the question asks how long ago. */
 export function describeLoggedDate(date, query, today) {
-  const showsAge = query.has('elapsed') && isFullDate(date);
-  return joinWords(
-    describeDate(date),
-    showsAge && `(${formatCount(countDays({ from: date, to: today }) - 1, 'day')} ago)`,
-  );
+  if (!date || !query.has('elapsed')) {
+    return describeDate(date);
+  }
+  const dayCount = countDays({ from: toPeriod(date).to, to: today }) - 1;
+  const age = isFullDate(date)
+    ? formatCount(dayCount, 'day')
+    : `at least ${formatCount(Math.max(dayCount, 0), 'day')}`;
+  const years =
+    dayCount > DAYS_PER_UNIT.year && `, or ${formatNumber(dayCount / DAYS_PER_UNIT.year, 1)} years`;
+  return `${describeDate(date)} (${age} ago${years || ''})`;
 }
 
 /** Narrows the log to one hill. Lists and areas only said which hill is meant. */

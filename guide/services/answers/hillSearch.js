@@ -1,6 +1,7 @@
 import { formatPartialDate } from '../../../common/format/dates';
 import { formatNumber, joinNames } from '../../../common/format/text';
 import { getHill, getHillList } from '../../../hills/services/hillTable';
+import { createHeightLimit } from '../query/buildQuery';
 import { selectTokens } from '../query/conditions';
 import { describeAskedFields } from './hillFacts';
 import {
@@ -176,10 +177,7 @@ function applyReferenceHeight(query) {
   }
   // In "is Snowdon higher than any Munros", the Munros are the lower hills.
   const isHillSubject = selectTokens(query.tokens, ['hill'])[0].previousWord === 'is';
-  const height =
-    query.has('higher') !== isHillSubject
-      ? { min: hill.heightM + 0.01, max: Infinity, label: `higher than ${hill.name}` }
-      : { min: -Infinity, max: hill.heightM - 0.01, label: `lower than ${hill.name}` };
+  const height = createHeightLimit(hill, query.has('higher') !== isHillSubject);
   return { ...query, bounds: { ...query.bounds, height } };
 }
 

@@ -2,8 +2,10 @@ import { answerAreaProgress, answerAreaRanking } from './areaTotals';
 import { answerNthAscent, answerUndatedAscents } from './ascentOrder';
 import { answerAverage } from './averages';
 import { answerBadges } from './badges';
+import { answerBoundedPeriods, answerBreakdown, answerListCompare } from './breakdown';
 import {
   answerCapabilities,
+  answerComplaint,
   answerConversion,
   answerCurrentTime,
   answerDataSource,
@@ -41,13 +43,15 @@ import { answerHabits, answerLogShare, answerNewAndRepeated } from './logPattern
 import { answerHillAtPoint, answerHillsNear } from './nearbyHills';
 import { answerNextHill } from './nextHill';
 import { answerNoteSearch } from './noteSearch';
-import { answerAllRecords, answerFastestWalk, answerRecord, answerRepeatedHills } from './records';
+import { answerAllRecords, answerRecord } from './records';
+import { answerRepeatedHills } from './repeatedHills';
 import { answerReports } from './reports';
 import { answerRouteEfforts } from './routeEfforts';
 import { answerRouteFacts } from './routeFacts';
 import { answerSavedRoutes } from './savedRoutes';
 import { answerLongestGap, answerStreak } from './streaks';
-import { answerBreakdown, answerPeriodCompare, answerTotals } from './totals';
+import { answerFastestWalk, answerWalkTimeRecord } from './timeRecords';
+import { answerPeriodCompare, answerTotals } from './totals';
 import { answerFindWalks } from './walkFinder';
 
 /** Each takes `(query, sources)` and returns a Reply or a promise of one. */
@@ -57,8 +61,10 @@ export const HANDLERS_BY_INTENT = {
   areaRanking: answerAreaRanking,
   average: answerAverage,
   badges: answerBadges,
+  boundedPeriods: answerBoundedPeriods,
   breakdown: answerBreakdown,
   capabilities: answerCapabilities,
+  complaint: answerComplaint,
   conversion: answerConversion,
   currentTime: answerCurrentTime,
   dataSource: answerDataSource,
@@ -84,6 +90,7 @@ export const HANDLERS_BY_INTENT = {
   hillSearch: answerHillSearch,
   hillsNear: answerHillsNear,
   hillStatistics: answerHillStatistics,
+  listCompare: answerListCompare,
   listDefinition: answerListDefinition,
   listOverview: answerListOverview,
   listProjection: answerListProjection,
@@ -120,4 +127,5 @@ export const HANDLERS_BY_INTENT = {
   undatedAscents: answerUndatedAscents,
   unsupportedTopic: declineTopic,
   walkList: answerWalkList,
+  walkTimeRecord: answerWalkTimeRecord,
 };

@@ -22,12 +22,18 @@ import {
   MEASURES,
   selectTimedWalks,
 } from './measures';
+import { listNotes } from './noteSearch';
 import { getResultCount } from './ranking';
 import { citeHill, createAnswer, createEmptyLogReply, createMissing } from './replies';
 import { formatLines, formatSentence, joinWords, MAX_LINE_COUNT } from './wording';
 
 const FIGURE_NAMES = ['distance', 'ascent', 'duration'];
 const END_TERMS = ['first', 'last', 'elapsed'];
+
+const describeNotes = (group) =>
+  listNotes(group)
+    .map((note) => `“${note}”`)
+    .join(' · ') || 'no notes';
 
 function describeClockTimes({ walks }) {
   const timedWalks = walks.filter(({ startedAt, endedAt }) => startedAt && endedAt);
@@ -46,9 +52,6 @@ function describeDay(group, query, { formatters }) {
     MAX_LINE_COUNT,
   );
   const walkNames = joinNames(group.walks.map((walk) => walk.name).filter(Boolean));
-  const notes = query.has('notes')
-    ? [...group.walks, ...group.ascents].map((record) => record.notes && `“${record.notes}”`)
-    : [];
   const timedWalks = selectTimedWalks([group]);
   return [
     walkNames,
@@ -56,7 +59,7 @@ function describeDay(group, query, { formatters }) {
     figures.join(', '),
     query.has('clockTime', 'start', 'complete', 'back') && describeClockTimes(group),
     query.has('speed') && timedWalks.length > 0 && describeSpeed(timedWalks, formatters),
-    ...notes,
+    query.has('notes') && describeNotes(group),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -152,7 +155,10 @@ export function answerWalkList(query, sources) {
       ...citedDays.flatMap((group) => group.walks).map((walk) => citeWalk(walk, sources)),
       ...listAscentHills(listAscents(citedDays)).map(citeHill),
     ],
-    focus: { date: shownDays.length === 1 ? shownDays[0].date : null },
+    focus:
+      shownDays.length === 1
+        ? { date: shownDays[0].date }
+        : { dates: shownDays.map(({ date }) => date) },
   };
   return absent
     ? createMissing([`Your log has no ${absent.figureName} for that.`, ...lines], details)

@@ -6,7 +6,7 @@ import { formatLines, formatSentence, MAX_LINE_COUNT } from './wording';
 
 const MAX_HILL_COUNT = 3;
 
-const listNotes = (group) =>
+export const listNotes = (group) =>
   [...group.walks, ...group.ascents].map(({ notes }) => notes).filter(Boolean);
 
 function formatEntry(group) {

@@ -1,18 +1,15 @@
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import { groupBy } from '../../../common/arrays';
-import { isFullDate } from '../../../common/format/dates';
+import { formatPartialDate, isFullDate } from '../../../common/format/dates';
 import { formatCount, joinNames } from '../../../common/format/text';
 import { getHill } from '../../../hills/services/hillTable';
 import { formatAmount } from '../../../profile/services/amounts';
-import { PERIOD_INDEX_GETTERS, truncateDate } from '../../../profile/services/calendar';
+import { PERIOD_INDEX_GETTERS, shiftMonth, truncateDate } from '../../../profile/services/calendar';
 import { getHistory } from '../../../profile/services/history';
 import { getPersonalRecords } from '../../../profile/services/records';
 import { getTotals } from '../../../profile/services/totals';
 import { describeDate, describePeriod, getCalendarPeriod, isWholeUnit } from '../periods';
-import { isWithinBound } from '../query/buildQuery';
-import { describeHills, formatHillCount } from './hillFilters';
-import { formatTimes } from './hillHistory';
 import {
   citeWalk,
   describeImprecise,
@@ -21,14 +18,7 @@ import {
   listAscents,
   selectLog,
 } from './logSelection';
-import {
-  describeDayFilter,
-  describeSpeed,
-  getMetresPerHour,
-  listAskedMeasures,
-  MEASURES,
-  selectTimedWalks,
-} from './measures';
+import { describeDayFilter, listAskedMeasures, MEASURES } from './measures';
 import { getResultCount, selectGreatest } from './ranking';
 import {
   citeHill,
@@ -40,7 +30,6 @@ import {
 import { createNoFigureReply } from './totals';
 import { formatOrdinal, formatSentence, joinWords, MAX_LINE_COUNT, numberLines } from './wording';
 
-const MAX_TIE_COUNT = 5;
 const MAX_DAY_HILL_COUNT = 12;
 const GROUP_KEY_GETTERS = {
   year: (date) => truncateDate(date, 'year'),
@@ -109,6 +98,12 @@ function selectTopCandidates(candidates, query, sign) {
   return query.ordinal ? ranked.slice(query.ordinal - 1) : ranked;
 }
 
+function selectAdjective(measure, isLeast) {
+  const isLength = [MEASURES.distance, MEASURES.duration].includes(measure);
+  const [greatest, least] = isLength ? ['longest', 'shortest'] : ['biggest', 'smallest'];
+  return isLeast ? least : greatest;
+}
+
 function describeResults(results, { unit, measure, adjective }, query, sources) {
   const formatResult = (result) =>
     `${measure.format(result.value, query, sources.formatters)}, ${describeOccasion(result, unit, sources)}`;
@@ -139,6 +134,22 @@ function resolveRecordQuery(query, { database }) {
   return { measure, unit, query: isCandidate ? { ...query, period: null } : query };
 }
 
+/** The quietest month of a period is one with no entry at all, if there is one. */
+function describeEmptyMonths(dateGroups, { period }, today) {
+  const loggedMonths = new Set(dateGroups.map(({ date }) => truncateDate(date, 'month')));
+  const emptyMonths = [];
+  for (
+    let month = truncateDate(period.from, 'month');
+    month <= period.to && month <= today;
+    month = shiftMonth(month, 1)
+  ) {
+    if (!loggedMonths.has(month)) {
+      emptyMonths.push(formatPartialDate(month));
+    }
+  }
+  return emptyMonths.length > 0 && `You logged none in ${joinNames(emptyMonths, MAX_LINE_COUNT)}.`;
+}
+
 export function answerRecord(parsedQuery, sources) {
   const { measure, unit, query } = resolveRecordQuery(parsedQuery, sources);
   const { dateGroups, uncertaintyNote } = selectLog(query, sources);
@@ -150,21 +161,20 @@ export function answerRecord(parsedQuery, sources) {
       ? createNoFigureReply(measure, query)
       : createMissing(formatSentence('Your log has no such', unit, describeWhen(query)));
   }
-  const [greatestAdjective, leastAdjective] = [MEASURES.distance, MEASURES.duration].includes(
-    measure,
-  )
-    ? ['longest', 'shortest']
-    : ['biggest', 'smallest'];
   const tieCount = candidates.filter(
     (candidate) => candidate.value === results.at(-1).value && !results.includes(candidate),
   ).length;
+  const asksForQuietestMonth = isLeast && unit === 'month' && query.period;
   return createAnswer(
-    describeResults(
-      results,
-      { unit, measure, adjective: isLeast ? leastAdjective : greatestAdjective },
-      query,
-      sources,
-    ),
+    [
+      asksForQuietestMonth && describeEmptyMonths(dateGroups, query, sources.today),
+      describeResults(
+        results,
+        { unit, measure, adjective: selectAdjective(measure, isLeast) },
+        query,
+        sources,
+      ),
+    ],
     {
       citations: results.flatMap((result) => citeCandidate(result, sources)),
       notes: [
@@ -174,77 +184,6 @@ export function answerRecord(parsedQuery, sources) {
       ],
       focus: getOccasionFocus(results[0], unit),
     },
-  );
-}
-
-export function answerFastestWalk(query, sources) {
-  const timedWalks = selectTimedWalks(selectLog(query, sources).dateGroups);
-  if (timedWalks.length === 0) {
-    return createNoFigureReply(MEASURES.duration, query);
-  }
-  const [adjective, sign] = query.has('slowest') ? ['slowest', -1] : ['fastest', 1];
-  const [walk] = selectGreatest(timedWalks, (candidate) => sign * getMetresPerHour([candidate]), 1);
-  return createAnswer(
-    formatSentence(
-      `Your ${adjective} walk`,
-      describeDayFilter(query, []),
-      describeWhen(query),
-      `: ${describeSpeed([walk], sources.formatters)},`,
-      `${describeDate(walk.date)} (${citeWalk(walk, sources).label})`,
-    ),
-    { citations: [citeWalk(walk, sources)], focus: { date: walk.date } },
-  );
-}
-
-function describeFrequency(bound) {
-  const [min, max] = [Math.max(1, Math.ceil(bound.min)), Math.floor(bound.max)];
-  if (max === Infinity) {
-    return `at least ${formatTimes(min)}`;
-  }
-  return min === max ? `exactly ${formatTimes(min)}` : `${min} to ${max} times`;
-}
-
-export function answerRepeatedHills(query, sources) {
-  const { dateGroups, uncertaintyNote } = selectLog(query, sources);
-  const bound = query.bounds.count ?? { min: 2, max: Infinity };
-  const counts = [...groupBy(listAscents(dateGroups), ({ hillId }) => hillId)]
-    .filter(([hillId, ascents]) => isWithinBound(ascents.length, bound) && getHill(hillId))
-    .map(([hillId, ascents]) => ({ hill: getHill(hillId), count: ascents.length }));
-  const ranked = selectGreatest(counts, ({ count }) => count, MAX_LINE_COUNT);
-  const formatEntry = ({ hill, count }) => `${hill.name}, ${formatTimes(count)}`;
-  const createReply = (lines, entries) =>
-    createAnswer(lines, {
-      citations: entries.map(({ hill }) => citeHill(hill)),
-      notes: [uncertaintyNote],
-      focus: { hills: entries.slice(0, 1).map(({ hill }) => hill) },
-    });
-  if (query.has('most') && ranked.length > 0) {
-    const tied = ranked.filter(({ count }) => count === ranked[0].count).slice(0, MAX_TIE_COUNT);
-    const entries = getResultCount(query) > 1 ? ranked.slice(0, getResultCount(query)) : tied;
-    return createReply(
-      [
-        formatSentence(
-          'Your most climbed',
-          describeHills(query, entries.length),
-          describeWhen(query),
-          ':',
-        ),
-        ...entries.map(formatEntry),
-      ],
-      entries,
-    );
-  }
-  const frequency = describeFrequency(bound);
-  const headline = formatSentence(
-    'You have climbed',
-    formatHillCount(query, counts.length),
-    frequency,
-    describeWhen(query),
-  );
-  const hiddenCount = counts.length - ranked.length;
-  return createReply(
-    [headline, ...ranked.map(formatEntry), hiddenCount > 0 && `And ${hiddenCount} more.`],
-    ranked,
   );
 }
 

@@ -1,4 +1,5 @@
-import { formatNumber, joinNames } from '../../../common/format/text';
+import { formatCount, formatNumber, joinNames } from '../../../common/format/text';
+import { METRES_PER_MILE } from '../../../common/format/units';
 import { formatGridReference } from '../../../common/geo/gridReference';
 import { getHill } from '../../../hills/services/hillTable';
 import { GROUND_LABELS, GROUND_TYPES } from '../../../routes/services/ground';
@@ -81,10 +82,22 @@ function describeHazards(route, query, { formatters }) {
 const describeStart = ({ name, waypoints: [start] }) =>
   formatSentence(name, 'starts at', start.name && `${start.name},`, formatGridReference(start));
 
+function describeAscentRate({ ascentM, distanceM }, { formatHeight, units }) {
+  const [unitName, unitM] =
+    units.distance === 'mi' ? ['mile', METRES_PER_MILE] : ['kilometre', 1000];
+  return (
+    ascentM !== null &&
+    `That is ${formatHeight((ascentM * unitM) / distanceM)} of ascent a ${unitName}.`
+  );
+}
+
 export function describeFigures(route, query, { formatters }) {
   const days = route.dayBreaks.length > 0 ? listRouteDays(route) : [];
   return [
     `${route.name}: ${describeRouteFigures(route, formatters)}.`,
+    ...(query.has('each') && query.has('distanceUnit')
+      ? [describeAscentRate(route, formatters)]
+      : []),
     ...days.map((day) => `Day ${day.dayNumber}: ${describeRouteFigures(day, formatters)}.`),
   ];
 }
@@ -112,10 +125,13 @@ const FACT_DESCRIBERS = [
   [['ground', 'path'], describeGround],
   [['hazards'], describeHazards],
   [['gradient'], describeGradient],
-  [['hillNoun', 'list', 'highest', 'remaining', 'new', 'done'], describeSummits],
   [['start', 'location'], describeStart],
   [['distance', 'ascent', 'duration', 'howLong'], describeFigures],
+  [['hillNoun', 'list', 'highest', 'remaining', 'new', 'done'], describeSummits],
 ];
+
+const describeWholeRoute = ({ hillIds }) =>
+  `That is the whole of your saved route, which has ${formatCount(hillIds.length, 'summit')}.`;
 
 function describeRoutes(routes, query, sources) {
   const asked = FACT_DESCRIBERS.filter(([terms]) => query.has(...terms)).map(
@@ -131,7 +147,10 @@ function describeRoutes(routes, query, sources) {
     ),
     {
       citations: [...routes.map(citeRoute), ...hills.map(citeHill)],
-      notes: [describers.includes(describeFigures) && TIMING_NOTE],
+      notes: [
+        !query.has('namedRoute') && describeWholeRoute(routes[0]),
+        describers.includes(describeFigures) && TIMING_NOTE,
+      ],
       focus: { routes },
     },
   );

@@ -77,6 +77,7 @@ function orderRoutes(routes, query, sources) {
     'durationBound',
     'distanceBound',
     'ascentBound',
+    'multiDay',
   );
   return {
     headline: `${joinWords(`You have ${formatCount(routes.length, 'saved route')}`, isFiltered && 'like that', query.has('beforeDark') && `that fit the daylight ${describeDate(getWalkingDay(query, sources))}`)}:`,
@@ -101,6 +102,7 @@ function filterRoutes(routes, query, sources) {
         isWithinBound(route.estMinutes * 60, duration),
     )
     .filter((route) => !needsHills || listRouteHills(route, query, sources).length > 0)
+    .filter((route) => !query.has('multiDay') || route.dayBreaks.length > 0)
     .filter((route) => !query.has('beforeDark') || fitsDaylight(route, query, sources));
 }
 

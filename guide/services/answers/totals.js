@@ -1,6 +1,5 @@
 import { formatCount, formatNumber, joinNames } from '../../../common/format/text';
-import { getTotals, listTotalsBy } from '../../../profile/services/totals';
-import { formatPartialDate } from '../../../common/format/dates';
+import { getTotals } from '../../../profile/services/totals';
 import { getCurrentCounterpart, truncateToElapsedDays } from './comparedPeriods';
 import { listAreaNotes } from './hillFilters';
 import {
@@ -28,7 +27,7 @@ import {
   createMissing,
   LOGBOOK_CITATION,
 } from './replies';
-import { formatLines, formatSentence, joinWords, MAX_LINE_COUNT } from './wording';
+import { formatSentence, joinWords, MAX_LINE_COUNT } from './wording';
 
 const MAX_NAMED_HILL_COUNT = 2;
 const EVEREST_HEIGHT_M = 8849;
@@ -44,7 +43,7 @@ const lacksFigure = (dateGroups, measure) =>
   dateGroups.length > 0 &&
   !dateGroups.some((group) => hasFigure(group, measure));
 
-function selectMeasures(query, totals) {
+export function selectMeasures(query, totals) {
   const asked = query.has('howLong') ? [MEASURES.duration] : listAskedMeasures(query);
   // An imported log has hill days but no walks.
   const withDays =
@@ -175,35 +174,6 @@ export function answerPeriodCompare(query, sources) {
         describeUncertain(removeDuplicateDates(sides.flatMap((side) => side.uncertainGroups))),
         describeMissingFigures(dateGroups, measure),
       ],
-    },
-  );
-}
-
-export function answerBreakdown(query, sources) {
-  const unit = query.has('month') ? 'month' : 'year';
-  const { dateGroups, uncertaintyNote } = selectLog(query, sources);
-  const [measure] = selectMeasures(query, getTotals({ dateGroups }));
-  const rows = listTotalsBy({ dateGroups }, unit)
-    .filter((row) => row[measure.field] > 0)
-    .reverse();
-  if (rows.length === 0) {
-    return createMissing(formatSentence('Your log has nothing of that kind', describeWhen(query)));
-  }
-  const formatRow = (row) =>
-    `${formatPartialDate(row.date)}: ${measure.format(row[measure.field], query, sources.formatters)}`;
-  return createAnswer(
-    [
-      formatSentence(
-        `${unit} by ${unit}`,
-        describeDayFilter(query, [measure]),
-        describeWhen(query),
-        ':',
-      ),
-      ...formatLines(rows, formatRow),
-    ],
-    {
-      citations: [LOGBOOK_CITATION],
-      notes: [uncertaintyNote, describeImprecise(dateGroups, unit)],
     },
   );
 }

@@ -74,7 +74,7 @@ function describeCriteria(query, origin, { maxMinutes, minCount }) {
   );
 }
 
-function describeWalk(walk, query, formatters) {
+export function describeWalk(walk, query, formatters) {
   const names = joinNames(walk.newHillIds.map((hillId) => getHill(hillId).name));
   const start = walk.startName ? ` from ${walk.startName.replace(/^Parking /, 'parking ')}` : '';
   const summary = `${formatHillCount(query, walk.newHillIds.length)}, ${describeRouteFigures(walk, formatters)}`;

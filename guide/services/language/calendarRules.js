@@ -3,21 +3,14 @@ import { parseISO } from 'date-fns/parseISO';
 import { isFullDate, isValidPartialDate } from '../../../common/format/dates';
 import { parsePastDate } from '../../../common/format/parseDate';
 import { getLastDay, shiftMonth } from '../../../profile/services/calendar';
-import {
-  addDaysTo,
-  createAnniversarySeason,
-  createMonthSeason,
-  getCalendarPeriod,
-  shiftDay,
-  toPeriod,
-} from '../periods';
+import { addDaysTo, getCalendarPeriod, shiftDay, toPeriod } from '../periods';
 import { EASTER_OFFSETS, getEasterPeriod, HOLIDAYS } from './holidays';
 import { compileRules } from './words';
 
-const MONTHS =
+export const MONTHS =
   'january|february|march|april|may|june|july|august|september|october|november|december';
 const WEEKDAYS = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday';
-const SEASON_START_MONTHS = { spring: 3, summer: 6, autumn: 9, winter: 12 };
+export const SEASON_START_MONTHS = { spring: 3, summer: 6, autumn: 9, winter: 12 };
 const MAX_YEARS_AHEAD = 2;
 const OFFSETS = { this: 0, current: 0, last: -1, next: 1 };
 const VAGUE_COUNTS = { a: 1, one: 1, few: 3, 'a few': 3, 'couple of': 2, 'a couple of': 2 };
@@ -44,13 +37,13 @@ export const createFixedReading = (period) => period && { past: period, future: 
 const readCalendarUnit = (today, unit, offset) =>
   createFixedReading(getCalendarPeriod(today, unit, offset));
 
-function getMonthsPeriod(year, firstMonth, monthCount) {
+export function getMonthsPeriod(year, firstMonth, monthCount) {
   const month = `${year}-${padNumber(firstMonth)}`;
   return { from: `${month}-01`, to: getLastDay(shiftMonth(month, monthCount - 1)) };
 }
 
 /** Reads something that comes once a year. `getPeriod(year)` is null in a year that lacks it. */
-function readAnnual(getPeriod, { which, yearText, today }) {
+export function readAnnual(getPeriod, { which, yearText, today }) {
   const thisYear = getYear(today);
   if (yearText) {
     return createFixedReading(
@@ -170,6 +163,10 @@ export const CALENDAR_RULES = compileRules([
     '(last|next) fortnight',
     ([direction], today) => readRollingPeriod([direction, '2', 'week'], today),
   ],
+  [
+    '(?:rolling|trailing) (\\d{1,3}) (day|week|month)s?',
+    (groups, today) => readRollingPeriod(['past', ...groups], today),
+  ],
   ['(?:the )?week ahead', (groups, today) => readRollingPeriod(['next', 'a', 'week'], today)],
   [
     '(\\d\\d?) (day|week)(?= forecast| outlook| weather)',
@@ -246,25 +243,4 @@ export const CALENDAR_RULES = compileRules([
       createFixedReading(getMonthsPeriod(`20${year}`, SEASON_START_MONTHS[name], 3)),
   ],
   ['the (19|20)?(\\d)0s', readDecade],
-]);
-
-function readSeason(name, today) {
-  const firstMonth = SEASON_START_MONTHS[name];
-  const months = [0, 1, 2].map((offset) => ((firstMonth + offset - 1) % 12) + 1);
-  return {
-    ...createMonthSeason(`in ${name} months`, months),
-    latestReading: readAnnual((year) => getMonthsPeriod(year, firstMonth, 3), { today }),
-  };
-}
-
-/** A season with no year, which may mean every one or the latest. */
-export const SEASON_RULES = compileRules([
-  [
-    '(?:on )?this (?:day|date) in (?:history|(?:any |a )?(?:previous|past|other|earlier) years?)|on this (?:day|date)$',
-    (groups, today) => createAnniversarySeason(today),
-  ],
-  [
-    `(?:in|during) (${joinKeys(SEASON_START_MONTHS)})(?! (?:of |in )?(?:\\d|this|last))|(winter)(?= (?:munro|ascent|walk|hill|day))|(${joinKeys(SEASON_START_MONTHS)}) (?:months|time)`,
-    (groups, today) => readSeason(groups.find(Boolean), today),
-  ],
 ]);

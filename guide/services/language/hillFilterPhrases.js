@@ -27,7 +27,13 @@ function createWordFilter([word]) {
   return createFilter(`with “${word}” in the name`, (hill) => pattern.test(hill.name));
 }
 
+function createSectionFilter([number, letter = '']) {
+  const code = number.padStart(2, '0') + letter.toUpperCase();
+  return createFilter(`in section ${code}`, (hill) => hill.sectionCode.startsWith(code));
+}
+
 const RULES = compileRules([
+  ['(?:section|region) (\\d\\d?)(?: ([a-f])(?= |$))?', createSectionFilter],
   ['([a-z]{1,2}) (\\d{3} ?\\d{3}|\\d{4} ?\\d{4}|\\d{5} ?\\d{5})', createGridPoint],
   [
     '(?:whose |with )?(?:names? )?(?:begin|begins|beginning|start|starts|starting) with (?:the (?:letter|word) |an? (?=[a-z]$))?([a-z]|ben|beinn|sgurr|stob|meall|carn|slieve|moel|great|high)',

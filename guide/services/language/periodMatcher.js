@@ -1,6 +1,14 @@
-import { addDaysTo, countDays, EARLIEST_DAY, shiftDay, toPeriod } from '../periods';
-import { CALENDAR_RULES, createFixedReading, SEASON_RULES } from './calendarRules';
+import {
+  addDaysTo,
+  countDays,
+  EARLIEST_DAY,
+  getCalendarPeriod,
+  shiftDay,
+  toPeriod,
+} from '../periods';
+import { CALENDAR_RULES, createFixedReading } from './calendarRules';
 import { createDayPart } from './quantities';
+import { SEASON_RULES } from './seasonRules';
 import { applyRules, compileRules } from './words';
 
 const SHIFT_UNIT = '(day|weekend|week|month|year|one)';
@@ -38,6 +46,12 @@ const OPEN_RANGE_RULES = compileRules([
       isCumulative && (edge === 'end' ? getPeriodUntil : getPeriodBefore),
   ],
   ['early(?: in)?|(?:the )?(?:start|beginning) of', () => (period) => getThird(period, 0)],
+  [
+    '(?:the )?(week|weekend) (?:of|beginning|commencing|starting)',
+    ([unit]) =>
+      ({ from }) =>
+        getCalendarPeriod(from, unit),
+  ],
   ['mid|(?:the )?middle of', () => (period) => getThird(period, 1)],
   ['late(?: in)?|(?:the )?end of', () => (period) => getThird(period, 2)],
 ]);
@@ -63,6 +77,7 @@ const RELATIVE_RULES = compileRules([
     '(?:the )?(?:summer|winter|spring|autumn|christmas|easter) before(?: that)?$|(?:the )?same (?:month|week|period|time) (?:the|a) (?:year before|previous year|year earlier)|(?:the )?same (?:month|week) last year',
     () => createShift('year', -1),
   ],
+  ['since then', () => createShift('since', 1)],
   ['(?:the )?next day', () => createShift('day', 1)],
   ['(before|after) that', ([side]) => createShift('one', side === 'before' ? -1 : 1)],
   [

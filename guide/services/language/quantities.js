@@ -18,6 +18,7 @@ const STRICT_MARGIN = 1e-6;
 const MIN_UNITLESS_HEIGHT = 100;
 const SHORT_WALK_HOURS = '4';
 const SMALL_HILL_HEIGHT_M = '600';
+const MIN_WEIGHT_G = 30;
 const MAX_HEIGHT_M = 1400;
 
 /** Each unit's token type, and its size in metres, seconds or items. */
@@ -90,6 +91,12 @@ function createImpliedBound([amountText, unitName]) {
   );
 }
 
+/** "Grams" and "kilos" share a standard word, so the amount tells them apart. */
+function createWeightBound(comparison, amount) {
+  const weightG = amount < MIN_WEIGHT_G ? amount * 1000 : amount;
+  return [{ type: 'weightBound', value: COMPARISONS[comparison](weightG, `${weightG} g`) }];
+}
+
 function createClock([hourText, minuteText = 0, meridiem]) {
   const hour = parseAmount(hourText);
   // With no am or pm, "at 2" is in the afternoon and "at 6" in the morning.
@@ -113,6 +120,10 @@ const createExactCount = (count) => [
 ];
 
 const RULES = compileRules([
+  [
+    `(?:(${ABOVE}|heavier than)|${BELOW}|lighter than) ${NUMBER} (g|kg)`,
+    ([above, amountText]) => createWeightBound(above ? 'above' : 'below', parseAmount(amountText)),
+  ],
   ['day ([1-9]|one)', ([day]) => [{ type: 'routeDay', value: parseAmount(day) }]],
   [
     `(?:(${ABOVE})|${BELOW}) (?:minus )?\\d+ (mph|kph|kmh|degrees|c)`,
@@ -174,7 +185,7 @@ const RULES = compileRules([
     () => createBound('atMost', [SHORT_WALK_HOURS, 'hours']),
   ],
   [
-    '(?:small|wee|little|low)(?= (?:hills?|fells?|wainwrights?|marilyns?)\\b(?! than))',
+    '(?:small|wee|little|low|short)(?= (?:hills?|fells?|wainwrights?|marilyns?)\\b(?! than))',
     () => createBound('below', [SMALL_HILL_HEIGHT_M, 'metres']),
   ],
   [

@@ -11,7 +11,7 @@ const NAMED_ROUTE_PATTERN =
 const ROUTE_NOUNS = ['route', 'walk', 'loop', 'round', 'circuit'];
 const GEAR_NOUNS = ['kit', 'gear', 'pack', 'list', 'bag', 'rucksack', 'sack', 'setup'];
 const GEAR_QUESTION_PATTERN =
-  /\b(weigh|wieg|heav|light(er|est)|kit|gear|pack|rucksack|backpack|carry|\w+ list\b)/;
+  /\b(weigh|wieg|heav|light(er|est)|kit|gear|pack|rucksack|backpack|carry|grams|ounces|\w+ list\b)/;
 // A list may be named after an activity, as in "where can I wild camp?".
 const ACTIVITY_PATTERN = /\b(where|near|spots?|places?|legal|allowed|(can|could|may|did) (i|we))\b/;
 const NAME_TYPES = ['hill', 'area', 'topic'];
@@ -150,5 +150,7 @@ export function matchGear(span, database) {
     return { tokens: [{ type, value }], cost: 0.95 };
   }
   const isOpeningListName = !span.previousWord && GEAR_NOUNS.includes(span.words.at(-1));
-  return span.previousWord === 'my' || isOpeningListName ? matchUnsavedGear(span.words) : null;
+  return ['my', 'a', 'an'].includes(span.previousWord) || isOpeningListName
+    ? matchUnsavedGear(span.words)
+    : null;
 }

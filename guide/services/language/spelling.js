@@ -18,6 +18,18 @@ const isAreaName = (word) => getWordType(word) === 'area';
 const isPleasantry = (word) => ['greeting', 'thanks'].includes(getWordType(word));
 const hasEveryLetter = (word, otherWord) => [...otherWord].every((letter) => word.includes(letter));
 
+const toConsonants = (word) =>
+  word
+    .replace(/gh|w(?=r)/g, '')
+    .replace(/ph/g, 'f')
+    .replace(/[aeiouy]/g, '')
+    .replace(/(.)\1/g, '$1');
+const soundsAlike = (typedWord, word) =>
+  typedWord.length >= MIN_VARIANT_LENGTH &&
+  typedWord[0] === word[0] &&
+  /gh|wr|ph/.test(word) &&
+  toConsonants(typedWord) === toConsonants(word);
+
 /** Likeliest first: swapped or doubled letters, then a dropped letter, then a wrong one. */
 function compareCorrections(a, b) {
   return (
@@ -45,7 +57,11 @@ function listCorrections(typedWord) {
       editCount: countEdits(typedWord, word),
       keepsInitial: word[0] === typedWord[0],
     }))
-    .filter(({ editCount, keepsInitial }) => editCount <= (keepsInitial ? maxEdits : 1))
+    .filter(
+      ({ word, editCount, keepsInitial }) =>
+        editCount <= (keepsInitial ? maxEdits : 1) ||
+        (editCount <= maxEdits + 1 && soundsAlike(typedWord, word)),
+    )
     .map((correction) => {
       const keepsLetters = hasEveryLetter(correction.word, typedWord);
       return {

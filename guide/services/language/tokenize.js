@@ -85,13 +85,14 @@ function removeHarmlessEmergencies(matches) {
   return matches.filter((match) => match.tokens[0]?.type !== 'emergency' || !isHarmless(match));
 }
 
-function matchVocabulary(sentence, today) {
+function matchVocabulary(sentence, { today, previousIntent }) {
+  const followsForecast = previousIntent?.startsWith('forecast');
   const { words, typedWords, clauses } = sentence;
   const sentenceText = words.join(' ');
   const periodOptions = {
     today,
     isComparison: /\b(compar|difference)/.test(sentenceText),
-    isCumulative: /\b(had|total|tally|was i on)\b/.test(sentenceText),
+    isCumulative: /\b(had|total|tally|count|progress|was i (on|at))\b/.test(sentenceText),
     isRunningTotal:
       /\b(by|had|ahead|behind|more|fewer|less|better|compar\w*|versus|against|than|many|much|far|on this|same)\b/.test(
         sentenceText,
@@ -102,7 +103,10 @@ function matchVocabulary(sentence, today) {
     const text = words.slice(start).join(' ');
     // "Morning, how high is…" opens with a greeting.
     const isGreeting =
-      start === 0 && clauses[0] !== clauses[1] && /^(morning|afternoon|evening) /.test(text);
+      start === 0 &&
+      clauses[0] !== clauses[1] &&
+      /^(morning|afternoon|evening)\b/.test(text) &&
+      (words.length > 1 || !followsForecast);
     const results = isGreeting
       ? [{ wordCount: 1, value: [] }]
       : [
@@ -121,9 +125,9 @@ function matchVocabulary(sentence, today) {
   return [...valueMatches, ...removeHarmlessEmergencies(phraseMatches)];
 }
 
-function matchNames(sentence, { database, followsGearQuestion }) {
+function matchNames(sentence, { database, previousIntent }) {
   const isAboutGear =
-    followsGearQuestion || isGearQuestion(sentence.typedWords.join(' '), database);
+    previousIntent === 'gear' || isGearQuestion(sentence.typedWords.join(' '), database);
   return [
     ...matchSpans(sentence, MAX_PHRASE_WORD_COUNT, (span) => matchExactHill(span.typedWords)),
     ...matchSpans(sentence, MAX_PHRASE_WORD_COUNT, (span) => matchRoute(span, database)),
@@ -140,11 +144,11 @@ function matchNames(sentence, { database, followsGearQuestion }) {
 const selectIndexesInSpan = (indexes, { start, end }) =>
   indexes.filter((index) => index >= start && index < end);
 
-function matchMisspeltWords(sentence, unknownIndexes, today) {
+function matchMisspeltWords(sentence, unknownIndexes, options) {
   const words = sentence.words.map((word, index) =>
     unknownIndexes.includes(index) ? correctWord(sentence.words, index) : word,
   );
-  return matchVocabulary({ ...sentence, words }, today).map((match) => ({
+  return matchVocabulary({ ...sentence, words }, options).map((match) => ({
     ...match,
     cost: match.cost + CORRECTION_COST * selectIndexesInSpan(unknownIndexes, match).length,
   }));
@@ -204,18 +208,15 @@ function listUnknownIndexes(matches, words) {
 }
 
 /** @returns {Token[]} every word of `text` but the fillers */
-export function tokenize(text, { database, today, followsGearQuestion }) {
+export function tokenize(text, options) {
   const sentence = splitSentence(text);
   const { words, typedWords, clauses } = sentence;
-  const matches = [
-    ...matchVocabulary(sentence, today),
-    ...matchNames(sentence, { database, followsGearQuestion }),
-  ];
+  const matches = [...matchVocabulary(sentence, options), ...matchNames(sentence, options)];
   const exactMatches = selectMatches(matches, words.length);
   const unknownIndexes = listUnknownIndexes(exactMatches, words);
   if (unknownIndexes.length > 0) {
     matches.push(
-      ...matchMisspeltWords(sentence, unknownIndexes, today),
+      ...matchMisspeltWords(sentence, unknownIndexes, options),
       ...matchMisspeltHills(sentence, unknownIndexes, exactMatches),
     );
   }

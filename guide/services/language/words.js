@@ -1,80 +1,15 @@
 import { toStandardWord } from '../vocabulary/standardWords';
+import { CLAUSE_BREAK, rewriteText } from './textRewrites';
 
-const CLAUSE_BREAK = '|';
-const SMALL_NUMBER = 'one|two|three|four|five|six|seven|eight|nine';
-const SMALL_ORDINAL = 'first|second|third|fourth|fifth|sixth|seventh|eighth|ninth';
 const WORD_PATTERN =
   /\d{4}-\d\d-\d\d|\d+(?:[/.:]\d+)+|\d+(?:st|nd|rd|th|s|ers|day|moro|morrow)\b|\d+|[a-z]\d[a-z]?\b|[a-z]+/g;
-
-const parseSmallNumber = (word) =>
-  ['a', 'one', 'first'].includes(word) ? 1 : parseInt(toStandardWord(word), 10);
-
-const REPLACEMENTS = [
-  [/ ['’‘]([0-3]\d)\b/g, ' 20$1'],
-  [/\b(ascent|climb|distance|route|walk|hill|munro|day)['’]s\b/g, '$1'],
-  [/[\u0300-\u036f'’‘`]/g, ''],
-  [/\b1:(25|50)(k|[, ]?000)?\b|\b(25|50)k(?= (map|sheet|os))/g, ' mapscale '],
-  [/(\d),(\d{3})(?!\d)/g, '$1$2'],
-  [/\b(\d{1,2})[-.](\d{1,2})[-.](\d{4}|\d\d)\b(?!-)/g, '$1/$2/$3'],
-  [/(^|[^\d-])(\d+) ?[-–] ?(\d+)(?![\d-])/g, '$1$2 to $3'],
-  [/(?:#|\bno\.? ?|\bnumber )(\d+)\b/g, '$1th'],
-  [/(\d ?[a-z]{0,2})\+/g, '$1 or more '],
-  [/\b(co|st|mt|no(?=\. of))\. /g, '$1 '],
-  [/\b(the|whats|hows) whether\b|^whether\b/g, 'weather'],
-  [/\b(how (?:high|tall|far|long|many|much|heavy|windy|cold|big))s\b/g, '$1 is'],
-  [/\bcairngorm(?= (munro|corbett|hill|mountain)s)/g, 'cairngorms'],
-  [/\bhow (may|man)\b(?! (i|we)\b)/g, 'how many'],
-  [/\bquestion mark\b/g, '?'],
-  [/\b(full stop|comma)\b/g, ','],
-  [/([a-z])\1{2,}\b/g, '$1'],
-  [/\b(to?m\w*w|\w+day|sat|sun) am\b(?! i\b)/g, '$1 morning'],
-  [/\b(to?m\w*w|\w+day|sat|sun|this) pm\b/g, '$1 afternoon'],
-  [/\b(three|four) thousands\b/g, (match, count) => `${parseSmallNumber(count)}000s`],
-  [/^mean |\b(?:my|the) mean /g, 'average '],
-  [/\bthe hundred and\b/g, 'the one hundred and'],
-  [
-    /\b(last|this|in the|during the|next) fall\b|\bfall(?= (of )?20\d\d)/g,
-    (match, word = '') => `${word} autumn`,
-  ],
-  [/%/g, ' percent '],
-  [/[&+]/g, ' and '],
-  [/>=?/g, ' over '],
-  [/<=?/g, ' under '],
-  [/@/g, ' at '],
-  [
-    new RegExp(`\\b(a|${SMALL_NUMBER})[ -](hundred|thousand)(th)?\\b`, 'g'),
-    (match, count, scale, suffix = '') =>
-      `${parseSmallNumber(count) * (scale === 'hundred' ? 100 : 1000)}${suffix}`,
-  ],
-  [
-    new RegExp(
-      `\\b((?:twen|thir|for|fif|six|seven|eigh|nine)ty)[ -](?:(${SMALL_NUMBER})|(${SMALL_ORDINAL}))\\b`,
-      'g',
-    ),
-    (match, tens, units, ordinal) =>
-      `${parseSmallNumber(tens) + parseSmallNumber(units ?? ordinal)}${ordinal ? 'th' : ''}`,
-  ],
-  [
-    /\b([1-9])00 and (\d\d?|(?:twen|thir|for|fif|six|seven|eigh|nine)t(?:y|ieth))(th)?\b/g,
-    (match, hundreds, rest, suffix = '') =>
-      `${hundreds}${toStandardWord(rest).padStart(2, '0')}${suffix}`,
-  ],
-  [/\btwenty[ -](twenty|\w+teen|[2-9]\d)\b/g, (match, ending) => `20${parseSmallNumber(ending)}`],
-  // A remark can follow a question with no punctuation: "what next im bored".
-  [
-    / (?=(because|in case|cos|coz|cuz|bc|cba|so (that )?(i|we) (can|know)|as (im|i am|we are)|i forgot about)\b)/g,
-    ',',
-  ],
-  [/ (?=im (bored|knackered|skint|keen|buzzing|tired|curious|planning|thinking|trying)\b)/g, ','],
-  [/[?!;,\n—…]|[.:](?!\d)| [-–] /g, CLAUSE_BREAK],
-];
 
 const LEAD_IN =
   '(?:(?:hi|hello|hey|hiya|so|and|but|ok|okay|right|well|oh|please|sorry|also|now|anyway|just|roughly|exactly) )*';
 const QUESTION_WORD = 'what|whats|which|when|whens|where|wheres|how|hows';
 const EMBEDDED_QUESTION = `${QUESTION_WORD}|(?:i was |was |im |i )?(?:wonder|wondering|wondered|curious)|(?:id |i )?(?:want|wanted|like|need|love) to know|(?:i )?(?:cant|dont) (?:remember|recall|mind)|(?:tell|remind|show|give) me|find out|look up|(?:needs?|wants?)(?= to know| the (?:height|grid|number|distance|date))|(?:is|will) (?:it|there)|(?:have|did|am|will|can|should|do) (?:i|we|you)|could you`;
 const STATEMENT_OPENER =
-  'i|im|ive|id|ill|we|weve|were|my|our|me and|its|theres|there is|thats|that|this is|off|got|been|had|did(?! i| we)|back|not sure|[a-z]{2,}ing|because|cba|in case|as (?:im|i am|we are)|it (?:is|was|feels|seems|has|looks)|someone|somebody|apparently|the \\w+s (?:go|are|were)';
+  'i|im|ive|id|ill|we|weve|were|my|our|me and|its|theres|there is|thats|that|this is|off|got|been|had|did(?! i| we)|back|not sure|(?!remain|outstand|miss|freez|\\w+thing|lightn|flood|spring|roll|runn)[a-z]{2,}ing|because|cba|in case|as (?:im|i am|we are)|it (?:is|was|feels|seems|has|looks)|someone|somebody|apparently|the \\w+s (?:go|are|were)';
 
 const EMBEDDED_QUESTION_PATTERN = new RegExp(`^(?:${EMBEDDED_QUESTION})\\b`);
 const QUESTION_PATTERN = new RegExp(
@@ -109,18 +44,27 @@ function splitClause(typedWords) {
  * @typedef {object} Sentence three arrays with an entry for each word
  * @property {string[]} typedWords lower case, with no accents or apostrophes
  * @property {string[]} words with abbreviations, dialect and number words made standard
- * @property {{ kind: 'question'|'statement'|'fragment', typedWords: string[], start: number }[]} clauses
+ * @property {Clause[]} clauses
+ */
+
+/**
+ * @typedef {object} Clause
+ * @property {'question'|'statement'|'fragment'} kind
+ * @property {string[]} typedWords
+ * @property {number} start index of its first word
+ * @property {boolean} endsSentence true before a full stop or an exclamation mark
  */
 
 /** @returns {Sentence} */
 export function splitSentence(text) {
-  const cleanText = REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.normalize('NFD').toLowerCase(),
-  );
-  const clauses = cleanText
+  const clauses = rewriteText(text)
     .split(CLAUSE_BREAK)
-    .flatMap((part) => splitClause(part.match(WORD_PATTERN) ?? []));
+    .flatMap((part) =>
+      splitClause(part.match(WORD_PATTERN) ?? []).map((clause) => ({
+        ...clause,
+        endsSentence: part.endsWith('.'),
+      })),
+    );
   const typedWords = [];
   for (const clause of clauses) {
     clause.start = typedWords.length;

@@ -6,6 +6,7 @@ import { NOUNS, SUBJECTS } from './tokenGroups';
 
 const RESTRICTION_PATTERN =
   /^(in(?! case)|on|at|with|without|by|for(?! (the|my|our|a) )|from|since(?! (i|im|we) )|before|after|during|not|only|except|excluding|ignoring|including|counting|using|leaving|setting|starting|if|when|while)\b/;
+const MIN_SENTENCE_WORD_COUNT = 6;
 const PLACE_TYPES = ['hill', 'namedRoute', 'area', 'here'];
 const WHERE_AND_WHEN = ['hill', 'namedRoute', 'area', 'period', 'clock', 'dayPart'];
 
@@ -39,22 +40,32 @@ const isPurpose = (clauseTokens) =>
   clauseTokens[0].clause.typedWords[0] === 'for' &&
   !clauseTokens.some(({ value }) => value === 'otherPerson');
 
+function isPartOfQuestion(clauseTokens, isEarlierSentence) {
+  // In "I've done how many?", the statement is the question's own verb.
+  const isOwnVerb =
+    hasToken(clauseTokens, ['done', 'remaining', 'haveI']) &&
+    !hasRequiredTerm(omitTokens(clauseTokens, ['done', 'remaining']));
+  return (
+    clauseTokens[0].clause.kind === 'question' ||
+    isOwnVerb ||
+    (isRestriction(clauseTokens) && !isEarlierSentence)
+  );
+}
+
 function isAside(clauseTokens, questionStart) {
   const { clause, start } = clauseTokens[0];
-  // In "I've done how many?", the statement is the question's own verb.
-  const isOnlyVerb = !hasRequiredTerm(omitTokens(clauseTokens, ['done', 'remaining']));
-  if (
-    clause.kind === 'question' ||
-    isRestriction(clauseTokens) ||
-    (isOnlyVerb && hasToken(clauseTokens, ['done', 'remaining', 'haveI']))
-  ) {
+  const isEarlierSentence = clause.endsSentence && start < questionStart;
+  if (isPartOfQuestion(clauseTokens, isEarlierSentence)) {
     return false;
   }
-  if (hasToken(clauseTokens, ['unknown', 'topic'])) {
-    return clause.kind === 'statement' || start < questionStart || isPurpose(clauseTokens);
+  const hasUnreadWords = hasToken(clauseTokens, ['unknown', 'topic']);
+  if (clause.kind === 'statement') {
+    // In "which is lighter, my winter kit or my camping kit?", the statement holds the choices.
+    return hasUnreadWords || start <= questionStart || !hasToken(clauseTokens, ['or']);
   }
-  // In "which is lighter, my winter kit or my camping kit?", the statement holds the choices.
-  return clause.kind === 'statement' && !(start > questionStart && hasToken(clauseTokens, ['or']));
+  return hasUnreadWords
+    ? start < questionStart || isPurpose(clauseTokens)
+    : isEarlierSentence && clause.typedWords.length >= MIN_SENTENCE_WORD_COUNT;
 }
 
 /** Separates the question from the chat around it, such as "I am off to Mayo next week". */
@@ -64,7 +75,7 @@ export function splitAsides(tokens) {
     .filter((group) => isAside(group, questionStart))
     .flat();
   const main = tokens.filter((token) => !asides.includes(token));
-  const hasQuestion = hasRequiredTerm(main) || hasToken(main, ['haveI', 'it']);
+  const hasQuestion = hasRequiredTerm(main) || hasToken(main, ['haveI', 'it', 'then']);
   // In "my first Munro, and when?", the statement is the subject of the question.
   const isSubjectInAside =
     !hasRequiredTerm(omitTokens(main, ['when', 'location'])) &&
@@ -89,7 +100,8 @@ function listReferencedTypes(main, today) {
   const needsSubject = isIncomplete || lacksObject || hasToken(main, ['it', 'them']);
   return [
     ...(needsSubject ? SUBJECTS : []),
-    ...(hasToken(main, ['there']) ? ['area'] : []),
+    ...(hasToken(main, ['there', 'them']) ? ['area'] : []),
+
     ...(isIncomplete || hasToken(main, ['them']) ? ['list'] : []),
     ...(isIncomplete ? ['durationBound'] : []),
     ...(hasToken(main, ['then']) ? ['period'] : []),
@@ -107,7 +119,16 @@ export function inheritFromAsides({ main, asides }, today) {
   if (asides.length === 0) {
     return main;
   }
-  const referenced = listReferencedTypes(main, today).reduce(inheritType, main);
+  // "Is there one on top?"
+  const features =
+    hasToken(main, ['existential']) && !hasRequiredTerm(omitTokens(main, ['hillNoun']))
+      ? selectTokens(asides, ['feature'])
+      : [];
+  const referenced = listReferencedTypes(main, today).reduce(inheritType, [...main, ...features]);
   const { intent } = buildQuery(referenced, today);
-  return (INHERITED_TYPES_BY_INTENT[intent] ?? []).reduce(inheritType, referenced);
+  // A time of day in an aside belongs to the aside's own day.
+  const ownTypes = hasToken(main, ['period']) ? ['clock', 'dayPart'] : [];
+  return (INHERITED_TYPES_BY_INTENT[intent] ?? [])
+    .filter((type) => !ownTypes.includes(type))
+    .reduce(inheritType, referenced);
 }

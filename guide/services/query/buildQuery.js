@@ -1,5 +1,5 @@
 import { removeDuplicates } from '../../../common/arrays';
-import { addDaysTo } from '../periods';
+import { addDaysTo, joinSeasons } from '../periods';
 import { hasToken, selectTokens } from './conditions';
 import { deriveTerms } from './impliedTerms';
 import { selectIntent } from './intents';
@@ -32,8 +32,8 @@ const FUTURE_INTENTS = [
   'listProjection',
 ];
 // A second one of these would be dropped, so it adds a term that no intent accepts.
-const SINGLE_VALUE_TYPES = ['number', 'ordinal', 'percentage', 'clock', 'season'];
-const BOUND_NAMES = ['height', 'drop', 'distance', 'duration', 'ascent', 'count'];
+const SINGLE_VALUE_TYPES = ['number', 'ordinal', 'percentage', 'clock'];
+const BOUND_NAMES = ['height', 'drop', 'distance', 'duration', 'ascent', 'count', 'weight'];
 
 const listValues = (tokens, ...types) =>
   removeDuplicates(selectTokens(tokens, types).map(({ value }) => value));
@@ -45,6 +45,11 @@ function mergeBounds(bounds) {
   const label = bounds.map((bound) => bound.label).join(' and ');
   return Object.assign({ min: -Infinity, max: Infinity }, ...bounds, { label });
 }
+
+export const createHeightLimit = ({ name, heightM }, isHigher) =>
+  isHigher
+    ? { min: heightM + 0.01, max: Infinity, label: `higher than ${name}` }
+    : { min: -Infinity, max: heightM - 0.01, label: `lower than ${name}` };
 
 export const isWithinBound = (value, bound) =>
   !bound || (value !== null && value >= bound.min && value <= bound.max);
@@ -74,6 +79,7 @@ function listValueTerms(tokens, today) {
     hillPair:
       listValues(tokens, 'hill').flatMap((name) => (name.isResolved ? name.hills : [name])).length >
       1,
+    listPair: listValues(tokens, 'list').length > 1,
     routePair: listValues(tokens, 'namedRoute').length > 1,
     listIntersection: !isUnion(tokens, 'list'),
     periodPair: readings.length > 1,
@@ -137,7 +143,7 @@ export function buildQuery(tokens, today) {
     excludedAreas: listValues(tokens, 'excludedArea'),
     periods,
     period: periods[0] ?? null,
-    season: getValue('season'),
+    season: joinSeasons(listValues(tokens, 'season')),
     time: getValue('clock') ?? getValue('dayPart'),
     number: getValue('number'),
     ordinal: getValue('ordinal'),

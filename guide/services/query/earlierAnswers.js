@@ -1,4 +1,5 @@
 import { listAdjacentAscentReadings } from './adjacentAscents';
+import { createHeightLimit } from './buildQuery';
 import { createHillToken, hasToken, omitTokens, selectTokens } from './conditions';
 import { countParts } from './fragments';
 import { isOptionalTerm } from './impliedTerms';
@@ -71,6 +72,32 @@ function listRouteHillReadings(tokens, { intent, focusTokens }) {
   return isAboutSummits ? [[...selectTokens(focusTokens, ['namedRoute']), ...tokens]] : [];
 }
 
+/** After "hills last month", "how far did I walk?" is in the past tense of that month. */
+function listSamePeriodReadings(tokens, { intent, tokens: previousTokens }) {
+  const isSamePeriod =
+    ['totals', 'hillSearch', 'walkList'].includes(intent) &&
+    selectTokens(previousTokens, ['period']).length === 1 &&
+    tokens.some(({ text }) => text === 'did') &&
+    hasToken(tokens, parseTypes(`${MEASURES} count howMuch`)) &&
+    !hasToken(tokens, [...SUBJECTS, ...parseTypes('period season total first last area it')]);
+  return isSamePeriod ? [[...tokens, ...selectTokens(previousTokens, ['period'])]] : [];
+}
+
+/** After a suggestion, "something lower" asks again with a height limit. */
+function listHeightLimitReadings(tokens, { intent, listedHills: [hill], tokens: previousTokens }) {
+  const isLimit =
+    ['nextHill', 'hillsNear'].includes(intent) &&
+    hill &&
+    hasToken(tokens, ['higher', 'lower']) &&
+    hasToken(tokens, ['any']) &&
+    countParts(tokens) === 1;
+  if (!isLimit) {
+    return [];
+  }
+  const value = createHeightLimit(hill, hasToken(tokens, ['higher']));
+  return [[...omitTokens(previousTokens, ['heightBound']), { type: 'heightBound', value }]];
+}
+
 /** "Where is the second one?" names a hill by its index in the last answer. */
 export function resolveListedHill(tokens, { listedHills }) {
   const [token] = selectTokens(tokens, ['first', 'last', 'ordinal']);
@@ -96,4 +123,6 @@ export const listEarlierAnswerReadings = (tokens, context, today) => [
   ...listAdjacentAscentReadings(tokens, context.tokens, today),
   ...listOccasionReadings(tokens, context),
   ...listRouteHillReadings(tokens, context),
+  ...listSamePeriodReadings(tokens, context),
+  ...listHeightLimitReadings(tokens, context),
 ];

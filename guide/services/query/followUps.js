@@ -3,6 +3,7 @@ import { hasToken, omitTokens, selectTokens } from './conditions';
 import { listEarlierAnswerReadings, resolveListedHill } from './earlierAnswers';
 import { dependsOnPrevious, isFragment, hasFollowUpMarker, replaceInPrevious } from './fragments';
 import { isOptionalTerm } from './impliedTerms';
+import { inheritFocus, inheritSet } from './inheritance';
 import { HILL_ORDERS, MEASURES } from './termGroups';
 import {
   NOUNS,
@@ -24,7 +25,7 @@ import {
  * @property {object[]} listedHills the hills that the last answer named, in its order
  * @property {import('./choices').Choice[]} choices
  * @property {string} [intent] of the last question
- * @property {boolean} [followsDecline]
+ * @property {object[]} [declinedTokens] the last question, if it was declined
  */
 
 /** @type {ChatContext} */
@@ -36,9 +37,6 @@ export const EMPTY_CONTEXT = {
   choices: [],
 };
 
-const SET_FILTERS = parseTypes(
-  'list hillNoun plural area excludedList excludedArea heightBound dropBound period season new',
-);
 const COMPARISONS = [...PAIR_COMPARISONS, 'from'];
 const LINKS = parseTypes(
   'followUp and or it there them then any greeting thanks existential contentWord',
@@ -51,79 +49,13 @@ const BARE_QUESTION_TYPES = [
 ];
 const SET_INTENTS = parseTypes('progress hillSearch totals nthAscent milestone listProjection');
 const PARTITIVE_WORDS = ['which', 'any', 'either', 'both', 'all'];
-const PROFORM_PATTERN = /\b(nearest|closest|which|new|next|unclimbed) one\b/;
-const LOCATED_TERMS = ['weather', 'daylight', 'reports'];
+const PROFORM_PATTERN = /\b(\w+est|which|new|next|unclimbed|last|first|recent) one\b/;
 const LOCATED_INTENTS = ['forecast', 'daylight', 'reports'];
-
-/** The token types, other than SET_FILTERS, that define the set which `previous` asked about. */
-function listSetTypes(previous) {
-  return [
-    ...parseTypes('route saved walks days badges undated'),
-    // Without its conjunction, a union of lists or areas would become an intersection.
-    ...(previous.listIds.length > 1 || previous.areas.length > 1 ? ['and', 'or'] : []),
-    ...(previous.has('walks') ? ['walk'] : []),
-    ...(previous.has('near', 'distanceBound') ? parseTypes('hill near here distanceBound') : []),
-  ];
-}
-
-function listStatuses({ has, intent }) {
-  if (has('remaining')) {
-    return ['remaining'];
-  }
-  return has('logged') || intent === 'progress' ? ['logged'] : [];
-}
-
-/** "Name them" and "how many of those are left" keep the last question's set of hills or walks. */
-function inheritSet(tokens, { tokens: previousTokens, focusTokens }, today) {
-  const previous = buildQuery(previousTokens, today);
-  const isReference = hasToken(tokens, ['them']);
-  const overriddenTypes = tokens
-    .map(({ type }) => type)
-    .filter((type) => !(isReference && type === 'list'));
-  const startsNewCount =
-    !isReference &&
-    !hasFollowUpMarker(tokens) &&
-    hasToken(tokens, ['period']) &&
-    !previous.has('logged');
-  const inherited = selectTokens(previousTokens, [
-    ...(startsNewCount ? ['list', 'hillNoun', 'plural'] : SET_FILTERS),
-    ...listSetTypes(previous),
-  ]);
-  // What remains has no date.
-  const droppedTypes = hasToken(tokens, ['remaining', 'toDo']) ? ['period', 'season'] : [];
-  const status = hasToken(tokens, STATUSES) ? [] : listStatuses(previous);
-  return [
-    ...omitTokens(inherited, [...overriddenTypes, ...droppedTypes]),
-    ...(isReference ? selectTokens(focusTokens, ['area']) : []),
-    ...status.map((type) => ({ type })),
-    ...tokens,
-  ];
-}
-
-function inheritFocus(tokens, { tokens: previousTokens, focusTokens }) {
-  const subjects = selectTokens(focusTokens, SUBJECTS);
-  const keepsArea = hasToken(tokens, ['there']) || hasToken(previousTokens, LOCATED_TERMS);
-  const place =
-    subjects.length > 0
-      ? subjects
-      : selectTokens(previousTokens, ['area']).filter(({ value }) =>
-          value.center ? hasToken(tokens, ['there', ...LOCATED_TERMS]) : keepsArea,
-        );
-  const keepsDay =
-    hasToken(previousTokens, ['weather', 'daylight']) && hasToken(tokens, ['weather', 'daylight']);
-  const inheritPeriod = (source) =>
-    hasToken(tokens, ['period']) ? [] : selectTokens(source, ['period']);
-  const day = inheritPeriod(focusTokens);
-  return [
-    day.length > 0 && hasToken(tokens, ['past']) && [...subjects, ...day, ...tokens],
-    place.length > 0 && [...place, ...(keepsDay ? inheritPeriod(previousTokens) : []), ...tokens],
-  ].filter(Boolean);
-}
 
 /** "How many times?" asks about the last hill, and "how many times was I out?" about the log. */
 function lacksSubject(tokens, intent) {
   const isBareCount =
-    hasToken(tokens, ['times']) && !hasToken(tokens, ['me', 'out', 'total', 'area', 'plural']);
+    hasToken(tokens, ['times']) && !hasToken(tokens, ['me', 'out', 'area', 'plural']);
   const isBareLists = intent === 'listOverview' && !hasToken(tokens, ['me', 'count']);
   // "When was the first time?"
   const isBareOccasion =
@@ -155,7 +87,8 @@ function refersToFocus(tokens, intent) {
   }
   const needsPlace =
     LOCATED_INTENTS.includes(intent) &&
-    !hasToken(tokens, [...PLACES, 'near', 'beforeDark', 'remaining']);
+    !hasToken(tokens, [...PLACES, 'near', 'remaining']) &&
+    (!hasToken(tokens, ['beforeDark']) || hasToken(tokens, ['clock']));
   return lacksSubject(tokens, intent) || needsPlace || hasReferringPronoun(tokens, intent);
 }
 

@@ -49,10 +49,16 @@ export function replaceInPrevious(tokens, previousTokens, today) {
   const replacedTypes = REPLACEMENTS.filter(([types]) => hasToken(tokens, types)).flatMap(
     ([, types]) => types,
   );
-  const kept = omitTokens(previousTokens, [...replacedTypes, ...tokens.map(({ type }) => type)]);
+  // "And the lowest?" replaces "the nearest", but not "near Keswick".
+  const replacesNearest = hasToken(tokens, ORDERS) && hasToken(previousTokens, ['nearest']);
+  const kept = omitTokens(previousTokens, [
+    ...(replacesNearest ? ['near', 'nearest'] : []),
+    ...replacedTypes,
+    ...tokens.map(({ type }) => type),
+  ]);
   return [
     ...kept,
-    ...omitTokens(tokens, ['followUp', 'any']).map((token) =>
+    ...omitTokens(tokens, ['followUp', 'any', 'it']).map((token) =>
       inheritYear(token, previousTokens, today),
     ),
   ];
@@ -107,14 +113,15 @@ export function dependsOnPrevious(tokens) {
   return (
     isFragment(tokens, []) &&
     countParts(tokens) === 1 &&
-    !isOwnQuestion(tokens) &&
+    (!isOwnQuestion(tokens) || hasToken(tokens, SUBJECTS)) &&
     (hasFollowUpMarker(tokens) || isOnlyRestriction)
   );
 }
 
 /** "What's that in Fahrenheit?" */
 const changesOnlyUnit = (tokens) =>
-  hasToken(tokens, ['otherUnit']) && tokens.every(({ type }) => isOptionalTerm(type));
+  (hasToken(tokens, ['otherUnit']) && tokens.every(({ type }) => isOptionalTerm(type))) ||
+  (hasToken(tokens, ['everests']) && hasToken(tokens, ['it']));
 
 /** A fragment changes part of the last question: "and Corbetts?", "in feet". */
 export function isFragment(tokens, previousTokens) {
@@ -128,4 +135,24 @@ export function isFragment(tokens, previousTokens) {
     hasFollowUpMarker(tokens) ||
     (countParts(tokens) <= 1 && !isOwnQuestion(tokens) && !changesSubject(tokens, previousTokens))
   );
+}
+
+/**
+ * After "how high is Everest?", "and Ben Nevis?" asks the same of a known hill. After a brother's
+ * count, "and me?" asks for the walker's. Empty for any other follow-up.
+ */
+export function replaceDeclinedSubject(tokens, declinedTokens) {
+  const topics = selectTokens(declinedTokens, ['topic']).map(({ value }) => value);
+  const isNewHill =
+    countParts(tokens) === 1 && hasToken(tokens, ['hill']) && !hasToken(tokens, ['me']);
+  const isWalker =
+    countParts(omitTokens(tokens, ['count', 'done'])) === 0 && hasToken(tokens, ['me']);
+  const replacedTopic = (isNewHill && 'abroad') || (isWalker && 'otherPerson');
+  if (topics.length === 0 || topics.some((topic) => topic !== replacedTopic)) {
+    return [];
+  }
+  return [
+    ...omitTokens(declinedTokens, ['topic', 'unknown']),
+    ...omitTokens(tokens, ['it', 'followUp']),
+  ];
 }

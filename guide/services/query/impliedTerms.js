@@ -6,7 +6,7 @@ const OPTIONAL_TERMS = new Set([
   ...Object.keys(WEAK_TERMS).flatMap(splitOnSpaces),
   ...splitOnSpaces(`plural top define logged pastPeriod futurePeriod impliedBound heightHint heightUnit
     distanceUnit otherUnit walks terse regions listIntersection remainingInPeriod mountainStatus
-    sorted`),
+    sorted weekly listPair`),
 ]);
 
 /** An optional term may go unused. Any other must be accepted by the intent. */
@@ -64,6 +64,7 @@ const RULES = [
   'start past when|year|elapsed list|hillNoun|go !hill !namedRoute !clockTime => +first -start',
   'complete which my list plural !future !when !percent !rate !count !near => +done -complete',
   'hill rank list past !height !highest !lowest => +done',
+  'listNoun suggest hill|area|near !past !lists => +walk -listNoun',
   'listNoun countBound|number with list|hillNoun !hill !past => +walk -listNoun',
   'hillPair times more|most|fewer|compare|or => +logged',
   'weather stored|saved plural|which !hill !namedRoute !wind !rain !temperature !cloud !freezingLevel !snow !thunder !best !worst !least !most !good !period !age => +savedForecasts',
@@ -77,10 +78,13 @@ const RULES = [
   'durationBound go|suggest !past !haveI !hill !namedRoute => +walk',
   'percent it !hill !namedRoute !list !weather => +progress',
   'namedRoute distance from me|here|area !my !hill => +near',
+  'toDo me namedRoute list|hillNoun !howLong !duration !start => +remaining',
+  'each week total => +weekly',
   'done|haveI|repeat|undated|times => +logged',
   'me past => +logged',
   'walks|days count|out walk|out terse !suggest !toDo !near !remaining !saved !existential !area !hill !list !hillNoun !durationBound => +logged',
   'my !near !next !suggest => +logged',
+  'near|distanceBound futurePeriod list|hillNoun !past !haveI !weather !reports => +future',
   'pastPeriod|season !future !suggest => +logged',
   'walks distanceBound|ascentBound terse !suggest !near !remaining !list !hillNoun !area !hill => +logged',
   'distanceBound impliedBound logged !walk !day !days !near !list !hillNoun !route => +distance -distanceBound',

@@ -7,7 +7,7 @@ import { extractClaimQuestion } from './claims';
 import { hasToken, omitTokens } from './conditions';
 import { isEmergency, mayBeEmergency } from './emergencyDetection';
 import { EMPTY_CONTEXT, listReadings, needsPreviousQuestion } from './followUps';
-import { ranksWholeLog } from './fragments';
+import { ranksWholeLog, replaceDeclinedSubject } from './fragments';
 import { isOptionalTerm } from './impliedTerms';
 import { applyModifiers } from './modifiers';
 import { readNoteSearch } from './noteKeywords';
@@ -51,7 +51,8 @@ function readChoice(text, tokens, context) {
 
 const isPronounObject = (tokens) =>
   tokens.some(
-    ({ type }, index) => type === 'it' && ['go', 'done'].includes(tokens[index - 1]?.type),
+    ({ type, previousWord }, index) =>
+      type === 'it' && (previousWord === 'on' || ['go', 'done'].includes(tokens[index - 1]?.type)),
   );
 
 /** With no hill to refer to, "is it a Munro?" is not "Munros", nor "have I done it?" the whole log. */
@@ -74,13 +75,35 @@ function selectContext({ main, asides }, context) {
   return hasReferentInAside || startsNewSubject ? EMPTY_CONTEXT : context;
 }
 
-function readQuestion({ main, asides }, context, today) {
-  const ownTokens = inheritFromAsides(
-    { main: resolvePeriods(applyModifiers(main), context, today), asides },
+/** Null if the question stands by itself. */
+function readAfterDecline(tokens, context, today) {
+  const correctedQuery = buildQuery(
+    applyModifiers(replaceDeclinedSubject(tokens, context.declinedTokens)),
     today,
   );
-  if (context.followsDecline && needsPreviousQuestion(ownTokens, context, today)) {
-    return { ...buildQuery(ownTokens, today), intent: 'lostReference' };
+  if (correctedQuery.intent) {
+    return correctedQuery;
+  }
+  return needsPreviousQuestion(tokens, context, today)
+    ? { ...buildQuery(tokens, today), intent: 'lostReference' }
+    : null;
+}
+
+function readQuestion({ main, asides }, context, today) {
+  const ownTokens = inheritFromAsides(
+    {
+      main: resolvePeriods(
+        applyModifiers(main),
+        { ...context, tokens: [...asides, ...context.tokens] },
+        today,
+      ),
+      asides,
+    },
+    today,
+  );
+  const afterDecline = context.declinedTokens && readAfterDecline(ownTokens, context, today);
+  if (afterDecline) {
+    return afterDecline;
   }
   const readings = listReadings(ownTokens, selectContext({ main, asides }, context), today);
   const query = readings.map((reading) => buildQuery(reading, today)).find(({ intent }) => intent);
@@ -144,9 +167,12 @@ function escalateIntent({ intent }, tokens, { asides }) {
 }
 
 function interpretText(text, context, { database, today }) {
-  const followsGearQuestion = context.intent === 'gear';
   const tokens = markPersonNames(
-    tokenize(text.slice(0, MAX_QUESTION_LENGTH), { database, today, followsGearQuestion }),
+    tokenize(text.slice(0, MAX_QUESTION_LENGTH), {
+      database,
+      today,
+      previousIntent: context.intent,
+    }),
   );
   const parts = splitAsides(tokens);
   if (isEmergency(parts, today)) {
@@ -170,8 +196,8 @@ function interpretText(text, context, { database, today }) {
 /** @returns {import('./buildQuery').Query} always with an intent, if only 'notUnderstood' */
 export function interpretQuestion(text, context, options) {
   const query = interpretText(text, context, options);
-  const isUnanswered = [...UNANSWERED_INTENTS, 'possibleEmergency'].includes(query.intent);
-  const claimQuestion = isUnanswered && extractClaimQuestion(text);
+  const claimQuestion =
+    !['emergency', 'tooLong'].includes(query.intent) && extractClaimQuestion(text);
   const claimQuery = claimQuestion && interpretText(claimQuestion, EMPTY_CONTEXT, options);
   return claimQuery && !UNANSWERED_INTENTS.includes(claimQuery.intent) ? claimQuery : query;
 }

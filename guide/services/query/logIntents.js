@@ -82,7 +82,7 @@ export const LOG_INTENTS = [
   ['undatedAscents', 'undated', `${FILTERS} done times count`],
   [
     'periodCompare',
-    'period periodPair|more|fewer|compare|nearer !future',
+    'period periodPair|more|fewer|compare|nearer !future !listPair',
     `${TOTALS} year month progress`,
   ],
   ['areaProgress', 'region complete|progress !hill', `${PROGRESS} location each near nearest most`],
@@ -99,7 +99,10 @@ export const LOG_INTENTS = [
     `${TOTALS} each day week month year`,
     `logged|walk|each|speed|${MEASURES}`,
   ],
-  ['breakdown', 'each year|month', TOTALS],
+  ['breakdown', 'each year|month|weekly', `${TOTALS} week`],
+  ['boundedPeriods', `week|month|year ${WALK_BOUNDS} logged count|which`, TOTALS],
+  ['walkTimeRecord', 'walkStart|walkFinish', `${LOG} last when clockTime duration`],
+  ['listCompare', 'list more|fewer|compare period logged listPair !periodPair', TOTALS],
   ['average', 'each walk|day|week', TOTALS],
   [
     'record',
@@ -156,6 +159,11 @@ export const LOG_INTENTS = [
     'near|distanceBound|list|hillNoun',
   ],
   [
+    'hillsNear',
+    'near|distanceBound futurePeriod list|hillNoun !past !done',
+    `${SEARCH} ${NEAR} ${PLANNED} hill suggest good`,
+  ],
+  [
     'nthAscent',
     'first|last|ordinal|elapsed !future',
     `${LOG} when year month number location height times ascent`,
@@ -191,7 +199,7 @@ export const LOG_INTENTS = [
   ['totals', 'period|season list|hillNoun|how|total terse !future', TOTALS],
   [
     'walkList',
-    'period|walks|out logged !list !hillNoun !future !new',
+    'period|season|walks|out logged !list !hillNoun !future !new',
     `${LOG} location when day notes about clockTime start complete back`,
   ],
   ['walkList', 'walks logged', LOG],

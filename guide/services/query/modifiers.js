@@ -5,18 +5,21 @@ import { applyAgainAsRepeat, applyIndefiniteRequest } from './impliedRequests';
 import { isOptionalTerm } from './impliedTerms';
 import {
   applyCompassSide,
+  applyCountyTop,
   applyFeatureFilter,
   applyFromTo,
   applyHillAsPlace,
   applyHillAsQualifier,
+  applyIslandAsFilter,
   applyNameQualifier,
   applyRoundAsNear,
+  applyTopsOfHill,
   isRepeatedName,
 } from './placeModifiers';
 import { RANKING_TYPES } from './tokenGroups';
 import { applyWordSenses } from './wordSenses';
 
-const PARTITIVE_PATTERN = /\b(many|which) of the\b/;
+const PARTITIVE_PATTERN = /\b(many|which|any) of the\b|^(out )?of the\b/;
 const REACHING_WORDS = ['reach', 'hit', 'pass', 'to'];
 const LIST_IDS_KNOWN_BY_SIZE = ['munros', 'corbetts', 'grahams', 'wainwrights'];
 const NEGATED_VERBS = ['done', 'go', 'complete', 'walk'];
@@ -87,7 +90,7 @@ function applyHeightPreposition(token, index, tokens) {
 
 /** A final "before" adds nothing to "have I done it?". Beside a period, it selects repeats. */
 function applyTrailingBefore(tokens) {
-  if (tokens.at(-1)?.text !== 'before') {
+  if (toStandardWord(tokens.at(-1)?.text ?? '') !== 'before') {
     return tokens;
   }
   const selectsRepeats = hasToken(tokens, ['period']) && !hasToken(tokens, ['hill']);
@@ -152,7 +155,10 @@ function applyOrdinalDay(tokens) {
 const MODIFIERS = [
   applyOrdinalDay,
   applyWordSenses,
+  applyIslandAsFilter,
+  applyTopsOfHill,
   applyRankingScope,
+  applyCountyTop,
   applyFromTo,
   applyCompassSide,
   applyNegation,

@@ -1,7 +1,9 @@
 import { createCircle, createHalfPlane, findTown } from '../vocabulary/areas';
-import { hasToken, retypeToken } from './conditions';
+import { getLexicon } from '../vocabulary/lexicon';
+import { hasToken, retypeToken, selectTokens } from './conditions';
 import { isOptionalTerm } from './impliedTerms';
 
+const MASSIF_RADIUS_M = 4000;
 const MIN_HEIGHT_HINT_M = 300;
 const SUMMIT_FEATURES = ['trig point', 'cairn', 'shelter'];
 
@@ -41,7 +43,7 @@ export function applyFeatureFilter(token, index, tokens) {
     token.type === 'feature' &&
     SUMMIT_FEATURES.find((name) => token.text.includes(name.split(' ')[0]));
   const isSearch =
-    hasToken(tokens, ['near', 'list', 'plural', 'area', 'with']) &&
+    hasToken(tokens, ['near', 'list', 'plural', 'area', 'with', 'done']) &&
     !hasToken(tokens, ['hill', 'it']);
   if (!featureName || !isSearch) {
     return token;
@@ -109,4 +111,40 @@ export function applyFromTo(tokens) {
     second?.previousWord === 'to' &&
     [first, second].every(({ type }) => ['hill', 'area'].includes(type));
   return isFromTo ? [...tokens, { type: 'distance' }] : tokens;
+}
+
+/** In "island Munros", "island" is a filter and not a question on where a hill is. */
+export function applyIslandAsFilter(tokens) {
+  const index = tokens.findIndex(({ type, text }) => type === 'region' && text === 'island');
+  if (
+    !['list', 'hillNoun'].includes(tokens[index + 1]?.type) ||
+    tokens[index + 1].start !== tokens[index]?.end
+  ) {
+    return tokens;
+  }
+  const [area] = getLexicon().tokensByPhrase.get('islands');
+  return [...tokens.slice(0, index - 1), { ...tokens[index], ...area }, ...tokens.slice(index + 1)];
+}
+
+/** "The Munro Tops of Beinn Eighe" are those around it. */
+export function applyTopsOfHill(tokens) {
+  const [list] = selectTokens(tokens, ['list']);
+  const [hill] = selectTokens(tokens, ['hill']);
+  const isTopsOfHill =
+    list?.value.endsWith('-tops') &&
+    list.text.endsWith('s') &&
+    ['of', 'on'].includes(hill?.previousWord) &&
+    hill.start === list.end + 1;
+  return isTopsOfHill
+    ? [...tokens, { type: 'near' }, { type: 'distanceBound', value: { max: MASSIF_RADIUS_M } }]
+    : tokens;
+}
+
+/** "The county top of Wicklow" is its highest, although a neighbour's top may be on its border. */
+export function applyCountyTop(tokens) {
+  const isTopOfCounty =
+    selectTokens(tokens, ['list']).some(({ text }) => text.endsWith('county top')) &&
+    selectTokens(tokens, ['area']).some(({ value }) => value.countyKey) &&
+    !hasToken(tokens, ['near', 'lowest', 'highest', 'hill']);
+  return isTopOfCounty ? [...tokens, { type: 'highest' }] : tokens;
 }

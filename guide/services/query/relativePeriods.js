@@ -16,7 +16,7 @@ import { hasToken, selectTokens } from './conditions';
 const STATED_YEAR_PATTERN = /\b(19|20)\d\d\b|\d\d$|\b(years?|yrs?)\b/;
 
 // "The previous month" may count from today, but "the month before" needs another period.
-const NEEDS_ANCHOR_PATTERN = /\b(before|after|earlier|later)\b/;
+const NEEDS_ANCHOR_PATTERN = /\b(before|after|earlier|later|since)\b/;
 
 const WEEKDAYS_BY_PLURAL = {
   sundays: [0],
@@ -29,7 +29,13 @@ const WEEKDAYS_BY_PLURAL = {
   weekends: [6, 0],
 };
 
-function shiftPeriod(period, { unit, offset }) {
+function shiftPeriod(period, shift, today) {
+  return shift.unit === 'since'
+    ? { from: addDaysTo(period.to, 1), to: today }
+    : stepPeriod(period, shift);
+}
+
+function stepPeriod(period, { unit, offset }) {
   const ownUnit = ['year', 'month'].find((candidate) => isWholeUnit(period, candidate));
   if (unit === 'one' && !ownUnit) {
     const dayCount = countDays(period) * offset;
@@ -66,7 +72,10 @@ function resolvePeriodShifts(tokens, context, today) {
       return {
         ...token,
         type: 'period',
-        value: { past: shiftPeriod(past, token.value), future: shiftPeriod(future, token.value) },
+        value: {
+          past: shiftPeriod(past, token.value, today),
+          future: shiftPeriod(future, token.value, today),
+        },
       };
     });
 }

@@ -14,7 +14,7 @@ const UNREAD_TYPES = ['unknown', 'topic'];
 const WORDS_BEFORE_VERBS = splitOnSpaces('i we ive weve');
 const WORDS_BEFORE_NOUNS = new Set(
   splitOnSpaces(`the a an my our any many much which what whats most more in on at with without by for
-    from of near to than via up and or not has did per first last each`),
+    from of near to than via up and or not has did per first last each get find see buy there`),
 );
 /** Words that also occur in idioms, as "out" does in "read it out". */
 const IDIOM_PATTERN =
@@ -113,7 +113,9 @@ function listSkippableTokens(tokens) {
 
 const reportsOnOneSubject = (query) =>
   SINGLE_SUBJECT_INTENTS.includes(query.intent) ||
-  (['hillFacts', 'routeFacts'].includes(query.intent) && query.has(...FIELDS));
+  (['hillFacts', 'routeFacts'].includes(query.intent) &&
+    query.has(...FIELDS) &&
+    !query.has('location'));
 
 /**
  * @param {{ main: object[], asides: object[] }} parts

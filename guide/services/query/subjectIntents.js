@@ -18,6 +18,7 @@ import {
 export const SUBJECT_INTENTS = [
   ['capabilities', 'capabilities', ''],
   ['dataSource', 'dataSource', 'hillNoun location height about age'],
+  ['complaint', 'complaint', ''],
   ['currentTime', 'currentTime', ''],
   ['downloadedMaps', 'mapSheet stored|privacy', `${NAMED} namedRoute count saved`],
   ['savedForecasts', 'savedForecasts', 'weather saved hillNoun count location'],
@@ -30,7 +31,7 @@ export const SUBJECT_INTENTS = [
 
   [
     'gear',
-    'gear|weight|gearList|gearItem|gearCategory',
+    'gear|weight|gearList|gearItem|gearCategory|weightBound',
     'heaviest lightest item count howMuch number unpacked saved lists listNoun each remaining summary day excludedGearItem compare more fewer most',
   ],
 
@@ -50,6 +51,7 @@ export const SUBJECT_INTENTS = [
     'daylight',
     `sunset sunrise beforeDark ${NAMED} near here period futureOnly clock dayPart when clockTime count howMuch howLong duration remaining until day`,
   ],
+  ['daylight', 'daylight clock', `sunset beforeDark ${NAMED} period futureOnly complete back out`],
 
   [
     'reports',
@@ -129,7 +131,7 @@ export const SUBJECT_INTENTS = [
   [
     'hillHistory',
     'hill done|haveI|remaining|times|elapsed|notes|first|last|me|pastPeriod',
-    `${NAMED} out hillPair periodPair count countBound when clockTime period season walk year month day rank repeat listNoun ascent ordinal records about`,
+    `${NAMED} out hillPair periodPair count countBound when clockTime period season walk year month day rank repeat listNoun ascent ordinal records about each`,
     'logged|remaining|times|elapsed|notes|first|last|toDo',
   ],
   [
@@ -152,17 +154,17 @@ export const SUBJECT_INTENTS = [
   ],
   ['hillFacts', `hill ${HILL_FIELDS} and logged`, `${NAMED} done`],
   ['routeFacts', 'hill route suggest !plural !near', ROUTE],
-  ['hillFacts', 'hill list height progress|remaining', 'area'],
+  ['hillFacts', 'hill list height progress|remaining', 'area howMuch count'],
   [
     'hillFacts',
-    'hill !how !me !go !any !from !with !toDo !plural !contentWord',
+    'hill !how !me !go !any !from !with !toDo !plural !contentWord !existential',
     'hillNoun hillPair summary',
   ],
 
   [
     'savedRoutes',
     'route|saved my|saved|haveI plural|any|which|count',
-    `${ROUTE} ${WALK_BOUNDS} ${MEASURES} ${GROUND} near nearest here count suggest remaining new longest shortest fastest most least last first`,
+    `${ROUTE} ${WALK_BOUNDS} ${MEASURES} ${GROUND} near nearest here start multiDay count suggest remaining new longest shortest fastest most least last first`,
     'plural|any|longest|shortest|fastest|most|least|last|first|saved|haveI',
   ],
   [
@@ -174,10 +176,10 @@ export const SUBJECT_INTENTS = [
   ['hillPartners', 'hillPair day|walk suggest|go !near', NAMED],
   [
     'findWalks',
-    'walk|route|multiSummit|together|day|days|durationBound number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|most|which !past !haveI !done !my',
+    'walk|route|multiSummit|together|day|days|durationBound number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|most|which|futureOnly !past !haveI !done !my',
     `${NAMED} ${NEAR} ${PLANNED} ascentBound hillPair best next other start location count`,
     'walk|route|multiSummit|day|days|durationBound|suggest|go|me',
-    'number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|area',
+    'number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|area|futureOnly',
   ],
   [
     'savedRoutes',

@@ -7,11 +7,14 @@ const UNANSWERABLE_CONDITIONS = [
   // The log does not hold the weather of a walk.
   'weather|snow|conditions|daylight me past !reports !age',
   'weather past !period !age',
+  'snow|conditions past pastPeriod !reports !futurePeriod',
   'weather|snow|daylight me done !futurePeriod !future',
   // "How tall is the trig point" measures the summit feature and not the hill.
   'height feature !and',
   // "How many Munros were there in 1990" needs an older hill table.
   'existential period count list|hillNoun !me !done !weather !reports',
+  // "Corbetts next to Munros" relates two sets of hills.
+  'listIntersection near !hill !area !here !nearest',
   // A search has one sort order.
   'nearest highest|lowest',
   // Lists are ranked only by the walker's progress.

@@ -56,7 +56,8 @@ const COURTESIES = `if you please, be (so|) (kind|good) (as|enough) to,
   (may|might|can|could) i (ask|enquire|inquire|know|trouble you for), (can|could) i get (the|a),
   (i|id|i would|i should) (like|love), like (im|i am) (5|a child|a beginner|new), in order to,
   (you|that you) (have|hold|know of), fine then, ok fine, to my collection,
-  when (i|we) (arrive|get there)`;
+  when (i|we) (arrive|get there), true or false, yes or no, for (one|a|2|10|bonus) (point|points),
+  starter for 10, next up, true`;
 
 const ADVERBS = `wise, in terms of, terms, in the course of, when it comes to,
   (with|in) (regard|regards|respect) to, regarding, concerning, as regards, as (for|far as),
@@ -75,7 +76,9 @@ const ADVERBS = `wise, in terms of, terms, in the course of, when it comes to,
   comprise, comprises, (make|makes) up, (come|comes|coming) (to|in at),
   (work|works) out (at|as|to), amounts to, equal, equals, equivalent, (sorts|kinds|types) of,
   given, shown, showing, known, various, particular, specific, respective, respectively, relevant,
-  general, main, own, approaching, coming up, risk, chance`;
+  general, main, own, approaching, coming up, risk, chance, random, at random, randomly, fits,
+  fit, came, coming, going on, for training, training, historic,
+  or (did it get|has it been|was it) (demoted|promoted|deleted)`;
 
 const SLANG = `nah, lmao, lmfao, rofl, omg, wtf, ffs, tbh, tbf, ngl, imo, idk, icl, smh, fr,
   lowkey, low key, legit, deffo, defo, obvs, obv, prob, probs, prolly, innit, init, bro, bruv,

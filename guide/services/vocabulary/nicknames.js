@@ -1,6 +1,6 @@
 /** Everyday names that the hill table lacks, by the name that it has. */
 export const HILL_NICKNAMES = {
-  'Ben Nevis': 'the ben, nevis, the big ben',
+  'Ben Nevis': 'the ben, nevis, the big ben, ben (never|nevers|nervous)',
   'Ben Macdui': 'macdui, macdhui, ben macdhui',
   'Ben Lawers': 'lawers',
   'Ben Cruachan': 'cruachan',
@@ -25,6 +25,13 @@ export const HILL_NICKNAMES = {
   'Pike of Stickle': 'pike o stickle',
   'Pike of Blisco': 'pike o blisco, blisco',
   'Helm Crag': 'lion and (the|) lamb',
+  'Scafell Pike': '(scaffold|scarfell|scar fell|score fell|scaw fell) pike',
+  Skiddaw: 'skid (door|or|daw)',
+  Helvellyn: 'hell (vellyn|villain|velin)',
+  Carrauntoohil: 'carry on (2|to) hill',
+  'Slieve Commedagh': 'commedagh, sliabh coimheideach',
+  'Slieve Binnian': 'binnian, sliabh binneain',
+  'Slieve Bearnagh': 'bearnagh, sliabh bearna',
   'Great Gable': 'gable',
   'Kinder Scout': 'kinder',
   'Cadair Idris': 'cadair, cader',

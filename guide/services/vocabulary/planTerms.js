@@ -10,7 +10,7 @@ export const PLAN_TERMS = {
     help (me|us) (to|) plan`,
   good: 'sensible, logical, obvious, good, nice, decent, fine',
   'walk multiSummit': '(close|near) together, (close|next) to each other',
-  route: 'way up, route, loop, circuit, circular, horseshoe',
+  route: 'way up, route, loop, circuit, circular, horseshoe, route card',
   'route plural': 'routes, loops, circuits, rounds, horseshoes',
   saved: 'saved, planned, plotted, save, plans, drawn',
   multiSummit: `with (lots of|a lot of|loads of|plenty of), multi, multiple, several, multisummit, a few, a couple of, a bunch of, as many, as possible, cluster, at once,
@@ -60,4 +60,5 @@ export const PLAN_TERMS = {
   gradient: `steep, steepness, gradient, gradients, how steep,
     steepest (bit|part|section|stretch|climb|gradient)`,
   'gear listNoun': '(gear|kit|packing|pack) (list|lists), kits, packs',
+  multiDay: 'multi day, multiday, overnight, 2 day',
 };

@@ -27,7 +27,9 @@ export const QUESTION_TERMS = {
   eastmost: '(most|furthest|farthest) (east|easterly), easterly, easternmost, eastmost, east most',
   westmost: '(most|furthest|farthest) (west|westerly), westerly, westernmost, westmost, west most',
   most: 'most, max, maximum, busiest, most (active|productive)',
-  'most times done': 'most (often|frequently|frequent|repeated), favourite, more than any other',
+  'most times done': `most (often|frequently|frequent|repeated), favourite, more than any other,
+    more often than any other (hill|),
+    (returned|gone back|been back|go back|return) to (the|) most (often|), keep going back to`,
   'most ascent': 'hilliest',
   least: 'least, fewest, minimum, quietest',
   'least ascent': 'flattest',
@@ -80,6 +82,8 @@ export const QUESTION_TERMS = {
   slowest: 'slowest',
   'ordered lowest': `(in|) ascending (height|) order,
     (lowest|smallest) (first|to highest|to tallest)`,
+  'near nearest sorted': `(sort|sorted|order|ordered|rank) (them|those|) by distance,
+    (nearest|closest) first`,
 };
 
 /** Each row: a token's type, its value and its phrases. */

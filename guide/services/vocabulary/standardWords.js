@@ -15,23 +15,24 @@ const VARIANTS = `
   whats:wats,wots,whits which:wich,witch,whch where:whaur,wher,whr wheres:whaurs when:wen,whn
   how:hoo,hw many:mony,manny,mny,meny much:mch have:ave,hiv,huv,hae,hav,hv,av
   havent:havnae,havenae,hivnae,huvnae,havnt,hvnt,aint didnt:didnae dont:dinnae
-  cant:cannae,cannot,canny isnt:isnae was:wis,wiz i:ah ive:ahve,iv im:ahm my:ma,mah you:u,ye,ya,yous
-  your:ur,yer are:r to:tae do:dae done:dun,dne from:fae,frae,frm,fra of:o with:wi,w,wiv,wae out:oot
-  about:aboot,abt,bout down:doon more:mair most:maist,mst one:yin,wan ones:yins now:noo,rn and:n,nd
-  for:fer,fur the:da,th,de please:pls,plz,pleese thanks:thx,ty,thanx,thnx
-  height:hight,hite,ht,hgt,heigth,uchder high:heich long:lang weather:wx,wether,meteo,tywydd,aimsir
-  distance:dist elevation:elev,alt average:avg temperature:temp,temps reference:ref,refs number:num
-  versus:vs,v mountain:mtn,mt mountains:mtns visibility:vis,viz previous:prev next:nxt last:lst
-  favourite:favorite,fave,fav through:thru off:aff going:gaun,goin first:1st north:northern
-  south:southern east:eastern west:western glen:gleann ben:beinn them:em,thum
-  anything:owt,anythin,onything,anyfing something:summat,smth,sumthin,somethin,sth top:tap
-  halfway:haufway half:hauf round:roon,rnd,roond around:aroon,aroond without:withoot,wout
-  doing:daein,deein blowing:blawin gimme:gies,geez,giz before:afore,b4 over:ower cold:cauld old:auld
-  night:nicht,nite light:licht home:hame any:ony would:wid,wud,wld could:cud,cld
-  should:shud,shld,shd wasnt:wisnae,wasnae doesnt:disnae,doesnae because:cos,coz,cuz,bc,cause
-  though:tho that:dat this:dis gonna:gonnae,gunna,gona myself:masel,meself people:ppl between:btwn
-  forecast:fcast,fcst prominence:prom total:ttl remaining:rem really:rly,rlly probably:prbly
-  headtorch:headlamp route:rte,rout munros:muns information:infos wind:wnd
+  cant:cannae,cannot,canny isnt:isnae was:wis,wiz i:ah ive:ahve,iv im:ahm my:ma,mah
+  you:u,ye,ya,yous,youve,youd your:ur,yer are:r to:tae do:dae done:dun,dne from:fae,frae,frm,fra
+  of:o with:wi,w,wiv,wae out:oot about:aboot,abt,bout down:doon more:mair most:maist,mst one:yin,wan
+  ones:yins now:noo,rn and:n,nd for:fer,fur the:da,th,de please:pls,plz,pleese
+  thanks:thx,ty,thanx,thnx,fanks height:hight,hite,ht,hgt,heigth,uchder high:heich long:lang
+  weather:wx,wether,meteo,tywydd,aimsir distance:dist elevation:elev,alt average:avg
+  temperature:temp,temps reference:ref,refs number:num versus:vs,v mountain:mtn,mt mountains:mtns
+  visibility:vis,viz previous:prev next:nxt last:lst favourite:favorite,fave,fav through:thru
+  off:aff going:gaun,goin first:1st north:northern south:southern east:eastern west:western
+  glen:gleann ben:beinn them:em,thum anything:owt,anythin,onything,anyfing
+  something:summat,smth,sumthin,somethin,sth top:tap halfway:haufway half:hauf round:roon,rnd,roond
+  around:aroon,aroond without:withoot,wout doing:daein,deein blowing:blawin gimme:gies,geez,giz
+  before:afore,b4,befor over:ower cold:cauld old:auld night:nicht,nite light:licht,lite home:hame
+  any:ony,eny,ani would:wid,wud,wld could:cud,cld should:shud,shld,shd wasnt:wisnae,wasnae
+  doesnt:disnae,doesnae because:cos,coz,cuz,bc,cause though:tho that:dat this:dis
+  gonna:gonnae,gunna,gona myself:masel,meself people:ppl between:btwn forecast:fcast,fcst
+  prominence:prom total:ttl remaining:rem really:rly,rlly probably:prbly headtorch:headlamp
+  route:rte,rout munros:muns information:infos wind:wnd near:neer,nr head:hed
 `;
 const CARDINALS = `two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen`;

@@ -41,7 +41,8 @@ export const UNSUPPORTED_TOPICS = {
       stalking, midges, midge, midgies, hire, rent, buy, owns, owner, landowner, permit,
       permission, right to roam, access rights, cash, supermarket, chips, breakfast, dinner,
       whisky, guided, mobile (signal|coverage|reception), water source, refill, drinking water,
-      tearoom, tea room, restroom, restrooms, shooting, cell service, insurance, race, races`,
+      tearoom, tea room, restroom, restrooms, shooting, cell service, insurance, race, races,
+      (get|find|for|any|is there) water`,
     reply:
       'I hold nothing on places to eat or stay, facilities or access. I know hills, your log, your routes and saved forecasts.',
   },
@@ -87,8 +88,10 @@ export const UNSUPPORTED_TOPICS = {
       'I hold no grades or opinions of hills. I can compare heights and distances, and give the time, ascent and ground of a route that you have saved.',
   },
   background: {
-    phrases: `pronounce, pronounced, pronunciation, how do (you|i) say, translate, translation, named after, its name, col, cols, parent (of|hill|peak|summit), geology, rock, volcano, wildlife, birds,
-      flowers, history of, why, died, deaths`,
+    phrases: `pronounce, pronounced, pronunciation, how do (you|i) say, translate, translation,
+      named after, its name, col, cols, parent (of|hill|peak|summit), geology, rock, volcano,
+      wildlife, birds, flowers, history of, why, died, deaths, golden hour, blue hour, moon,
+      aurora`,
     reply:
       'I hold a hill’s names, height, position and lists, but not its story, its geology or how its name is said or translated.',
   },

@@ -70,6 +70,7 @@ export const WEAK_TERMS = {
     braw, sound, sweet, ace, tidy, class act, good (stuff|to know|job|work|man), well done,
     spot on, got it, i see, understood, interesting, goodbye, good (bye|night), goodnight,
     cheerio, see you (later|), ta ra, ttfn, thats all (for now|), that (is|will be) all,
-    diolch yn fawr, hwyl, slan, tapadh leat, moran taing, grma`,
+    diolch yn fawr, hwyl, slan, tapadh leat, moran taing, grma, (a|) (big|great|huge|real) help,
+    that helps, (thats|you were|youve been) a help`,
   stored: 'stored, cached, downloaded, (for|available) offline (use|)',
 };

@@ -1,0 +1,47 @@
+/**
+ * Real words that dictation and autocorrect put for the intended ones. Spelling correction leaves
+ * real words alone, so each is listed with the context in which it can only be a mistake.
+ */
+export const HOMOPHONE_REPLACEMENTS = [
+  [
+    /\b(the|whats|hows) whether\b|^whether\b|\bwhether(?= (forecast|on|for|like|today|tomorrow)\b)/g,
+    'weather',
+  ],
+  [/\bhow (may|man|money|mini)\b(?! (i|we)\b)/g, 'how many'],
+  [/\bhow (hi|hie)\b/g, 'how high'],
+  [/\bhow (for|fare|fair)(?= (is|did|have)\b)/g, 'how far'],
+  [/^(wear|ware|were)(?= (is|am|did|can|should|was|have|does)\b)/g, 'where'],
+  [/\b(from|near|round|around|to) hear\b/g, '$1 here'],
+  [/\b(this|last|next|per|a|best|each) (mouth|moth)\b/g, '$1 month'],
+  [/\b(this|last|next|per|a|best|each) weak\b/g, '$1 week'],
+  [/\b(many|\d+) ours\b/g, '$1 hours'],
+  [/\b(much .+) (way|whey|wait)\b(?=\W*$)/g, '$1 weigh'],
+  [/\b(base|total|pack|kit) wait\b/g, '$1 weight'],
+  [/\b(i|ever|not|havent|never) (bean|bin)\b/g, '$1 been'],
+  [
+    /\b(many|which|what|highest|nearest) (feels|fills|falls)(?= (have|did|do|are|near|in|left)\b)/g,
+    '$1 fells',
+  ],
+  [/\b(many|which|what|highest) (hells?|halls?|heels?)\b/g, '$1 hills'],
+  [/\b(i|ive|not) dun\b/g, '$1 done'],
+  [/\bthank (yew|ewe)\b/g, 'thank you'],
+  [/\b(how|what|when|where|much|long|time) dose\b|^dose\b/g, (match, word = '') => `${word} does`],
+  [/\b(much|of|total|most) up hill\b/g, '$1 uphill'],
+  [/\bday ?(lite|light)\b/g, 'daylight'],
+  [/\bto (day|morrow|night)\b(?! \d)/g, 'to$1'],
+  [/\b(for|four|fore) ?cast/g, 'forecast'],
+  [/\b(mun|mon|man) (row|roe|ro)(s?)\b/g, 'munro$3'],
+  [/\b(wain|wayne|wane) ?(wright|right|write|rite)(s?)\b/g, 'wainwright$3'],
+  [/\b(hew|hugh) it(s?)\b/g, 'hewitt$2'],
+  [/\b(core|cor) ?(bet|bit|vette)(s?)\b/g, 'corbett$3'],
+  [/\bmaryland(s?)\b/g, 'marilyn$1'],
+  [/\bweek end\b/g, 'weekend'],
+  [/\binter net\b/g, 'internet'],
+  [/\bwhales\b/g, 'wales'],
+  [/\bpeek(s?)\b/g, 'peak$1'],
+  [/\broot(s?)\b/g, 'route$1'],
+  [/\bknead\b/g, 'need'],
+  [/\bgrate\b/g, 'great'],
+  [/\b(accent|assent)(s?)\b/g, 'ascent$2'],
+  [/\bclime(s|d)?\b/g, (match, ending) => (ending === 'd' ? 'climbed' : 'climb')],
+];

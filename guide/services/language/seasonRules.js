@@ -1,0 +1,35 @@
+import { createAnniversarySeason, createMonthSeason } from '../periods';
+import { getMonthsPeriod, MONTHS, readAnnual, SEASON_START_MONTHS } from './calendarRules';
+import { compileRules } from './words';
+
+const SEASONS = Object.keys(SEASON_START_MONTHS).join('|');
+
+function readEveryMonth(name) {
+  const label = `in any ${name[0].toUpperCase()}${name.slice(1)}`;
+  return createMonthSeason(label, [MONTHS.split('|').indexOf(name) + 1]);
+}
+
+function readSeason(name, today) {
+  const firstMonth = SEASON_START_MONTHS[name];
+  const months = [0, 1, 2].map((offset) => ((firstMonth + offset - 1) % 12) + 1);
+  return {
+    ...createMonthSeason(`in ${name} months`, months),
+    latestReading: readAnnual((year) => getMonthsPeriod(year, firstMonth, 3), { today }),
+  };
+}
+
+/** A season with no year, which may mean every one or the latest. */
+export const SEASON_RULES = compileRules([
+  [
+    `(${MONTHS}) (?:of |in |across )?(?:any|all|every) years?|(?:any|every) (${MONTHS})`,
+    (groups) => readEveryMonth(groups.find(Boolean)),
+  ],
+  [
+    '(?:on )?this (?:day|date) in (?:history|(?:any |a )?(?:previous|past|other|earlier) years?)|on this (?:day|date)$',
+    (groups, today) => createAnniversarySeason(today),
+  ],
+  [
+    `(?:in|during) (${SEASONS})(?! (?:of |in )?(?:\\d|this|last))|(winter)(?= (?:munro|ascent|walk|hill|day))|(${SEASONS}) (?:months|time)`,
+    (groups, today) => readSeason(groups.find(Boolean), today),
+  ],
+]);

@@ -1,0 +1,86 @@
+import { buildQuery } from './buildQuery';
+import { hasToken, omitTokens, selectTokens } from './conditions';
+import { hasFollowUpMarker } from './fragments';
+import { parseTypes, STATUSES, SUBJECTS } from './tokenGroups';
+
+const SET_FILTERS = parseTypes(
+  'list hillNoun plural area excludedList excludedArea heightBound dropBound period season new',
+);
+const LOCATED_TERMS = ['weather', 'daylight', 'reports'];
+
+/** The token types, other than SET_FILTERS, that define the set which `previous` asked about. */
+function listSetTypes(previous) {
+  return [
+    ...parseTypes('route saved walks days badges undated'),
+    // Without its conjunction, a union of lists or areas would become an intersection.
+    ...(previous.listIds.length > 1 || previous.areas.length > 1 ? ['and', 'or'] : []),
+    ...(previous.has('walks') ? ['walk'] : []),
+    ...(previous.has('near', 'distanceBound') ? parseTypes('hill near here distanceBound') : []),
+  ];
+}
+
+function listStatuses({ has, intent }) {
+  if (has('remaining') || (intent === 'progress' && has('until', 'complete', 'more'))) {
+    return ['remaining'];
+  }
+  return has('logged') || intent === 'progress' ? ['logged'] : [];
+}
+
+/** "Name them" and "how many of those are left" keep the last question's set of hills or walks. */
+export function inheritSet(tokens, { tokens: previousTokens, focusTokens }, today) {
+  const previous = buildQuery(previousTokens, today);
+  const isReference = hasToken(tokens, ['them']);
+  const overriddenTypes = tokens
+    .map(({ type }) => type)
+    .filter((type) => !(isReference && type === 'list'));
+  const startsNewCount =
+    !isReference &&
+    !hasFollowUpMarker(tokens) &&
+    hasToken(tokens, ['period']) &&
+    !previous.has('logged');
+  const inherited = selectTokens(previousTokens, [
+    ...(startsNewCount ? ['list', 'hillNoun', 'plural'] : SET_FILTERS),
+    ...listSetTypes(previous),
+  ]);
+  // What remains has no date.
+  const droppedTypes = hasToken(tokens, ['remaining', 'toDo']) ? ['period', 'season'] : [];
+  // "Which was the highest?" has a tense, but no status of its own.
+  const status = hasToken(
+    hasToken(tokens, ['me']) ? tokens : omitTokens(tokens, ['past']),
+    STATUSES,
+  )
+    ? []
+    : listStatuses(previous);
+  return [
+    ...omitTokens(inherited, [...overriddenTypes, ...droppedTypes]),
+    ...(isReference
+      ? selectTokens(focusTokens, previous.has('period') ? ['area'] : ['area', 'season'])
+      : []),
+    ...status.map((type) => ({ type })),
+    ...tokens,
+  ];
+}
+
+export function inheritFocus(tokens, { tokens: previousTokens, focusTokens }) {
+  const subjects = selectTokens(focusTokens, SUBJECTS);
+  const keepsArea = hasToken(tokens, ['there']) || hasToken(previousTokens, LOCATED_TERMS);
+  const place =
+    subjects.length > 0
+      ? subjects
+      : selectTokens(previousTokens, ['area']).filter(({ value }) =>
+          value.center ? hasToken(tokens, ['there', ...LOCATED_TERMS]) : keepsArea,
+        );
+  const keepsDay =
+    hasToken(previousTokens, ['weather', 'daylight']) && hasToken(tokens, ['weather', 'daylight']);
+  const inheritPeriod = (source) =>
+    hasToken(tokens, ['period']) ? [] : selectTokens(source, ['period']);
+  const day = inheritPeriod(focusTokens);
+  return [
+    day.length > 0 && hasToken(tokens, ['past']) && [...subjects, ...day, ...tokens],
+    (place.length > 0 || keepsDay) && [
+      ...place,
+      ...(keepsDay ? inheritPeriod(previousTokens) : []),
+      ...tokens,
+    ],
+  ].filter(Boolean);
+}
