@@ -1,14 +1,14 @@
-import { createTimeSlicer } from '../../common/async';
 import { getBoundingBox } from '../../common/geo/distance';
 import { buildProfile } from '../../common/geo/profile';
 import { runInSlices } from '../../common/steps';
 import { loadTrack } from './loadTrack';
 import { thinSegmentsInSteps } from './thinTrack';
+import { createTrackTimeSlicer } from './trackTimeSlicer';
 import { measureTrack } from './trackTotals';
 
 /** What the summary and the map draw of a walk's track. */
 export async function loadTrackView(runtime, { trackBlobId }) {
-  const timeSlicer = createTimeSlicer();
+  const timeSlicer = createTrackTimeSlicer();
   const segments = await loadTrack(runtime, { trackBlobId });
   const drawnSegments = await runInSlices(thinSegmentsInSteps(segments));
   const totals = await measureTrack(segments, { timeSlicer });

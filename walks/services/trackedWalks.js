@@ -1,11 +1,11 @@
 import CRC32 from 'crc-32';
 import { removeDuplicates } from '../../common/arrays';
-import { createTimeSlicer } from '../../common/async';
 import { MINUTE_MS } from '../../common/format/dates';
 import { ascents } from '../../hills/services/collections';
 import { analyseTrack } from './analyseTrack';
 import { TRACK_FIELDS, walks } from './collections';
 import { encodeTrackAsync } from './trackCodec';
+import { createTrackTimeSlicer } from './trackTimeSlicer';
 import { buildWalkRecords, getWalkAscentId, isSameWalk } from './walkRecords';
 import { addTrackSummits, createAscentWriter } from './walkSummits';
 
@@ -154,7 +154,7 @@ export async function saveTrackedWalks({ database, progress, entries }) {
 
 /** Stores a recorder's track. Resolves to the stored walk, or to null if it has no line. */
 export async function saveTrack({ database, progress, segments, ...walkFields }) {
-  const timeSlicer = createTimeSlicer();
+  const timeSlicer = createTrackTimeSlicer();
   const analysis = await analyseTrack(segments, { isSeaLevel: true, timeSlicer });
   if (!analysis) {
     return null;

@@ -1,6 +1,5 @@
 // A watch or a file does not say which route was followed, so its track is matched to the routes.
 import { groupBy, removeDuplicates } from '../../../common/arrays';
-import { createTimeSlicer } from '../../../common/async';
 import { runInSlices } from '../../../common/steps';
 import { isLive } from '../../../common/storage/transaction';
 import { routes } from '../../../routes/services/collections';
@@ -10,6 +9,7 @@ import { findImportWarning } from '../../importing/services/importWarnings';
 import { walks } from '../../services/collections';
 import { mapUserErrorToNull } from '../../services/loadTrack';
 import { readWalkTrack } from '../../services/trackCodec';
+import { createTrackTimeSlicer } from '../../services/trackTimeSlicer';
 import { effortPublications, efforts, routeChecks } from './collections';
 import { findFollowedRoute, findNearbyRoutes } from './routeMatching';
 import { saveEffort } from './saveEffort';
@@ -19,7 +19,9 @@ const MATCHED_ID_SUFFIX = '.matched';
 
 /** A linked service's data must stay removable, so its walks make no effort. */
 const hasOwnTimedTrack = (walk) =>
-  walk.trackBlobId !== null && walk.startedAt !== null && walk.externalActivityId === null;
+  Boolean(walk.trackBlobId && walk.outline) &&
+  walk.startedAt !== null &&
+  walk.externalActivityId === null;
 
 const getWalkIdsWithEffort = (database) =>
   new Set(database.list(efforts).map(({ walkId }) => walkId));
@@ -61,7 +63,7 @@ async function matchStoredTrack({ database, walk, route, timeSlicer, signal }) {
 
 /** For the watch and imported walks that were stored before `route` had its line. */
 export async function matchEarlierWalks({ database, route, signal }) {
-  const timeSlicer = createTimeSlicer({ signal });
+  const timeSlicer = createTrackTimeSlicer({ signal });
   const walkIdsWithEffort = getWalkIdsWithEffort(database);
   const uncheckedWalks = database
     .list(walks)

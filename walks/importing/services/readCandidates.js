@@ -1,5 +1,5 @@
 import CRC32 from 'crc-32';
-import { CancelledError, createTimeSlicer } from '../../../common/async';
+import { CancelledError } from '../../../common/async';
 import { UserFacingError } from '../../../common/errors';
 import { truncateText } from '../../../common/format/text';
 import { readTrackFile } from '../../../common/trackFiles/readTrackFile';
@@ -8,6 +8,7 @@ import { analyseCleanTrack } from '../../services/analyseTrack';
 import { cleanTrack } from '../../services/cleanTrack';
 import { MAX_WALK_NAME_LENGTH } from '../../services/collections';
 import { applyLogEntry, parseLogKeywords } from '../../services/logKeywords';
+import { createTrackTimeSlicer } from '../../services/trackTimeSlicer';
 import { listTrackSources } from './importSources';
 import { findImportWarning } from './importWarnings';
 import { splitIntoOutings } from './outings';
@@ -79,7 +80,7 @@ async function analyseSource(source, options) {
  * @returns {Promise<{ fileName: string, reason: string }[]>} the files that were refused
  */
 export async function readCandidates({ pickedFiles, onCandidate, onProgress, onError, signal }) {
-  const timeSlicer = createTimeSlicer({ signal });
+  const timeSlicer = createTrackTimeSlicer({ signal });
   const failures = [];
 
   function recordFailure(file, error) {

@@ -1,0 +1,17 @@
+import { createTimeSlicer } from '../../common/async';
+
+// A garbage collection during work on a day-long track takes up to 30 ms.
+const SLICE_DURATION_MS = 16;
+
+/** A time slicer whose slices leave room for a garbage collection within 50 ms. */
+export function createTrackTimeSlicer({ signal } = {}) {
+  const timeSlicer = createTimeSlicer({ signal });
+  let sliceStartedAt = Date.now();
+  return {
+    isYieldDue: () => Date.now() - sliceStartedAt >= SLICE_DURATION_MS,
+    async yieldToEventLoop() {
+      await timeSlicer.yieldToEventLoop();
+      sliceStartedAt = Date.now();
+    },
+  };
+}
