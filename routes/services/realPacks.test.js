@@ -114,6 +114,16 @@ describeWithPack('torridon', (routing) => {
   test('Ruadh-stac Mor, beyond a narrow col, has a proposed route', async () => {
     expect((await routing.proposeRoute(getHill('955'))).hillIds).toContain('955');
   });
+
+  test.each([
+    ['Beinn an Eoin', '974'],
+    ['Beinn Dearg', '970'],
+    ['Ruadh-stac Beag', '971'],
+  ])('%s, above a narrow crest, has a safe proposed route', async (name, hillId) => {
+    const route = await routing.proposeRoute(getHill(hillId));
+    expect(route.hillIds).toContain(hillId);
+    expect(hasFlag(getRoutePoints(route), UNSAFE_FLAGS)).toBe(false);
+  });
 });
 
 describeWithPack('kerry', (routing) => {

@@ -31,6 +31,7 @@ const SCRAMBLING_TOP_IDS = [
   '3297', // An Caisteal, Skye
   '3298', // Clach Glas
   '3664', // Aonach Eagach East Peak
+  '4486', // Meall Meadhonach, Suilven
   '4542', // A' Chir
   '4543', // Torr Ceum na Caillich
   '6855', // Caisteal a' Garbh-Choire

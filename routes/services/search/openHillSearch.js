@@ -37,7 +37,7 @@ export default class OpenHillSearch {
     this.queue = new FlatQueue();
     this.closeBorder();
     const startIndex = this.getIndex(start);
-    if (CELL_WEIGHTS[cells[startIndex]] > 0) {
+    if (this.weights[cells[startIndex]] > 0) {
       this.costs[startIndex] = 0;
       this.parents[startIndex] = NO_CELL;
       this.queue.push(startIndex, 0);
@@ -153,7 +153,7 @@ export default class OpenHillSearch {
   getStraightCost(from, to) {
     const cells = [];
     traceCells(from, to, (row, column) => cells.push(this.terrain.getCell(row, column)));
-    if (cells.some((cell) => CELL_WEIGHTS[cell] === 0)) {
+    if (cells.some((cell) => this.weights[cell] === 0)) {
       return Infinity;
     }
     const rowStep = (to.row - from.row) / cells.length;

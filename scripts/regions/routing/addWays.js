@@ -1,10 +1,14 @@
 import { isPointInBox } from '../../../map/services/boxes';
 import { simplifyLine } from '../../../routes/services/geometry';
 import { divideSegment } from '../../../routes/services/search/openHillLine';
+import { blocksWalkers, hasRightToRoam, hasStatedFootAccess } from './accessRules';
 import { classifyWay, hasTag } from './wayRules';
+import { findNodeIds, findSharedNodeIds, getWayPoints, splitAtNodes } from './waySections';
 import { createStepDescriber } from './waySteps';
 
 const SIMPLIFY_TOLERANCES_M = { path: 2.5, track: 4, road: 6 };
+// A gate is often mapped on the junction with a public road, which it does not close.
+const GATED_HIGHWAYS = ['path', 'footway', 'steps', 'track', 'service'];
 
 function readWalkableWays(source) {
   return source.ways.flatMap(({ tags, nodeIds, coordinates }) => {
@@ -12,13 +16,12 @@ function readWalkableWays(source) {
     if (!rules) {
       return [];
     }
-    const points = coordinates.map(([lon, lat], index) => ({ lat, lon, nodeId: nodeIds[index] }));
     return [
       {
         ...rules,
         tags,
         nodeIds,
-        points,
+        points: getWayPoints({ nodeIds, coordinates }),
         isOffGround: hasTag(tags, 'bridge') || hasTag(tags, 'tunnel'),
       },
     ];
@@ -42,23 +45,6 @@ function findBorderNodeIds(ways, boxes) {
   return borderIds;
 }
 
-function findSharedNodeIds(ways) {
-  const ids = Float64Array.from(ways.flatMap((way) => way.nodeIds)).sort();
-  return ids.filter((id, index) => id === ids[index + 1]);
-}
-
-function splitWay({ points }, splitIds) {
-  const sections = [];
-  let start = 0;
-  for (let index = 1; index < points.length; index += 1) {
-    if (index === points.length - 1 || splitIds.has(points[index].nodeId)) {
-      sections.push(points.slice(start, index + 1));
-      start = index;
-    }
-  }
-  return sections;
-}
-
 /** The section's points at most a step apart, or null where the source has no heights. */
 function resampleSection(source, way, section) {
   const corners = simplifyLine(section, SIMPLIFY_TOLERANCES_M[way.kind]);
@@ -75,12 +61,16 @@ function resampleSection(source, way, section) {
   return points.some((point) => Number.isNaN(point.eleM)) ? null : points;
 }
 
+const passesClosedGate = ({ tags }, section, closedGateIds) =>
+  GATED_HIGHWAYS.includes(tags.highway) &&
+  !hasStatedFootAccess(tags) &&
+  section.some(({ nodeId }) => closedGateIds.has(nodeId));
+
 /** Adds every way that walkers may use, as far as the first point outside the region. */
 export function addWays(graph, { region, neighbourBoxes, source, terrain }) {
   const ways = readWalkableWays(source);
-  const fordNodeIds = new Set(
-    source.nodes.filter(({ tags }) => hasTag(tags, 'ford')).map(({ id }) => id),
-  );
+  const fordNodeIds = findNodeIds(source, (tags) => hasTag(tags, 'ford'));
+  const closedGateIds = hasRightToRoam(region) ? new Set() : findNodeIds(source, blocksWalkers);
   const borderIds = findBorderNodeIds(ways, [region.bbox, ...neighbourBoxes]);
   const splitIds = new Set([...findSharedNodeIds(ways), ...borderIds, ...fordNodeIds]);
   const describeStep = createStepDescriber({ region, source, terrain, fordNodeIds });
@@ -107,7 +97,8 @@ export function addWays(graph, { region, neighbourBoxes, source, terrain }) {
   }
 
   for (const way of ways) {
-    splitWay(way, splitIds)
+    splitAtNodes(way.points, splitIds)
+      .filter((section) => !passesClosedGate(way, section, closedGateIds))
       .filter((section) => section.some((point) => isPointInBox(point, region.bbox)))
       .forEach((section) => addSection(way, section));
   }

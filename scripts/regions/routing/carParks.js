@@ -1,20 +1,14 @@
 import { getCentroid, getDistanceM } from '../../../common/geo/distance';
 import { findNearestHills } from '../../../hills/services/hillTable';
+import { isPublicCarPark } from './accessRules';
 import { createNearestFinder } from './pointIndex';
+import { createEntranceFinder } from './publicRoads';
 import { findComponent, isOnRoad } from './stepGraph';
 
-const MAX_DISTANCE_TO_ROAD_M = 120;
+const MAX_DISTANCE_TO_VERTEX_M = 40;
 const MIN_SPACING_M = 400;
 const MAX_DISTANCE_TO_PLACE_M = 3000;
-const PUBLIC_ACCESS = [undefined, 'yes', 'public', 'permissive', 'designated', 'unknown'];
-const PRIVATE_NAME =
-  /staff|private|resident|permit|guests|customer|school|hospital|surgery|hotel|hostel|bunkhouse/i;
 const PLACE_KINDS = ['city', 'town', 'village', 'hamlet', 'suburb', 'isolated_dwelling', 'farm'];
-
-const isPublicCarPark = ({ tags }) =>
-  tags.amenity === 'parking' &&
-  PUBLIC_ACCESS.includes(tags.access) &&
-  !PRIVATE_NAME.test(tags.name);
 
 function getCarParkName(site, place) {
   const { name = '' } = site.tags;
@@ -29,22 +23,25 @@ function getCarParkName(site, place) {
   return nearbyName ? `Parking near ${nearbyName}` : 'Parking';
 }
 
-/** Public car parks as `{ name, vertex }`, thinned so that a village counts about once. */
+/** Public car parks on public roads, as `{ name, vertex }`. A village counts about once. */
 export function findCarParks({ source, findNearestVertex }) {
   const findNearestPlace = createNearestFinder(
     source.nodes.filter(({ tags }) => tags.name && PLACE_KINDS.includes(tags.place)),
   );
-  const areaCentres = source.areas.filter(isPublicCarPark).map(({ tags, polygons }) => ({
+  const findEntrance = createEntranceFinder(source);
+  const isPublic = ({ tags }) => isPublicCarPark(tags);
+  const areaCentres = source.areas.filter(isPublic).map(({ tags, polygons }) => ({
     tags,
     ...getCentroid(polygons[0][0].map(([lon, lat]) => ({ lat, lon }))),
   }));
-  const namedFirst = [...areaCentres, ...source.nodes.filter(isPublicCarPark)].sort(
+  const namedFirst = [...areaCentres, ...source.nodes.filter(isPublic)].sort(
     (a, b) => Number(!a.tags.name) - Number(!b.tags.name),
   );
 
   const carParks = [];
   for (const site of namedFirst) {
-    const vertex = findNearestVertex(site, MAX_DISTANCE_TO_ROAD_M, isOnRoad);
+    const entrance = findEntrance(site);
+    const vertex = entrance && findNearestVertex(entrance, MAX_DISTANCE_TO_VERTEX_M, isOnRoad);
     const isDuplicate = (other) =>
       getDistanceM(other.vertex, vertex) < MIN_SPACING_M &&
       findComponent(other.vertex) === findComponent(vertex);

@@ -3,61 +3,16 @@ import { getPaddedBox } from '../../../routes/services/geometry';
 import { GROUND_TYPES } from '../../../routes/services/ground';
 import { OBSTACLES, toGridPosition, traceCells } from '../../../routes/services/network/grid';
 import { listScramblingTops } from '../../../routes/services/scramblingTops';
-import { hasTag, isCliff, isRiver } from './wayRules';
+import { hasRightToRoam } from './accessRules';
+import { getAreaGround, getAreaObstacle, getLineObstacle } from './coverRules';
+import { addEnclosures } from './enclosures';
 
 // Height data rounds off an arete, so its flanks look walkable for this far from the top.
 const SCRAMBLING_TOP_CLEARANCE_M = 130;
 
-const GROUND_BY_TAG = {
-  'natural=wood': 'forestry',
-  'landuse=forest': 'forestry',
-  'natural=heath': 'heather',
-  'natural=moor': 'heather',
-  'natural=scrub': 'heather',
-  'natural=wetland': 'bog',
-  'natural=mud': 'bog',
-  'natural=scree': 'scree',
-  'natural=bare_rock': 'scree',
-};
-
-const OBSTACLES_BY_TAG = {
-  'natural=cliff': OBSTACLES.cliff,
-  'natural=water': OBSTACLES.water,
-  'waterway=riverbank': OBSTACLES.water,
-  'landuse=reservoir': OBSTACLES.water,
-  'wetland=tidalflat': OBSTACLES.water,
-  'landuse=residential': OBSTACLES.closed,
-  'landuse=industrial': OBSTACLES.closed,
-  'landuse=commercial': OBSTACLES.closed,
-  'landuse=farmyard': OBSTACLES.closed,
-  'landuse=quarry': OBSTACLES.closed,
-  'landuse=military': OBSTACLES.closed,
-  'military=danger_area': OBSTACLES.closed,
-  'leisure=garden': OBSTACLES.closed,
-  'landuse=farmland': OBSTACLES.fields,
-  'landuse=meadow': OBSTACLES.fields,
-  'leisure=golf_course': OBSTACLES.fields,
-};
-
-const lookUpTags = (table, tags) =>
-  Object.entries(tags)
-    .map(([key, value]) => table[`${key}=${value}`])
-    .find(Boolean);
-
 const toGridLine = (coordinates) => coordinates.map(([lon, lat]) => toGridPosition({ lat, lon }));
 
-function getLineObstacle(tags) {
-  if (isCliff(tags) || tags.natural === 'arete') {
-    return OBSTACLES.cliff;
-  }
-  if (isRiver(tags)) {
-    return OBSTACLES.water;
-  }
-  const isTrafficBarrier = tags.railway === 'rail' || tags.highway === 'motorway';
-  return isTrafficBarrier && !hasTag(tags, 'tunnel') ? OBSTACLES.closed : null;
-}
-
-/** Ground and obstacle values by cell. Where features overlap, the larger value wins. */
+/** Ground, obstacles and enclosures by cell. Where features overlap, the larger value wins. */
 class CoverRaster {
   constructor([west, south, east, north]) {
     const min = toGridPosition({ lat: south, lon: west });
@@ -66,17 +21,23 @@ class CoverRaster {
     this.firstColumn = Math.round(min.column);
     this.endRow = Math.round(max.row);
     this.endColumn = Math.round(max.column);
-    const cellCount = (this.endRow - this.firstRow) * (this.endColumn - this.firstColumn);
+    this.columnCount = this.endColumn - this.firstColumn;
+    // From a cell's index to itself and to the eight cells around it.
+    this.blockOffsets = [-1, 0, 1].flatMap((row) =>
+      [-1, 0, 1].map((column) => row * this.columnCount + column),
+    );
+    const cellCount = (this.endRow - this.firstRow) * this.columnCount;
     this.isCovered = new Uint8Array(cellCount);
     this.grounds = new Uint8Array(cellCount);
     this.obstacles = new Uint8Array(cellCount);
+    this.enclosures = new Uint8Array(cellCount);
   }
 
   /** -1 outside the region. */
   getIndex(row, column) {
     const { firstRow, firstColumn, endRow, endColumn } = this;
     const isInside = row >= firstRow && row < endRow && column >= firstColumn && column < endColumn;
-    return isInside ? (row - firstRow) * (endColumn - firstColumn) + column - firstColumn : -1;
+    return isInside ? (row - firstRow) * this.columnCount + column - firstColumn : -1;
   }
 
   createPainter(layer, value) {
@@ -107,9 +68,9 @@ class CoverRaster {
     return crossingsByRow;
   }
 
-  /** Paints the cells whose centres are inside the rings, by the even-odd rule. */
-  fillRings(rings, paintCell) {
-    this.findRowCrossings(rings).forEach((crossings, row) => {
+  /** Paints the cells whose centres are inside the polygon, by the even-odd rule. */
+  fillPolygon(polygon, paintCell) {
+    this.findRowCrossings(polygon.map(toGridLine)).forEach((crossings, row) => {
       crossings.sort((a, b) => a - b);
       for (let index = 1; index < crossings.length; index += 2) {
         const firstColumn = Math.max(Math.round(crossings[index - 1]), this.firstColumn);
@@ -121,7 +82,12 @@ class CoverRaster {
     });
   }
 
-  strokeLine(line, obstacle) {
+  traceLine(coordinates, paintCell) {
+    const line = toGridLine(coordinates);
+    line.slice(1).forEach((to, index) => traceCells(line[index], to, paintCell));
+  }
+
+  strokeLine(coordinates, obstacle) {
     const paintObstacle = this.createPainter(this.obstacles, obstacle);
     const paintCliffEdge = this.createPainter(this.obstacles, OBSTACLES.cliffEdge);
     function paintCell(row, column) {
@@ -133,22 +99,19 @@ class CoverRaster {
         }
       }
     }
-    line.slice(1).forEach((to, index) => traceCells(line[index], to, paintCell));
+    this.traceLine(coordinates, paintCell);
   }
 
   addArea({ tags, polygons }) {
-    const ground = lookUpTags(GROUND_BY_TAG, tags);
-    const obstacle = hasTag(tags, 'building')
-      ? OBSTACLES.closed
-      : lookUpTags(OBSTACLES_BY_TAG, tags);
-    for (const polygon of ground || obstacle ? polygons : []) {
-      const rings = polygon.map(toGridLine);
+    const ground = getAreaGround(tags);
+    for (const polygon of polygons) {
+      const obstacle = getAreaObstacle(tags, polygon);
       if (ground) {
-        this.fillRings(rings, this.createPainter(this.grounds, GROUND_TYPES.indexOf(ground)));
+        this.fillPolygon(polygon, this.createPainter(this.grounds, GROUND_TYPES.indexOf(ground)));
       }
       if (obstacle) {
-        this.fillRings(rings, this.createPainter(this.obstacles, obstacle));
-        rings.forEach((ring) => this.strokeLine(ring, obstacle));
+        this.fillPolygon(polygon, this.createPainter(this.obstacles, obstacle));
+        polygon.forEach((ring) => this.strokeLine(ring, obstacle));
       }
     }
   }
@@ -162,7 +125,7 @@ const createCragArea = (hill) => ({
 export function rasteriseCover({ region, source }) {
   const raster = new CoverRaster(region.bbox);
   for (const box of source.coverage) {
-    raster.fillRings([toGridLine(toBoxRing(box))], raster.createPainter(raster.isCovered, 1));
+    raster.fillPolygon([toBoxRing(box)], raster.createPainter(raster.isCovered, 1));
   }
   [...source.areas, ...listScramblingTops().map(createCragArea)].forEach((area) =>
     raster.addArea(area),
@@ -170,8 +133,11 @@ export function rasteriseCover({ region, source }) {
   for (const { tags, coordinates } of source.ways) {
     const obstacle = getLineObstacle(tags);
     if (obstacle) {
-      raster.strokeLine(toGridLine(coordinates), obstacle);
+      raster.strokeLine(coordinates, obstacle);
     }
+  }
+  if (!hasRightToRoam(region)) {
+    addEnclosures(raster, { region, source });
   }
   return raster;
 }

@@ -5,6 +5,7 @@ import { openTerrain, TERRAIN_FILE_NAME } from '../../../routes/services/network
 import { addWays } from './addWays';
 import { findCarParks } from './carParks';
 import { contractGraph } from './contractGraph';
+import { rasteriseCover } from './coverRaster';
 import { encodeGraphFile } from './graphFile';
 import { addOpenHillLinks } from './openHillLinks';
 import { createNearestFinder } from './pointIndex';
@@ -14,7 +15,8 @@ import { buildTerrainFile } from './terrainGrid';
 
 /** The planner's files of a region pack, by file name. `regions` are those that it may join. */
 export function buildRoutingFiles({ region, source, regions = REGION_DEFINITIONS }) {
-  const terrainFile = buildTerrainFile({ region, source });
+  const cover = rasteriseCover({ region, source });
+  const terrainFile = buildTerrainFile({ region, source, cover });
   const terrain = openTerrain([terrainFile], { maxCachedTileCount: Infinity });
   const neighbourBoxes = regions
     .filter(({ id, bbox }) => id !== region.id && doBoxesIntersect(bbox, region.bbox))
@@ -31,7 +33,7 @@ export function buildRoutingFiles({ region, source, regions = REGION_DEFINITIONS
   for (const { vertex } of [...carParks, ...summits]) {
     vertex.isDestination = true;
   }
-  addOpenHillLinks(graph, { region, terrain, summits });
+  addOpenHillLinks(graph, { region, source, terrain, cover, summits });
 
   return {
     [TERRAIN_FILE_NAME]: terrainFile,

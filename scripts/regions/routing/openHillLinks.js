@@ -7,8 +7,11 @@ import {
   OPEN_HILL_WEIGHT,
 } from '../../../routes/services/search/openHillCost';
 import OpenHillSearch from '../../../routes/services/search/openHillSearch';
+import { openCrests } from './crests';
+import { closeEnclosures } from './enclosures';
 import GraphCosts from './graphCosts';
 import { findComponent, getOtherEnd, isOnRoad, isScramble } from './stepGraph';
+import { isProminent } from './summits';
 import VertexGrid from './vertexGrid';
 
 // A link is added where the existing graph costs more than `link cost * detour + MIN_SAVING`.
@@ -25,13 +28,6 @@ const REMOTE_REACH = 360;
 const METRES_PER_MINUTE_OF_REACH = 35;
 const MAX_RADIUS_M = 7000;
 
-// Fields are crossed only to a summit that has no other way in.
-const UNREACHED_SUMMIT_PASSES = [
-  { reach: MINOR_TOP_REACH },
-  { reach: REMOTE_REACH },
-  { reach: REMOTE_REACH, allowsFields: true },
-];
-
 const LINK_FLAGS = STEP_FLAGS.offPath | STEP_FLAGS.steep;
 
 const isUpland = (vertex) => vertex.eleM >= MIN_UPLAND_HEIGHT_M;
@@ -39,9 +35,8 @@ const hasCarPark = (vertex) => findComponent(vertex).hasCarPark;
 
 /** Builds a greedy spanner: each search adds only the links that beat the graph so far. */
 class LinkBuilder {
-  constructor(graph, { region, terrain, summits }) {
+  constructor(graph, { region, summits }) {
     this.graph = graph;
-    this.terrain = terrain;
     this.summitVertices = new Set(summits.map(({ vertex }) => vertex));
     this.vertexGrid = new VertexGrid(region.bbox);
     [...this.summitVertices, ...graph.vertices].forEach((vertex) => this.vertexGrid.add(vertex));
@@ -54,7 +49,7 @@ class LinkBuilder {
     );
   }
 
-  addLink(points, from, to) {
+  addLink(points, { terrain, from, to }) {
     let previous = from;
     points.slice(1).forEach((point, index) => {
       const vertex = index === points.length - 2 ? to : this.graph.addVertex(point);
@@ -62,7 +57,7 @@ class LinkBuilder {
         kind: 'openHill',
         ground: point.ground,
         flags: point.flags & LINK_FLAGS,
-        weight: Math.max(CELL_WEIGHTS[this.terrain.getCellAt(point)], OPEN_HILL_WEIGHT),
+        weight: Math.max(CELL_WEIGHTS[terrain.getCellAt(point)], OPEN_HILL_WEIGHT),
       });
       this.vertexGrid.add(vertex);
       previous = vertex;
@@ -82,12 +77,13 @@ class LinkBuilder {
     });
     const from = branchIndex > 0 ? this.getCellVertex(search, cellPath[branchIndex]) : search.start;
     const to = this.getCellVertex(search, targetIndex);
-    this.addLink(search.getLine(cellPath.slice(Math.max(branchIndex, 0)), { from, to }), from, to);
+    const points = search.getLine(cellPath.slice(Math.max(branchIndex, 0)), { from, to });
+    this.addLink(points, { terrain: search.terrain, from, to });
     return from;
   }
 
-  shouldAddLink(start, target, { linkCost, graphCosts }) {
-    if (!hasCarPark(target) && !this.summitVertices.has(target)) {
+  shouldAddLink(start, target, { linkCost, graphCosts, joinsSummits }) {
+    if (!hasCarPark(target) && !(joinsSummits && this.summitVertices.has(target))) {
       return false;
     }
     if (!isUpland(start)) {
@@ -97,11 +93,17 @@ class LinkBuilder {
     return !graphCosts.isWithin(target, linkCost * detour + MIN_SAVING_MINUTES);
   }
 
-  /** Links `start` to what lies within `reach`. With `stopsAtCarPark`, one way in is enough. */
-  addLinksFrom(start, { reach, stopsAtCarPark = false, allowsFields = false }) {
+  /**
+   * Links `start` to what lies within `reach`. With `stopsAtCarPark`, one way in is enough. Without
+   * `joinsSummits`, other unreached summits are not linked.
+   */
+  addLinksFrom(
+    start,
+    { terrain, reach, stopsAtCarPark = false, allowsFields = false, joinsSummits = true },
+  ) {
     const radiusM = Math.min(reach * METRES_PER_MINUTE_OF_REACH, MAX_RADIUS_M);
     const search = new OpenHillSearch({
-      terrain: this.terrain,
+      terrain,
       start,
       box: getPaddedBox([start], radiusM),
       allowsFields,
@@ -109,7 +111,7 @@ class LinkBuilder {
     const graphCosts = new GraphCosts(start);
     search.run((index, linkCost) => {
       const target = this.getCellVertex(search, index);
-      if (target && this.shouldAddLink(start, target, { linkCost, graphCosts })) {
+      if (target && this.shouldAddLink(start, target, { linkCost, graphCosts, joinsSummits })) {
         graphCosts.reopenVertex(this.linkToCell(search, index, graphCosts));
         return !(stopsAtCarPark && hasCarPark(start));
       }
@@ -139,20 +141,38 @@ function findLinkStart(terrain, start) {
   return start;
 }
 
+/** Each pass accepts worse ground than the last, for the summits that still have no way in. */
+function listUnreachedSummitPasses({ source, terrain, cover, summits }) {
+  const unenclosedTerrain = closeEnclosures(terrain, cover);
+  return [
+    { summits, terrain, reach: MINOR_TOP_REACH },
+    { summits, terrain, reach: REMOTE_REACH },
+    { summits, terrain: unenclosedTerrain, reach: MINOR_TOP_REACH, allowsFields: true },
+    { summits, terrain: unenclosedTerrain, reach: REMOTE_REACH, allowsFields: true },
+    {
+      summits: summits.filter(({ hill }) => isProminent(hill)),
+      terrain: openCrests(unenclosedTerrain, { source, cover }),
+      reach: REMOTE_REACH,
+      allowsFields: true,
+      joinsSummits: false,
+    },
+  ];
+}
+
 /** Joins pathless summits, ridges and the ends of hill paths to the network over safe ground. */
-export function addOpenHillLinks(graph, { region, terrain, summits }) {
-  const builder = new LinkBuilder(graph, { region, terrain, summits });
+export function addOpenHillLinks(graph, { region, source, terrain, cover, summits }) {
+  const builder = new LinkBuilder(graph, { region, summits });
   const deadEnds = graph.vertices.filter(
     (vertex) => vertex.steps.length === 1 && vertex.steps[0].kind === 'path' && isUpland(vertex),
   );
   for (const { hill, vertex } of summits.filter((summit) => isUpland(summit.vertex))) {
-    builder.addLinksFrom(findLinkStart(terrain, vertex), { reach: getSummitReach(hill) });
+    builder.addLinksFrom(findLinkStart(terrain, vertex), { terrain, reach: getSummitReach(hill) });
   }
-  deadEnds.forEach((vertex) => builder.addLinksFrom(vertex, { reach: DEAD_END_REACH }));
-  for (const options of UNREACHED_SUMMIT_PASSES) {
-    for (const { vertex } of summits) {
+  deadEnds.forEach((vertex) => builder.addLinksFrom(vertex, { terrain, reach: DEAD_END_REACH }));
+  for (const pass of listUnreachedSummitPasses({ source, terrain, cover, summits })) {
+    for (const { vertex } of pass.summits) {
       if (!hasCarPark(vertex)) {
-        builder.addLinksFrom(findLinkStart(terrain, vertex), { ...options, stopsAtCarPark: true });
+        builder.addLinksFrom(findLinkStart(terrain, vertex), { ...pass, stopsAtCarPark: true });
       }
     }
   }

@@ -1,4 +1,3 @@
-import Flatbush from 'flatbush';
 import { getBearingDeg, getBoundingBox, offsetPoint } from '../../../common/geo/distance';
 import { toRadians } from '../../../common/numbers';
 import { interpolatePoint } from '../../../routes/services/geometry';
@@ -8,6 +7,7 @@ import {
   SLOPES,
   toGridPosition,
 } from '../../../routes/services/network/grid';
+import { createLineFinder } from './lineIndex';
 
 export const toGradient = (degrees) => Math.tan(toRadians(degrees));
 
@@ -20,7 +20,7 @@ const SCRAMBLE_CLIMB_GRADIENT = toGradient(42);
 const FLANK_WIDTH_M = 100;
 const CREST_GRADIENT = toGradient(15);
 const NARROW_RIDGE_GRADIENT = toGradient(26);
-const ARETE_GRADIENT = toGradient(33);
+export const ARETE_GRADIENT = toGradient(33);
 
 const getSide = (from, to, point) =>
   (to.lon - from.lon) * (point.lat - from.lat) - (to.lat - from.lat) * (point.lon - from.lon) > 0;
@@ -31,15 +31,9 @@ export function createCrossingTest(ways) {
     const points = coordinates.map(([lon, lat]) => ({ lat, lon }));
     return points.slice(1).map((point, index) => [points[index], point]);
   });
-  if (segments.length === 0) {
-    return () => false;
-  }
-  const index = new Flatbush(segments.length);
-  segments.forEach((segment) => index.add(...getBoundingBox(segment)));
-  index.finish();
+  const findSegments = createLineFinder(segments);
   return (from, to, minAngleDeg = 0) =>
-    index.search(...getBoundingBox([from, to])).some((segmentIndex) => {
-      const [start, end] = segments[segmentIndex];
+    findSegments(getBoundingBox([from, to])).some(([start, end]) => {
       const angleDeg = Math.abs(getBearingDeg(from, to) - getBearingDeg(start, end)) % 180;
       return (
         getSide(from, to, start) !== getSide(from, to, end) &&
@@ -49,20 +43,25 @@ export function createCrossingTest(ways) {
     });
 }
 
-function measureGradients(terrain, centre, bearingDeg) {
+/** Returns `getHeightM(aheadM, rightM)`, measured from `centre` facing along `bearingDeg`. */
+export function createHeightProbe(terrain, centre, bearingDeg) {
   const east = Math.sin(toRadians(bearingDeg));
   const north = Math.cos(toRadians(bearingDeg));
-  function getHeightM(aheadM, rightM) {
+  return function getHeightM(aheadM, rightM) {
     const eastM = east * aheadM + north * rightM;
     const northM = north * aheadM - east * rightM;
     return terrain.getHeightM(toGridPosition(offsetPoint(centre, { eastM, northM }))) ?? NaN;
-  }
-  const riseM = getHeightM(CLIMB_BASELINE_M / 2, 0) - getHeightM(-CLIMB_BASELINE_M / 2, 0);
-  const higherFlankM = Math.max(getHeightM(0, FLANK_WIDTH_M), getHeightM(0, -FLANK_WIDTH_M));
-  return {
-    climbGradient: Math.abs(riseM) / CLIMB_BASELINE_M,
-    flankGradient: (getHeightM(0, 0) - higherFlankM) / FLANK_WIDTH_M,
   };
+}
+
+const getClimbGradient = (getHeightM) =>
+  Math.abs(getHeightM(CLIMB_BASELINE_M / 2, 0) - getHeightM(-CLIMB_BASELINE_M / 2, 0)) /
+  CLIMB_BASELINE_M;
+
+/** The fall of the gentler flank. */
+export function getFlankGradient(getHeightM) {
+  const higherFlankM = Math.max(getHeightM(0, FLANK_WIDTH_M), getHeightM(0, -FLANK_WIDTH_M));
+  return (getHeightM(0, 0) - higherFlankM) / FLANK_WIDTH_M;
 }
 
 /** What the terrain alone says about a step of a path. */
@@ -70,11 +69,9 @@ export function assessTerrain(terrain, from, to) {
   const middle = interpolatePoint(from, to, 0.5);
   const cell = terrain.getCellAt(middle);
   const isOnUnsafeSlope = getCellSlope(cell) === SLOPES.unsafe;
-  const { climbGradient, flankGradient } = measureGradients(
-    terrain,
-    middle,
-    getBearingDeg(from, to),
-  );
+  const getHeightM = createHeightProbe(terrain, middle, getBearingDeg(from, to));
+  const climbGradient = getClimbGradient(getHeightM);
+  const flankGradient = getFlankGradient(getHeightM);
   const isAmongCrags = isCragCell(cell);
   const isNarrowRidge = flankGradient > NARROW_RIDGE_GRADIENT;
   return {

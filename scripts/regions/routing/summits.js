@@ -6,6 +6,10 @@ import { findWalkableNeighbours, isWalkable } from '../../../routes/services/sea
 const ON_PATH_DISTANCE_M = 35;
 // Inside the 50 m within which a route counts as reaching a summit.
 const MAX_SUMMIT_OFFSET_M = 46;
+const PROMINENT_DROP_M = 100;
+
+/** Whether a summit is a hill of its own. A lesser top on a narrow ridge may be a pinnacle. */
+export const isProminent = (hill) => hill.dropM >= PROMINENT_DROP_M;
 
 /** The summit itself or, where its cell is too steep, the highest walkable cell beside it. */
 function findWalkableTop(terrain, hill) {

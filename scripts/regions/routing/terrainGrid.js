@@ -20,13 +20,14 @@ import {
   TILE_SIZE,
 } from '../../../routes/services/network/terrain';
 import { MIN_UPLAND_HEIGHT_M } from '../../../routes/services/search/openHillCost';
-import { rasteriseCover } from './coverRaster';
+import { hasRightToRoam } from './accessRules';
 import { toGradient } from './pathHazards';
 
+export const MAX_OPEN_HILL_GRADIENT = toGradient(35);
 const SLOPE_LIMITS = [
   { slope: SLOPES.gentle, maxGradient: toGradient(22) },
   { slope: SLOPES.moderate, maxGradient: toGradient(30) },
-  { slope: SLOPES.steep, maxGradient: toGradient(35) },
+  { slope: SLOPES.steep, maxGradient: MAX_OPEN_HILL_GRADIENT },
   { slope: SLOPES.unsafe, maxGradient: Infinity },
 ];
 const SEA_CELL = encodeCell(GROUND_TYPES.indexOf('other'), OBSTACLES.water, SLOPES.gentle);
@@ -92,10 +93,8 @@ function buildTile({ source, cover, origin, fieldHeightM }) {
 }
 
 /** The terrain file: heights, ground, obstacles and slopes for each cell in the region's box. */
-export function buildTerrainFile({ region, source }) {
-  const cover = rasteriseCover({ region, source });
-  // Scotland has a right to roam, and open hill down to the sea.
-  const fieldHeightM = region.country === 'Scotland' ? 0 : MIN_UPLAND_HEIGHT_M;
+export function buildTerrainFile({ region, source, cover }) {
+  const fieldHeightM = hasRightToRoam(region) ? 0 : MIN_UPLAND_HEIGHT_M;
   const tileKeys = [];
   const tileOffsets = [0];
   const tiles = [];

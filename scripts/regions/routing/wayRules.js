@@ -1,4 +1,4 @@
-const createPattern = (values) => new RegExp(`^(${values.join('|')})$`);
+import { isPrivateWay } from './accessRules';
 
 // A weight multiplies a way's walking time in the search, to keep walkers off busy roads.
 const ROAD_WEIGHTS = {
@@ -20,11 +20,8 @@ const ROAD_WEIGHTS = {
 };
 const PATH_HIGHWAYS = ['path', 'footway', 'bridleway', 'steps'];
 
-const PERMITTED = createPattern(['yes', 'designated', 'permissive', 'official']);
-const FORBIDDEN = createPattern(['no', 'private', 'military', 'permit', 'use_sidepath']);
-const RIGHT_OF_WAY = /public_footpath|public_bridleway|byway|core_path/;
 const SURFACED = /^(paved|asphalt|concrete|paving_stones|sett|compacted|(fine_)?gravel|wood|metal)/;
-const FAINT = createPattern(['bad', 'horrible', 'no']);
+const FAINT = /^(bad|horrible|no)$/;
 const CLIMBING_GRADE = /(demanding|difficult)_alpine_hiking|T[56]/i;
 const SCRAMBLE_GRADE = /alpine_hiking|T4/i;
 const ROUGH_GRADE = /demanding_mountain_hiking|T3/i;
@@ -35,14 +32,6 @@ const SCRAMBLE_NAME =
 
 export const hasTag = (tags, key) => Boolean(tags[key]) && tags[key] !== 'no';
 
-function isOpenToWalkers({ foot = '', access = '', designation = '', service }) {
-  if (FORBIDDEN.test(foot)) {
-    return false;
-  }
-  const isPrivate = FORBIDDEN.test(access) || (service === 'driveway' && !PERMITTED.test(access));
-  return PERMITTED.test(foot) || RIGHT_OF_WAY.test(designation) || !isPrivate;
-}
-
 function isClimb(tags) {
   return (
     CLIMBING_GRADE.test(tags.sac_scale) ||
@@ -50,6 +39,11 @@ function isClimb(tags) {
     Object.keys(tags).some((key) => key === 'via_ferrata_scale' || key.startsWith('climbing'))
   );
 }
+
+const isScramble = (tags) => SCRAMBLE_GRADE.test(tags.sac_scale) || SCRAMBLE_NAME.test(tags.name);
+
+export const isScrambleOrClimb = (tags) =>
+  tags.highway === 'via_ferrata' || isScramble(tags) || isClimb(tags);
 
 function classifyPath(tags) {
   const isSurfaced = SURFACED.test(tags.surface);
@@ -59,7 +53,7 @@ function classifyPath(tags) {
     isFaint: FAINT.test(tags.trail_visibility),
     isGraded: Boolean(tags.sac_scale),
     isRough: ROUGH_GRADE.test(tags.sac_scale),
-    isScramble: SCRAMBLE_GRADE.test(tags.sac_scale) || SCRAMBLE_NAME.test(tags.name),
+    isScramble: isScramble(tags),
   };
 }
 
@@ -68,7 +62,7 @@ function classifyPath(tags) {
  * 'track' (also a surfaced path) or 'path'.
  */
 export function classifyWay(tags) {
-  if (!isOpenToWalkers(tags) || hasTag(tags, 'motorroad') || hasTag(tags, 'tidal')) {
+  if (isPrivateWay(tags) || hasTag(tags, 'motorroad') || hasTag(tags, 'tidal')) {
     return null;
   }
   if (PATH_HIGHWAYS.includes(tags.highway)) {

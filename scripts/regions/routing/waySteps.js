@@ -5,6 +5,7 @@ import { STEP_FLAGS } from '../../../routes/services/routeLine';
 import { listScramblingTops } from '../../../routes/services/scramblingTops';
 import { assessTerrain, createCrossingTest } from './pathHazards';
 import { createNearestFinder } from './pointIndex';
+import { isProminent } from './summits';
 import { hasTag, isCliff, isRiver } from './wayRules';
 
 const STEEP_PATH_WEIGHT = 1.3;
@@ -12,7 +13,6 @@ const CRAG_PATH_WEIGHT = 1.4;
 const VERY_STEEP_PATH_WEIGHT = 4;
 const SCRAMBLING_TOP_RADIUS_M = 50;
 const ARETE_EXEMPTION_RADIUS_M = 150;
-const PROMINENT_DROP_M = 100;
 // Ordinary walkers' ridges whose flanks are as steep as an arete's.
 const WALKERS_RIDGES = [
   { lat: 57.5866, lon: -5.4282 }, // Beinn Eighe, the col below Ruadh-stac Mor
@@ -74,7 +74,7 @@ export function createStepDescriber({ region, source, terrain, fordNodeIds }) {
     findScramblingTop: createNearestFinder(listScramblingTops()),
     // The ground falls away on both sides of a pointed summit, as it does on an arete.
     findAreteExemption: createNearestFinder([
-      ...findHillsInBox(region.bbox).filter(({ dropM }) => dropM >= PROMINENT_DROP_M),
+      ...findHillsInBox(region.bbox).filter(isProminent),
       ...WALKERS_RIDGES,
     ]),
   };

@@ -14,10 +14,12 @@ const CROSS_BORDER_REGION_IDS = [
   'brecon-beacons',
 ];
 
+export const crossesBorder = (region) => CROSS_BORDER_REGION_IDS.includes(region.id);
+
 /** The names of the OpenStreetMap extracts that can hold a region, best first. */
 export function listExtractNames(region) {
   const countryName = region.country.toLowerCase().replaceAll(' ', '-');
-  return CROSS_BORDER_REGION_IDS.includes(region.id)
+  return crossesBorder(region)
     ? [region.id, 'great-britain', countryName]
     : [region.id, countryName];
 }
