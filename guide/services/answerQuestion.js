@@ -5,6 +5,7 @@ import { createUnitFormatters } from '../../common/format/units';
 import { getPreference, unitsPreference } from '../../common/storage/preferences';
 import { HANDLERS_BY_INTENT } from './answers';
 import { askWhichHill } from './answers/conversation';
+import { prependEmergency } from './answers/emergency';
 import { joinReplies } from './answers/replies';
 import { getNextContext } from './chatContext';
 import { WELL_KNOWN_RANK } from './language/hillMatcher';
@@ -78,17 +79,25 @@ async function answerOneQuestion(question, sources, context) {
   const today = toDeviceDay(now);
   const parsed = interpretQuestion(question, context, { database, today });
   const names = resolveHills(parsed);
-  const query = { ...parsed, hills: removeDuplicates(names.flatMap(({ hills }) => hills)) };
+  const standpoint = parsed.standpoint ?? context.standpoint;
+  const query = {
+    ...parsed,
+    standpoint,
+    hills: removeDuplicates(names.flatMap(({ hills }) => hills)),
+  };
   const formatters = createUnitFormatters({
     ...getPreference(database, unitsPreference),
     ...query.units,
   });
-  const answerSources = { ...sources, today, formatters };
+  const answerSources = { ...sources, today, formatters, standpoint };
   const usedNames = INTENTS_WITHOUT_HILLS.includes(query.intent) ? [] : names;
   const ambiguousName = usedNames.find(({ isAmbiguous }) => isAmbiguous);
-  const reply = ambiguousName
+  const ownReply = ambiguousName
     ? askWhichHill(ambiguousName, query, answerSources)
     : await HANDLERS_BY_INTENT[query.intent](query, answerSources);
+  const reply = query.isBesideEmergency
+    ? await prependEmergency(ownReply, query, answerSources)
+    : ownReply;
   return {
     reply: {
       ...reply,

@@ -3,6 +3,9 @@ import { toPeriod } from './periods';
 import { createHillToken, selectTokens } from './query/conditions';
 import { EMPTY_CONTEXT, removeLinks } from './query/followUps';
 
+/** A stated position lasts while the questions are on what lies around it. */
+const STANDPOINT_INTENTS = ['hillDistance', 'hillsNear', 'nextHill', 'hillPartners'];
+
 /** The context of a chat that opens on a hill, so that "it" is that hill. */
 export const createHillContext = (hill) => ({
   ...EMPTY_CONTEXT,
@@ -50,6 +53,7 @@ export function getNextContext(query, reply, context) {
     ? createDeclinedContext(query)
     : {
         intent: query.intent,
+        standpoint: STANDPOINT_INTENTS.includes(query.intent) ? query.standpoint : null,
         tokens: removeLinks(query.tokens),
         focusTokens: listFocusTokens(query, reply.focus),
         earlierFocusTokens: context.focusTokens,

@@ -13,14 +13,14 @@ const REGION_KINDS = [
   {
     pattern: /countr(y|ies)/,
     names: ['country', 'countries'],
-    getName: (hill) => hill.countries[0],
+    listNames: (hill) => hill.countries,
   },
-  { pattern: /count(y|ies)/, names: ['county', 'counties'], getName: (hill) => hill.counties[0] },
-  { pattern: /island/, names: ['island', 'islands'], getName: (hill) => hill.island },
+  { pattern: /count(y|ies)/, names: ['county', 'counties'], listNames: (hill) => hill.counties },
+  { pattern: /island/, names: ['island', 'islands'], listNames: (hill) => [hill.island] },
   {
     pattern: /^/,
     names: ['area', 'areas'],
-    getName: (hill) => hill.area.replace('Lake District - ', ''),
+    listNames: (hill) => [hill.area.replace('Lake District - ', '')],
   },
 ];
 
@@ -29,9 +29,19 @@ function selectRegionKind(query) {
   return REGION_KINDS.find(({ pattern }) => pattern.test(regionText));
 }
 
-/** @returns {[string, object[]][]} without the hills that are in no such region */
-const groupByRegion = (hills, query) =>
-  [...groupBy(hills, selectRegionKind(query).getName)].filter(([name]) => name);
+/** @returns {[string, object[]][]} a hill on a border is in both regions */
+function groupByRegion(hills, query) {
+  const { listNames } = selectRegionKind(query);
+  const memberships = hills.flatMap((hill) =>
+    listNames(hill)
+      .filter(Boolean)
+      .map((name) => ({ name, hill })),
+  );
+  return [...groupBy(memberships, ({ name }) => name)].map(([name, group]) => [
+    name,
+    group.map(({ hill }) => hill),
+  ]);
+}
 
 export function answerAreaRanking(parsedQuery, sources) {
   const query = parsedQuery.has('remaining')

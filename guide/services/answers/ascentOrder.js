@@ -80,21 +80,30 @@ function describeTimeTaken(ascents, { date }) {
   const span = [firstDate, date].every(isFullDate)
     ? `${formatCount(dayCount, 'day')} (${yearCount} years)`
     : `at most ${yearCount} years`;
-  return `That is ${span} after your first, ${describeDate(firstDate)}.`;
+  return `That is ${span} after the first, ${describeDate(firstDate)}.`;
+}
+
+function describeUndated(ascents, query) {
+  const undatedCount = ascents.filter(({ date }) => !date).length;
+  return (
+    undatedCount > 0 &&
+    joinWords(
+      `You have ${formatCount(undatedCount, 'undated ascent')}, which could change this.`,
+      query.ordinal && 'I counted undated hills first.',
+    )
+  );
 }
 
 export function answerNthAscent(query, sources) {
   const { dateGroups, uncertaintyNote } = selectLog(query, sources);
   const ascents = listAscents(dateGroups).filter(({ hillId }) => getHill(hillId));
   const selections = query.ordinal
-    ? [selectOrdinalAscent(ascents, query)]
+    ? query.ordinals.map((ordinal) => selectOrdinalAscent(ascents, { ...query, ordinal }))
     : selectEndAscents(ascents, query);
   const selected = selections.flatMap((selection) => selection.selected);
-  const undatedCount = ascents.filter(({ date }) => !date).length;
-  const undatedNote = `You have ${formatCount(undatedCount, 'undated ascent')}, which could change this.${query.ordinal ? ' I counted undated hills first.' : ''}`;
   const notes = [
     uncertaintyNote,
-    undatedCount > 0 && undatedNote,
+    describeUndated(ascents, query),
     describeUncertainOrder(selected, ascents),
   ];
   if (selected.length === 0) {
@@ -107,7 +116,9 @@ export function answerNthAscent(query, sources) {
   return createAnswer(
     [
       ...selections.flatMap((selection) => describeAscents(selection, query, sources.today)),
-      query.ordinal && query.has('howLong') && describeTimeTaken(ascents, selected[0]),
+      query.ordinal &&
+        query.has('howLong') &&
+        describeTimeTaken(selected.length > 1 ? selected : ascents, selected.at(-1)),
       ...describeAskedFields(hills, query, sources),
     ],
     {

@@ -76,8 +76,15 @@ export function answerBoundedPeriods(query, sources) {
   return createRowsReply(headline, { rows, measures: [measure], log }, query, sources);
 }
 
-/** "More Corbetts or Wainwrights since 2020?" */
-export const answerListCompare = (query, sources) =>
-  joinReplies(
-    query.listIds.map((listId) => answerTotals(replaceListIds(query, [listId]), sources)),
-  );
+function splitComparedScopes(query) {
+  if (query.has('areaPair')) {
+    return query.areas.map((area) => ({ ...query, areas: [area] }));
+  }
+  return query.has('seasonPair')
+    ? query.seasons.map((season) => ({ ...query, season }))
+    : query.listIds.map((listId) => replaceListIds(query, [listId]));
+}
+
+/** "More in Wales or in Ireland?" and "more Corbetts or Wainwrights since 2020?" */
+export const answerScopeCompare = (query, sources) =>
+  joinReplies(splitComparedScopes(query).map((scope) => answerTotals(scope, sources)));

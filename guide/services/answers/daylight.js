@@ -49,9 +49,15 @@ export async function answerDaylight(query, sources) {
   if (!origin) {
     return { ...createNoPositionReply(), period };
   }
-  const days = countDays(period) > 2 ? [period.from, period.to] : listDays(period);
+  const days = [period, ...query.periods.slice(1)].flatMap((part) =>
+    countDays(part) > 2 ? [part.from, part.to] : listDays(part),
+  );
+  const origins = [
+    origin,
+    ...query.hills.slice(1).map((hill) => ({ point: hill, name: hill.name })),
+  ];
   return createAnswer(
-    days.flatMap((day) => describeDaylight(day, origin, query, sources)),
+    origins.flatMap((place) => days.flatMap((day) => describeDaylight(day, place, query, sources))),
     {
       period,
       citations: query.hills.map(citeHill),

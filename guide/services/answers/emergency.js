@@ -47,6 +47,19 @@ export async function answerEmergency(query, sources) {
   );
 }
 
+export async function prependEmergency(reply, query, sources) {
+  if (!['answer', 'missing'].includes(reply.kind)) {
+    return answerEmergency(query, sources);
+  }
+  const call = await describeEmergencyCall(sources, 'If this is an emergency:');
+  return {
+    ...reply,
+    kind: 'answer',
+    isEmergency: true,
+    text: [...call.filter(Boolean), reply.text].join('\n'),
+  };
+}
+
 /** "Help" alone may be either kind of request. */
 export async function answerHelp(query, sources) {
   return createAnswer(

@@ -40,7 +40,9 @@ function describeExtremes(list, query, formatWeight) {
 
 function describeNamedItems(list, { gearItems }, formatWeight) {
   const items = list.items.filter((item) => gearItems.includes(item));
-  return items.length > 0 ? joinItems(items, formatWeight) : 'that is not on the list';
+  return items.length > 0
+    ? joinItems(items, formatWeight)
+    : `nothing has that name. It holds ${joinItems(listTakenItems(list), formatWeight)}`;
 }
 
 function describeWithoutItems(list, query, formatWeight) {

@@ -5,14 +5,14 @@ import { createHalfPlane } from '../vocabulary/areas';
 import { findPlace, findWalker } from './origin';
 import { selectGreatest } from './ranking';
 import { citeHill, createAnswer, createNoPositionReply } from './replies';
-import { formatSentence } from './wording';
+import { formatHillWithArea, formatSentence } from './wording';
 
 const RELATIONS_BY_FIELD = {
   dropM: { greater: 'has more drop than', less: 'has less drop than' },
   heightM: { greater: 'is higher than', less: 'is lower than' },
 };
 
-export function answerHillCompare(query, { formatters: { formatHeight, units } }) {
+function compareHills(query, { formatHeight, units }) {
   const field = query.has('drop') ? 'dropM' : 'heightM';
   const isReversed = query.has('lower', 'lowest');
   const hills = selectGreatest(
@@ -39,6 +39,15 @@ export function answerHillCompare(query, { formatters: { formatHeight, units } }
   );
 }
 
+export function answerHillCompare(query, { formatters }) {
+  const [hill] = query.hills;
+  return query.hills.length > 1
+    ? compareHills(query, formatters)
+    : createAnswer(`Those are names for one hill: ${formatHillWithArea(hill, formatters)}.`, {
+        citations: [citeHill(hill)],
+      });
+}
+
 /** "Which is further north, A or B?" */
 function describeCompassOrder({ tokens, hills }) {
   const [side] = selectTokens(tokens, ['compass']).map(
@@ -55,14 +64,17 @@ function describeCompassOrder({ tokens, hills }) {
 
 /** In "how far is A from B?" the origin is B. Otherwise it is the first hill. */
 function selectOriginHill({ tokens, hills }) {
-  const endsWithOrigin = selectTokens(tokens, ['hill']).at(-1).previousWord === 'from';
+  const { previousWord } = selectTokens(tokens, ['hill']).at(-1);
+  const endsWithOrigin = previousWord === 'from';
   const hill = endsWithOrigin ? hills.at(-1) : hills[0];
   return { point: hill, name: hill.name };
 }
 
 export async function answerHillDistance(query, sources) {
   const isBetweenHills =
-    query.hills.length > 1 && !query.has('nearer', 'nearest', 'furthest', 'here');
+    query.hills.length > (query.has('nearer', 'nearest', 'furthest') ? 2 : 1) &&
+    !query.has('here') &&
+    !(query.has('nearer', 'nearest') && query.has('me'));
   const origin = isBetweenHills
     ? selectOriginHill(query)
     : (findPlace(query) ?? (await findWalker(sources)));

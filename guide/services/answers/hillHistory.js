@@ -96,6 +96,10 @@ function describeNotes(ascents, ascentWalks) {
 }
 
 function describeSeveralHills(ascentsByHillId, { hills, has }) {
+  if (has('until', 'after', 'first') && ascentsByHillId.size > 1) {
+    const [firstId] = ascentsByHillId.keys();
+    return `${hills.find(({ id }) => id === firstId).name} comes first in your log.`;
+  }
   if (!has('more', 'most', 'fewer', 'compare')) {
     return `You have climbed ${ascentsByHillId.size} of these ${hills.length}.`;
   }

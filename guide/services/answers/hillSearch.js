@@ -146,7 +146,7 @@ function nameHills({ hills, ascents }, query, { progress, formatters }) {
   if (query.has('count') && hills.length > MAX_NAME_COUNT / 2) {
     return { lines: [headline], shownHills: [] };
   }
-  if (ascents && query.has('when')) {
+  if (ascents && query.has('when', 'times')) {
     const formatAscent = ({ date, hillId }) =>
       `${formatPartialDate(date)}: ${getHill(hillId)?.name}`;
     return { lines: [headline, ...formatLines(ascents, formatAscent)], shownHills };

@@ -2,7 +2,7 @@ import { answerAreaProgress, answerAreaRanking } from './areaTotals';
 import { answerNthAscent, answerUndatedAscents } from './ascentOrder';
 import { answerAverage } from './averages';
 import { answerBadges } from './badges';
-import { answerBoundedPeriods, answerBreakdown, answerListCompare } from './breakdown';
+import { answerBoundedPeriods, answerBreakdown, answerScopeCompare } from './breakdown';
 import {
   answerCapabilities,
   answerComplaint,
@@ -29,6 +29,7 @@ import { answerHillFacts, answerHillRank, answerNamesakes } from './hillFacts';
 import { answerHillHistory } from './hillHistory';
 import { answerHillPartners } from './hillPartners';
 import { answerHillSearch, answerRankedHillHistory } from './hillSearch';
+import { answerHillsNotInPeriod } from './hillsNotInPeriod';
 import { answerHillStatistics } from './hillStatistics';
 import {
   answerListDefinition,
@@ -50,6 +51,7 @@ import { answerRouteEfforts } from './routeEfforts';
 import { answerRouteFacts } from './routeFacts';
 import { answerSavedRoutes } from './savedRoutes';
 import { answerLongestGap, answerStreak } from './streaks';
+import { answerTimeEstimate } from './timeEstimate';
 import { answerFastestWalk, answerWalkTimeRecord } from './timeRecords';
 import { answerPeriodCompare, answerTotals } from './totals';
 import { answerFindWalks } from './walkFinder';
@@ -89,8 +91,8 @@ export const HANDLERS_BY_INTENT = {
   hillRank: answerHillRank,
   hillSearch: answerHillSearch,
   hillsNear: answerHillsNear,
+  hillsNotInPeriod: answerHillsNotInPeriod,
   hillStatistics: answerHillStatistics,
-  listCompare: answerListCompare,
   listDefinition: answerListDefinition,
   listOverview: answerListOverview,
   listProjection: answerListProjection,
@@ -121,7 +123,9 @@ export const HANDLERS_BY_INTENT = {
   routeSchedule: answerRouteSchedule,
   savedForecasts: answerSavedForecasts,
   savedRoutes: answerSavedRoutes,
+  scopeCompare: answerScopeCompare,
   streak: answerStreak,
+  timeEstimate: answerTimeEstimate,
   tooLong: declineLongQuestion,
   totals: answerTotals,
   undatedAscents: answerUndatedAscents,

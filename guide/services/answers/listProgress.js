@@ -65,6 +65,11 @@ function describeProgress(query, { progress }) {
   ];
 }
 
+const addAreaScopes = (query) =>
+  query.has('areaPair')
+    ? [query, ...query.areas.map((area) => ({ ...query, areas: [area] }))]
+    : [query];
+
 export function answerProgress(query, sources) {
   const countsAnyHill = !query.has(
     'list',
@@ -84,7 +89,7 @@ export function answerProgress(query, sources) {
       ? [...(countsAnyHill ? [query] : []), ...listScopes]
       : [query];
   return createAnswer(
-    scopes.flatMap((scope) => describeProgress(scope, sources)),
+    scopes.flatMap(addAreaScopes).flatMap((scope) => describeProgress(scope, sources)),
     {
       citations: scopes
         .flatMap((scope) => scope.listIds)

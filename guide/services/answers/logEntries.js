@@ -95,7 +95,9 @@ function describeDayFilters(query) {
 
 function selectShownDays(days, query) {
   const ordered = query.has('first') ? days : [...days].reverse();
-  const endCount = query.has('walks', 'days') ? getResultCount(query) : 1;
+  // "Was it longer than the one before?" shows both.
+  const singularCount = query.has('periodShift') ? 2 : 1;
+  const endCount = query.has('walks', 'days') ? getResultCount(query) : singularCount;
   return query.has(...END_TERMS) ? ordered.slice(0, endCount) : ordered;
 }
 

@@ -27,7 +27,9 @@ export const MEASURES = {
     field: 'ascentCount',
     format: (value, query) =>
       joinWords(
-        formatItems(value, 'ascent', 'ascents'),
+        query.has('repeat')
+          ? formatItems(value, 'repeat', 'repeats')
+          : formatItems(value, 'ascent', 'ascents'),
         isFiltered(query) && `of ${describeHills(query)}`,
       ),
   },

@@ -29,12 +29,9 @@ function formatNearbyHill(hill, { point }, { formatDistance, formatHeight }) {
 
 /** With no list named, only hills on the well-known lists, because minor tops are always nearer. */
 function selectCandidates(query, origin, sources) {
-  const defaultScope = query.has('remaining')
-    ? applyDefaultLists(query, sources)
-    : replaceListIds(query, POPULAR_LIST_IDS);
-  return selectHills(query.has('list') ? query : defaultScope).filter(
-    (hill) => hill !== origin.point && matchesStatus(query, sources.progress, hill),
-  );
+  return selectHills(
+    query.listIds.length > 0 ? query : replaceListIds(query, POPULAR_LIST_IDS),
+  ).filter((hill) => hill !== origin.point && matchesStatus(query, sources.progress, hill));
 }
 
 function rankByDistance(candidates, query, origin) {
@@ -104,7 +101,8 @@ export async function answerHillsNear(parsedQuery, sources) {
   if (!origin) {
     return createNoPositionReply();
   }
-  const query = removeOriginArea(parsedQuery, origin);
+  const scope = removeOriginArea(parsedQuery, origin);
+  const query = scope.has('remaining') ? applyDefaultLists(scope, sources) : scope;
   const candidates = selectCandidates(query, origin, sources);
   if (candidates.length === 0) {
     return createAnswer(

@@ -28,6 +28,9 @@ export function findNamedOrigin(query) {
 }
 
 export async function findWalker(sources) {
+  if (sources.standpoint) {
+    return { point: sources.standpoint, name: sources.standpoint.name };
+  }
   const point = await sources.getPosition();
   return point && { point, name: 'you' };
 }

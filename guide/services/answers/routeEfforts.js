@@ -5,11 +5,11 @@ import { getHistory } from '../../../profile/services/history';
 import { getBestEffort } from '../../../walks/ghosts/services/efforts';
 import { formatSeconds } from '../../../walks/ghosts/services/gapText';
 import { describeDate } from '../periods';
-import { answerWalkList } from './logEntries';
 import { citeWalk } from './logSelection';
 import { describeSpeed } from './measures';
 import { createAnswer, createMissing } from './replies';
 import { citeRoute, requireRoute, selectRoutes } from './routeSelection';
+import { createQuickestOnHillReply } from './timeRecords';
 import { formatLines, formatSentence } from './wording';
 
 function describeAverage(walks, route, formatters) {
@@ -65,5 +65,5 @@ const describeEfforts = requireRoute((route, query, sources) => {
 /** With no saved route over a hill, its times are those of the days on which it was climbed. */
 export function answerRouteEfforts(query, sources) {
   const hasRoute = query.has('namedRoute') || selectRoutes(query, sources).length > 0;
-  return hasRoute ? describeEfforts(query, sources) : answerWalkList(query, sources);
+  return hasRoute ? describeEfforts(query, sources) : createQuickestOnHillReply(query, sources);
 }

@@ -15,6 +15,11 @@ import { citeRoute, describeRouteFigures, listRouteDays, requireRoute } from './
 import { formatSentence } from './wording';
 
 const GRADIENT_WINDOW_M = 200;
+const COMPARED_FIGURES = [
+  ['ascent', 'ascentM', 'has more ascent'],
+  ['duration', 'estMinutes', 'takes longer'],
+  ['distance', 'distanceM', 'is longer'],
+];
 export const TIMING_NOTE = 'Times allow for gradient and ground, but not for stops, snow or wind.';
 // 'other' is also a word of the questions, where it does not mean open hill.
 const MAPPED_GROUND_TYPES = GROUND_TYPES.filter((ground) => ground !== 'other');
@@ -133,6 +138,12 @@ const FACT_DESCRIBERS = [
 const describeWholeRoute = ({ hillIds }) =>
   `That is the whole of your saved route, which has ${formatCount(hillIds.length, 'summit')}.`;
 
+function describeGreatestRoute(routes, query) {
+  const [, field, verdict] =
+    COMPARED_FIGURES.find(([term]) => query.has(term)) ?? COMPARED_FIGURES.at(-1);
+  return `${selectGreatest(routes, (route) => route[field] ?? 0, 1)[0].name} ${verdict}.`;
+}
+
 function describeRoutes(routes, query, sources) {
   const asked = FACT_DESCRIBERS.filter(([terms]) => query.has(...terms)).map(
     ([, describeFact]) => describeFact,
@@ -142,9 +153,14 @@ function describeRoutes(routes, query, sources) {
     ? routes.flatMap((route) => listRouteHills(route, query, sources))
     : [];
   return createAnswer(
-    routes.flatMap((route) =>
-      describers.flatMap((describeFact) => describeFact(route, query, sources)),
-    ),
+    [
+      routes.length > 1 &&
+        describers.includes(describeFigures) &&
+        describeGreatestRoute(routes, query),
+      routes.flatMap((route) =>
+        describers.flatMap((describeFact) => describeFact(route, query, sources)),
+      ),
+    ],
     {
       citations: [...routes.map(citeRoute), ...hills.map(citeHill)],
       notes: [

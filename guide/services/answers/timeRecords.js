@@ -1,6 +1,11 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatClockTime } from '../../../common/format/dates';
+import { formatDuration } from '../../../common/format/units';
+import { getHistory } from '../../../profile/services/history';
 import { describeDate } from '../periods';
-import { citeWalk, describeWhen, selectLog } from './logSelection';
+import { toHillQuery } from './hillHistory';
+import { answerWalkList } from './logEntries';
+import { citeWalk, describeWhen, listAscents, selectLog } from './logSelection';
 import {
   describeDayFilter,
   describeSpeed,
@@ -37,6 +42,13 @@ export function answerFastestWalk(query, sources) {
   return createWalkRecordReply({ title: `Your ${adjective} walk`, figure, walk }, query, sources);
 }
 
+/** Minutes on the clock, counted from the midnight before `startedAt`. */
+function getClockMinutes(timestamp, startedAt) {
+  const hours =
+    differenceInCalendarDays(timestamp, startedAt) * 24 + new Date(timestamp).getHours();
+  return hours * 60 + new Date(timestamp).getMinutes();
+}
+
 /** The earliest or latest start, or the latest finish. A finish after midnight is later than any before it. */
 export function answerWalkTimeRecord(query, sources) {
   const walks = selectLog(query, sources)
@@ -47,10 +59,33 @@ export function answerWalkTimeRecord(query, sources) {
   }
   const [noun, field] = query.has('walkFinish') ? ['finish', 'endedAt'] : ['start', 'startedAt'];
   const [adjective, sign] = query.has('last') ? ['latest', 1] : ['earliest', -1];
-  const getTimeOfDayMs = (entry) => entry[field] - new Date(entry.startedAt).setHours(0, 0, 0, 0);
-  const [walk] = selectGreatest(walks, (candidate) => sign * getTimeOfDayMs(candidate), 1);
+  const [walk] = selectGreatest(
+    walks,
+    (candidate) => sign * getClockMinutes(candidate[field], candidate.startedAt),
+    1,
+  );
   return createWalkRecordReply(
     { title: `Your ${adjective} ${noun}`, figure: formatClockTime(walk[field]), walk },
+    query,
+    sources,
+  );
+}
+
+/** The walk of least duration among those that cross the named hills. */
+export function createQuickestOnHillReply(query, sources) {
+  const walkIds = listAscents(selectLog(toHillQuery(query, query.hills), sources).dateGroups).map(
+    ({ walkId }) => walkId,
+  );
+  const walks = getHistory(sources.database).walks.filter(
+    ({ id, durationS }) => durationS && walkIds.includes(id),
+  );
+  if (walks.length === 0) {
+    return answerWalkList(query, sources);
+  }
+  const [walk] = selectGreatest(walks, ({ durationS }) => -durationS, 1);
+  const title = `Your quickest whole walk over ${query.hills[0].name}`;
+  return createWalkRecordReply(
+    { title, figure: formatDuration(walk.durationS), walk },
     query,
     sources,
   );

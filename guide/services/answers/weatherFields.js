@@ -102,13 +102,15 @@ function splitIntoHours(day, forecast, now) {
 }
 
 /** The forecast's days in the query's periods, or one day's hours, each with a `label`. */
-export function selectForecastDays(forecast, { periods, time, has }, now) {
+export function selectForecastDays(forecast, { periods, time, dayParts, has }, now) {
   const days = listForecastDays(forecast, now).filter(({ date }) =>
     periods.some(({ from, to }) => date >= from && date <= to),
   );
   const isHourly = days.length === 1 && !time && has('hourly', 'when');
   return days.flatMap((day) =>
-    isHourly ? splitIntoHours(day, forecast, now) : applyTime(day, forecast, time),
+    isHourly
+      ? splitIntoHours(day, forecast, now)
+      : (has('dayPartPair') ? dayParts : [time]).map((part) => applyTime(day, forecast, part)),
   );
 }
 

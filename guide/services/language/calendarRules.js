@@ -9,7 +9,7 @@ import { compileRules } from './words';
 
 export const MONTHS =
   'january|february|march|april|may|june|july|august|september|october|november|december';
-const WEEKDAYS = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday';
+export const WEEKDAYS = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday';
 export const SEASON_START_MONTHS = { spring: 3, summer: 6, autumn: 9, winter: 12 };
 const MAX_YEARS_AHEAD = 2;
 const OFFSETS = { this: 0, current: 0, last: -1, next: 1 };
@@ -235,7 +235,18 @@ export const CALENDAR_RULES = compileRules([
     `winter (?:of )?(${YEAR})(?:/| to )(?:20)?\\d\\d`,
     ([year]) => createFixedReading(getMonthsPeriod(year, 12, 3)),
   ],
-  [`(?:the year )?(${YEAR})`, ([year]) => createFixedReading(toPeriod(year))],
+  [
+    `(?:the year |(?:the )?calendar year )?(${YEAR})`,
+    ([year]) => createFixedReading(toPeriod(year)),
+  ],
+  [
+    `(0?[1-9]|1[0-2])/(${YEAR})`,
+    ([month, year]) => createFixedReading(getMonthsPeriod(year, Number(month), 1)),
+  ],
+  [
+    '(?:the )?(?:last|past) (24|48|72) hours',
+    ([hours], today) => readRollingPeriod(['past', hours / 24 + 1, 'day'], today),
+  ],
   ['in ([12]\\d)$', ([year]) => createFixedReading(toPeriod(`20${year}`))],
   [
     `(${joinKeys(SEASON_START_MONTHS)}) (?:of )?([12]\\d)`,

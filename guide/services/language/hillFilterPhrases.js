@@ -32,7 +32,17 @@ function createSectionFilter([number, letter = '']) {
   return createFilter(`in section ${code}`, (hill) => hill.sectionCode.startsWith(code));
 }
 
+const createSheetFilter = ([sheet]) =>
+  createFilter(
+    `on Landranger ${sheet}`,
+    (hill) => hill.mapSheets50k.includes(sheet) && !hill.countries.includes('Ireland'),
+  );
+
 const RULES = compileRules([
+  [
+    '(?:os )?(?:landranger(?: sheet| map)?|sheet|os map) (\\d{1,2}|1\\d\\d|20[0-4])',
+    createSheetFilter,
+  ],
   ['(?:section|region) (\\d\\d?)(?: ([a-f])(?= |$))?', createSectionFilter],
   ['([a-z]{1,2}) (\\d{3} ?\\d{3}|\\d{4} ?\\d{4}|\\d{5} ?\\d{5})', createGridPoint],
   [

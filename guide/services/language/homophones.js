@@ -24,6 +24,7 @@ export const HOMOPHONE_REPLACEMENTS = [
   ],
   [/\b(many|which|what|highest) (hells?|halls?|heels?)\b/g, '$1 hills'],
   [/\b(i|ive|not) dun\b/g, '$1 done'],
+  [/\b(far .+|distance .*)form\b/g, '$1from'],
   [/\bthank (yew|ewe)\b/g, 'thank you'],
   [/\b(how|what|when|where|much|long|time) dose\b|^dose\b/g, (match, word = '') => `${word} does`],
   [/\b(much|of|total|most) up hill\b/g, '$1 uphill'],

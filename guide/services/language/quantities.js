@@ -1,10 +1,15 @@
-import { METRES_PER_FOOT, METRES_PER_MILE } from '../../../common/format/units';
+import {
+  GRAMS_PER_OUNCE,
+  GRAMS_PER_POUND,
+  METRES_PER_FOOT,
+  METRES_PER_MILE,
+} from '../../../common/format/units';
 import { applyRules, compileRules } from './words';
 
 const NUMBER = '(\\d+(?:\\.\\d+)?|one|an?(?= hour| miles))';
 const UNIT = '(?: (metres|feet|km|miles|hours?|minutes))?';
 const ABOVE =
-  'over|above|exceeding|exceeds?|in excess of|upwards of|(?:more|higher|taller|bigger|greater|longer|further) than';
+  'over|above|exceeding|exceeded|exceeds?|(?:over|above) or (?:under|below)|in excess of|upwards of|(?:more|higher|taller|bigger|greater|longer|further) than';
 const BELOW = 'under|below|sub|(?:less|lower|smaller|shorter|fewer) than';
 const AT_MOST =
   'at most|up to|within|inside|max|maximum(?: of)?|no (?:more|longer|higher|further) than';
@@ -18,7 +23,7 @@ const STRICT_MARGIN = 1e-6;
 const MIN_UNITLESS_HEIGHT = 100;
 const SHORT_WALK_HOURS = '4';
 const SMALL_HILL_HEIGHT_M = '600';
-const MIN_WEIGHT_G = 30;
+const GRAMS_PER_UNIT = { g: 1, kg: 1000, oz: GRAMS_PER_OUNCE, lb: GRAMS_PER_POUND };
 const MAX_HEIGHT_M = 1400;
 
 /** Each unit's token type, and its size in metres, seconds or items. */
@@ -68,6 +73,8 @@ function createBound(comparison, [amountText, typedUnitName]) {
   ];
 }
 
+export const createSmallHillBound = () => createBound('below', [SMALL_HILL_HEIGHT_M, 'metres']);
+
 function createRange([lowText, lowUnitName, highText, unitName = lowUnitName]) {
   const [low] = createBound('atLeast', [lowText, unitName]) ?? [];
   const [high] = createBound('atMost', [highText, unitName]) ?? [];
@@ -91,10 +98,9 @@ function createImpliedBound([amountText, unitName]) {
   );
 }
 
-/** "Grams" and "kilos" share a standard word, so the amount tells them apart. */
-function createWeightBound(comparison, amount) {
-  const weightG = amount < MIN_WEIGHT_G ? amount * 1000 : amount;
-  return [{ type: 'weightBound', value: COMPARISONS[comparison](weightG, `${weightG} g`) }];
+function createWeightBound(comparison, amount, unitName) {
+  const value = COMPARISONS[comparison](amount * GRAMS_PER_UNIT[unitName], `${amount} ${unitName}`);
+  return [{ type: 'weightBound', value }];
 }
 
 function createClock([hourText, minuteText = 0, meridiem]) {
@@ -121,12 +127,13 @@ const createExactCount = (count) => [
 
 const RULES = compileRules([
   [
-    `(?:(${ABOVE}|heavier than)|${BELOW}|lighter than) ${NUMBER} (g|kg)`,
-    ([above, amountText]) => createWeightBound(above ? 'above' : 'below', parseAmount(amountText)),
+    `(?:(${ABOVE}|heavier than)|${BELOW}|lighter than) ${NUMBER} (g|kg|oz|lb)`,
+    ([above, amountText, unitName]) =>
+      createWeightBound(above ? 'above' : 'below', parseAmount(amountText), unitName),
   ],
   ['day ([1-9]|one)', ([day]) => [{ type: 'routeDay', value: parseAmount(day) }]],
   [
-    `(?:(${ABOVE})|${BELOW}) (?:minus )?\\d+ (mph|kph|kmh|degrees|c)`,
+    `(?:(${ABOVE}|top|reach|hit)|${BELOW}) (?:minus )?\\d+ (mph|kph|kmh|degrees|c)`,
     ([above, unitName]) =>
       [
         'weather',
@@ -134,6 +141,11 @@ const RULES = compileRules([
         above ? 'aboveLimit' : 'belowLimit',
       ].map((type) => ({ type })),
   ],
+  [
+    `from (\\d{1,3}) to (\\d{2,3})(?= ${HILL_NOUN})`,
+    (positions) => positions.map((position) => ({ type: 'ordinal', value: Number(position) })),
+  ],
+  ['something (?:small|low|wee)', () => [...createSmallHillBound(), { type: 'suggest' }]],
   // "Over 100 Munros" is a count, where "Munros over 1000" is a height.
   [
     `(?:${ABOVE}|at least|up to) (\\d{3})(?= ${HILL_NOUN})`,
@@ -177,6 +189,7 @@ const RULES = compileRules([
     '(once|twice)(?! (?:more|again|i|we|ive))',
     ([word]) => createExactCount(word === 'once' ? 1 : 2),
   ],
+  ['(\\d+) times or more', ([count]) => [...createBound('atLeast', [count]), { type: 'times' }]],
   ['(\\d+) times', ([count]) => createExactCount(Number(count))],
   ['(\\d+) (?:percent|per cent)', ([amount]) => createPercentage(Number(amount))],
   ['(?:half ?way|half)(?: point| mark| round)?', () => createPercentage(50)],
@@ -186,7 +199,7 @@ const RULES = compileRules([
   ],
   [
     '(?:small|wee|little|low|short)(?= (?:hills?|fells?|wainwrights?|marilyns?)\\b(?! than))',
-    () => createBound('below', [SMALL_HILL_HEIGHT_M, 'metres']),
+    () => createSmallHillBound(),
   ],
   [
     '(a|one|2) (?:3th|thirds)(?: of the way)?(?= of| through|$)',

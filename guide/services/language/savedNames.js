@@ -8,6 +8,7 @@ import { toStandardWord } from '../vocabulary/standardWords';
 
 const NAMED_ROUTE_PATTERN =
   /^(?:ring of (\w+)|(.+) (?:loop|horseshoe|round|circuit|circular|traverse|ridge|edge|way|skyline|arete|track))$/;
+const MIN_APPROXIMATE_NAME_LENGTH = 10;
 const ROUTE_NOUNS = ['route', 'walk', 'loop', 'round', 'circuit'];
 const GEAR_NOUNS = ['kit', 'gear', 'pack', 'list', 'bag', 'rucksack', 'sack', 'setup'];
 const GEAR_QUESTION_PATTERN =
@@ -40,9 +41,18 @@ function isSimilarWord(typedWord, word) {
   const maxEdits = word.length > 5 && typedWord.slice(0, 3) === word.slice(0, 3) ? 2 : 1;
   return (
     hasSameStem(typedWord, word) ||
-    (word.length > 4 && typedWord[0] === word[0] && countEdits(typedWord, word) <= maxEdits)
+    (word.length > 3 && typedWord[0] === word[0] && countEdits(typedWord, word) <= maxEdits)
   );
 }
+
+/** Compares names without their spaces. One of three words or more may have two typos. */
+const isSimilarName = (typedName, name, allowsTypos) =>
+  typedName === name ||
+  (allowsTypos &&
+    name.length >= MIN_APPROXIMATE_NAME_LENGTH &&
+    Math.abs(name.length - typedName.length) <= 1 &&
+    typedName[0] === name[0] &&
+    countEdits(typedName, name) <= 2);
 
 /** Records whose name has every typed word. Whole names beat partial ones. */
 function findByName(records, typedWords) {
@@ -50,8 +60,8 @@ function findByName(records, typedWords) {
   const allowsTypos = typedWords.length > 1;
   const isSameWord = allowsTypos ? isSimilarWord : hasSameStem;
   const isWholeName = (record) =>
-    [typedWords, typedWords.map(toStandardWord)].some(
-      (words) => getNameWords(record).join('') === words.join(''),
+    [typedWords, typedWords.map(toStandardWord)].some((words) =>
+      isSimilarName(words.join(''), getNameWords(record).join(''), typedWords.length > 2),
     );
   const hasEveryWord = (record) =>
     typedWords.every((typedWord) =>

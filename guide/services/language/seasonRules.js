@@ -1,11 +1,24 @@
-import { createAnniversarySeason, createMonthSeason } from '../periods';
-import { getMonthsPeriod, MONTHS, readAnnual, SEASON_START_MONTHS } from './calendarRules';
+import { createAnniversarySeason, createMonthSeason, createWeekdaySeason } from '../periods';
+import {
+  getMonthsPeriod,
+  MONTHS,
+  readAnnual,
+  SEASON_START_MONTHS,
+  WEEKDAYS,
+} from './calendarRules';
 import { compileRules } from './words';
 
 const SEASONS = Object.keys(SEASON_START_MONTHS).join('|');
 
+const capitaliseWord = (word) => word[0].toUpperCase() + word.slice(1);
+
+function readEveryWeekday(name) {
+  const weekday = (WEEKDAYS.split('|').indexOf(name) + 1) % 7;
+  return createWeekdaySeason(`on ${capitaliseWord(name)}s`, [weekday]);
+}
+
 function readEveryMonth(name) {
-  const label = `in any ${name[0].toUpperCase()}${name.slice(1)}`;
+  const label = `in any ${capitaliseWord(name)}`;
   return createMonthSeason(label, [MONTHS.split('|').indexOf(name) + 1]);
 }
 
@@ -20,6 +33,15 @@ function readSeason(name, today) {
 
 /** A season with no year, which may mean every one or the latest. */
 export const SEASON_RULES = compileRules([
+  [
+    `(?:on an?|any|every) (${WEEKDAYS})|(${WEEKDAYS})s(?! (?:weather|forecast|walk|hike|wind|sunset|sunrise)\\b)`,
+    (groups) => readEveryWeekday(groups.find(Boolean)),
+  ],
+  ['(?:at|on|or|versus) weekends|on a weekend', () => createWeekdaySeason('at weekends', [6, 0])],
+  [
+    'midweek|mid week|on (?:weekdays|a weekday)',
+    () => createWeekdaySeason('on weekdays', [1, 2, 3, 4, 5]),
+  ],
   [
     `(${MONTHS}) (?:of |in |across )?(?:any|all|every) years?|(?:any|every) (${MONTHS})`,
     (groups) => readEveryMonth(groups.find(Boolean)),

@@ -105,7 +105,9 @@ function correctTypo(words, index) {
     // Two edits turn one real place into another, as with Sutherland and Sunderland.
     .filter(
       (correction) =>
-        correction.editCount === 1 || correction.hasSameLetters || !isAreaName(correction.word),
+        (correction.editCount === 1 && word.length > 4) ||
+        correction.hasSameLetters ||
+        !isAreaName(correction.word),
     )
     .filter(({ keepsLetters }) => allowsSubstitution || keepsLetters)
     .filter(

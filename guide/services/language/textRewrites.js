@@ -35,6 +35,12 @@ const REPLACEMENTS = [
   ],
   ...HOMOPHONE_REPLACEMENTS,
   [/\bkm ?\/ ?h(r|our)?\b/g, 'kph'],
+  [
+    /\b(first|second|third|fourth|final|last) quarter(?= of)/g,
+    (match, ordinal) => `q${parseSmallNumber(ordinal) || 4}`,
+  ],
+  [/\b(isnt|arent|wasnt|havent)\b(?=.*, (is it|are they|was it|have i)\W*$)/g, ''],
+  [/\bbreak (.+?) down\b/g, 'break down $1'],
   [/%/g, ' percent '],
   [/[&+]/g, ' and '],
   [/>=?/g, ' over '],
@@ -61,7 +67,7 @@ const REPLACEMENTS = [
   [/\btwenty[ -](twenty|\w+teen|[2-9]\d)\b/g, (match, ending) => `20${parseSmallNumber(ending)}`],
   // A remark can follow a question with no punctuation: "what next im bored".
   [
-    / (?=(because|in case|cos|coz|cuz|bc|cba|so (that )?(i|we) (can|know)|as (im|i am|we are)|i forgot about)\b)/g,
+    / (?=(because|in case|while (im|i am|we are|were) (on|in)|cos|coz|cuz|bc|cba|so (that )?(i|we) (can|know)|as (im|i am|we are)|i forgot about)\b)/g,
     ',',
   ],
   [/ (?=im (bored|knackered|skint|keen|buzzing|tired|curious|planning|thinking|trying)\b)/g, ','],

@@ -9,7 +9,7 @@ const LEAD_IN =
 const QUESTION_WORD = 'what|whats|which|when|whens|where|wheres|how|hows';
 const EMBEDDED_QUESTION = `${QUESTION_WORD}|(?:i was |was |im |i )?(?:wonder|wondering|wondered|curious)|(?:id |i )?(?:want|wanted|like|need|love) to know|(?:i )?(?:cant|dont) (?:remember|recall|mind)|(?:tell|remind|show|give) me|find out|look up|(?:needs?|wants?)(?= to know| the (?:height|grid|number|distance|date))|(?:is|will) (?:it|there)|(?:have|did|am|will|can|should|do) (?:i|we|you)|could you`;
 const STATEMENT_OPENER =
-  'i|im|ive|id|ill|we|weve|were|my|our|me and|its|theres|there is|thats|that|this is|off|got|been|had|did(?! i| we)|back|not sure|(?!remain|outstand|miss|freez|\\w+thing|lightn|flood|spring|roll|runn)[a-z]{2,}ing|because|cba|in case|as (?:im|i am|we are)|it (?:is|was|feels|seems|has|looks)|someone|somebody|apparently|the \\w+s (?:go|are|were)';
+  '\\d{4} was|i|im|ive|id|ill|we|weve|were|my|our|me and|its|theres|there is|thats|that|this is|off|got|been|had|did(?! i| we)|back|not sure|(?!remain|outstand|miss|freez|\\w+thing|lightn|flood|spring|roll|runn)[a-z]{2,}ing|because|cba|in case|while (?:im|i am|we are|were)|as (?:im|i am|we are)|it (?:is|was|feels|seems|has|looks)|someone|somebody|apparently|the \\w+s (?:go|are|were)';
 
 const EMBEDDED_QUESTION_PATTERN = new RegExp(`^(?:${EMBEDDED_QUESTION})\\b`);
 const QUESTION_PATTERN = new RegExp(
@@ -57,14 +57,22 @@ function splitClause(typedWords) {
 
 /** @returns {Sentence} */
 export function splitSentence(text) {
-  const clauses = rewriteText(text)
-    .split(CLAUSE_BREAK)
-    .flatMap((part) =>
-      splitClause(part.match(WORD_PATTERN) ?? []).map((clause) => ({
-        ...clause,
-        endsSentence: part.endsWith('.'),
-      })),
-    );
+  const parts = rewriteText(text).split(CLAUSE_BREAK);
+  const lastStopIndex = text.trim().endsWith('?')
+    ? parts.findLastIndex((part) => part.endsWith('.'))
+    : -1;
+  const clauses = parts.flatMap((part, index) => {
+    const partWords = part.match(WORD_PATTERN) ?? [];
+    // Before a sentence with a question mark, "I never know what to say." holds no question.
+    const isPreamble =
+      index <= lastStopIndex &&
+      !/^(what|how|when|where)/.test(partWords[0]) &&
+      partWords.length > 2;
+    const partClauses = isPreamble
+      ? [{ kind: 'statement', typedWords: partWords }]
+      : splitClause(partWords);
+    return partClauses.map((clause) => ({ ...clause, endsSentence: part.endsWith('.') }));
+  });
   const typedWords = [];
   for (const clause of clauses) {
     clause.start = typedWords.length;

@@ -2,6 +2,7 @@ import { groupBy } from '../../../common/arrays';
 import { buildQuery } from './buildQuery';
 import { hasToken, omitTokens, selectTokens } from './conditions';
 import { isOptionalTerm } from './impliedTerms';
+import { statesPosition } from './standpoint';
 import { NOUNS, SUBJECTS } from './tokenGroups';
 
 const RESTRICTION_PATTERN =
@@ -19,9 +20,10 @@ const INHERITED_TYPES_BY_INTENT = {
   routeSchedule: WHERE_AND_WHEN,
   reports: ['hill', 'namedRoute', 'area'],
   hillSearch: ['area', 'list'],
-  hillsNear: ['hill', 'area', 'list'],
-  nextHill: ['durationBound', 'area', 'list'],
+  hillsNear: ['hill', 'area', 'list', 'heightBound'],
+  nextHill: ['durationBound', 'area', 'list', 'heightBound'],
   findWalks: ['durationBound', 'hill', 'area', 'list'],
+  savedRoutes: ['durationBound'],
   progress: ['list'],
   totals: ['list'],
   nthAscent: ['list'],
@@ -68,21 +70,25 @@ function isAside(clauseTokens, questionStart) {
     : isEarlierSentence && clause.typedWords.length >= MIN_SENTENCE_WORD_COUNT;
 }
 
+const isQuestion = (tokens) =>
+  hasRequiredTerm(tokens) ||
+  hasToken(tokens, ['haveI', 'it', 'then']) ||
+  (hasToken(tokens, ['past']) && hasToken(tokens, ['go']));
+
 /** Separates the question from the chat around it, such as "I am off to Mayo next week". */
 export function splitAsides(tokens) {
   const questionStart = tokens.find(({ clause }) => clause.kind === 'question')?.start ?? 0;
   const asides = [...groupBy(tokens, ({ clause }) => clause).values()]
-    .filter((group) => isAside(group, questionStart))
+    .filter((group) => statesPosition(group) || isAside(group, questionStart))
     .flat();
   const main = tokens.filter((token) => !asides.includes(token));
-  const hasQuestion = hasRequiredTerm(main) || hasToken(main, ['haveI', 'it', 'then']);
   // In "my first Munro, and when?", the statement is the subject of the question.
   const isSubjectInAside =
     !hasRequiredTerm(omitTokens(main, ['when', 'location'])) &&
     !hasToken(main, ['me', 'them']) &&
     !(hasToken(main, ['it']) && hasToken(asides, SUBJECTS)) &&
     !hasToken(asides, ['unknown', 'topic']);
-  return hasQuestion && !isSubjectInAside ? { main, asides } : { main: tokens, asides: [] };
+  return isQuestion(main) && !isSubjectInAside ? { main, asides } : { main: tokens, asides: [] };
 }
 
 function listConflictingTypes(type) {
@@ -90,6 +96,18 @@ function listConflictingTypes(type) {
     return ['list', 'hillNoun', 'walk', 'distance', 'ascent', 'distanceUnit', 'days'];
   }
   return PLACE_TYPES.includes(type) ? PLACE_TYPES : [type];
+}
+
+/** "What did I climb?" and "how many so far?" take the dates that the message has just given. */
+function refersToAsidePeriod(main) {
+  const isSimplePast =
+    main.some(({ text }) => text === 'did') &&
+    !hasToken(main, [...SUBJECTS, 'first', 'last', 'ordinal', 'when', 'it']);
+  return (
+    hasToken(main, ['then']) ||
+    isSimplePast ||
+    (hasToken(main, ['total']) && !hasToken(main, ['me', ...NOUNS]))
+  );
 }
 
 function listReferencedTypes(main, today) {
@@ -104,7 +122,7 @@ function listReferencedTypes(main, today) {
 
     ...(isIncomplete || hasToken(main, ['them']) ? ['list'] : []),
     ...(isIncomplete ? ['durationBound'] : []),
-    ...(hasToken(main, ['then']) ? ['period'] : []),
+    ...(refersToAsidePeriod(main) ? ['period'] : []),
   ];
 }
 

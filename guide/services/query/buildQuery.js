@@ -32,7 +32,7 @@ const FUTURE_INTENTS = [
   'listProjection',
 ];
 // A second one of these would be dropped, so it adds a term that no intent accepts.
-const SINGLE_VALUE_TYPES = ['number', 'ordinal', 'percentage', 'clock'];
+const SINGLE_VALUE_TYPES = ['number', 'percentage', 'clock'];
 const BOUND_NAMES = ['height', 'drop', 'distance', 'duration', 'ascent', 'count', 'weight'];
 
 const listValues = (tokens, ...types) =>
@@ -79,6 +79,10 @@ function listValueTerms(tokens, today) {
     hillPair:
       listValues(tokens, 'hill').flatMap((name) => (name.isResolved ? name.hills : [name])).length >
       1,
+    ordinalPair: listValues(tokens, 'ordinal').length > 1,
+    areaPair: listValues(tokens, 'area').length > 1 && isUnion(tokens, 'area'),
+    seasonPair: listValues(tokens, 'season').length > 1,
+    dayPartPair: listValues(tokens, 'dayPart').length > 1,
     listPair: listValues(tokens, 'list').length > 1,
     routePair: listValues(tokens, 'namedRoute').length > 1,
     listIntersection: !isUnion(tokens, 'list'),
@@ -143,10 +147,13 @@ export function buildQuery(tokens, today) {
     excludedAreas: listValues(tokens, 'excludedArea'),
     periods,
     period: periods[0] ?? null,
+    seasons: listValues(tokens, 'season'),
     season: joinSeasons(listValues(tokens, 'season')),
     time: getValue('clock') ?? getValue('dayPart'),
+    dayParts: listValues(tokens, 'dayPart'),
     number: getValue('number'),
     ordinal: getValue('ordinal'),
+    ordinals: listValues(tokens, 'ordinal'),
     percentage: getValue('percentage'),
     heightHint: getValue('heightHint'),
     bounds,

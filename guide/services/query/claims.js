@@ -10,5 +10,7 @@ const CLAIM_PATTERN = new RegExp(
 /** Turns "a member says Foinaven is a Munro, is she right?" into a question on the claim. Null if there is none. */
 export function extractClaimQuestion(text) {
   const claim = CHECK_PATTERN.test(text) && CLAIM_PATTERN.exec(text)?.[1];
-  return claim ? `is it true ${claim}` : null;
+  // Where two years are claimed, every date answers both.
+  const hasRivalYears = text.match(/\b(19|20)\d\d\b/g)?.length === 2 && !/\d{4}.+\d{4}/.test(claim);
+  return claim ? `is it true ${hasRivalYears ? claim.replace(/ in \d{4}/, '') : claim}` : null;
 }

@@ -98,6 +98,32 @@ function listHeightLimitReadings(tokens, { intent, listedHills: [hill], tokens: 
   return [[...omitTokens(previousTokens, ['heightBound']), { type: 'heightBound', value }]];
 }
 
+/** After "my 100th", "and 150?" is an ordinal too. */
+function listOrdinalReadings(tokens, previousTokens) {
+  const [number] = selectTokens(tokens, ['number']);
+  return number && countParts(tokens) === 1 && hasToken(previousTokens, ['ordinal'])
+    ? [[...omitTokens(previousTokens, ['ordinal']), { ...number, type: 'ordinal' }]]
+    : [];
+}
+
+/** After a suggestion, "nearer" asks again from the walker's position. */
+function listNearerReadings(tokens, { intent, tokens: previousTokens }) {
+  const isNearer =
+    ['nextHill', 'findWalks'].includes(intent) &&
+    countParts(tokens) === 1 &&
+    tokens.some(({ text }) => /^(nearer|closer)$/.test(text));
+  return isNearer ? [[...previousTokens, { type: 'near' }, { type: 'here' }]] : [];
+}
+
+/** After one gear list, "is that more than my other list?" compares them. */
+function listGearPairReadings(tokens, { focusTokens }) {
+  const isComparison =
+    hasToken(tokens, ['gearList']) &&
+    hasToken(tokens, ['it']) &&
+    hasToken(tokens, parseTypes('more fewer compare heaviest lightest'));
+  return isComparison ? [[...selectTokens(focusTokens, ['gearList']), ...tokens]] : [];
+}
+
 /** "Where is the second one?" names a hill by its index in the last answer. */
 export function resolveListedHill(tokens, { listedHills }) {
   const [token] = selectTokens(tokens, ['first', 'last', 'ordinal']);
@@ -117,6 +143,7 @@ export function resolveListedHill(tokens, { listedHills }) {
 
 /** The readings of `tokens` that refer to what an earlier answer gave. */
 export const listEarlierAnswerReadings = (tokens, context, today) => [
+  ...listNearerReadings(tokens, context),
   ...listPairReadings(tokens, context),
   ...listPeriodPairReadings(tokens, context.tokens),
   ...listNamesakeReadings(tokens, context.tokens),
@@ -124,5 +151,7 @@ export const listEarlierAnswerReadings = (tokens, context, today) => [
   ...listOccasionReadings(tokens, context),
   ...listRouteHillReadings(tokens, context),
   ...listSamePeriodReadings(tokens, context),
+  ...listOrdinalReadings(tokens, context.tokens),
+  ...listGearPairReadings(tokens, context),
   ...listHeightLimitReadings(tokens, context),
 ];

@@ -23,16 +23,7 @@ const ADVICE_REQUEST_PATTERN =
 const matchesClause = (tokens, pattern) =>
   tokens.some(({ clause }) => pattern.test(clause.typedWords.join(' ')));
 
-const asksForListTotals = (tokens) =>
-  hasToken(tokens, ['list', 'hillNoun']) &&
-  hasToken(tokens, ['plural']) &&
-  hasToken(tokens, ['haveI', 'past']) &&
-  hasToken(tokens, ['count', 'more', 'fewer']);
-
-/**
- * Any emergency term counts, unless it is in an aside that is dated more than two days ago or that
- * stands beside a question on list totals.
- */
+/** Any emergency term counts, unless it is in an aside dated more than two days ago. */
 export function isEmergency({ main, asides }, today) {
   const earliestDay = addDaysTo(today, -MAX_INCIDENT_AGE_DAYS);
   const isHistorical = ({ clause }) =>
@@ -42,7 +33,7 @@ export function isEmergency({ main, asides }, today) {
   return (
     hasToken(main, ['emergency']) ||
     matchesClause([...main, ...asides], FALL_PATTERN) ||
-    !(asksForListTotals(main) || selectTokens(asides, ['emergency']).every(isHistorical))
+    !selectTokens(asides, ['emergency']).every(isHistorical)
   );
 }
 
@@ -80,7 +71,7 @@ export function mayBeEmergency(tokens) {
     matchesClause(tokens, INDIRECT_QUESTION_PATTERN);
   const isAboutList =
     hasToken(tokens, ['list']) &&
-    hasToken(tokens, ['plural', 'remaining', 'suggest', 'done']) &&
+    hasToken(tokens, ['plural', 'remaining', 'suggest', 'done', 'stillNeeded']) &&
     !hasAccidentTopic(tokens);
   const isLookup = hasQuestion || isAboutList || hasToken(tokens, STATISTICS_TERMS);
   return !isLookup && !isKeywordSearch(tokens);

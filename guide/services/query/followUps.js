@@ -25,6 +25,7 @@ import {
  * @property {object[]} listedHills the hills that the last answer named, in its order
  * @property {import('./choices').Choice[]} choices
  * @property {string} [intent] of the last question
+ * @property {?object} [standpoint] where the walker said that they are
  * @property {object[]} [declinedTokens] the last question, if it was declined
  */
 
@@ -49,13 +50,22 @@ const BARE_QUESTION_TYPES = [
 ];
 const SET_INTENTS = parseTypes('progress hillSearch totals nthAscent milestone listProjection');
 const PARTITIVE_WORDS = ['which', 'any', 'either', 'both', 'all'];
+const SUM_PATTERN = /^(in total|in all|all ?together|altogether|combined)$/;
 const PROFORM_PATTERN = /\b(\w+est|which|new|next|unclimbed|last|first|recent) one\b/;
+const PLANNING_INTENTS = parseTypes(
+  'forecast forecastBestDay forecastBestHill daylight reports routeFacts routeSchedule',
+);
 const LOCATED_INTENTS = ['forecast', 'daylight', 'reports'];
+
+/** "How far altogether?" sums what the last answer covered, where "total distance" starts afresh. */
+const sumsLastAnswer = (tokens) =>
+  tokens.some(({ text }) => SUM_PATTERN.test(text)) &&
+  !hasToken(tokens, ['me', 'period', 'area', ...NOUNS, ...SUBJECTS]);
 
 /** "How many times?" asks about the last hill, and "how many times was I out?" about the log. */
 function lacksSubject(tokens, intent) {
   const isBareCount =
-    hasToken(tokens, ['times']) && !hasToken(tokens, ['me', 'out', 'area', 'plural']);
+    hasToken(tokens, ['times']) && !hasToken(tokens, ['out', 'walk', 'area', 'plural', 'most']);
   const isBareLists = intent === 'listOverview' && !hasToken(tokens, ['me', 'count']);
   // "When was the first time?"
   const isBareOccasion =
@@ -87,7 +97,7 @@ function refersToFocus(tokens, intent) {
   }
   const needsPlace =
     LOCATED_INTENTS.includes(intent) &&
-    !hasToken(tokens, [...PLACES, 'near', 'remaining']) &&
+    !hasToken(tokens, [...PLACES, 'near', 'remaining', 'haveI', 'all']) &&
     (!hasToken(tokens, ['beforeDark']) || hasToken(tokens, ['clock']));
   return lacksSubject(tokens, intent) || needsPlace || hasReferringPronoun(tokens, intent);
 }
@@ -143,7 +153,12 @@ function refersToSet(tokens, intent) {
 function refersToNamedHills(tokens, previousTokens) {
   const namedHills =
     hasToken(previousTokens, ['hill']) && !hasToken(previousTokens, ['near', 'distanceBound']);
-  return namedHills && hasToken(tokens, ['them']) && !hasToken(tokens, SUBJECTS);
+  const isReference =
+    hasToken(tokens, ['them']) ||
+    (selectTokens(previousTokens, ['hill']).length > 1 &&
+      hasToken(tokens, ['which']) &&
+      !hasToken(tokens, [...NOUNS, 'walk', 'day', 'period']));
+  return namedHills && isReference && !hasToken(tokens, SUBJECTS);
 }
 
 /** After a count in a period, "how many hills?" counts in the same period. */
@@ -155,8 +170,25 @@ const changesOnlyCountedNoun = (tokens, previousTokens) =>
   omitTokens(tokens, ['count', 'plural', 'list', 'hillNoun']).length === 0;
 
 function listFocusReadings(tokens, intent, context) {
-  const usesFocus = refersToNamedHills(tokens, context.tokens) || refersToFocus(tokens, intent);
+  // "When is sunset?" is about the walker's position, unless the chat is already on a plan.
+  const isLocalDaylight =
+    intent === 'daylight' &&
+    !hasToken(tokens, ['it', 'then']) &&
+    context.tokens.length > 0 &&
+    !PLANNING_INTENTS.includes(context.intent);
+  const usesFocus =
+    refersToNamedHills(tokens, context.tokens) ||
+    (refersToFocus(tokens, intent) && !isLocalDaylight) ||
+    (sumsLastAnswer(tokens) && hasToken(context.focusTokens, ['namedRoute']));
   return usesFocus ? inheritFocus(tokens, context) : [];
+}
+
+function listSetReadings(tokens, intent, context, today) {
+  const usesSet =
+    refersToSet(tokens, intent) ||
+    (sumsLastAnswer(tokens) && hasToken(context.tokens, ['period'])) ||
+    (!intent && omitTokens(tokens, BARE_QUESTION_TYPES).length === 0);
+  return usesSet ? [inheritSet(tokens, context, today)] : [];
 }
 
 /** The ways to read `typedTokens` after the last question, likeliest first. */
@@ -176,16 +208,13 @@ export function listReadings(typedTokens, context, today) {
     ),
     ...tokens,
   ];
-  const usesSet =
-    refersToSet(tokens, intent) ||
-    (!intent && omitTokens(tokens, BARE_QUESTION_TYPES).length === 0);
   return [
     ...listEarlierAnswerReadings(tokens, context, today),
     ...(isFragment(tokens, previousTokens) || changesOnlyCountedNoun(tokens, previousTokens)
       ? [replaceInPrevious(tokens, previousTokens, today), extended]
       : []),
     ...focusReadings,
-    ...(usesSet ? [inheritSet(tokens, context, today)] : []),
+    ...listSetReadings(tokens, intent, context, today),
     // "When?" or "by how much?" asks more of the same question.
     omitTokens(tokens, [...LINKS, ...QUESTIONS]).length === 0 ? extended : tokens,
   ];
@@ -195,7 +224,7 @@ export function listReadings(typedTokens, context, today) {
 export function needsPreviousQuestion(typedTokens, { focusTokens }, today) {
   const tokens = addImpliedReference(typedTokens);
   const { intent } = buildQuery(tokens, today);
-  if (hasToken(tokens, ['it']) && focusTokens.length > 0) {
+  if (hasToken(tokens, ['it', 'times']) && focusTokens.length > 0) {
     return false;
   }
   const hasReference =

@@ -88,7 +88,10 @@ function changesSubject(tokens, previousTokens) {
 
 const isOwnQuestion = (tokens) =>
   hasToken(tokens, ['me', 'my', ...STANDALONE_TYPES]) ||
-  selectTokens(tokens, SUBJECTS).some(({ clause }) => clause.kind === 'question') ||
+  selectTokens(tokens, SUBJECTS).some(
+    ({ clause, start, end }) =>
+      clause.kind === 'question' && clause.typedWords.length > end - start + 1,
+  ) ||
   (hasToken(tokens, ORDERS) && hasToken(tokens, ['hillNoun'])) ||
   (hasToken(tokens, ['total']) && countParts(tokens) > 0) ||
   (hasToken(tokens, ['any']) && hasToken(tokens, ['period']));
@@ -121,7 +124,8 @@ export function dependsOnPrevious(tokens) {
 /** "What's that in Fahrenheit?" */
 const changesOnlyUnit = (tokens) =>
   (hasToken(tokens, ['otherUnit']) && tokens.every(({ type }) => isOptionalTerm(type))) ||
-  (hasToken(tokens, ['everests']) && hasToken(tokens, ['it']));
+  (hasToken(tokens, ['everests']) && hasToken(tokens, ['it'])) ||
+  (hasToken(tokens, UNITS) && tokens[0].previousWord === 'by' && countParts(tokens) === 2);
 
 /** A fragment changes part of the last question: "and Corbetts?", "in feet". */
 export function isFragment(tokens, previousTokens) {
@@ -143,11 +147,11 @@ export function isFragment(tokens, previousTokens) {
  */
 export function replaceDeclinedSubject(tokens, declinedTokens) {
   const topics = selectTokens(declinedTokens, ['topic']).map(({ value }) => value);
-  const isNewHill =
-    countParts(tokens) === 1 && hasToken(tokens, ['hill']) && !hasToken(tokens, ['me']);
+  const isNewPlace =
+    countParts(tokens) === 1 && hasToken(tokens, ['hill', 'area']) && !hasToken(tokens, ['me']);
   const isWalker =
     countParts(omitTokens(tokens, ['count', 'done'])) === 0 && hasToken(tokens, ['me']);
-  const replacedTopic = (isNewHill && 'abroad') || (isWalker && 'otherPerson');
+  const replacedTopic = (isNewPlace && 'abroad') || (isWalker && 'otherPerson');
   if (topics.length === 0 || topics.some((topic) => topic !== replacedTopic)) {
     return [];
   }

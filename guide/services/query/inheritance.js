@@ -61,6 +61,9 @@ export function inheritSet(tokens, { tokens: previousTokens, focusTokens }, toda
   ];
 }
 
+const asksForWholeDay = (tokens) =>
+  hasToken(tokens, ['which']) && hasToken(tokens, ['go']) && !hasToken(tokens, ['it', 'together']);
+
 export function inheritFocus(tokens, { tokens: previousTokens, focusTokens }) {
   const subjects = selectTokens(focusTokens, SUBJECTS);
   const keepsArea = hasToken(tokens, ['there']) || hasToken(previousTokens, LOCATED_TERMS);
@@ -76,7 +79,12 @@ export function inheritFocus(tokens, { tokens: previousTokens, focusTokens }) {
     hasToken(tokens, ['period']) ? [] : selectTokens(source, ['period']);
   const day = inheritPeriod(focusTokens);
   return [
-    day.length > 0 && hasToken(tokens, ['past']) && [...subjects, ...day, ...tokens],
+    day.length > 0 &&
+      hasToken(tokens, ['past']) && [
+        ...(asksForWholeDay(tokens) ? [] : subjects),
+        ...day,
+        ...tokens,
+      ],
     (place.length > 0 || keepsDay) && [
       ...place,
       ...(keepsDay ? inheritPeriod(previousTokens) : []),

@@ -1,38 +1,29 @@
 import { MAX_QUESTION_LENGTH } from '../collections';
 import { tokenize } from '../language/tokenize';
-import { inheritFromAsides, splitAsides } from './asides';
+import { splitAsides } from './asides';
 import { buildQuery } from './buildQuery';
 import { chooseHills, matchChoices } from './choices';
 import { extractClaimQuestion } from './claims';
 import { hasToken, omitTokens } from './conditions';
 import { isEmergency, mayBeEmergency } from './emergencyDetection';
-import { EMPTY_CONTEXT, listReadings, needsPreviousQuestion } from './followUps';
-import { ranksWholeLog, replaceDeclinedSubject } from './fragments';
-import { isOptionalTerm } from './impliedTerms';
-import { applyModifiers } from './modifiers';
+import { EMPTY_CONTEXT } from './followUps';
 import { readNoteSearch } from './noteKeywords';
 import { markPersonNames } from './personNames';
-import { resolvePeriods } from './relativePeriods';
-import { findRelaxedQuery } from './relaxations';
-import { NOUNS } from './tokenGroups';
+import { readRequest } from './readRequest';
+import { findRelaxedQuery, isUnreadOnlyInPurpose } from './relaxations';
+import { findStandpoint } from './standpoint';
 
-const INTENTS_WITHOUT_PRONOUN = ['progress', 'listOverview', 'listDefinition', 'hillsNear'];
-const WHOLE_LOG_INTENTS = ['hillSearch', 'totals', 'nthAscent', 'repeatedHills', 'walkList'];
-const SCOPE_TERMS = [...NOUNS, 'area', 'period', 'elapsed', 'walk', 'out', 'day', 'them', 'total'];
 const UNANSWERED_INTENTS = ['notUnderstood', 'unsupportedTopic', 'missingHill'];
-const THANKS_TYPES = ['thanks', 'greeting', 'it', 'good', 'past', 'and', 'all', 'howMuch', 'now'];
-const PLACEHOLDER_HILL = { type: 'hill', value: {} };
-
-function selectFixedIntent(main) {
-  if (hasToken(main, ['topic'])) {
-    return 'unsupportedTopic';
-  }
-  if (hasToken(main, ['unknown'])) {
-    return 'notUnderstood';
-  }
-  const pleasantryTypes = hasToken(main, ['thanks']) ? THANKS_TYPES : ['greeting'];
-  return omitTokens(main, pleasantryTypes).length === 0 ? 'pleasantry' : null;
-}
+// "What should I do?" after an accident asks for no hill to climb.
+const INTENTS_MISREAD_IN_EMERGENCY = [
+  'nextHill',
+  'findWalks',
+  'position',
+  'pleasantry',
+  'capabilities',
+  'privacy',
+  'hillPartners',
+];
 
 function readChoice(text, tokens, context) {
   const matches = matchChoices(text, tokens, context.choices);
@@ -49,93 +40,13 @@ function readChoice(text, tokens, context) {
     : context.tokens.map((token) => (token === hillToken ? { ...token, value: { hills } } : token));
 }
 
-const isPronounObject = (tokens) =>
-  tokens.some(
-    ({ type, previousWord }, index) =>
-      type === 'it' && (previousWord === 'on' || ['go', 'done'].includes(tokens[index - 1]?.type)),
-  );
-
-/** With no hill to refer to, "is it a Munro?" is not "Munros", nor "have I done it?" the whole log. */
-function hasUnresolvedPronoun(query) {
-  if (!query.has('it') || query.has('hill', 'namedRoute')) {
-    return false;
-  }
-  return WHOLE_LOG_INTENTS.includes(query.intent)
-    ? !query.has(...SCOPE_TERMS) || (isPronounObject(query.tokens) && !query.has(...NOUNS))
-    : INTENTS_WITHOUT_PRONOUN.includes(query.intent) &&
-        !query.has('me', 'count', 'percent', 'period', 'there', 'meaning');
-}
-
-function selectContext({ main, asides }, context) {
-  // In "I was up Mont Blanc, how high is it?", "it" is not the hill of the last answer.
-  const hasReferentInAside =
-    hasToken(asides, ['unknown', 'topic', 'hill']) ||
-    (hasToken(asides, ['list']) && hasToken(main, ['count']));
-  const startsNewSubject = context.tokens.length > 0 && ranksWholeLog(main, context.tokens);
-  return hasReferentInAside || startsNewSubject ? EMPTY_CONTEXT : context;
-}
-
-/** Null if the question stands by itself. */
-function readAfterDecline(tokens, context, today) {
-  const correctedQuery = buildQuery(
-    applyModifiers(replaceDeclinedSubject(tokens, context.declinedTokens)),
-    today,
-  );
-  if (correctedQuery.intent) {
-    return correctedQuery;
-  }
-  return needsPreviousQuestion(tokens, context, today)
-    ? { ...buildQuery(tokens, today), intent: 'lostReference' }
-    : null;
-}
-
-function readQuestion({ main, asides }, context, today) {
-  const ownTokens = inheritFromAsides(
-    {
-      main: resolvePeriods(
-        applyModifiers(main),
-        { ...context, tokens: [...asides, ...context.tokens] },
-        today,
-      ),
-      asides,
-    },
-    today,
-  );
-  const afterDecline = context.declinedTokens && readAfterDecline(ownTokens, context, today);
-  if (afterDecline) {
-    return afterDecline;
-  }
-  const readings = listReadings(ownTokens, selectContext({ main, asides }, context), today);
-  const query = readings.map((reading) => buildQuery(reading, today)).find(({ intent }) => intent);
-  if (query && !hasUnresolvedPronoun(query)) {
-    return query;
-  }
-  if (hasToken(ownTokens, ['it']) && asides.some(({ value }) => value === 'abroad')) {
-    return { ...buildQuery(asides, today), intent: 'unsupportedTopic' };
-  }
-  const lacksOnlyHill =
-    !hasToken(ownTokens, ['hill', 'namedRoute', 'area', 'period', 'plural', 'walk', 'route']) &&
-    ownTokens.some(({ type }) => type === 'it' || !isOptionalTerm(type)) &&
-    buildQuery([...ownTokens, PLACEHOLDER_HILL], today).intent;
-  return {
-    ...buildQuery(ownTokens, today),
-    intent: lacksOnlyHill ? 'missingHill' : 'notUnderstood',
-  };
-}
-
-function readRequest(parts, context, today) {
-  const intent = selectFixedIntent(parts.main);
-  return intent
-    ? { ...buildQuery(parts.main, today), intent }
-    : readQuestion(parts, context, today);
-}
-
 /** A message that may report an accident is never relaxed into a lookup. */
 function readMessage(parts, context, today) {
   const query = readRequest(parts, context, today);
   if (
     !UNANSWERED_INTENTS.includes(query.intent) ||
-    mayBeEmergency([...parts.main, ...parts.asides])
+    (mayBeEmergency([...parts.main, ...parts.asides]) &&
+      !isUnreadOnlyInPurpose([...parts.asides, ...parts.main]))
   ) {
     return query;
   }
@@ -166,6 +77,23 @@ function escalateIntent({ intent }, tokens, { asides }) {
     : intent;
 }
 
+/** In "my hands go numb, how cold is Ben Nevis?", the question is answered after the call to make. */
+function readEmergency(parts, today) {
+  const isBesideQuestion = parts.asides.length > 0 && !hasToken(parts.main, ['emergency']);
+  const query = isBesideQuestion
+    ? readMessage(
+        { ...parts, asides: omitTokens(parts.asides, ['emergency']) },
+        EMPTY_CONTEXT,
+        today,
+      )
+    : null;
+  const isMisread =
+    INTENTS_MISREAD_IN_EMERGENCY.includes(query?.intent) && !query.has('hillNoun', 'list');
+  return query && !isMisread && !UNANSWERED_INTENTS.includes(query.intent)
+    ? { ...query, isBesideEmergency: true }
+    : { ...buildQuery([], today), intent: 'emergency' };
+}
+
 function interpretText(text, context, { database, today }) {
   const tokens = markPersonNames(
     tokenize(text.slice(0, MAX_QUESTION_LENGTH), {
@@ -176,7 +104,7 @@ function interpretText(text, context, { database, today }) {
   );
   const parts = splitAsides(tokens);
   if (isEmergency(parts, today)) {
-    return { ...buildQuery([], today), intent: 'emergency' };
+    return readEmergency(parts, today);
   }
   if (text.length > MAX_QUESTION_LENGTH) {
     return { ...buildQuery([], today), intent: 'tooLong' };
@@ -190,7 +118,11 @@ function interpretText(text, context, { database, today }) {
     context,
     today,
   );
-  return { ...query, intent: escalateIntent(query, tokens, parts) };
+  return {
+    ...query,
+    intent: escalateIntent(query, tokens, parts),
+    standpoint: findStandpoint(parts.asides),
+  };
 }
 
 /** @returns {import('./buildQuery').Query} always with an intent, if only 'notUnderstood' */

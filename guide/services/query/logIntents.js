@@ -79,6 +79,11 @@ export const LOG_INTENTS = [
     'season|area|list|heightBound',
     'times|walks|days|hillNoun|season',
   ],
+  [
+    'hillsNotInPeriod',
+    'notInPeriod pastPeriod|season !suggest !weather',
+    `${FILTERS} remaining period count`,
+  ],
   ['undatedAscents', 'undated', `${FILTERS} done times count`],
   [
     'periodCompare',
@@ -92,7 +97,7 @@ export const LOG_INTENTS = [
     'region|location most|each logged|remaining|list !remainingInPeriod',
     `${FILTERS} done count times period`,
   ],
-  ['areaRanking', 'regions logged', `${FILTERS} region location done count period`],
+  ['areaRanking', 'regions logged', `${FILTERS} region location done count period distinct`],
   [
     'average',
     'average|speed !fastest !slowest',
@@ -102,7 +107,8 @@ export const LOG_INTENTS = [
   ['breakdown', 'each year|month|weekly', `${TOTALS} week`],
   ['boundedPeriods', `week|month|year ${WALK_BOUNDS} logged count|which`, TOTALS],
   ['walkTimeRecord', 'walkStart|walkFinish', `${LOG} last when clockTime duration`],
-  ['listCompare', 'list more|fewer|compare period logged listPair !periodPair', TOTALS],
+  ['scopeCompare', 'listPair more|fewer|compare period logged !periodPair', TOTALS],
+  ['scopeCompare', 'areaPair|seasonPair more|fewer|compare|most logged !periodPair', TOTALS],
   ['average', 'each walk|day|week', TOTALS],
   [
     'record',
@@ -111,6 +117,7 @@ export const LOG_INTENTS = [
     'most|least|longest|shortest|furthest|records|logged|week|month|year',
     'logged|terse|day|weekend|week|month|year',
   ],
+  ['walkList', 'last walk periodShift longer|more|fewer|compare|nearer', `${LOG} ${MEASURES}`],
   ['fastestWalk', 'fastest|slowest walk|speed !future', `${LOG} speed when average day`],
   ['record', 'longest|furthest logged !list !hillNoun', 'done period'],
   ['totals', 'repeat period count', TOTALS],
@@ -121,6 +128,13 @@ export const LOG_INTENTS = [
     `${FILTERS} done period count number`,
     'most|repeat|times',
   ],
+  ['repeatedHills', 'hill my most done hillNoun|list !hillPair', 'times'],
+  [
+    'totals',
+    `number|impliedBound period past me !walk !day !days !which !heightBound`,
+    `${TOTALS} ${WALK_BOUNDS} more`,
+    '!first !last !highest',
+  ],
   ['allRecords', 'records', 'done'],
   [
     'walkList',
@@ -128,7 +142,12 @@ export const LOG_INTENTS = [
     `${LOG} when number count howMuch summary about notes clockTime start complete speed`,
   ],
   ['walkList', 'first|last walk|out|day', `${LOG} ${MEASURES} when count howMuch`, 'my'],
-  ['walkList', `${WALK_BOUNDS} walk|days|day|done logged`, `${LOG} count when times first last`],
+  [
+    'walkList',
+    `${WALK_BOUNDS} walk|days|day|done logged`,
+    `${LOG} count when times first last`,
+    'walk|days|day|durationBound|ascentBound|times|period|total',
+  ],
 
   [
     'rankedHillHistory',
@@ -151,6 +170,7 @@ export const LOG_INTENTS = [
     `${FILTERS} count`,
     'count|existential|area',
   ],
+  ['hillSearch', 'existential number list !me', FILTERS],
   ['hillSearch', 'hill higher|lower list|hillNoun|any|which !highest !lowest', SEARCH],
   [
     'hillsNear',
@@ -166,10 +186,11 @@ export const LOG_INTENTS = [
   [
     'nthAscent',
     'first|last|ordinal|elapsed !future',
-    `${LOG} when year month number location height times ascent`,
+    `${LOG} when year month number location height times ascent ordinalPair`,
   ],
-  ['nthAscent', 'ordinal howLong|elapsed past', `${LOG} first duration`],
+  ['nthAscent', 'ordinal howLong|elapsed past', `${LOG} first duration ordinalPair`],
 
+  ['hillSearch', 'times plural which logged period !count !total', LOG],
   ['walkList', 'days them which logged !count', LOG],
   ['progress', 'progress summary', PROGRESS],
   [

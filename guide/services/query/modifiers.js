@@ -6,6 +6,7 @@ import { isOptionalTerm } from './impliedTerms';
 import {
   applyCompassSide,
   applyCountyTop,
+  applyExcludedHill,
   applyFeatureFilter,
   applyFromTo,
   applyHillAsPlace,
@@ -59,6 +60,11 @@ function applyNegation(tokens) {
     ? tokens
         .filter((token) => token !== negation)
         .map((token) => (token === nextToken ? retypeToken(token, 'remaining') : token))
+        .concat(
+          hasToken(tokens, ['period', 'season']) && hasToken(tokens, ['done'])
+            ? [{ type: 'notInPeriod' }]
+            : [],
+        )
     : tokens;
 }
 
@@ -115,7 +121,7 @@ function applyReachedCount(token, index, tokens) {
   const isReachedCount =
     token.type === 'number' &&
     REACHING_WORDS.includes(token.previousWord) &&
-    hasToken(tokens, ['when']) &&
+    hasToken(tokens, ['when', 'year', 'month', 'howLong']) &&
     hasToken(tokens, ['past']);
   return isReachedCount ? retypeToken(token, 'ordinal') : token;
 }
@@ -155,6 +161,7 @@ function applyOrdinalDay(tokens) {
 const MODIFIERS = [
   applyOrdinalDay,
   applyWordSenses,
+  applyExcludedHill,
   applyIslandAsFilter,
   applyTopsOfHill,
   applyRankingScope,

@@ -3,7 +3,7 @@ import { hasToken, selectTokens } from './conditions';
 const ARTICLE = '(?:(?:seeing|an?|the|any|some|that|those) )*';
 // Each captures what the note is about.
 const NOTE_PATTERN = new RegExp(
-  `\\b(?:about|mentions?|mentioning|mentioned|notes? (?:for|with|says?|saying)|the word|note|noted|wrote|write) ${ARTICLE}(.+)`,
+  `\\b(?:about|mentions?|mentioning|mentioned|notes? (?:for|says?|saying)|the word|note|noted|wrote|write) ${ARTICLE}(.+)`,
 );
 const SIGHTING_PATTERN = new RegExp(
   `\\b(?:did (?:i|we) (?:last |ever |first )?(?:see|spot)|(?:i|we) (?:saw|spotted)|have (?:i|we) (?:ever )?(?:seen|spotted)) ${ARTICLE}(.+)`,

@@ -2,6 +2,14 @@ const FIRST_NAME_TYPES = ['unknown', 'area', 'period', 'hillNoun'];
 // Each is also a list or a word for a hill.
 const FIRST_NAMES = ['ben', 'graham', 'fiona', 'donald', 'marilyn', 'ethel', 'murdo', 'clem'];
 
+/** "How many Munros has Calum got?" is not about Beinn Challuim. */
+const isMisreadAsHill = ({ type, value, previousWord, text, clause }) =>
+  type === 'hill' &&
+  value.isApproximate &&
+  previousWord === 'has' &&
+  !text.includes(' ') &&
+  clause.typedWords.includes('many');
+
 function isPersonName(token, nextToken) {
   if (token.previousWord === 'with') {
     return FIRST_NAMES.includes(token.text);
@@ -21,7 +29,7 @@ function isPersonName(token, nextToken) {
 /** In "has Graham done it", "with Fiona" and "did June climb it", the lists and the month are people. */
 export const markPersonNames = (tokens) =>
   tokens.map((token, index) =>
-    isPersonName(token, tokens[index + 1] ?? {})
+    isPersonName(token, tokens[index + 1] ?? {}) || isMisreadAsHill(token)
       ? { ...token, type: 'topic', value: 'otherPerson' }
       : token,
   );

@@ -2,6 +2,7 @@ import { createCircle, createHalfPlane, findTown } from '../vocabulary/areas';
 import { getLexicon } from '../vocabulary/lexicon';
 import { hasToken, retypeToken, selectTokens } from './conditions';
 import { isOptionalTerm } from './impliedTerms';
+import { RANKING_TYPES } from './tokenGroups';
 
 const MASSIF_RADIUS_M = 4000;
 const MIN_HEIGHT_HINT_M = 300;
@@ -147,4 +148,25 @@ export function applyCountyTop(tokens) {
     selectTokens(tokens, ['area']).some(({ value }) => value.countyKey) &&
     !hasToken(tokens, ['near', 'lowest', 'highest', 'hill']);
   return isTopOfCounty ? [...tokens, { type: 'highest' }] : tokens;
+}
+
+/** "The highest after Ben Nevis" ranks the other hills. */
+export function applyExcludedHill(tokens) {
+  const index = tokens.findIndex(
+    ({ type }, position) =>
+      ['after', 'exclude'].includes(type) && tokens[position + 1]?.type === 'hill',
+  );
+  if (
+    index < 0 ||
+    !(hasToken(tokens, [...RANKING_TYPES, 'most']) || tokens[index].type === 'exclude')
+  ) {
+    return tokens;
+  }
+  const { hills } = tokens[index + 1].value;
+  const value = { label: `called ${hills[0].name}`, contains: (hill) => hills.includes(hill) };
+  return [
+    ...tokens.slice(0, index),
+    { ...tokens[index], type: 'excludedArea', value },
+    ...tokens.slice(index + 2),
+  ];
 }

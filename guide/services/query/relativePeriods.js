@@ -5,7 +5,6 @@ import {
   countDays,
   createAnniversarySeason,
   createMonthSeason,
-  createWeekdaySeason,
   getCalendarPeriod,
   isWholeUnit,
   shiftDay,
@@ -17,17 +16,6 @@ const STATED_YEAR_PATTERN = /\b(19|20)\d\d\b|\d\d$|\b(years?|yrs?)\b/;
 
 // "The previous month" may count from today, but "the month before" needs another period.
 const NEEDS_ANCHOR_PATTERN = /\b(before|after|earlier|later|since)\b/;
-
-const WEEKDAYS_BY_PLURAL = {
-  sundays: [0],
-  mondays: [1],
-  tuesdays: [2],
-  wednesdays: [3],
-  thursdays: [4],
-  fridays: [5],
-  saturdays: [6],
-  weekends: [6, 0],
-};
 
 function shiftPeriod(period, shift, today) {
   return shift.unit === 'since'
@@ -108,6 +96,12 @@ export function inheritYear(token, previousTokens, today) {
     : token;
 }
 
+function toMonthSeasonToken(token) {
+  const { from } = token.value.past;
+  const value = createMonthSeason(`in any ${formatDay(from, 'MMMM')}`, [Number(from.slice(5, 7))]);
+  return { ...token, type: 'season', value };
+}
+
 /** "Have I ever climbed in February" means every February, and "on Boxing Day" every one. */
 function generaliseAnnualPeriod(tokens) {
   const isAllTime = tokens.some(({ text }) => text === 'ever');
@@ -119,28 +113,25 @@ function generaliseAnnualPeriod(tokens) {
     if (countDays(past) === 1 && !/easter|good friday/.test(token.text)) {
       return { ...token, type: 'season', value: createAnniversarySeason(past.from) };
     }
-    const label = `in any ${formatDay(past.from, 'MMMM')}`;
-    const value = createMonthSeason(label, [Number(past.from.slice(5, 7))]);
-    return isWholeUnit(past, 'month') ? { ...token, type: 'season', value } : token;
+    return isWholeUnit(past, 'month') ? toMonthSeasonToken(token) : token;
   });
 }
 
-/** "On Saturdays" and "at weekends" mean every one. With no preposition, the "s" is possessive. */
-function generaliseWeekday(token) {
-  const weekdays = token.type === 'period' && WEEKDAYS_BY_PLURAL[token.text];
-  if (!weekdays || !['on', 'at'].includes(token.previousWord)) {
-    return token;
-  }
-  const label =
-    weekdays.length > 1 ? 'at weekends' : `on ${formatDay(token.value.past.from, 'EEEE')}s`;
-  return { ...token, type: 'season', value: createWeekdaySeason(label, weekdays) };
+/** "My best January" ranks every January. */
+function rankAnnualMonth(token) {
+  const isRanked =
+    ['best', 'biggest', 'busiest', 'worst'].includes(token.previousWord) &&
+    token.value?.getPeriodInYear &&
+    isWholeUnit(token.value.past, 'month');
+  return isRanked ? [toMonthSeasonToken(token), { type: 'month' }, { type: 'logged' }] : [token];
 }
 
 /** "What did I climb in spring" means the last one, and "have I climbed in spring" any. */
 function specialiseSeason(tokens) {
   const isOneOccasion =
     hasToken(tokens, ['past']) &&
-    !hasToken(tokens, ['total', 'period', 'hill', 'first', 'last', 'most']);
+    !hasToken(tokens, ['total', 'period', 'hill', 'first', 'last', 'most', 'them', 'it']) &&
+    hasToken(tokens, ['me']);
   return tokens.map((token) =>
     isOneOccasion && token.value?.latestReading
       ? { ...token, type: 'period', value: token.value.latestReading }
@@ -148,10 +139,32 @@ function specialiseSeason(tokens) {
   );
 }
 
+/** In "May or June in 2025", the year belongs to both months. */
+function distributeYear(tokens) {
+  const periodTokens = selectTokens(tokens, ['period']);
+  const bareTokens = periodTokens.filter(({ value }) => value.getPeriodInYear);
+  const [datedToken, secondDatedToken] = periodTokens.filter(({ text }) =>
+    /\b(19|20)\d\d$/.test(text),
+  );
+  if (bareTokens.length === 0 || !datedToken || secondDatedToken) {
+    return tokens;
+  }
+  const year = Number(datedToken.text.slice(-4));
+  return tokens
+    .filter((token) => token !== datedToken || !isWholeUnit(token.value.past, 'year'))
+    .map((token) =>
+      bareTokens.includes(token)
+        ? { ...token, value: createFixedReading(token.value.getPeriodInYear(year)) ?? token.value }
+        : token,
+    );
+}
+
 /** Resolves the periods whose meaning depends on the rest of the question or chat. */
 export const resolvePeriods = (tokens, context, today) =>
   resolvePeriodShifts(
-    separateThisAndLast(generaliseAnnualPeriod(specialiseSeason(tokens.map(generaliseWeekday)))),
+    separateThisAndLast(
+      generaliseAnnualPeriod(specialiseSeason(distributeYear(tokens).flatMap(rankAnnualMonth))),
+    ),
     context,
     today,
   );

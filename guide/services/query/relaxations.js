@@ -1,4 +1,6 @@
 import { groupBy } from '../../../common/arrays';
+import { getListHills } from '../../../hills/services/hillTable';
+import { createSmallHillBound } from '../language/quantities';
 import { splitOnSpaces } from '../vocabulary/phrases';
 import { isRestriction } from './asides';
 import { hasToken, selectTokens } from './conditions';
@@ -45,7 +47,11 @@ function moveToAsides({ main, asides }, clauses) {
 function omitUnreadClauses(parts) {
   const clauses = [...groupBy(parts.main, ({ clause }) => clause)]
     .filter(([clause]) => clause.typedWords.length >= MIN_REMARK_WORD_COUNT)
-    .filter(([, tokens]) => hasToken(tokens, ['unknown']) && !isRestriction(tokens))
+    .filter(
+      ([clause, tokens]) =>
+        hasToken(tokens, clause.endsSentence ? UNREAD_TYPES : ['unknown']) &&
+        !isRestriction(tokens),
+    )
     .map(([clause]) => clause);
   const reduced = moveToAsides(parts, clauses);
   return reduced.main.some(({ type }) => !isOptionalTerm(type))
@@ -79,6 +85,21 @@ function omitFromMain(parts, tokens) {
   };
 }
 
+/** No grades are held, so "an easy hill" is read as a low one, which the reply states. */
+function replaceEasyWithLow(parts) {
+  const easyTokens = parts.main.filter(({ text }) => EASY_PATTERN.test(text));
+  const reduced = omitFromMain(parts, easyTokens);
+  const needsBound = easyTokens.length > 0 && !hasToken(parts.main, ['heightBound', ...SUBJECTS]);
+  return needsBound
+    ? { ...reduced, main: [...reduced.main, { ...easyTokens[0], ...createSmallHillBound()[0] }] }
+    : reduced;
+}
+
+const hasLowHills = ({ listIds, bounds }) =>
+  listIds.every((listId) =>
+    getListHills(listId).some(({ heightM }) => heightM < bounds.height.max),
+  );
+
 function mayBeNoun(token, tokens) {
   const next = tokens.find(({ start }) => start === token.end);
   return (
@@ -111,8 +132,15 @@ function listSkippableTokens(tokens) {
   return words.length > MAX_SKIPPED_WORD_COUNT ? [] : [...words, ...remarkTokens];
 }
 
+export const isUnreadOnlyInPurpose = (tokens) =>
+  hasToken(tokens, ['unknown']) &&
+  selectTokens(tokens, UNREAD_TYPES).every((token) =>
+    listEndingTokens(tokens, PURPOSE_PATTERN).includes(token),
+  );
+
 const reportsOnOneSubject = (query) =>
-  SINGLE_SUBJECT_INTENTS.includes(query.intent) ||
+  (SINGLE_SUBJECT_INTENTS.includes(query.intent) &&
+    (query.intent !== 'forecast' || query.has('weather'))) ||
   (['hillFacts', 'routeFacts'].includes(query.intent) &&
     query.has(...FIELDS) &&
     !query.has('location'));
@@ -135,15 +163,14 @@ export function findRelaxedQuery(parts, readParts) {
     {
       parts: omitFromMain(base, listEndingTokens(base.main, PURPOSE_PATTERN)),
       isAccepted: (query) =>
-        query.has('logged', 'nearest') || (query.has(...SUBJECTS) && reportsOnOneSubject(query)),
+        query.has('logged', 'nearest', 'heightBound', 'highest', 'count', 'namedRoute') ||
+        (query.has('list') && query.has('area') && !query.has('suggest')) ||
+        (query.has(...SUBJECTS) && reportsOnOneSubject(query)),
     },
     { parts: omitFromMain(base, skippableTokens), isAccepted: reportsOnOneSubject },
     {
-      parts: omitFromMain(
-        base,
-        base.main.filter(({ text }) => EASY_PATTERN.test(text)),
-      ),
-      isAccepted: ({ bounds }) => bounds.height?.max < Infinity || bounds.duration?.max < Infinity,
+      parts: replaceEasyWithLow(base),
+      isAccepted: (query) => query.has('heightBound') && hasLowHills(query),
     },
     ...base.main
       .filter(({ text }) => IDIOM_PATTERN.test(text))

@@ -21,9 +21,14 @@ export const SUBJECT_INTENTS = [
   ['complaint', 'complaint', ''],
   ['currentTime', 'currentTime', ''],
   ['downloadedMaps', 'mapSheet stored|privacy', `${NAMED} namedRoute count saved`],
-  ['savedForecasts', 'savedForecasts', 'weather saved hillNoun count location'],
+  ['savedForecasts', 'savedForecasts', 'weather saved hillNoun count location age when'],
   ['hillAtPoint', 'gridPoint area !list !near !plural', 'hillNoun location height gridRef about'],
   ['dropDefinition', 'drop meaning', ''],
+  [
+    'timeEstimate',
+    'distanceBound impliedBound duration|howLong !hill !namedRoute !past',
+    'ascentBound heightBound walk route howMuch count suggest',
+  ],
   ['conversion', 'heightBound impliedBound heightUnit !logged', 'count'],
   ['conversion', 'distanceBound impliedBound distanceUnit !logged', 'count distance'],
   ['privacy', 'privacy', 'not location saved when dataSource out remaining'],
@@ -49,14 +54,14 @@ export const SUBJECT_INTENTS = [
   [
     'daylight',
     'daylight',
-    `sunset sunrise beforeDark ${NAMED} near here period futureOnly clock dayPart when clockTime count howMuch howLong duration remaining until day`,
+    `sunset sunrise beforeDark ${NAMED} near here period futureOnly clock dayPart when clockTime count howMuch howLong duration remaining until day periodPair hillPair more longer`,
   ],
   ['daylight', 'daylight clock', `sunset beforeDark ${NAMED} period futureOnly complete back out`],
 
   [
     'reports',
     'reports|snow|conditions !weather',
-    `flooding bridgeOut pathClosed ${ROUTE} ${NEAR} ${PLANNED} ${GROUND} last count howMuch about age location new remaining done out back summary`,
+    `flooding bridgeOut pathClosed hazards ${ROUTE} ${NEAR} ${PLANNED} ${GROUND} last count howMuch about age location new remaining done out back summary when`,
   ],
   [
     'forecastBestDay',
@@ -67,7 +72,7 @@ export const SUBJECT_INTENTS = [
   ],
   [
     'forecastBestHill',
-    `weather|best ${RANKING}|location|list|area|remaining|plural|any !hill`,
+    `weather|best ${RANKING}|location|list|area|remaining|plural|any !hill !past`,
     `${FORECAST} ${FILTERS} ${NEAR} done saved`,
     'weather|futurePeriod',
   ],
@@ -93,7 +98,7 @@ export const SUBJECT_INTENTS = [
   [
     'routeFacts',
     'namedRoute',
-    `${ROUTE_FACTS} routePair remaining new highest start location longer compare more`,
+    `${ROUTE_FACTS} routePair remaining new highest start location longer compare more fewer`,
   ],
 
   ['routeFacts', 'area route my|saved !plural !any !hill !past !done', ROUTE_FACTS],
@@ -114,6 +119,13 @@ export const SUBJECT_INTENTS = [
     'hillPair near|furthest|northmost|southmost|eastmost|westmost !list',
     'hill nearest area here',
   ],
+  [
+    'hillDistance',
+    'hill distanceBound me|here|area|hillPair !list !hillNoun !any !which !past',
+    'near',
+  ],
+  ['hillFacts', 'hillPair compare mapSheet|region|lists', 'hill location number'],
+  ['hillCompare', 'hillPair heightBound higher|lower', 'hill'],
   ['hillDistance', 'hill progress remaining !list', 'hillPair area here'],
   ['hillDistance', 'hill near how|here !list !hillNoun', 'area'],
   ['hillHistory', 'hill when past|terse !future !go', 'hillPair'],
@@ -126,7 +138,7 @@ export const SUBJECT_INTENTS = [
   [
     'walkList',
     `hill past|done ${MEASURES}|together|with|other|speed|walks|summary`,
-    `${NAMED} walk first last period count howMuch ascent day when`,
+    `${NAMED} hillPair walk first last period count howMuch ascent day when`,
   ],
   [
     'hillHistory',
@@ -141,7 +153,7 @@ export const SUBJECT_INTENTS = [
   ],
   [
     'hillFacts',
-    `hill ${HILL_FIELDS}|list|heightBound !logged !go !with`,
+    `hill ${HILL_FIELDS}|list|heightBound|dropBound !logged !go !with`,
     `${NAMED} hillPair count howMuch distinct`,
   ],
   ['hillFacts', 'hill area !logged !go !with !contentWord', 'hillNoun hillPair'],
@@ -169,14 +181,14 @@ export const SUBJECT_INTENTS = [
   ],
   [
     'hillPartners',
-    'hill together|with !near !number !countBound !durationBound',
-    `${NAMED} hillPair suggest other remaining walk day good`,
+    'hill together|with !near !number !countBound !durationBound !past !haveI',
+    `${NAMED} hillPair suggest other remaining walk day good listNoun`,
     'suggest|go|together',
   ],
-  ['hillPartners', 'hillPair day|walk suggest|go !near', NAMED],
+  ['hillPartners', 'hillPair day|walk suggest|go !near !past !haveI', `${NAMED} multiSummit`],
   [
     'findWalks',
-    'walk|route|multiSummit|together|day|days|durationBound number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|most|which|futureOnly !past !haveI !done !my',
+    'walk|route|multiSummit|together|day|days|durationBound number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|most|which|futureOnly !past !haveI !done !myLog !onlyPast',
     `${NAMED} ${NEAR} ${PLANNED} ascentBound hillPair best next other start location count`,
     'walk|route|multiSummit|day|days|durationBound|suggest|go|me',
     'number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|area|futureOnly',

@@ -15,6 +15,8 @@ const UNANSWERABLE_CONDITIONS = [
   'existential period count list|hillNoun !me !done !weather !reports',
   // "Corbetts next to Munros" relates two sets of hills.
   'listIntersection near !hill !area !here !nearest',
+  // "The Corbett nearest to being a Munro" is no distance.
+  'listIntersection nearest height',
   // A search has one sort order.
   'nearest highest|lowest',
   // Lists are ranked only by the walker's progress.

@@ -76,6 +76,8 @@ export const EXACT_AREAS = [
   ['in the Outer Hebrides', 'outer hebrides, west isles', matchSections(/^2[45]/)],
   ['on Harris', '(isle of|) harris', matchSections(/^24B/)],
   ['on Lewis', '(isle of|) lewis', matchSections(/^24A/)],
+  ['on the Uists', 'uist, uists', matchSections(/^24C/)],
+  ['on Skye', '(an t|) eilean sgitheanach', (hill) => hill.island === 'Skye'],
   ['in Orkney', 'orkney, orkneys', matchSections(/^23/)],
   ['in Shetland', 'shetland, shetlands', matchSections(/^22/)],
 ];
@@ -97,6 +99,7 @@ export const APPROXIMATE_AREAS = [
   ['in the Monadh Liath', 'monadh liath, monadhliath, monadhliaths', matchSections(/^09B/)],
   ['in Assynt and Coigach', 'assynt, coigach', matchSections(/^16[EF]/)],
   ['in the far north', 'far north, sutherland', matchSections(/^16/)],
+  ['in Caithness', 'caithness', matchBox(-3.8, 58.14, -3, 58.7)],
   ['at Drumochter', 'drumochter', matchSections(/^05/)],
   ['in Sunart and Ardgour', 'ardgour, sunart', matchSections(/^18B/)],
   ['in the Mamores', 'mamores', matchBox(-5.12, 56.72, -4.86, 56.775)],
@@ -164,6 +167,21 @@ export const APPROXIMATE_AREAS = [
   ['in South Wales', 'south wales', isInSouthWales],
   ['in the Brecon Beacons', '(brecon|) beacons, brecons, bannau (brycheiniog|)', isInBreconBeacons],
   ['in the Mournes', 'mournes, mourne (mountains|), mountains of mourne', matchSections(/^43B/)],
+  [
+    'in the Antrim hills',
+    '(county|co) antrim, antrim (hills|glens), glens of antrim',
+    matchSections(/^43C/),
+  ],
+  [
+    'in the Armagh hills',
+    '(county|co) armagh',
+    matchBoth(matchSections(/^43A/), isInNorthernIreland),
+  ],
+  [
+    'in the Derry and Tyrone hills',
+    '(county|co) (derry|londonderry|tyrone), tyrone',
+    matchBoth(matchSections(/^44/), matchBox(-7.6, 54.5, -6.5, 55.2)),
+  ],
   ['in the Sperrins', 'sperrins', matchSections(/^44B/)],
   ['in the Reeks', '(macgillycuddys|macgillycuddy|) reeks', matchSections(/^50C/)],
   ['in the Wicklow Mountains', 'wicklows, wicklow (mountains|hills)', matchSections(/^55/)],

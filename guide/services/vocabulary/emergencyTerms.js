@@ -42,7 +42,8 @@ export const EMERGENCY_TERMS = {
     lost (my|the|our|an|a) (old|) (guidebook|book|log|logbook|list|spreadsheet|notebook|notes|bet|argument),
     stuck (at home|at work|indoors|inside|in the office|in traffic|for ideas|for an idea),
     (broke|broken) (my|the|a|any) (own|) (record|records|streak), (heaven|god|lord) help (me|us),
-    cant help, head (torch|torches), (didnt|dont|doesnt|never|used to) hurt`,
+    cant help, head (torch|torches), (didnt|dont|doesnt|never|used to) hurt,
+    (scared|frightened|terrified) of, set my heart on`,
 };
 
 /** Words too ambiguous to override a question. They count only in text that is not understood. */

@@ -1,6 +1,8 @@
 /** Everyday names that the hill table lacks, by the name that it has. */
 export const HILL_NICKNAMES = {
   'Ben Nevis': 'the ben, nevis, the big ben, ben (never|nevers|nervous)',
+  'Ben Lomond': 'ben laomainn',
+  Schiehallion: 'sidh chailleann',
   'Ben Macdui': 'macdui, macdhui, ben macdhui',
   'Ben Lawers': 'lawers',
   'Ben Cruachan': 'cruachan',
@@ -51,6 +53,10 @@ export const HILL_GROUPS = [
   { phrases: '(national|uk|) 3 peaks', hillIds: ['278', '2359', '1963'] },
   { phrases: 'yorkshire 3 peaks, y3p', hillIds: ['2783', '2779', '2780'] },
   { phrases: '(2|) (buachailles|buchailles|bookles)', hillIds: ['196', '203', '202', '209'] },
+  { phrases: 'mell fells', hillIds: ['2583', '2598'] },
+  { phrases: 'scafells', hillIds: ['2359', '2360'] },
+  { phrases: 'gables', hillIds: ['2367', '2384'] },
+  { phrases: 'aonachs', hillIds: ['281', '279'] },
   { phrases: 'langdale pikes', hillIds: ['2406', '2417', '2423', '2430'] },
   { phrases: '5 sisters (of kintail|)', hillIds: ['815', '825', '827', '844', '3210'] },
   {

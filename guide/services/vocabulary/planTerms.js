@@ -61,4 +61,5 @@ export const PLAN_TERMS = {
     steepest (bit|part|section|stretch|climb|gradient)`,
   'gear listNoun': '(gear|kit|packing|pack) (list|lists), kits, packs',
   multiDay: 'multi day, multiday, overnight, 2 day',
+  'ground bog more': 'boggier, muddier',
 };

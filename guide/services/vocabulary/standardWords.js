@@ -5,15 +5,14 @@ const VARIANTS = `
   highest:highet,highset week:wk weeks:wks weekend:wkend,wknd,wkd,weeknd,wknds year:yr years:yrs
   month:mth,mnth months:mths hour:hr hours:hrs,h minutes:mins,min,minute
   tomorrow:tmrw,tmr,tomoz,tomoro,tmoro,2moro,2morrow,morra,amarach,tomorrows,yfory,fory,tmw,tomo,2moz,tomorow
-  today:2day,tday,todays,heddiw,inniu yesterday:yday,yest,yesterdays tonight:tonite
-  monday:mon,mondays tuesday:tue,tues,tuesdays wednesday:wed,weds,wednesdays
-  thursday:thu,thur,thurs,thursdays friday:fri,fridays saturday:sat january:jan february:feb
-  march:mar april:apr june:jun july:jul august:aug september:sep,sept october:oct november:nov
-  december:dec christmas:xmas,crimbo km:kms,kilometres,kilometers,kilometre,kilometer,k
-  miles:mi,mile metres:m,meters,metre,meter,mtrs feet:ft,foot kg:kgs,kilos,kilograms,grams,grammes
-  lb:lbs,pounds,oz,ounces percent:pct,percentage,pc what:wat,wot,whit,wht,wut,wha,whut
-  whats:wats,wots,whits which:wich,witch,whch where:whaur,wher,whr wheres:whaurs when:wen,whn
-  how:hoo,hw many:mony,manny,mny,meny much:mch have:ave,hiv,huv,hae,hav,hv,av
+  today:2day,tday,todays,heddiw,inniu yesterday:yday,yest,yesterdays tonight:tonite monday:mon
+  tuesday:tue,tues wednesday:wed,weds thursday:thu,thur,thurs friday:fri saturday:sat january:jan
+  february:feb march:mar april:apr june:jun july:jul august:aug september:sep,sept october:oct
+  november:nov december:dec christmas:xmas,crimbo km:kms,kilometres,kilometers,kilometre,kilometer,k
+  miles:mi,mile metres:m,meters,metre,meter,mtrs feet:ft,foot kg:kgs,kilos,kilograms,kilo
+  lb:lbs,pounds percent:pct,percentage,pc what:wat,wot,whit,wht,wut,wha,whut whats:wats,wots,whits
+  which:wich,witch,whch where:whaur,wher,whr wheres:whaurs when:wen,whn how:hoo,hw
+  many:mony,manny,mny,meny much:mch have:ave,hiv,huv,hae,hav,hv,av
   havent:havnae,havenae,hivnae,huvnae,havnt,hvnt,aint didnt:didnae dont:dinnae
   cant:cannae,cannot,canny isnt:isnae was:wis,wiz i:ah ive:ahve,iv im:ahm my:ma,mah
   you:u,ye,ya,yous,youve,youd your:ur,yer are:r to:tae do:dae done:dun,dne from:fae,frae,frm,fra
@@ -32,7 +31,8 @@ const VARIANTS = `
   doesnt:disnae,doesnae because:cos,coz,cuz,bc,cause though:tho that:dat this:dis
   gonna:gonnae,gunna,gona myself:masel,meself people:ppl between:btwn forecast:fcast,fcst
   prominence:prom total:ttl remaining:rem really:rly,rlly probably:prbly headtorch:headlamp
-  route:rte,rout munros:muns information:infos wind:wnd near:neer,nr head:hed
+  route:rte,rout munros:muns information:infos wind:wnd near:neer,nr head:hed g:grams,grammes,gram
+  oz:ounces,ounce earned:earnt
 `;
 const CARDINALS = `two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen`;

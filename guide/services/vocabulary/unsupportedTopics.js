@@ -23,9 +23,12 @@ export const UNSUPPORTED_TOPICS = {
       'I can’t make that call: it depends on the day, the party and your experience. I can give you a saved forecast, walkers’ reports and the daylight to help you decide.',
   },
   abroad: {
-    phrases: `(mont|mount|monte) blanc, mont, everest, k2, kilimanjaro, matterhorn, eiger, denali, elbrus, aconcagua, fuji, toubkal, etna, teide, olympus,
-      vesuvius, annapurna, zugspitze, kosciuszko, alps, pyrenees, himalayas, himalaya, dolomites, andes, rockies, world, earth, europe, africa, asia, america,
-      usa, canada, australia, new zealand, france, spain, italy, germany, switzerland, austria, norway, iceland, nepal, japan, abroad, overseas, pikes peak, mars`,
+    phrases: `(mont|mount|monte) blanc, mont, everest, k2, kilimanjaro, matterhorn, eiger, denali,
+      elbrus, aconcagua, fuji, toubkal, etna, teide, olympus, vesuvius, annapurna, zugspitze,
+      kosciuszko, alps, pyrenees, himalayas, himalaya, dolomites, andes, rockies, world, earth,
+      europe, africa, asia, america, usa, canada, australia, new zealand, france, spain, italy,
+      germany, switzerland, austria, norway, iceland, nepal, japan, abroad, overseas, pikes peak,
+      mars, whitney, rainier, chamonix, tatras, picos`,
     reply: 'I only know the hills of Britain, Ireland, the Isle of Man and the Channel Islands.',
   },
   travel: {
@@ -83,7 +86,7 @@ export const UNSUPPORTED_TOPICS = {
     phrases: `easy, easiest, easier, hard, hardest, harder, difficult, difficulty, tough,
       toughest, beginner, beginners, kids, children, scary, steepest, grade, (see|seen) from,
       visible, prettiest, scenic, beautiful, view, views, popular, busy, crowded, boring, remote,
-      remotest, gentle, chill`,
+      remotest, gentle, chill, quiet, quieter, crowds, queue, queues`,
     reply:
       'I hold no grades or opinions of hills. I can compare heights and distances, and give the time, ascent and ground of a route that you have saved.',
   },
@@ -91,7 +94,7 @@ export const UNSUPPORTED_TOPICS = {
     phrases: `pronounce, pronounced, pronunciation, how do (you|i) say, translate, translation,
       named after, its name, col, cols, parent (of|hill|peak|summit), geology, rock, volcano,
       wildlife, birds, flowers, history of, why, died, deaths, golden hour, blue hour, moon,
-      aurora`,
+      aurora, (many|of) (rescues|accidents|callouts|call outs|fatalities), where can i (see|spot)`,
     reply:
       'I hold a hill’s names, height, position and lists, but not its story, its geology or how its name is said or translated.',
   },

@@ -1,7 +1,7 @@
 /**
  * Valleys and walking bases. Unlike other towns they are in the lexicon, so typos are corrected.
- * Each row: name, latitude, longitude, radius in km and any nicknames. Settlements are at their
- * OpenStreetMap place node (© OpenStreetMap contributors). A valley or loch is at a midpoint.
+ * Each row: name, latitude, longitude, radius in km and any nicknames. A position with three decimals is an
+ * OpenStreetMap place node (© OpenStreetMap contributors). One with two is approximate.
  */
 export const WALKING_BASES = [
   ['Fort William', 56.818, -5.111, 15, 'fort (bill|wm|will), the fort, ft william, an gearasdan'],
@@ -34,6 +34,7 @@ export const WALKING_BASES = [
   ['Glenfinnan', 56.871, -5.446, 13],
   ['Glen Affric', 57.26, -5.08, 11],
   ['Kinlochewe', 57.604, -5.303, 15],
+  ['Gairloch', 57.73, -5.69, 20],
   ['Ullapool', 57.898, -5.159, 25],
   ['Lochinver', 58.149, -5.239, 20],
   ['Sligachan', 57.29, -6.174, 12],
@@ -78,6 +79,7 @@ export const WALKING_BASES = [
   ['Crummock Water', 54.56, -3.31, 5],
   ['Honister', 54.51, -3.2, 4],
   ['Duddon', 54.35, -3.19, 6],
+  ['Hawes', 54.3, -2.2, 10],
   ['Wensleydale', 54.3, -2.1, 12],
   ['Swaledale', 54.38, -2.07, 10],
   ['Wharfedale', 54.14, -2.05, 10],
