@@ -4,11 +4,14 @@ import OverlayLayer from '../../map/layers/OverlayLayer';
 import PinLayer from '../../map/layers/PinLayer';
 import { createFeatureCollection, createLineFeature } from '../../map/services/geoJson';
 import { FORD_COLOR, GROUND_COLORS, STEEP_COLOR } from '../routeColors';
-import { getGroundSegments, STEP_FLAGS } from '../services/routeLine';
+import { getGroundSegments, isPathlessCrest, STEP_FLAGS } from '../services/routeLine';
 import { findStretches } from '../services/routeSummary';
 
 const SEVERE_FLAGS = STEP_FLAGS.scramble | STEP_FLAGS.cliff | STEP_FLAGS.water;
 const LINE_PAINT = { 'line-color': ['get', 'color'], 'line-width': 4 };
+
+const isSevere = (step) => Boolean(step.flags & SEVERE_FLAGS) || isPathlessCrest(step);
+const isFord = ({ flags }) => Boolean(flags & STEP_FLAGS.ford);
 
 const createLineStyle = (filter, paint) => ({
   type: 'line',
@@ -31,12 +34,12 @@ const STYLE_LAYERS = [
 
 function createLineData(points) {
   return createFeatureCollection(
-    getGroundSegments(points, ~STEP_FLAGS.ungraded).map(({ fromIdx, toIdx, ground, flags }) =>
+    getGroundSegments(points).map(({ fromIdx, toIdx, ground, flags }) =>
       createLineFeature(points.slice(fromIdx, toIdx + 1), {
         color: flags & STEP_FLAGS.unrouted ? colors.danger : GROUND_COLORS[ground],
         isDotted: Boolean(flags & STEP_FLAGS.offPath),
         isSteep: Boolean(flags & STEP_FLAGS.steep),
-        isSevere: Boolean(flags & SEVERE_FLAGS),
+        isSevere: isSevere({ flags }),
       }),
     ),
   );
@@ -44,10 +47,10 @@ function createLineData(points) {
 
 function createHazardPins(points) {
   return [
-    { flagMask: STEP_FLAGS.ford, icon: 'water', color: FORD_COLOR, label: 'Ford' },
-    { flagMask: SEVERE_FLAGS, icon: 'warning', color: colors.danger },
-  ].flatMap(({ flagMask, ...look }) =>
-    findStretches(points, ({ flags }) => flags & flagMask).map((stretch, index) => {
+    { isAffected: isFord, icon: 'water', color: FORD_COLOR, label: 'Ford' },
+    { isAffected: isSevere, icon: 'warning', color: colors.danger },
+  ].flatMap(({ isAffected, ...look }) =>
+    findStretches(points, isAffected).map((stretch, index) => {
       const { lat, lon } = stretch[Math.floor(stretch.length / 2)];
       return { id: `${look.icon}-${index}`, lat, lon, ...look };
     }),

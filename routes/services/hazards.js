@@ -1,10 +1,11 @@
 import { sumBy } from '../../common/arrays';
 import { formatCount } from '../../common/format/text';
-import { STEP_FLAGS } from './routeLine';
+import { isPathlessCrest, STEP_FLAGS } from './routeLine';
 import { findStretches } from './routeSummary';
 import { measureLine } from './timing';
 
-// Most serious first. `describe` takes the formatted length and the number of stretches.
+// Most serious first. `describe` takes the formatted length and the number of stretches. Without
+// `isAffected`, a hazard applies to the steps that have the flag named by `kind`.
 const HAZARDS = [
   {
     kind: 'unrouted',
@@ -25,6 +26,14 @@ const HAZARDS = [
     isSevere: true,
     title: 'Scrambling',
     describe: (length) => `${length} is, or may be, a scramble or a knife-edge ridge.`,
+  },
+  {
+    kind: 'crest',
+    isAffected: isPathlessCrest,
+    isSevere: true,
+    title: 'Narrow ridge',
+    describe: (length) =>
+      `${length} follows a crest between very steep slopes, with no mapped path. It may have rock steps or scrambling. Check a guidebook.`,
   },
   {
     kind: 'water',
@@ -59,6 +68,7 @@ const HAZARDS = [
   },
   {
     kind: 'ungraded',
+    excludedFlags: STEP_FLAGS.offPath,
     title: 'Ungraded paths',
     describe: (length) => `The map does not say how hard ${length} of path is. Check a guidebook.`,
   },
@@ -66,11 +76,10 @@ const HAZARDS = [
 
 /** What a walker should know about a line: `{ kind, title, message, isSevere }`, worst first. */
 export function findHazards(points, formatDistance) {
-  return HAZARDS.flatMap(({ kind, title, describe, excludedFlags = 0, isSevere = false }) => {
-    const stretches = findStretches(
-      points,
-      ({ flags }) => flags & STEP_FLAGS[kind] && !(flags & excludedFlags),
-    );
+  return HAZARDS.flatMap((hazard) => {
+    const { kind, title, describe, excludedFlags = 0, isSevere = false } = hazard;
+    const hasFlag = ({ flags }) => flags & STEP_FLAGS[kind] && !(flags & excludedFlags);
+    const stretches = findStretches(points, hazard.isAffected ?? hasFlag);
     const length = formatDistance(sumBy(stretches, (stretch) => measureLine(stretch).distanceM));
     return stretches.length > 0
       ? [{ kind, title, isSevere, message: describe(length, stretches.length) }]

@@ -4,7 +4,7 @@ import { openBuiltPack } from '../../dev/routing/openBuiltPack';
 import { getHill, getListHills } from '../../hills/services/hillTable';
 import { listBuiltPacks } from '../../scripts/regions/packDirectory.mjs';
 import { hasFlag } from '../../test/support/testTerrain';
-import { getRoutePoints, STEP_FLAGS } from './routeLine';
+import { getRoutePoints, isPathlessCrest, STEP_FLAGS } from './routeLine';
 import { measureLine } from './timing';
 
 const SCAFELL_PIKE = getHill('2359');
@@ -119,10 +119,18 @@ describeWithPack('torridon', (routing) => {
     ['Beinn an Eoin', '974'],
     ['Beinn Dearg', '970'],
     ['Ruadh-stac Beag', '971'],
-  ])('%s, above a narrow crest, has a safe proposed route', async (name, hillId) => {
-    const route = await routing.proposeRoute(getHill(hillId));
-    expect(route.hillIds).toContain(hillId);
-    expect(hasFlag(getRoutePoints(route), UNSAFE_FLAGS)).toBe(false);
+  ])(
+    '%s, above a narrow crest, has a proposed route that marks the crest',
+    async (name, hillId) => {
+      const route = await routing.proposeRoute(getHill(hillId));
+      expect(route.hillIds).toContain(hillId);
+      expect(getRoutePoints(route).some(isPathlessCrest)).toBe(true);
+    },
+  );
+
+  test('the route proposed for Beinn Dearg keeps off the rock tower of its east top', async () => {
+    const points = getRoutePoints(await routing.proposeRoute(getHill('970')));
+    expect(getClosestApproachM(points, getHill('7856'))).toBeGreaterThan(100);
   });
 });
 

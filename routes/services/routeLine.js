@@ -23,6 +23,10 @@ export const STEP_FLAGS = {
   unrouted: 256,
 };
 
+/** A pathless step is `ungraded` only on a narrow crest, whose rock steps the heights cannot show. */
+export const isPathlessCrest = ({ flags }) =>
+  Boolean(flags & STEP_FLAGS.offPath && flags & STEP_FLAGS.ungraded);
+
 /**
  * `ground` and `flags` describe the step that arrives at the point.
  * @typedef {object} RoutePoint

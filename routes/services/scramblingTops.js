@@ -36,6 +36,7 @@ const SCRAMBLING_TOP_IDS = [
   '4543', // Torr Ceum na Caillich
   '6855', // Caisteal a' Garbh-Choire
   '7855', // Na Rathanan East Top
+  '7856', // Beinn Dearg East Top, Torridon
   '7865', // Sgurr a' Mhadaidh East Top
   '7885', // Bidein Druim nan Ramh North Top
   '7888', // Sgurr nan Gillean Third Pinnacle

@@ -8,6 +8,8 @@ import {
   getCellSlope,
   OBSTACLES,
   SLOPES,
+  toGridPosition,
+  traceCells,
 } from '../../../routes/services/network/grid';
 import { mapTerrain } from './mapTerrain';
 import { ARETE_GRADIENT, createHeightProbe, getFlankGradient } from './pathHazards';
@@ -69,4 +71,14 @@ export function openCrests(terrain, { source, cover }) {
       ? encodeCell(GROUND_TYPES.indexOf(getCellGround(cell)), OBSTACLES.cliffEdge, SLOPES.steep)
       : cell;
   });
+}
+
+/** Whether a step crosses a cell that is too steep in `baseTerrain`, and is opened in `terrain`. */
+export function crossesOpenedCrest(from, to, { terrain, baseTerrain }) {
+  let isCrossed = false;
+  traceCells(toGridPosition(from), toGridPosition(to), (row, column) => {
+    const isUnsafe = (view) => getCellSlope(view.getCell(row, column)) === SLOPES.unsafe;
+    isCrossed ||= isUnsafe(baseTerrain) && !isUnsafe(terrain);
+  });
+  return isCrossed;
 }

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { clampValue, toRadians } from '../../../common/numbers';
 import { getHill } from '../../../hills/services/hillTable';
-import { getRoutePoints, STEP_FLAGS } from '../../../routes/services/routeLine';
-import { createTestTerrain, hasFlag } from '../../../test/support/testTerrain';
+import { findHazards } from '../../../routes/services/hazards';
+import { getRoutePoints } from '../../../routes/services/routeLine';
+import { createTestTerrain } from '../../../test/support/testTerrain';
 import { toGradient } from './pathHazards';
 
 const PROMINENT_HILL = getHill('5324');
@@ -61,8 +62,13 @@ test('a hill with steep faces is climbed by the crest of its ridge, at any beari
   );
 });
 
-test('a crest is flagged as steep ground', async () => {
-  expect(hasFlag(getRoutePoints(await proposeRoute({})), STEP_FLAGS.steep)).toBe(true);
+test.each([
+  ['a narrow crest', {}, ['Narrow ridge']],
+  ['a broad ridge', { ridgeDeg: 18, flankDeg: 10 }, []],
+])('a route up %s is warned of accordingly', async (name, options, expectedTitles) => {
+  const hazards = findHazards(getRoutePoints(await proposeRoute(options)), String);
+  const severeHazards = hazards.filter(({ isSevere }) => isSevere);
+  expect(severeHazards.map(({ title }) => title)).toEqual(expectedTitles);
 });
 
 const createCrestWay = (tags) => createWay(tags, [-120, -120], [-260, -260]);

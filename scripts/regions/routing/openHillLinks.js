@@ -7,7 +7,7 @@ import {
   OPEN_HILL_WEIGHT,
 } from '../../../routes/services/search/openHillCost';
 import OpenHillSearch from '../../../routes/services/search/openHillSearch';
-import { openCrests } from './crests';
+import { crossesOpenedCrest, openCrests } from './crests';
 import { closeEnclosures } from './enclosures';
 import GraphCosts from './graphCosts';
 import { findComponent, getOtherEnd, isOnRoad, isScramble } from './stepGraph';
@@ -29,14 +29,16 @@ const METRES_PER_MINUTE_OF_REACH = 35;
 const MAX_RADIUS_M = 7000;
 
 const LINK_FLAGS = STEP_FLAGS.offPath | STEP_FLAGS.steep;
+const CREST_FLAGS = LINK_FLAGS | STEP_FLAGS.ungraded;
 
 const isUpland = (vertex) => vertex.eleM >= MIN_UPLAND_HEIGHT_M;
 const hasCarPark = (vertex) => findComponent(vertex).hasCarPark;
 
 /** Builds a greedy spanner: each search adds only the links that beat the graph so far. */
 class LinkBuilder {
-  constructor(graph, { region, summits }) {
+  constructor(graph, { region, terrain, summits }) {
     this.graph = graph;
+    this.baseTerrain = terrain;
     this.summitVertices = new Set(summits.map(({ vertex }) => vertex));
     this.vertexGrid = new VertexGrid(region.bbox);
     [...this.summitVertices, ...graph.vertices].forEach((vertex) => this.vertexGrid.add(vertex));
@@ -50,13 +52,15 @@ class LinkBuilder {
   }
 
   addLink(points, { terrain, from, to }) {
+    const { baseTerrain } = this;
     let previous = from;
     points.slice(1).forEach((point, index) => {
       const vertex = index === points.length - 2 ? to : this.graph.addVertex(point);
+      const isCrest = crossesOpenedCrest(points[index], point, { terrain, baseTerrain });
       this.graph.addStep(previous, vertex, {
         kind: 'openHill',
         ground: point.ground,
-        flags: point.flags & LINK_FLAGS,
+        flags: isCrest ? CREST_FLAGS : point.flags & LINK_FLAGS,
         weight: Math.max(CELL_WEIGHTS[terrain.getCellAt(point)], OPEN_HILL_WEIGHT),
       });
       this.vertexGrid.add(vertex);
@@ -161,7 +165,7 @@ function listUnreachedSummitPasses({ source, terrain, cover, summits }) {
 
 /** Joins pathless summits, ridges and the ends of hill paths to the network over safe ground. */
 export function addOpenHillLinks(graph, { region, source, terrain, cover, summits }) {
-  const builder = new LinkBuilder(graph, { region, summits });
+  const builder = new LinkBuilder(graph, { region, terrain, summits });
   const deadEnds = graph.vertices.filter(
     (vertex) => vertex.steps.length === 1 && vertex.steps[0].kind === 'path' && isUpland(vertex),
   );
