@@ -168,10 +168,11 @@ export default function createLocationDriver() {
     setTrackingHandler(handler) {
       trackingHandler = handler;
     },
+    /** Tracking stays requested if this rejects, since an earlier launch's task may resume. */
     startTracking: () =>
-      enqueue(async () => {
-        await startTask(TRACKING_OPTIONS);
+      enqueue(() => {
         isTracking = true;
+        return updateTask();
       }),
     stopTracking: () =>
       enqueue(() => {

@@ -130,6 +130,18 @@ test('no request depends on the dialog for Google Location Accuracy', async () =
   }
 });
 
+test('a keep-alive takes no fixes from a recording whose restart failed', async () => {
+  const location = createLocationDriver();
+  const handler = jest.fn();
+  location.setTrackingHandler(handler);
+  location.setKeepAliveHandler(() => {});
+  Location.startLocationUpdatesAsync.mockRejectedValueOnce(new Error('Location is disabled.'));
+  await expect(location.startTracking()).rejects.toThrow('disabled');
+  await location.setKeepAlive(true);
+  await runTask();
+  expect(handler).toHaveBeenCalledTimes(1);
+});
+
 describe('keep-alive', () => {
   const { Balanced, Highest } = Location.Accuracy;
   let location;
@@ -176,6 +188,15 @@ describe('keep-alive', () => {
     await Promise.all([location.startTracking(), location.setKeepAlive(false)]);
     expect(listRequestedAccuracies().at(-1)).toBe(Highest);
     expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
+  test('hands the task back to a new recording', async () => {
+    const handler = jest.fn();
+    location.setTrackingHandler(handler);
+    await location.stopTracking();
+    await location.startTracking();
+    await runTask();
+    expect(handler).toHaveBeenCalledTimes(1);
   });
 
   test('is skipped without location permission', async () => {

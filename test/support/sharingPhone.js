@@ -26,6 +26,9 @@ class SharingPhone {
   notificationsById = new Map();
   updates = [];
   unexpectedErrors = [];
+  user = { uid: 'walker-a' };
+  /** How many of the next requests the server refuses. */
+  pendingRefusalCount = 0;
   /** 'online', 'offline', or 'oneWay', in which requests arrive and replies are lost. */
   signal = 'online';
   /** What the network driver last saw. The cloud driver refuses requests while it is true. */
@@ -58,6 +61,10 @@ class SharingPhone {
   callServer = async (name, data) => {
     if (this.signal === 'offline' || this.isKnownOffline) {
       throw new CloudError('offline');
+    }
+    if (this.pendingRefusalCount > 0) {
+      this.pendingRefusalCount -= 1;
+      throw new CloudError('refused');
     }
     const update = v.parse(updateSchema, data);
     const stored = this.storedSharesById.get(update.shareId);
@@ -99,6 +106,11 @@ class SharingPhone {
     this.stopTimers();
     const onError = (error) => error instanceof CloudError || this.unexpectedErrors.push(error);
     this.network = { ...createEmitter(), refreshState: this.refreshNetworkState };
+    this.session = {
+      ...createEmitter(),
+      getUser: () => this.user,
+      getDisplayName: () => 'Walker A',
+    };
     this.refreshNetworkState();
     this.database = await createDatabase({ files: this.files }).open();
     this.recorder = createRecorder({
@@ -122,11 +134,7 @@ class SharingPhone {
       },
       random: { getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)) },
       recorder: this.recorder,
-      session: {
-        getUser: () => ({ uid: 'walker-a' }),
-        getDisplayName: () => 'Walker A',
-        subscribe() {},
-      },
+      session: this.session,
       onError,
     });
     this.backgroundTask.setHandler(this.liveShare.runBackgroundTask);
@@ -145,6 +153,12 @@ class SharingPhone {
     this.signal = signal;
     this.refreshNetworkState();
     this.network.emit();
+    await this.advanceTime();
+  }
+
+  async revokeSession() {
+    this.user = null;
+    this.session.emit(null);
     await this.advanceTime();
   }
 

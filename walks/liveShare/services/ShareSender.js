@@ -22,7 +22,7 @@ function toSentPosition({ lat, lon, eleM, accuracyM, t, receivedAt }, clockOffse
  * position or a finish would wait behind photos, back off for minutes and fail for good.
  */
 export default class ShareSender {
-  /** By share id, `{ lastSentAt, error }`. Replaced on each change. */
+  /** By share id, `{ lastSentAt, error, refusalCount }`. Replaced on each change. */
   deliveries = {};
   emitter = createEmitter();
   enqueue = createSerialQueue();
@@ -70,6 +70,12 @@ export default class ShareSender {
     this.emitter.emit();
   }
 
+  recordFailure(shareId, error) {
+    const { refusalCount = 0 } = this.deliveries[shareId] ?? {};
+    const isRefusal = error.kind === 'refused';
+    this.updateDelivery(shareId, { error, refusalCount: refusalCount + Number(isRefusal) });
+  }
+
   async sendShares() {
     clearTimeout(this.timer);
     Object.assign(this, { pendingRun: null, isSending: true, lastAttemptAt: Date.now() });
@@ -78,7 +84,7 @@ export default class ShareSender {
         await this.sendPosition(id);
         await this.sendChangedLines(id);
       } catch (error) {
-        this.updateDelivery(id, { error });
+        this.recordFailure(id, error);
         this.onError(error);
       }
     }
@@ -150,7 +156,7 @@ export default class ShareSender {
       isPrompt ? reply.serverTime - repliedAt : share.clockOffsetMs,
     );
     if (reply.isAccepted) {
-      this.updateDelivery(shareId, { lastSentAt: reply.serverTime, error: null });
+      this.updateDelivery(shareId, { lastSentAt: reply.serverTime, error: null, refusalCount: 0 });
     }
     return reply.isAccepted;
   }

@@ -4,8 +4,13 @@ import { hasUnsentUrgentChange, liveShares } from './collections';
 import {
   MAX_KEEP_ALIVE_DRAIN_PERCENT,
   MAX_KEEP_ALIVE_HOURS,
+  MAX_REFUSAL_COUNT,
   MIN_KEEP_ALIVE_BATTERY_PERCENT,
 } from './limits';
+
+/** Whether `share` has an urgent change that the return of the signal would deliver. */
+export const needsKeepAlive = (share, { refusalCount = 0 } = {}) =>
+  hasUnsentUrgentChange(share) && refusalCount < MAX_REFUSAL_COUNT;
 
 /** A null battery level is unknown, so only the time limit applies. */
 function isWithinBudget(keepAlive, batteryPercent) {
@@ -23,8 +28,10 @@ function isWithinBudget(keepAlive, batteryPercent) {
  * A suspended app cannot see the signal return. This keeps location updates, and so the app, running
  * while an urgent change is unsent.
  */
-export function createKeepAlive({ battery, database, location, recorder, onError }) {
+export function createKeepAlive(dependencies) {
+  const { battery, database, location, recorder, sender, session, onError } = dependencies;
   const enqueue = createSerialQueue();
+  const isAwaitingSignal = (share) => needsKeepAlive(share, sender.deliveries[share.id]);
 
   /** The start of the budget is stored, so that a restart does not renew it. */
   async function startOrResumeBudget({ id, revision, keepAlive }, batteryPercent) {
@@ -37,12 +44,15 @@ export function createKeepAlive({ battery, database, location, recorder, onError
   }
 
   async function isKeepAliveNeeded() {
+    if (!session.getUser()) {
+      return false;
+    }
     const shares = database.list(liveShares);
     if (recorder.getState().status !== 'idle') {
       // Requested in advance, so that the end of the walk does not interrupt location updates.
-      return shares.some((share) => share.status === 'on' || hasUnsentUrgentChange(share));
+      return shares.some((share) => share.status === 'on' || isAwaitingSignal(share));
     }
-    const unsentShare = shares.findLast(hasUnsentUrgentChange);
+    const unsentShare = shares.findLast(isAwaitingSignal);
     if (!unsentShare) {
       return false;
     }

@@ -2,6 +2,8 @@ import { HOUR_MS, MINUTE_MS } from '../../../common/format/dates';
 import { createSharingPhone } from '../../../test/support/sharingPhone';
 import { SEND_INTERVAL_MS } from './limits';
 
+const LOCATION_NOTE = 'Location stays on';
+
 let phone;
 
 beforeEach(async () => {
@@ -64,6 +66,33 @@ describe('after a finish with no signal', () => {
     expect(phone.isUsingLocation()).toBe(false);
   });
 
+  test('location stops when the server keeps refusing the finish', async () => {
+    phone.pendingRefusalCount = Infinity;
+    await phone.setSignal('online');
+    await phone.advanceTime(MINUTE_MS);
+    expect(phone.isUsingLocation()).toBe(false);
+    expect(phone.getStatus().message).not.toMatch(LOCATION_NOTE);
+  });
+
+  test('one refusal, as from a token that was not refreshed, does not strand the finish', async () => {
+    phone.pendingRefusalCount = 1;
+    await phone.restoreSignalWhileLocked();
+    expect(phone.isUsingLocation()).toBe(true);
+  });
+
+  test('location stops when the session is revoked', async () => {
+    await phone.revokeSession();
+    expect(phone.isUsingLocation()).toBe(false);
+  });
+
+  test('a new recording outlasts the budget', async () => {
+    await phone.runCommand(phone.recorder.start());
+    await emitUpdateAfter(7 * HOUR_MS);
+    await phone.walkFor(MINUTE_MS);
+    expect(phone.isTracking).toBe(true);
+    expect(phone.recorder.getState().distanceM).toBeGreaterThan(0);
+  });
+
   test('location stops when the account’s records are closed', async () => {
     await phone.runCommand(phone.database.switchPartition('other'));
     expect(phone.isUsingLocation()).toBe(false);
@@ -84,6 +113,13 @@ test.each([
   expect(phone.isUsingLocation()).toBe(expected);
 });
 
+test('location stops when the link expires within the budget', async () => {
+  jest.setSystemTime(phone.getLocalShare().expiresAt - HOUR_MS);
+  await phone.runCommand(phone.recorder.finish());
+  await emitUpdateAfter(HOUR_MS);
+  expect(phone.isUsingLocation()).toBe(false);
+});
+
 test('a switch-off made during a long walk is sent from a locked phone after it', async () => {
   await phone.runCommand(phone.liveShare.stopSharing());
   jest.setSystemTime(Date.now() + 8 * HOUR_MS);
@@ -97,6 +133,14 @@ describe('after a discarded walk', () => {
   beforeEach(() => phone.runCommand(phone.recorder.discard()));
 
   test('location stops', () => expect(phone.isUsingLocation()).toBe(false));
+
+  test.each([
+    ['a switch-off', () => phone.liveShare.stopSharing()],
+    ['a new due-back time', () => phone.liveShare.shiftDueBack(HOUR_MS)],
+  ])('%s says that it turns location on', async (name, changeShare) => {
+    await phone.runCommand(changeShare());
+    expect(phone.getStatus().message).toMatch(LOCATION_NOTE);
+  });
 
   test('a later due-back time is sent from a locked phone', async () => {
     const dueBackAt = Date.now() + 3 * HOUR_MS;

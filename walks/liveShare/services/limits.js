@@ -18,6 +18,8 @@ export const POLL_INTERVAL_MS = 8000;
 export const MAX_KEEP_ALIVE_HOURS = 6;
 export const MAX_KEEP_ALIVE_DRAIN_PERCENT = 10;
 export const MIN_KEEP_ALIVE_BATTERY_PERCENT = 5;
+/** One refusal is not final, because a weak signal can make the ID token's renewal fail. */
+export const MAX_REFUSAL_COUNT = 3;
 
 export const MAX_LINE_POINT_COUNT = 1000;
 export const MAX_SUMMIT_COUNT = 300;

@@ -33,7 +33,7 @@ class LiveShareService {
     this.reminders = createReminders(dependencies);
     this.sender = new ShareSender({ ...dependencies, walkSource: this.walkSource });
     this.backgroundSending = createBackgroundSending({ ...dependencies, sender: this.sender });
-    this.keepAlive = createKeepAlive(dependencies);
+    this.keepAlive = createKeepAlive({ ...dependencies, sender: this.sender });
 
     // The recorder can end a restored walk before `start` runs.
     recorder.subscribeToEnd((event) => this.handleWalkEnd(event));
@@ -68,6 +68,7 @@ class LiveShareService {
   startKeepAlive() {
     const { updateRequest } = this.keepAlive;
     this.sender.emitter.subscribe(updateRequest);
+    this.session.subscribe(updateRequest);
     this.database.subscribe(({ type, changes = [] }) => {
       if (type === 'load' || changes.some(({ collection }) => collection === liveShares)) {
         updateRequest();

@@ -1,6 +1,7 @@
 import { getUserMessage } from '../../../common/errors';
 import { formatAge } from '../../../common/format/dates';
 import { getFinishedShareEnd, hasUnsentChange } from './collections';
+import { needsKeepAlive } from './keepAlive';
 import {
   DUE_BACK_WARNING_MS,
   EXPIRY_WARNING_MS,
@@ -8,6 +9,8 @@ import {
   NO_SIGNAL_AFTER_MS,
 } from './limits';
 import { formatShareTime } from './shareTime';
+
+const KEEP_ALIVE_NOTE = `Location stays on to send the update from your pocket, for up to ${MAX_KEEP_ALIVE_HOURS} hours if the battery allows.`;
 
 function getEndedCode({ share, error, now }) {
   if (!hasUnsentChange(share)) {
@@ -135,7 +138,7 @@ const STATUS_BUILDERS = {
   unsentFinish: ({ cause }) => ({
     tone: 'danger',
     title: 'Live share still shows you as out',
-    message: `${cause} Your finish has not been sent. Location stays on for up to ${MAX_KEEP_ALIVE_HOURS} hours, so that Fellmark can send it from your pocket. Check here when you have signal, or tell whoever is watching that you are safe.`,
+    message: `${cause} Your finish has not been sent. Check here when you have signal, or tell whoever is watching that you are safe.`,
     needsAttention: true,
   }),
   unsentOff: ({ cause }) => ({
@@ -158,7 +161,7 @@ const STATUS_BUILDERS = {
 };
 
 /**
- * What the walker is told about `share`. `delivery` is the sender's `{ lastSentAt, error }` for it.
+ * What the walker is told about `share`. `delivery` is its entry in `ShareSender.deliveries`.
  * @returns {{ code, tone, title, message, needsAttention?: boolean, offersRenewal?: boolean }}
  */
 export function describeShareStatus({ share, delivery = {}, now }) {
@@ -172,5 +175,9 @@ export function describeShareStatus({ share, delivery = {}, now }) {
     formatTime: (timestamp) => formatShareTime(timestamp, now),
   };
   const code = getStatusCode(context);
-  return { code, ...STATUS_BUILDERS[code](context) };
+  const status = { code, ...STATUS_BUILDERS[code](context) };
+  const isWalking = share.status === 'on' && share.walkId !== null;
+  return error && !isWalking && needsKeepAlive(share, delivery)
+    ? { ...status, message: `${status.message} ${KEEP_ALIVE_NOTE}` }
+    : status;
 }

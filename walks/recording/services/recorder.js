@@ -140,11 +140,11 @@ class Recorder {
       if (this.recording) {
         return;
       }
-      await this.startTracking();
       const walkId = this.createId();
       const journal = openJournal(this.files, walkId);
       const entries = [['options', mergeOptions(this.state, options)]];
       try {
+        await this.startTracking();
         await journal.append(entries);
       } catch (error) {
         await Promise.allSettled([this.location.stopTracking(), journal.remove()]);

@@ -197,6 +197,14 @@ describe.each([
   });
 });
 
+test('withdraws its tracking request if GPS does not start', async () => {
+  const { recorder, location } = await openRecorder();
+  location.startTracking.mockRejectedValue(new Error('Location is disabled.'));
+  location.stopTracking.mockClear();
+  await expect(recorder.start()).rejects.toThrow('GPS did not start');
+  expect(location.stopTracking).toHaveBeenCalled();
+});
+
 test('lets a timer run while it replays a slow journal', async () => {
   const { files } = await startRecording(getSampleTrack());
   let now = Date.now();
