@@ -1,4 +1,5 @@
 import { getBoundingBox, getDistanceM, getRuler } from '../../common/geo/distance';
+import { projectOntoSegment } from '../../common/geo/projection';
 import { clampValue, interpolateValue } from '../../common/numbers';
 import { needsRockClimb } from '../../hills/services/climbingTops';
 import { findHillsInBox } from '../../hills/services/hillTable';
@@ -28,17 +29,6 @@ const interpolatePoint = ({ from, to }, fraction) => ({
   eleM: interpolateNullable(from.eleM, to.eleM, fraction),
   t: interpolateNullable(from.t, to.t, fraction),
 });
-
-/** Where the leg's line, extended both ways, is closest to the hill: 0 at its start, 1 at its end. */
-function projectOntoLeg({ from, to, lengthM }, hill) {
-  if (lengthM === 0) {
-    return 0;
-  }
-  const { kx, ky } = getRuler(hill.lat);
-  const eastProduct = (hill.lon - from.lon) * (to.lon - from.lon) * kx * kx;
-  const northProduct = (hill.lat - from.lat) * (to.lat - from.lat) * ky * ky;
-  return (eastProduct + northProduct) / (lengthM * lengthM);
-}
 
 function isOnSummit(point, hill, nearbyHills) {
   const distanceM = getDistanceM(point, hill);
@@ -71,10 +61,10 @@ export function createSummitDetector({ onSummit } = {}) {
     nearbyHills = findHillsInBox(ruler.bufferBBox(searchedBox, NEAR_MISS_RADIUS_M));
   }
 
-  function addDwellTime(pass, leg, projection) {
+  function addDwellTime(pass, leg, { unclampedFraction }) {
     const reach = SUMMIT_RADIUS_M / leg.lengthM;
-    const start = clampValue(projection - reach, 0, 1);
-    const span = clampValue(projection + reach, 0, 1) - start;
+    const start = clampValue(unclampedFraction - reach, 0, 1);
+    const span = clampValue(unclampedFraction + reach, 0, 1) - start;
     const sampleCount = Math.max(Math.ceil((span * leg.lengthM) / SAMPLE_SPACING_M), 1);
     for (let index = 0; index < sampleCount && pass.reachedAt === null; index += 1) {
       const fraction = start + (span * (index + 0.5)) / sampleCount;
@@ -108,13 +98,12 @@ export function createSummitDetector({ onSummit } = {}) {
   }
 
   function checkHill(hill, leg) {
-    const projection = projectOntoLeg(leg, hill);
-    const closestPoint = interpolatePoint(leg, clampValue(projection, 0, 1));
-    const distanceM = getDistanceM(closestPoint, hill);
+    const projection = projectOntoSegment(hill, leg.from, leg.to);
+    const distanceM = projection.offsetM;
     if (distanceM > NEAR_MISS_RADIUS_M) {
       return;
     }
-    const pass = recordPass(hill, distanceM, closestPoint);
+    const pass = recordPass(hill, distanceM, interpolatePoint(leg, projection.fraction));
     const isTimed = leg.from.t !== null && leg.to.t !== null;
     if (distanceM <= SUMMIT_RADIUS_M && isTimed && !pass.isRockClimb) {
       addDwellTime(pass, leg, projection);

@@ -1,5 +1,5 @@
 import { getBearingDeg, getDistanceM } from '../../../common/geo/distance';
-import { projectOntoStep } from './lineIndex';
+import { projectOntoSegment } from '../../../common/geo/projection';
 import { buildReturnTree, isUnrecordedStep } from './returnTree';
 
 const LOOK_AHEAD_M = 10;
@@ -22,6 +22,9 @@ const MIN_HEADING_STEP_M = 8;
 
 /** The turn from `headingDeg` to `bearingDeg`, from -180 (left) up to 180 (right). */
 export const getTurnDeg = (bearingDeg, headingDeg) => ((bearingDeg - headingDeg + 540) % 360) - 180;
+
+/** Along the step to its end, and negative beyond it. */
+const getRemainingM = ({ lengthM, unclampedFraction }) => lengthM * (1 - unclampedFraction);
 
 /**
  * Steers at one node after another. The target moves only forwards while the walker stays near its
@@ -47,7 +50,7 @@ class BackTrack {
   }
 
   projectOntoCurrentStep(position) {
-    return projectOntoStep(position, this.nodes[this.fromIndex], this.nodes[this.targetIndex]);
+    return projectOntoSegment(position, this.nodes[this.fromIndex], this.nodes[this.targetIndex]);
   }
 
   /** Returns whether the position is on the step that it stops at. */
@@ -56,7 +59,7 @@ class BackTrack {
     while (
       this.targetIndex > 0 &&
       step.offsetM <= ON_PATH_RADIUS_M &&
-      step.remainingM < LOOK_AHEAD_M
+      getRemainingM(step) < LOOK_AHEAD_M
     ) {
       this.startStepAt(this.targetIndex);
       step = this.projectOntoCurrentStep(position);

@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import { getDistanceM, getRuler, toLonLat } from '../../../common/geo/distance';
+import { projectOntoSegment } from '../../../common/geo/projection';
 import { interpolatePoint } from '../../../routes/services/geometry';
 import { locateInSeries } from './series';
 
@@ -11,23 +12,6 @@ import { locateInSeries } from './series';
  * @property {number} alongM from the start of the line
  * @property {number} offsetM from the point
  */
-
-/** `remainingM` is measured along the step to its end, and is negative beyond it. */
-export function projectOntoStep(point, from, to) {
-  const { kx, ky } = getRuler(point.lat);
-  const stepX = (to.lon - from.lon) * kx;
-  const stepY = (to.lat - from.lat) * ky;
-  const pointX = (point.lon - from.lon) * kx;
-  const pointY = (point.lat - from.lat) * ky;
-  const lengthM = Math.hypot(stepX, stepY);
-  const ratio = lengthM > 0 ? (pointX * stepX + pointY * stepY) / lengthM ** 2 : 0;
-  const fraction = Math.min(Math.max(ratio, 0), 1);
-  return {
-    fraction,
-    offsetM: Math.hypot(pointX - stepX * fraction, pointY - stepY * fraction),
-    remainingM: lengthM * (1 - ratio),
-  };
-}
 
 /** A line of two or more points, indexed so that a query does not depend on its length. */
 class LineIndex {
@@ -52,7 +36,7 @@ class LineIndex {
   /** @returns {Projection} */
   projectPoint(point, index) {
     const { points, distancesM } = this;
-    const { fraction, offsetM } = projectOntoStep(point, points[index], points[index + 1]);
+    const { fraction, offsetM } = projectOntoSegment(point, points[index], points[index + 1]);
     const alongM = distancesM[index] + (distancesM[index + 1] - distancesM[index]) * fraction;
     return { index, fraction, alongM, offsetM };
   }
