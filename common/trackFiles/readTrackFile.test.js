@@ -5,9 +5,9 @@ import { gzipSync } from 'node:zlib';
 import { createScaledArbitrary } from '../../test/support/arbitraries';
 import { createPickedFile } from '../../test/support/hillLog';
 import { encodeFit } from '../../test/support/walkTracks';
+import { writeGpx } from '../../test/support/writeGpx';
 import { UserFacingError } from '../errors';
 import { readTrackFile } from './readTrackFile';
-import { writeGpx } from './writeGpx';
 import { parseXmlTimestamp } from './xmlValues';
 
 const TIME = Date.UTC(2020, 5, 1, 9);

@@ -1,5 +1,8 @@
+import { splitIntoChunks } from '../arrays';
+
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 
+const POINTS_PER_STEP = 200;
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 // Everything outside XML 1.0's character range, such as control codes and lone surrogates.
 const ILLEGAL_CHARACTER_PATTERN = /[^\t\n\r -\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
@@ -23,19 +26,28 @@ function writePoint(elementName, { lat, lon, eleM, t }, content = '') {
 const writeWaypoint = (waypoint) =>
   writePoint('wpt', waypoint, writeTextElement('name', waypoint.name));
 
-const writeSegment = (points) =>
-  `<trkseg>\n${points.map((point) => writePoint('trkpt', point)).join('\n')}\n</trkseg>`;
-
-/** A GPX 1.1 document with one track. `waypoints` are points with a `name`. */
-export function writeGpx({ name, notes, keywords, segments, waypoints = [] }) {
-  return [
+const writeHeader = ({ name, notes, keywords, waypoints = [] }) =>
+  [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Fellmark" xmlns="http://www.topografix.com/GPX/1/1">',
     ...(keywords ? [`<metadata>${writeTextElement('keywords', keywords)}</metadata>`] : []),
     ...waypoints.map(writeWaypoint),
-    `<trk>${writeTextElement('name', name)}${writeTextElement('desc', notes)}`,
-    ...segments.map(writeSegment),
-    '</trk>',
-    '</gpx>\n',
+    `<trk>${writeTextElement('name', name)}${writeTextElement('desc', notes)}\n`,
   ].join('\n');
+
+/**
+ * Steps that pass a GPX 1.1 document with one track to `append(text)`, piece by piece.
+ * @param {{ segments, name?, notes?, keywords?, waypoints? }} track a waypoint has a `name`
+ */
+export function* writeGpxInSteps(track, append) {
+  append(writeHeader(track));
+  for (const points of track.segments) {
+    append('<trkseg>\n');
+    for (const chunk of splitIntoChunks(points, POINTS_PER_STEP)) {
+      append(chunk.map((point) => `${writePoint('trkpt', point)}\n`).join(''));
+      yield;
+    }
+    append('</trkseg>\n');
+  }
+  append('</trk>\n</gpx>\n');
 }

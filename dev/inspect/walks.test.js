@@ -2,8 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { offsetPoint } from '../../common/geo/distance';
-import { writeGpx } from '../../common/trackFiles/writeGpx';
 import { FAIRFIELD_ID, getSummitPoint, START_TIME } from '../../test/support/walkTracks';
+import { writeGpx } from '../../test/support/writeGpx';
 import commands from './walks';
 
 /** Inspects a straight track over Fairfield whose steps alternate in duration by `jitterMs`. */

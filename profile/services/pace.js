@@ -1,5 +1,6 @@
 import { sumBy } from '../../common/arrays';
 import { getDistanceM } from '../../common/geo/distance';
+import { filterInSteps, forEachInSteps, runInSlices } from '../../common/steps';
 
 const GRADIENT_BANDS = [
   { label: 'Over 25% down', maxGradient: -0.25 },
@@ -20,14 +21,16 @@ const MIN_BAND_DISTANCE_M = 300;
 
 const createStretch = () => ({ distanceM: 0, riseM: 0, durationS: 0 });
 
-function listMovingStretches(points) {
+const hasHeightAndTime = (point) => Number.isFinite(point.eleM) && Number.isFinite(point.t);
+
+function* listMovingStretches(points) {
   const stretches = [];
   let stretch = createStretch();
   let [stepStart] = points;
-  for (const point of points) {
+  yield* forEachInSteps(points, (point) => {
     const distanceM = getDistanceM(stepStart, point);
     if (distanceM < MIN_STEP_M) {
-      continue;
+      return;
     }
     const durationS = (point.t - stepStart.t) / 1000;
     if (distanceM / durationS >= MIN_SPEED_MPS && distanceM / durationS <= MAX_SPEED_MPS) {
@@ -40,19 +43,20 @@ function listMovingStretches(points) {
       stretch = createStretch();
     }
     stepStart = point;
-  }
+  });
   return stretches;
 }
 
-const hasHeightAndTime = (point) => Number.isFinite(point.eleM) && Number.isFinite(point.t);
-
-/** The distance walked and the moving time in each gradient band. */
-export function measureTrackPace(segments) {
+function* measurePaceInSteps(segments) {
+  const stretchLists = [];
+  for (const points of segments) {
+    const measuredPoints = yield* filterInSteps(points, hasHeightAndTime);
+    stretchLists.push(yield* listMovingStretches(measuredPoints));
+    yield;
+  }
   const distancesM = GRADIENT_BANDS.map(() => 0);
   const durationsS = GRADIENT_BANDS.map(() => 0);
-  for (const stretch of segments.flatMap((points) =>
-    listMovingStretches(points.filter(hasHeightAndTime)),
-  )) {
+  for (const stretch of stretchLists.flat()) {
     const bandIndex = GRADIENT_BANDS.findIndex(
       (band) => stretch.riseM / stretch.distanceM < band.maxGradient,
     );
@@ -61,6 +65,9 @@ export function measureTrackPace(segments) {
   }
   return { distancesM: distancesM.map(Math.round), durationsS: durationsS.map(Math.round) };
 }
+
+/** Resolves to the distance walked and the moving time in each gradient band. */
+export const measureTrackPace = (segments) => runInSlices(measurePaceInSteps(segments));
 
 /** Combines results of `measureTrackPace`. A band with too little distance is left out. */
 export function getPaceByGradient(paces) {

@@ -1,5 +1,6 @@
 import { offsetPoint } from '../../common/geo/distance';
 import { openHillLog } from '../../test/support/hillLog';
+import { sampleEachTurn } from '../../test/support/sampleEachTurn';
 import { walks } from '../../walks/services/collections';
 import { encodeTrack } from '../../walks/services/trackCodec';
 import { getPaceByGradient, measureTrackPace } from './pace';
@@ -18,8 +19,8 @@ function createSlope({ gradient, speedMps }) {
   });
 }
 
-const listSpeeds = (segments) =>
-  getPaceByGradient([measureTrackPace(segments)]).map(({ label, speedMps }) => [
+const listSpeeds = async (segments) =>
+  getPaceByGradient([await measureTrackPace(segments)]).map(({ label, speedMps }) => [
     label,
     Number(speedMps.toFixed(2)),
   ]);
@@ -34,24 +35,31 @@ test.each([
   [0.041, '4–12% up'],
   [0.13, '12–25% up'],
   [0.26, 'Over 25% up'],
-])('gradient %d is in the band %s', (gradient, expectedLabel) => {
-  expect(listSpeeds([createSlope({ gradient, speedMps: 0.8 })])).toEqual([[expectedLabel, 0.8]]);
+])('gradient %d is in the band %s', async (gradient, expectedLabel) => {
+  expect(await listSpeeds([createSlope({ gradient, speedMps: 0.8 })])).toEqual([
+    [expectedLabel, 0.8],
+  ]);
 });
 
-test('a rest does not slow the pace', () => {
+test('a rest does not slow the pace', async () => {
   const points = levelPoints.map((point, index) => ({
     ...point,
     t: point.t + (index > 70 ? 1_200_000 : 0),
   }));
-  expect(listSpeeds([points])).toEqual([['Level', 1.25]]);
+  expect(await listSpeeds([points])).toEqual([['Level', 1.25]]);
 });
 
 test.each([
   ['no times', levelPoints.map((point) => ({ ...point, t: null }))],
   ['no heights', levelPoints.map((point) => ({ ...point, eleM: null }))],
   ['the speed of a car', createSlope({ gradient: 0, speedMps: 15 })],
-])('a track with %s has no pace', (title, points) => {
-  expect(listSpeeds([points])).toEqual([]);
+])('a track with %s has no pace', async (title, points) => {
+  expect(await listSpeeds([points])).toEqual([]);
+});
+
+test('measuring a long track yields to the screen', async () => {
+  const segments = [Array(20).fill(levelPoints).flat()];
+  expect((await sampleEachTurn(() => measureTrackPace(segments))).length).toBeGreaterThan(1);
 });
 
 describe('stored paces', () => {
@@ -78,7 +86,7 @@ describe('stored paces', () => {
 
   test('a damaged track counts as an empty one', async () => {
     const database = await openMeasuredLog(new Uint8Array([1, 2, 3]));
-    expect(database.list(trackPaces)).toMatchObject([measureTrackPace([])]);
+    expect(database.list(trackPaces)).toMatchObject([await measureTrackPace([])]);
   });
 
   test('a pace is deleted with its walk', async () => {

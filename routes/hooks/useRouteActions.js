@@ -32,7 +32,7 @@ export default function useRouteActions({ route }) {
         await drivers.documents.shareFile({
           name: `${route.name}.gpx`,
           mimeType: GPX_MIME_TYPE,
-          writeContent: (append) => append(writeRouteGpx(route)),
+          writeContent: (append) => writeRouteGpx(route, append),
         });
       }
     },

@@ -1,8 +1,9 @@
 import { removeDuplicates } from '../../common/arrays';
 import { UserFacingError } from '../../common/errors';
 import { getDistanceM } from '../../common/geo/distance';
+import { runInSlices } from '../../common/steps';
 import { readTrackFile } from '../../common/trackFiles/readTrackFile';
-import { writeGpx } from '../../common/trackFiles/writeGpx';
+import { writeGpxInSteps } from '../../common/trackFiles/writeGpx';
 import { getHill } from '../../hills/services/hillTable';
 import { assembleRoute, createTooLongError, MAX_ROUTE_DISTANCE_M } from './assembleRoute';
 import { MAX_ROUTE_NAME_LENGTH, MAX_WAYPOINT_COUNT } from './collections';
@@ -70,9 +71,10 @@ export async function readRouteFile(routing, pickedFile) {
   };
 }
 
-export function writeRouteGpx(route) {
+/** Passes the route as GPX to `append(text)`, piece by piece. */
+export function writeRouteGpx(route, append) {
   const points = getRoutePoints(route);
-  return writeGpx({
+  const track = {
     name: route.name,
     segments: [points],
     waypoints: route.waypoints.flatMap(({ name, pointIndex }, index) => {
@@ -80,5 +82,6 @@ export function writeRouteGpx(route) {
       const label = dayIndex >= 0 ? `End of day ${dayIndex + 1}` : name;
       return label ? [{ ...points[pointIndex], name: label }] : [];
     }),
-  });
+  };
+  return runInSlices(writeGpxInSteps(track, append));
 }

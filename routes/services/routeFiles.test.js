@@ -1,9 +1,9 @@
 import { encodeText } from '../../common/format/bytes';
 import { parseRecordFields } from '../../common/storage/defineCollection';
-import { writeGpx } from '../../common/trackFiles/writeGpx';
 import { createRoutingForPacks } from '../../dev/routing/memoryPacks';
 import { createTestRoute } from '../../test/support/createTestRoute';
 import { createTestRouting, createWay, toPoint } from '../../test/support/testTerrain';
+import { writeGpx } from '../../test/support/writeGpx';
 import { routes } from './collections';
 import { findHazards } from './hazards';
 import { readRouteFile, writeRouteGpx } from './routeFiles';
@@ -35,7 +35,9 @@ test('an exported route imports with the same name, distance and ascent', async 
     name: 'Crags & <tarns>',
     points,
   });
-  expect(await importGpx(writeRouteGpx({ ...route, name }))).toMatchObject({
+  const pieces = [];
+  await writeRouteGpx({ ...route, name }, (text) => pieces.push(text));
+  expect(await importGpx(pieces.join(''))).toMatchObject({
     name,
     distanceM,
     ascentM,

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { writeGpx } from '../../common/trackFiles/writeGpx';
+import { writeGpx } from '../support/writeGpx';
 import {
   callTestApi,
   chooseFiles,

@@ -5,7 +5,7 @@ import useAsyncAction from '../../common/hooks/useAsyncAction';
 import useFeedback from '../../common/hooks/useFeedback';
 import useRuntime from '../../common/hooks/useRuntime';
 import { GPX_MIME_TYPE } from '../../common/trackFiles/writeGpx';
-import { buildWalkGpx } from '../services/exportWalks';
+import { prepareWalkGpx } from '../services/exportWalks';
 import { loadTrack } from '../services/loadTrack';
 import { deleteWalk } from '../services/walkEdits';
 
@@ -48,11 +48,11 @@ export default function useWalkActions({ walk }) {
     async action() {
       if (checkPermission({ action: 'exportTracks' })) {
         const segments = await loadTrack(runtime, walk);
-        const { baseName, gpx } = buildWalkGpx({ progress, walk, segments });
+        const { baseName, writeContent } = prepareWalkGpx({ progress, walk, segments });
         await drivers.documents.shareFile({
           name: `${baseName}.gpx`,
           mimeType: GPX_MIME_TYPE,
-          writeContent: (append) => append(gpx),
+          writeContent,
         });
       }
     },

@@ -1,18 +1,17 @@
 import { Zip, ZipDeflate } from 'fflate';
-import { createTimeSlicer } from '../../common/async';
 import { encodeText } from '../../common/format/bytes';
 import { normalizeText } from '../../common/format/text';
-import { writeGpx } from '../../common/trackFiles/writeGpx';
+import { runInSlices } from '../../common/steps';
+import { writeGpxInSteps } from '../../common/trackFiles/writeGpx';
 import { getHill } from '../../hills/services/hillTable';
 import { mapUserErrorToNull } from './loadTrack';
 import { formatLogKeywords } from './logKeywords';
+import { createTrackTimeSlicer } from './trackTimeSlicer';
 import { getWalkSummits } from './walkSummits';
 import { getWalkTitle } from './walkTitle';
 
-const DEFLATE_CHUNK_BYTES = 64 * 1024;
-
-/** The walk as GPX, with a waypoint for each summit, and a file name with no extension. */
-export function buildWalkGpx({ progress, walk, segments }) {
+/** A file name with no extension, and `writeContent(append)` for the walk and its summits as GPX. */
+export function prepareWalkGpx({ progress, walk, segments }) {
   const summits = getWalkSummits(progress, walk);
   const name = getWalkTitle(walk, summits);
   const waypoints = summits
@@ -20,23 +19,18 @@ export function buildWalkGpx({ progress, walk, segments }) {
     .map((hill) => ({ lat: hill.lat, lon: hill.lon, eleM: hill.heightM, name: hill.name }));
   const hillIds = summits.map((summit) => summit.hillId);
   const keywords = formatLogKeywords({ date: walk.date, hillIds });
+  const track = { name, notes: walk.notes, keywords, segments, waypoints };
   return {
     baseName: normalizeText(`${walk.date ?? 'undated'} ${name}`).replace(/ /g, '-'),
-    gpx: writeGpx({ name, notes: walk.notes, keywords, segments, waypoints }),
+    writeContent: (append, options) => runInSlices(writeGpxInSteps(track, append), options),
   };
 }
 
-async function addZipEntry(zip, { name, text, timeSlicer }) {
+async function addZipEntry(zip, { name, writeContent, signal }) {
   const entry = new ZipDeflate(name, { level: 1 });
-  const bytes = encodeText(text);
   zip.add(entry);
-  for (let offset = 0; offset < bytes.length; offset += DEFLATE_CHUNK_BYTES) {
-    const end = offset + DEFLATE_CHUNK_BYTES;
-    entry.push(bytes.subarray(offset, end), end >= bytes.length);
-    if (timeSlicer.isYieldDue()) {
-      await timeSlicer.yieldToEventLoop();
-    }
-  }
+  await writeContent((text) => entry.push(encodeText(text)), { signal });
+  entry.push(new Uint8Array(0), true);
 }
 
 /**
@@ -44,7 +38,7 @@ async function addZipEntry(zip, { name, text, timeSlicer }) {
  * the number of walks left out because `loadTrack(walk)` refused.
  */
 export async function writeWalksZip({ progress, walks, loadTrack, append, onProgress, signal }) {
-  const timeSlicer = createTimeSlicer({ signal });
+  const timeSlicer = createTrackTimeSlicer({ signal });
   const zip = new Zip((error, chunk) => {
     if (error) {
       throw error;
@@ -57,13 +51,16 @@ export async function writeWalksZip({ progress, walks, loadTrack, append, onProg
     onProgress?.(index / walks.length);
     const segments = await loadTrack(walk).catch(mapUserErrorToNull);
     if (segments) {
-      const { baseName, gpx } = buildWalkGpx({ progress, walk, segments });
+      const { baseName, writeContent } = prepareWalkGpx({ progress, walk, segments });
       const count = (countsByBaseName.get(baseName) ?? 0) + 1;
       countsByBaseName.set(baseName, count);
       const name = count === 1 ? `${baseName}.gpx` : `${baseName}.${count}.gpx`;
-      await addZipEntry(zip, { name, text: gpx, timeSlicer });
+      await addZipEntry(zip, { name, writeContent, signal });
     } else {
       skippedCount += 1;
+    }
+    if (timeSlicer.isYieldDue()) {
+      await timeSlicer.yieldToEventLoop();
     }
   }
   zip.end();

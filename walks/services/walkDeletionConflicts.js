@@ -129,8 +129,8 @@ async function removeMissingBlobIds(database, walk) {
 }
 
 /**
- * The server deletes a walk's blobs with it. If this phone then restores the walk without having
- * downloaded them, the walk must stop referring to them.
+ * Sync downloads a deleted walk's blobs before this phone's edit restores the walk. If the server
+ * has already erased one, the walk must stop referring to it.
  */
 export function watchRestoredWalks({ database, onError }) {
   database.subscribe(({ changes = [] }) => {

@@ -2,9 +2,9 @@ import { strToU8, zipSync } from 'fflate';
 import { gzipSync } from 'node:zlib';
 import { CancelledError } from '../../../common/async';
 import { DAY_MS } from '../../../common/format/dates';
-import { writeGpx } from '../../../common/trackFiles/writeGpx';
 import { ascents } from '../../../hills/services/collections';
 import { createPickedFile, openHillLog } from '../../../test/support/hillLog';
+import { sampleEachTurn } from '../../../test/support/sampleEachTurn';
 import {
   crossHill,
   encodeFit,
@@ -12,8 +12,9 @@ import {
   getSampleTrack,
   START_TIME,
 } from '../../../test/support/walkTracks';
+import { writeGpx } from '../../../test/support/writeGpx';
 import { walks } from '../../services/collections';
-import { buildWalkGpx, writeWalksZip } from '../../services/exportWalks';
+import { prepareWalkGpx, writeWalksZip } from '../../services/exportWalks';
 import { readWalkTrack } from '../../services/trackCodec';
 import { saveWalk } from '../../services/walkEdits';
 import { applyAnswers, describeCandidates } from './review';
@@ -154,6 +155,12 @@ test('an exported zip imports back the same', async () => {
   expect(await importFiles([createPickedFile(Buffer.concat(chunks))])).toMatchObject([original]);
 });
 
+test('exporting one walk yields to the screen', async () => {
+  const [walk] = await importFiles([createGpxFile([TRACK])]);
+  const { writeContent } = prepareWalkGpx({ ...log, walk, segments: Array(10).fill(TRACK) });
+  expect((await sampleEachTurn(() => writeContent(() => {}))).length).toBeGreaterThan(1);
+});
+
 test.each([
   ['a ticked near miss', crossHill(FAIRFIELD_ID, { northM: 100 }), {}],
   ['unticked summits', TRACK, {}],
@@ -165,11 +172,10 @@ test.each([
   async (description, points, fields) => {
     const [{ id: walkId }] = await importFiles([createGpxFile([points])], { isIncluded: true });
     const walk = await saveWalk({ ...log, walkId, fields, hillIds: [FAIRFIELD_ID] });
-    const { gpx } = buildWalkGpx({
-      ...log,
-      walk,
-      segments: await readWalkTrack(log.database, walk),
-    });
+    const segments = await readWalkTrack(log.database, walk);
+    const pieces = [];
+    await prepareWalkGpx({ ...log, walk, segments }).writeContent((text) => pieces.push(text));
+    const gpx = pieces.join('');
     log = await openHillLog();
     expect(await importFiles([createPickedFile(gpx)])).toMatchObject([{ date: walk.date }]);
     expect(log.database.list(ascents)).toMatchObject([{ hillId: FAIRFIELD_ID, date: walk.date }]);
