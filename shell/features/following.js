@@ -21,6 +21,7 @@ import {
   cachedLeaderboards,
   effortPublications,
   efforts,
+  excludedTracks,
   routeChecks,
 } from '../../walks/ghosts/services/collections';
 import { removeRedundantEfforts } from '../../walks/ghosts/services/matchedEfforts';
@@ -35,6 +36,7 @@ export default {
     efforts,
     effortPublications,
     cachedLeaderboards,
+    excludedTracks,
     routeChecks,
     routePublications,
     cachedSharedRoutes,

@@ -71,6 +71,13 @@ export const efforts = defineCollection({
 /** Has the id `{lineId}.{trackBlobId}` once that pair is compared, so each is compared only once. */
 export const routeChecks = defineCollection({ name: 'routeChecks', scope: 'local', fields: {} });
 
+/** Has the blob id of an imported track that is no time on foot. A walk does not store its sport. */
+export const excludedTracks = defineCollection({
+  name: 'excludedTracks',
+  scope: 'local',
+  fields: {},
+});
+
 /** Has an effort's id while it is public. Restoring a backup must not publish anything. */
 export const effortPublications = defineCollection({
   name: 'effortPublications',

@@ -10,7 +10,7 @@ import { walks } from '../../services/collections';
 import { mapUserErrorToNull } from '../../services/loadTrack';
 import { readWalkTrack } from '../../services/trackCodec';
 import { createTrackTimeSlicer } from '../../services/trackTimeSlicer';
-import { effortPublications, efforts, routeChecks } from './collections';
+import { effortPublications, efforts, excludedTracks, routeChecks } from './collections';
 import { findFollowedRoute, findNearbyRoutes } from './routeMatching';
 import { saveEffort } from './saveEffort';
 
@@ -70,6 +70,7 @@ export async function matchEarlierWalks({ database, route, signal }) {
     .filter(
       (walk) => walk.source !== 'gps' && hasOwnTimedTrack(walk) && !walkIdsWithEffort.has(walk.id),
     )
+    .filter((walk) => !database.get(excludedTracks, walk.trackBlobId))
     .filter((walk) => !database.get(routeChecks, getRouteCheckId(route, walk)));
   for (const walk of uncheckedWalks) {
     if (timeSlicer.isYieldDue()) {

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { writeGpx } from '../../../common/trackFiles/writeGpx';
 import { routes } from '../../../routes/services/collections';
 import {
   addGpsError,
@@ -13,6 +12,7 @@ import { createSteadyGhost, startFollowing } from '../../../test/support/followi
 import { createPickedFile, openHillLog } from '../../../test/support/hillLog';
 import { encodeFit, FAIRFIELD_ID, getSampleTrack } from '../../../test/support/walkTracks';
 import { openWatchPair } from '../../../test/support/watchDevices';
+import { writeGpx } from '../../../test/support/writeGpx';
 import { getCourse } from '../../following/services/course';
 import { commitImport, prepareImport } from '../../importing/services/trackImport';
 import { walks } from '../../services/collections';
@@ -100,8 +100,9 @@ describe('a track file', () => {
     ['a planner’s constant speed', writeGpx({ segments: [walkCorners(SHAPES.loop)] })],
     ['a ride', encodeFit([FIXES], { sport: 2 })],
     ['half of the route', writeGpx({ segments: [FIXES.slice(0, 200)] })],
-  ])('with %s makes no effort', async (_, content) => {
+  ])('with %s makes no effort, even once the route is opened', async (_, content) => {
     await importFile(content);
+    await matchEarlierWalks({ database: log.database, route: ROUTE });
     expect(listEfforts()).toEqual([]);
   });
 });

@@ -2,6 +2,7 @@ import { removeDuplicates, splitIntoChunks } from '../../../common/arrays';
 import { createTimeSlicer } from '../../../common/async';
 import { createStorageError } from '../../../common/errors';
 import { ascents } from '../../../hills/services/collections';
+import { excludedTracks } from '../../ghosts/services/collections';
 import { matchNewTrack } from '../../ghosts/services/matchedEfforts';
 import { walks } from '../../services/collections';
 import { decodeTrack, encodeTrackAsync } from '../../services/trackCodec';
@@ -96,10 +97,12 @@ export async function prepareImport({ database, files, importId, ...readOptions 
 async function saveEntries({ database, progress, entries }) {
   const storedWalks = await saveTrackedWalks({ database, progress, entries });
   for (const [index, { walk: candidate, trackBytes }] of entries.entries()) {
+    const walk = storedWalks[index];
     // The walker may log a ride or a planner's invented times, but neither is a time on foot.
-    if (!candidate.warning) {
-      const loadSegments = () => decodeTrack(trackBytes);
-      await matchNewTrack({ database, walk: storedWalks[index], loadSegments });
+    if (candidate.warning === 'not-on-foot') {
+      await database.put(excludedTracks, { id: walk.trackBlobId });
+    } else if (!candidate.warning) {
+      await matchNewTrack({ database, walk, loadSegments: () => decodeTrack(trackBytes) });
     }
   }
   return storedWalks;
