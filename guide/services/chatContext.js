@@ -1,10 +1,13 @@
 import { createFixedReading } from './language/calendarRules';
 import { toPeriod } from './periods';
-import { createHillToken, selectTokens } from './query/conditions';
+import { createHillToken, hasToken, selectTokens } from './query/conditions';
 import { EMPTY_CONTEXT, removeLinks } from './query/followUps';
+import { createHillSet } from './vocabulary/areas';
 
 /** A stated position lasts while the questions are on what lies around it. */
 const STANDPOINT_INTENTS = ['hillDistance', 'hillsNear', 'nextHill', 'hillPartners'];
+
+const LOG_PERIOD_INTENTS = ['totals', 'hillSearch', 'walkList'];
 
 /** The context of a chat that opens on a hill, so that "it" is that hill. */
 export const createHillContext = (hill) => ({
@@ -17,25 +20,31 @@ const createDatesToken = (dates) => ({
   value: { label: 'among those days', precision: 'day', contains: (date) => dates.includes(date) },
 });
 
+const getAskedDay = ({ period, intent }) =>
+  LOG_PERIOD_INTENTS.includes(intent) && period?.from === period?.to ? period : null;
+
+function listSubjectTokens(query, { hills = query.hills, routes = query.routes }) {
+  return routes.length > 0
+    ? routes.map((route) => ({ type: 'namedRoute', value: [route] }))
+    : hills.map((hill) => createHillToken([hill]));
+}
+
 function listFocusTokens(query, focus = {}) {
-  const { hills = query.hills, routes = query.routes, date, subset } = focus;
-  const { period = date && toPeriod(date) } = focus;
+  const {
+    date,
+    dates,
+    subset,
+    listId,
+    period = date ? toPeriod(date) : getAskedDay(query),
+  } = focus;
   return [
-    ...(routes.length > 0
-      ? routes.map((route) => ({ type: 'namedRoute', value: [route] }))
-      : hills.map((hill) => createHillToken([hill]))),
-    ...(period ? [{ type: 'period', value: createFixedReading(period) }] : []),
-    ...(subset
-      ? [
-          {
-            type: 'area',
-            value: { label: 'just named', contains: (hill) => subset.includes(hill) },
-          },
-        ]
-      : []),
-    ...(focus.dates ? [createDatesToken(focus.dates)] : []),
+    ...listSubjectTokens(query, focus),
+    period && { type: 'period', value: createFixedReading(period) },
+    subset && { type: 'area', value: createHillSet(subset) },
+    dates && createDatesToken(dates),
+    listId && { type: 'list', value: listId },
     ...selectTokens(query.tokens, ['gearList']),
-  ];
+  ].filter(Boolean);
 }
 
 /** After "is Tryfan safe?", "it" is still Tryfan. */
@@ -43,6 +52,17 @@ function createDeclinedContext({ tokens }) {
   const subjects = selectTokens(tokens, ['hill', 'namedRoute']);
   const isOnlySubject = subjects.length === 1 && !tokens.some(({ value }) => value === 'abroad');
   return { ...EMPTY_CONTEXT, declinedTokens: tokens, focusTokens: isOnlySubject ? subjects : [] };
+}
+
+/** The context of the search that gave the hill which `query` is about, if there was one. */
+function findSetContext({ tokens }, context) {
+  const usesFocusHill = selectTokens(context.focusTokens, ['hill']).some((token) =>
+    tokens.includes(token),
+  );
+  if (!usesFocusHill) {
+    return null;
+  }
+  return hasToken(context.tokens, ['hill']) ? context.setContext : { ...context, focusTokens: [] };
 }
 
 export function getNextContext(query, reply, context) {
@@ -54,6 +74,7 @@ export function getNextContext(query, reply, context) {
     : {
         intent: query.intent,
         standpoint: STANDPOINT_INTENTS.includes(query.intent) ? query.standpoint : null,
+        setContext: findSetContext(query, context),
         tokens: removeLinks(query.tokens),
         focusTokens: listFocusTokens(query, reply.focus),
         earlierFocusTokens: context.focusTokens,

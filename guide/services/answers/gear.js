@@ -63,7 +63,7 @@ const describeBreakdown = (list, query, formatWeight) =>
     ),
   );
 const describeContents = (list, query, formatWeight) =>
-  `${formatCount(listTakenItems(list).length, 'item')}, ${joinItems(listTakenItems(list), formatWeight)}`;
+  `${formatCount(listTakenItems(list).length, 'item')}, ${formatWeight(getGearWeights(list.items).totalG)} in all. ${joinItems(listTakenItems(list), formatWeight)}`;
 
 function describeItemsInBound(list, query, formatWeight) {
   const bound = query.bounds.weight;

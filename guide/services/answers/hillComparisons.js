@@ -7,6 +7,7 @@ import { selectGreatest } from './ranking';
 import { citeHill, createAnswer, createNoPositionReply } from './replies';
 import { formatHillWithArea, formatSentence } from './wording';
 
+const MUNRO_HEIGHT_M = 3000 * METRES_PER_FOOT;
 const RELATIONS_BY_FIELD = {
   dropM: { greater: 'has more drop than', less: 'has less drop than' },
   heightM: { greater: 'is higher than', less: 'is lower than' },
@@ -96,4 +97,14 @@ export async function answerHillDistance(query, sources) {
     citations: query.hills.map(citeHill),
     notes: ['That is a straight line, not a way to walk.'],
   });
+}
+
+/** "How far short is it?" With no height given, of a Munro's 3,000 ft. */
+export function answerShortfall({ hills: [hill], bounds }, { formatters: { formatHeight } }) {
+  const targetM = bounds.height?.limit ?? MUNRO_HEIGHT_M;
+  const relation = hill.heightM < targetM ? 'short of' : 'above';
+  return createAnswer(
+    `At ${formatHeight(hill.heightM)}, ${hill.name} is ${formatHeight(Math.abs(targetM - hill.heightM))} ${relation} ${formatHeight(targetM)}${bounds.height ? '' : ', the height of a Munro'}.`,
+    { citations: [citeHill(hill)] },
+  );
 }

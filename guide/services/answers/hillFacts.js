@@ -73,6 +73,8 @@ function describeLists(hill) {
 const FIELD_DESCRIBERS = {
   height: (hill, { formatHeight }) => `${hill.name} is ${formatHeight(hill.heightM)} high.`,
   drop: (hill, { formatHeight }) => `${hill.name} has a drop of ${formatHeight(hill.dropM)}.`,
+  colHeight: (hill, { formatHeight }) =>
+    `The col of ${hill.name} is at ${formatHeight(hill.heightM - hill.dropM)}.`,
   gridRef: (hill) => `The summit of ${hill.name} is at ${hill.gridRef}.`,
   coordinates: (hill) =>
     `${hill.name} is at latitude ${hill.lat.toFixed(4)}, longitude ${hill.lon.toFixed(4)}.`,

@@ -99,7 +99,7 @@ export function describeHills(query, count = 0) {
     height?.label,
     drop && `with a drop ${drop.label}`,
     query.areas.map((area) => area.label).join(query.isAreaUnion ? ' and ' : ' '),
-    exclusions.length > 0 && `(leaving out ${joinNames(exclusions)})`,
+    exclusions.length > 0 && `(leaving out ${joinNames(removeDuplicates(exclusions))})`,
   );
 }
 

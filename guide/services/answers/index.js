@@ -24,7 +24,7 @@ import { answerEmergency, answerHelp, answerPosition, declinePossibleEmergency }
 import { answerForecastBestDay, answerForecastBestHill } from './forecastRanking';
 import { answerForecast } from './forecasts';
 import { answerGear } from './gear';
-import { answerHillCompare, answerHillDistance } from './hillComparisons';
+import { answerHillCompare, answerHillDistance, answerShortfall } from './hillComparisons';
 import { answerHillFacts, answerHillRank, answerNamesakes } from './hillFacts';
 import { answerHillHistory } from './hillHistory';
 import { answerHillPartners } from './hillPartners';
@@ -124,6 +124,7 @@ export const HANDLERS_BY_INTENT = {
   savedForecasts: answerSavedForecasts,
   savedRoutes: answerSavedRoutes,
   scopeCompare: answerScopeCompare,
+  shortfall: answerShortfall,
   streak: answerStreak,
   timeEstimate: answerTimeEstimate,
   tooLong: declineLongQuestion,

@@ -139,7 +139,10 @@ export function answerListOverview(query, { database, progress }) {
         `You have ${formatCount(started.length, 'list')} under way. ${order.label}:`,
       ...formatLines(started, formatEntry, MAX_SHOWN_COUNT),
     ],
-    { citations: started.slice(0, MAX_SHOWN_COUNT).map(({ list }) => citeList(list)) },
+    {
+      citations: started.slice(0, MAX_SHOWN_COUNT).map(({ list }) => citeList(list)),
+      focus: { listId: started[0]?.list.id },
+    },
   );
 }
 

@@ -24,7 +24,7 @@ export function findNamedOrigin(query) {
   const [hill] = query.hills;
   return hill
     ? { point: hill, name: hill.name }
-    : (findPlace(query) ?? findAreaCenter(query.areas));
+    : (findPlace(query) ?? findAreaCenter(query.areas.filter(({ isFilter }) => !isFilter)));
 }
 
 export async function findWalker(sources) {

@@ -12,7 +12,7 @@
  * @property {Citation[]} citations
  * @property {string[]} [notes] caveats, shown under the text
  * @property {import('../query/choices').Choice[]} [choices]
- * @property {{ hills?: object[], routes?: object[], date?: string, period?: object, dates?: string[], subset?: object[], listedHills?: object[] }} [focus]
+ * @property {{ hills?: object[], routes?: object[], date?: string, period?: object, dates?: string[], listId?: string, subset?: object[], listedHills?: object[] }} [focus]
  * what "it" means next. `subset` is what "those" means, where the answer picked only some of its
  * hills. `listedHills` is what "the second one" indexes, and defaults to `subset`
  * @property {import('../periods').Period} [period] where the answer chose one itself

@@ -72,11 +72,16 @@ async function selectByPlace(reports, query, sources) {
 
 function describeReports({ place, reports }, query, { now, today }) {
   const categories = ASKABLE_CATEGORIES.filter((category) => query.has(category));
+  // Bog has no category, so it is looked for in the notes.
+  const isAboutBog = query.has('bog') && categories.length === 0;
   const period = query.has('reports') && query.period?.from <= today ? query.period : null;
   const matches = [...new Map(reports.map((report) => [report.id, report])).values()]
     .filter((report) => categories.length === 0 || categories.includes(report.category))
+    .filter((report) => !isAboutBog || /bog|mud|wet/i.test(report.note))
     .filter((report) => !period || locateDate(toDeviceDay(report.createdAt), period) === 'inside');
-  const kind = categories.map((category) => `“${CATEGORY_LABELS[category]}”`).join(' or ');
+  const kind = isAboutBog
+    ? 'bog'
+    : categories.map((category) => `“${CATEGORY_LABELS[category]}”`).join(' or ');
   if (matches.length === 0) {
     const others =
       reports.length > 0 && `I do have ${formatCount(reports.length, 'other report')} there.`;

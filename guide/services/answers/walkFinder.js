@@ -6,6 +6,7 @@ import { MIN_NEW_SUMMIT_COUNT } from '../../../routes/services/loops/generateLoo
 import { isWithinBound } from '../query/buildQuery';
 import { describeHills, formatHillCount, applyDefaultLists } from './hillFilters';
 import { describeHillGroup, findHillGroups } from './hillGroups';
+import { answerNextHill } from './nextHill';
 import { findNamedOrigin, findWalker } from './origin';
 import {
   citeHill,
@@ -13,6 +14,7 @@ import {
   createAnswer,
   createMissing,
   createNoPositionReply,
+  joinReplies,
 } from './replies';
 import { TIMING_NOTE } from './routeFacts';
 import { describeRouteFigures } from './routeSelection';
@@ -121,6 +123,8 @@ export async function answerFindWalks(parsedQuery, sources) {
     return createNoPositionReply();
   }
   const query = { ...parsedQuery, areas: [] };
+  const isInAskedArea = (hill) =>
+    parsedQuery.areas.every((area) => area.center || area.contains(hill));
   const center =
     query.has('hill') && !query.has('near')
       ? { hillId: query.hills[0].id }
@@ -132,7 +136,9 @@ export async function answerFindWalks(parsedQuery, sources) {
   });
   const walks = foundWalks
     .filter((walk) => walk.newHillIds.length >= minCount && isWithinBounds(walk, query.bounds))
-    .filter((walk) => passesNamedHills(walk, query))
+    .filter(
+      (walk) => passesNamedHills(walk, query) && walk.newHillIds.map(getHill).some(isInAskedArea),
+    )
     .slice(0, SHOWN_WALK_COUNT);
   const criteria = describeCriteria(query, origin, { maxMinutes, minCount });
   const finderCitation = {
@@ -140,8 +146,16 @@ export async function answerFindWalks(parsedQuery, sources) {
     params: { ...center, hours: Math.ceil(maxMinutes / 60) },
   };
   if (walks.length === 0) {
-    const groups = findHillGroups(sources, { origin: origin.point, listIds, minCount });
-    return createNoWalkReply({ criteria, groups, isCovered, finderCitation }, sources.formatters);
+    const groups = findHillGroups(sources, { origin: origin.point, listIds, minCount }).filter(
+      (group) => group.some(isInAskedArea),
+    );
+    const reply = createNoWalkReply(
+      { criteria, groups, isCovered, finderCitation },
+      sources.formatters,
+    );
+    return groups.length > 0
+      ? reply
+      : joinReplies([reply, await answerNextHill({ ...parsedQuery, number: null }, sources)]);
   }
   const savedCitations = walks
     .filter((walk) => walk.routeId)

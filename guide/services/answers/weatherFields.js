@@ -130,6 +130,6 @@ export function describeForecastAge(forecasts, now) {
   const oldest = forecasts.reduce((older, forecast) =>
     forecast.fetchedAt < older.fetchedAt ? forecast : older,
   );
-  const subject = forecasts.length > 1 ? 'The oldest of these forecasts was' : 'This forecast was';
+  const subject = forecasts.length > 1 ? 'The oldest forecast shown was' : 'This forecast was';
   return `${subject} fetched ${formatAge(now - oldest.fetchedAt)}${isForecastStale(oldest, now) ? ' and is out of date' : ''}.`;
 }

@@ -206,6 +206,7 @@ export const CALENDAR_RULES = compileRules([
     `${WHICH}(?:coming |past )?(${WEEKDAYS}|sun)(?:s(?= weather| forecast| walk| hike))?`,
     readWeekday,
   ],
+  [`a week on (${WEEKDAYS})`, ([name], today) => readWeekday(['next', name], addDaysTo(today, 7))],
   [`(${WEEKDAYS}) (?:just gone|past|last$)`, ([name], today) => readWeekday(['last', name], today)],
   // "In Aug 26" is a month, and "on Aug 26" a day.
   [

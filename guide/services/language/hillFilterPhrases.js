@@ -4,7 +4,9 @@ import { applyRules, compileRules } from './words';
 
 const GRID_POINT_RADIUS_M = 5000;
 
-const createFilter = (label, contains) => [{ type: 'area', value: { label, contains } }];
+const createFilter = (label, contains) => [
+  { type: 'area', value: { label, contains, isFilter: true } },
+];
 
 function createGridPoint([square, digits]) {
   const point = parseGridReference(square + digits);

@@ -77,7 +77,7 @@ const RELATIVE_RULES = compileRules([
     '(?:the )?(?:summer|winter|spring|autumn|christmas|easter) before(?: that)?$|(?:the )?same (?:month|week|period|time) (?:the|a) (?:year before|previous year|year earlier)|(?:the )?same (?:month|week) last year',
     () => createShift('year', -1),
   ],
-  ['since then', () => createShift('since', 1)],
+  ['since(?: then|$)', () => createShift('since', 1)],
   ['(?:the )?next day', () => createShift('day', 1)],
   ['(before|after) that', ([side]) => createShift('one', side === 'before' ? -1 : 1)],
   [

@@ -10,7 +10,8 @@ const NUMBER = '(\\d+(?:\\.\\d+)?|one|an?(?= hour| miles))';
 const UNIT = '(?: (metres|feet|km|miles|hours?|minutes))?';
 const ABOVE =
   'over|above|exceeding|exceeded|exceeds?|(?:over|above) or (?:under|below)|in excess of|upwards of|(?:more|higher|taller|bigger|greater|longer|further) than';
-const BELOW = 'under|below|sub|(?:less|lower|smaller|shorter|fewer) than';
+const BELOW =
+  '(?:dont|doesnt|do not|fail to) (?:reach|make)|under|below|sub|(?:less|lower|smaller|shorter|fewer) than';
 const AT_MOST =
   'at most|up to|within|inside|max|maximum(?: of)?|no (?:more|longer|higher|further) than';
 const HILL_NOUN =

@@ -61,7 +61,11 @@ function findByName(records, typedWords) {
   const isSameWord = allowsTypos ? isSimilarWord : hasSameStem;
   const isWholeName = (record) =>
     [typedWords, typedWords.map(toStandardWord)].some((words) =>
-      isSimilarName(words.join(''), getNameWords(record).join(''), typedWords.length > 2),
+      isSimilarName(
+        words.join(''),
+        getNameWords(record).join(''),
+        typedWords.length > 2 && typedWords.length === getNameWords(record).length,
+      ),
     );
   const hasEveryWord = (record) =>
     typedWords.every((typedWord) =>

@@ -8,6 +8,17 @@ const SMALL_ORDINAL = 'first|second|third|fourth|fifth|sixth|seventh|eighth|nint
 const parseSmallNumber = (word) =>
   ['a', 'one', 'first'].includes(word) ? 1 : parseInt(toStandardWord(word), 10);
 
+const NEGATION_PATTERN = /\b(isnt|arent|wasnt|wont|havent|doesnt|dont|didnt|never|not|no)\b/;
+const AFFIRMATIVES = {
+  isnt: 'is',
+  arent: 'are',
+  wasnt: 'was',
+  wont: 'will',
+  havent: 'have',
+  doesnt: 'does',
+  didnt: 'did',
+};
+
 const REPLACEMENTS = [
   [/ ['’‘]([0-3]\d)\b/g, ' 20$1'],
   [/\b(ascent|climb|distance|route|walk|hill|munro|day)['’]s\b/g, '$1'],
@@ -39,7 +50,22 @@ const REPLACEMENTS = [
     /\b(first|second|third|fourth|final|last) quarter(?= of)/g,
     (match, ordinal) => `q${parseSmallNumber(ordinal) || 4}`,
   ],
-  [/\b(isnt|arent|wasnt|havent)\b(?=.*, (is it|are they|was it|have i)\W*$)/g, ''],
+  // "It won't be cloudy, will it?" asks whether it will.
+  [
+    /^([^.?!]+?),? ((is|was|will|does) it|is there|(have|did|am) i|(are|do) (they|you))\W*$/,
+    (match, statement) =>
+      NEGATION_PATTERN.test(statement) && !/\b(how|what|which|when|where)\b/.test(statement)
+        ? `is it true ${statement.replace(NEGATION_PATTERN, (word) => AFFIRMATIVES[word] ?? '')}`
+        : match,
+  ],
+  [/^(isnt|arent|wasnt|doesnt)\b/, (word) => AFFIRMATIVES[word]],
+  [/^(can|could) (?!i |we |you )(.+?) be (done|climbed|walked|bagged)\b/g, '$1 i do $2'],
+  [/ (rather than|instead of|not) (in )?(feet|metres|meters|miles|km)\b/g, ''],
+  [/^(does )?any(one|body) know\b|^(can|could) (someone|anyone|somebody)\b/, 'can you tell me'],
+  [
+    /\bthe ((?:far |north )?(?:northern|southern|eastern|western|central))(?: ones)?(?=\W*$)/,
+    'the $1 fells',
+  ],
   [/\bbreak (.+?) down\b/g, 'break down $1'],
   [/%/g, ' percent '],
   [/[&+]/g, ' and '],

@@ -2,7 +2,7 @@ import { buildQuery } from './buildQuery';
 import { omitTokens } from './conditions';
 import { isOptionalTerm } from './impliedTerms';
 
-const ADJACENT_ASCENT_PATTERN = /^(?:the )?(?:one )?(before|after)(?: that)?$/;
+const ADJACENT_ASCENT_PATTERN = /^(?:the )?(?:one )?(before|after)(?: that| it)?$/;
 
 /** After "my last Munro" or "my 5th", "and before that?" steps by one ascent. */
 export function listAdjacentAscentReadings(tokens, previousTokens, today) {

@@ -86,8 +86,11 @@ export function splitAsides(tokens) {
   const isSubjectInAside =
     !hasRequiredTerm(omitTokens(main, ['when', 'location'])) &&
     !hasToken(main, ['me', 'them']) &&
-    !(hasToken(main, ['it']) && hasToken(asides, SUBJECTS)) &&
-    !hasToken(asides, ['unknown', 'topic']);
+    (hasToken(asides, ['daylight']) ||
+      !(
+        (hasToken(main, ['it']) && hasToken(asides, SUBJECTS)) ||
+        hasToken(asides, ['unknown', 'topic'])
+      ));
   return isQuestion(main) && !isSubjectInAside ? { main, asides } : { main: tokens, asides: [] };
 }
 
@@ -101,7 +104,7 @@ function listConflictingTypes(type) {
 /** "What did I climb?" and "how many so far?" take the dates that the message has just given. */
 function refersToAsidePeriod(main) {
   const isSimplePast =
-    main.some(({ text }) => text === 'did') &&
+    main.some(({ text }) => /^did\b/.test(text)) &&
     !hasToken(main, [...SUBJECTS, 'first', 'last', 'ordinal', 'when', 'it']);
   return (
     hasToken(main, ['then']) ||

@@ -1,14 +1,15 @@
 import { listAdjacentAscentReadings } from './adjacentAscents';
-import { createHeightLimit } from './buildQuery';
 import { createHillToken, hasToken, omitTokens, selectTokens } from './conditions';
 import { countParts } from './fragments';
 import { isOptionalTerm } from './impliedTerms';
 import { MEASURES } from './termGroups';
 import { FIELDS, NOUNS, PAIR_COMPARISONS, parseTypes, PLACES, SUBJECTS } from './tokenGroups';
 
-const DAY_INTENTS = parseTypes('record fastestWalk walkList noteSearch');
+const DAY_INTENTS = parseTypes(
+  'record fastestWalk walkTimeRecord walkList noteSearch totals hillSearch',
+);
 const DAY_DETAIL_TYPES = parseTypes(
-  `${MEASURES} when clockTime location count howMuch hillNoun list notes speed done start complete back walk new about summary together`,
+  `${MEASURES} when clockTime location count howMuch hillNoun list notes speed done start complete back walk out new about summary together`,
 );
 const ROUTE_INTENTS = parseTypes('routeFacts routeSchedule routeEfforts');
 
@@ -83,36 +84,12 @@ function listSamePeriodReadings(tokens, { intent, tokens: previousTokens }) {
   return isSamePeriod ? [[...tokens, ...selectTokens(previousTokens, ['period'])]] : [];
 }
 
-/** After a suggestion, "something lower" asks again with a height limit. */
-function listHeightLimitReadings(tokens, { intent, listedHills: [hill], tokens: previousTokens }) {
-  const isLimit =
-    ['nextHill', 'hillsNear'].includes(intent) &&
-    hill &&
-    hasToken(tokens, ['higher', 'lower']) &&
-    hasToken(tokens, ['any']) &&
-    countParts(tokens) === 1;
-  if (!isLimit) {
-    return [];
-  }
-  const value = createHeightLimit(hill, hasToken(tokens, ['higher']));
-  return [[...omitTokens(previousTokens, ['heightBound']), { type: 'heightBound', value }]];
-}
-
 /** After "my 100th", "and 150?" is an ordinal too. */
 function listOrdinalReadings(tokens, previousTokens) {
   const [number] = selectTokens(tokens, ['number']);
   return number && countParts(tokens) === 1 && hasToken(previousTokens, ['ordinal'])
     ? [[...omitTokens(previousTokens, ['ordinal']), { ...number, type: 'ordinal' }]]
     : [];
-}
-
-/** After a suggestion, "nearer" asks again from the walker's position. */
-function listNearerReadings(tokens, { intent, tokens: previousTokens }) {
-  const isNearer =
-    ['nextHill', 'findWalks'].includes(intent) &&
-    countParts(tokens) === 1 &&
-    tokens.some(({ text }) => /^(nearer|closer)$/.test(text));
-  return isNearer ? [[...previousTokens, { type: 'near' }, { type: 'here' }]] : [];
 }
 
 /** After one gear list, "is that more than my other list?" compares them. */
@@ -122,6 +99,14 @@ function listGearPairReadings(tokens, { focusTokens }) {
     hasToken(tokens, ['it']) &&
     hasToken(tokens, parseTypes('more fewer compare heaviest lightest'));
   return isComparison ? [[...selectTokens(focusTokens, ['gearList']), ...tokens]] : [];
+}
+
+/** After "which list am I closest to finishing?", "what's left on it?" is about that list. */
+function listFocusListReadings(tokens, { focusTokens }) {
+  const lists = selectTokens(focusTokens, ['list']);
+  return lists.length > 0 && hasToken(tokens, ['it'])
+    ? [[...lists, { type: 'plural' }, ...omitTokens(tokens, ['it'])]]
+    : [];
 }
 
 /** "Where is the second one?" names a hill by its index in the last answer. */
@@ -143,7 +128,6 @@ export function resolveListedHill(tokens, { listedHills }) {
 
 /** The readings of `tokens` that refer to what an earlier answer gave. */
 export const listEarlierAnswerReadings = (tokens, context, today) => [
-  ...listNearerReadings(tokens, context),
   ...listPairReadings(tokens, context),
   ...listPeriodPairReadings(tokens, context.tokens),
   ...listNamesakeReadings(tokens, context.tokens),
@@ -153,5 +137,5 @@ export const listEarlierAnswerReadings = (tokens, context, today) => [
   ...listSamePeriodReadings(tokens, context),
   ...listOrdinalReadings(tokens, context.tokens),
   ...listGearPairReadings(tokens, context),
-  ...listHeightLimitReadings(tokens, context),
+  ...listFocusListReadings(tokens, context),
 ];

@@ -1,20 +1,22 @@
 import { buildQuery } from './buildQuery';
-import { hasToken, omitTokens, selectTokens } from './conditions';
+import { hasToken, omitTokens } from './conditions';
 import { listEarlierAnswerReadings, resolveListedHill } from './earlierAnswers';
-import { dependsOnPrevious, isFragment, hasFollowUpMarker, replaceInPrevious } from './fragments';
-import { isOptionalTerm } from './impliedTerms';
+import { dependsOnPrevious, isFragment, replaceInPrevious } from './fragments';
 import { inheritFocus, inheritSet } from './inheritance';
-import { HILL_ORDERS, MEASURES } from './termGroups';
 import {
-  NOUNS,
-  PAIR_COMPARISONS,
-  parseTypes,
-  PLACES,
-  QUESTIONS,
-  STATUSES,
-  SUBJECTS,
-  UNITS,
-} from './tokenGroups';
+  sumsLastAnswer,
+  refersToFocus,
+  addImpliedReference,
+  omitsNoun,
+  refersToSet,
+  refersToNamedHills,
+  changesOnlyCountedNoun,
+  LINKS,
+  returnsToEarlierSet,
+} from './references';
+import { listRefinementReadings } from './refinements';
+import { MEASURES } from './termGroups';
+import { parseTypes, QUESTIONS, SUBJECTS, UNITS } from './tokenGroups';
 
 /**
  * What a chat carries from one question to the next.
@@ -25,6 +27,7 @@ import {
  * @property {object[]} listedHills the hills that the last answer named, in its order
  * @property {import('./choices').Choice[]} choices
  * @property {string} [intent] of the last question
+ * @property {?ChatContext} [setContext] of the search whose result the last question was about
  * @property {?object} [standpoint] where the walker said that they are
  * @property {object[]} [declinedTokens] the last question, if it was declined
  */
@@ -38,136 +41,15 @@ export const EMPTY_CONTEXT = {
   choices: [],
 };
 
-const COMPARISONS = [...PAIR_COMPARISONS, 'from'];
-const LINKS = parseTypes(
-  'followUp and or it there them then any greeting thanks existential contentWord',
-);
 const BARE_QUESTION_TYPES = [
   ...LINKS,
   ...QUESTIONS,
   ...UNITS,
   ...parseTypes(`${MEASURES} hillNoun plural walk walks days`),
 ];
-const SET_INTENTS = parseTypes('progress hillSearch totals nthAscent milestone listProjection');
-const PARTITIVE_WORDS = ['which', 'any', 'either', 'both', 'all'];
-const SUM_PATTERN = /^(in total|in all|all ?together|altogether|combined)$/;
-const PROFORM_PATTERN = /\b(\w+est|which|new|next|unclimbed|last|first|recent) one\b/;
 const PLANNING_INTENTS = parseTypes(
   'forecast forecastBestDay forecastBestHill daylight reports routeFacts routeSchedule',
 );
-const LOCATED_INTENTS = ['forecast', 'daylight', 'reports'];
-
-/** "How far altogether?" sums what the last answer covered, where "total distance" starts afresh. */
-const sumsLastAnswer = (tokens) =>
-  tokens.some(({ text }) => SUM_PATTERN.test(text)) &&
-  !hasToken(tokens, ['me', 'period', 'area', ...NOUNS, ...SUBJECTS]);
-
-/** "How many times?" asks about the last hill, and "how many times was I out?" about the log. */
-function lacksSubject(tokens, intent) {
-  const isBareCount =
-    hasToken(tokens, ['times']) && !hasToken(tokens, ['out', 'walk', 'area', 'plural', 'most']);
-  const isBareLists = intent === 'listOverview' && !hasToken(tokens, ['me', 'count']);
-  // "When was the first time?"
-  const isBareOccasion =
-    hasToken(tokens, ['when']) &&
-    omitTokens(tokens, [...LINKS, 'when', 'past', 'first', 'last']).length === 0;
-  const isBareNotes =
-    intent === 'noteSearch' && !hasToken(tokens, ['period', 'total', 'all', 'walk']);
-  return (
-    isBareLists ||
-    isBareNotes ||
-    ((!intent || isBareCount || isBareOccasion) && !hasToken(tokens, NOUNS))
-  );
-}
-
-/** In "where is it calmest?" and "how many Munros is that I've done?", the pronoun has no referent. */
-function hasReferringPronoun(tokens, intent) {
-  const isListCount =
-    intent === 'progress' && hasToken(tokens, ['list']) && hasToken(tokens, ['count']);
-  return (
-    intent !== 'forecastBestHill' && !isListCount && hasToken(tokens, ['it', 'then', 'together'])
-  );
-}
-
-function refersToFocus(tokens, intent) {
-  if (hasToken(tokens, SUBJECTS)) {
-    const lacksSecondHill =
-      selectTokens(tokens, ['hill']).length === 1 && !hasToken(tokens, ['here', 'area']);
-    return lacksSecondHill && hasToken(tokens, ['it']) && hasToken(tokens, COMPARISONS);
-  }
-  const needsPlace =
-    LOCATED_INTENTS.includes(intent) &&
-    !hasToken(tokens, [...PLACES, 'near', 'remaining', 'haveI', 'all']) &&
-    (!hasToken(tokens, ['beforeDark']) || hasToken(tokens, ['clock']));
-  return lacksSubject(tokens, intent) || needsPlace || hasReferringPronoun(tokens, intent);
-}
-
-/** "Which have I done?", "have I done either?" and "how many were Munros?" mean "of them". */
-function addImpliedReference(tokens) {
-  const isElliptical =
-    tokens.some(({ text }) => PARTITIVE_WORDS.includes(text)) &&
-    hasToken(tokens, ['done', 'remaining', 'toDo']) &&
-    omitTokens(tokens, STATUSES).every(({ type }) => isOptionalTerm(type));
-  const lacksVerbSubject =
-    ['count', 'which'].includes(tokens[0]?.type) &&
-    tokens[1]?.text === 'were' &&
-    !hasToken(tokens, ['me']);
-  return isElliptical || lacksVerbSubject ? [...tokens, { type: 'them' }] : tokens;
-}
-
-/** "How many left?" and "which is highest?" leave out the noun of the last question. */
-function omitsNoun(tokens, intent) {
-  const hasOwnNoun = hasToken(tokens, [
-    ...NOUNS,
-    ...SUBJECTS,
-    ...UNITS,
-    ...parseTypes(`${MEASURES} walk out times any`),
-  ]);
-  if (
-    !hasOwnNoun &&
-    tokens.some(({ clause }) => PROFORM_PATTERN.test(clause?.typedWords.join(' ')))
-  ) {
-    return true;
-  }
-  if (hasOwnNoun || (intent && !SET_INTENTS.includes(intent))) {
-    return false;
-  }
-  if (hasToken(tokens, parseTypes(`${HILL_ORDERS} ordered first last`))) {
-    return !hasToken(tokens, ['area', 'me']);
-  }
-  const isSelfContained = hasToken(tokens, ['area']) && hasToken(tokens, ['me']);
-  return (
-    !isSelfContained &&
-    hasToken(tokens, parseTypes('count percent remaining toDo milestone complete ordinal'))
-  );
-}
-
-function refersToSet(tokens, intent) {
-  const isLinked = hasToken(tokens, ['them', 'then']) || hasFollowUpMarker(tokens);
-  return (
-    omitsNoun(tokens, intent) ||
-    (isLinked && (!hasToken(tokens, SUBJECTS) || hasToken(tokens, ['near'])))
-  );
-}
-
-function refersToNamedHills(tokens, previousTokens) {
-  const namedHills =
-    hasToken(previousTokens, ['hill']) && !hasToken(previousTokens, ['near', 'distanceBound']);
-  const isReference =
-    hasToken(tokens, ['them']) ||
-    (selectTokens(previousTokens, ['hill']).length > 1 &&
-      hasToken(tokens, ['which']) &&
-      !hasToken(tokens, [...NOUNS, 'walk', 'day', 'period']));
-  return namedHills && isReference && !hasToken(tokens, SUBJECTS);
-}
-
-/** After a count in a period, "how many hills?" counts in the same period. */
-const changesOnlyCountedNoun = (tokens, previousTokens) =>
-  hasToken(previousTokens, ['period']) &&
-  hasToken(previousTokens, ['count']) &&
-  hasToken(tokens, ['count']) &&
-  hasToken(tokens, NOUNS) &&
-  omitTokens(tokens, ['count', 'plural', 'list', 'hillNoun']).length === 0;
 
 function listFocusReadings(tokens, intent, context) {
   // "When is sunset?" is about the walker's position, unless the chat is already on a plan.
@@ -177,7 +59,7 @@ function listFocusReadings(tokens, intent, context) {
     context.tokens.length > 0 &&
     !PLANNING_INTENTS.includes(context.intent);
   const usesFocus =
-    refersToNamedHills(tokens, context.tokens) ||
+    refersToNamedHills(tokens, context) ||
     (refersToFocus(tokens, intent) && !isLocalDaylight) ||
     (sumsLastAnswer(tokens) && hasToken(context.focusTokens, ['namedRoute']));
   return usesFocus ? inheritFocus(tokens, context) : [];
@@ -192,7 +74,8 @@ function listSetReadings(tokens, intent, context, today) {
 }
 
 /** The ways to read `typedTokens` after the last question, likeliest first. */
-export function listReadings(typedTokens, context, today) {
+export function listReadings(typedTokens, latestContext, today) {
+  const context = (returnsToEarlierSet(typedTokens) && latestContext.setContext) || latestContext;
   const resolvedTokens = resolveListedHill(typedTokens, context);
   const tokens = context.tokens.length > 0 ? addImpliedReference(resolvedTokens) : resolvedTokens;
   const { intent } = buildQuery(tokens, today);
@@ -209,6 +92,7 @@ export function listReadings(typedTokens, context, today) {
     ...tokens,
   ];
   return [
+    ...listRefinementReadings(tokens, context, today),
     ...listEarlierAnswerReadings(tokens, context, today),
     ...(isFragment(tokens, previousTokens) || changesOnlyCountedNoun(tokens, previousTokens)
       ? [replaceInPrevious(tokens, previousTokens, today), extended]

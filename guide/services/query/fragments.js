@@ -26,7 +26,7 @@ const REPLACEMENTS = [
     parseTypes(`list hillNoun walk walks days ${MEASURES} distanceUnit heightUnit`),
   ],
   [FIELDS, [...FIELDS, ...UNITS]],
-  [parseTypes(MEASURES), parseTypes('list hillNoun walks days')],
+  [parseTypes(MEASURES), parseTypes('list hillNoun walks days nearer')],
   [CONDITION_SOURCES, [...CONDITION_SOURCES, ...FIELDS]],
   [ORDERS, [...ORDERS, 'ordinal']],
   [['times'], ['first', 'last']],
@@ -123,7 +123,8 @@ export function dependsOnPrevious(tokens) {
 
 /** "What's that in Fahrenheit?" */
 const changesOnlyUnit = (tokens) =>
-  (hasToken(tokens, ['otherUnit']) && tokens.every(({ type }) => isOptionalTerm(type))) ||
+  (hasToken(tokens, ['otherUnit', 'distanceUnit']) &&
+    tokens.every(({ type }) => isOptionalTerm(type))) ||
   (hasToken(tokens, ['everests']) && hasToken(tokens, ['it'])) ||
   (hasToken(tokens, UNITS) && tokens[0].previousWord === 'by' && countParts(tokens) === 2);
 

@@ -26,6 +26,7 @@ function parseRule(text) {
 // `logged` means that the question is about the walker's own log, and `terse` that it asks for no names.
 const RULES = [
   '!which !any => +terse',
+  'shortfall !hill !it => +progress +remaining -shortfall',
   'highest|biggest|most drop => +mostProminent -highest -biggest -most',
   'lowest|least drop => +leastProminent -lowest -least',
   'top !lowest !longest !shortest !most !nearest !biggest !mostProminent !heaviest !best => +highest',
@@ -94,6 +95,10 @@ const RULES = [
   'durationBound|distanceBound|ascentBound duration|distance walks logged|my|past => -duration -distance',
   'nearer complete list me => +more -nearer',
   'my !remaining => +myLog',
+  'count more until complete => -more',
+  'reports hazards => +flooding +bridgeOut -hazards',
+  'namedRoute conditions ground !now !period => -conditions',
+  'toDo list futurePeriod !me !plural !count => +suggest -remaining',
   'done|haveI|repeat|undated|times => +logged',
   'me past => +logged',
   'walks|days count|out walk|out terse !suggest !toDo !near !remaining !saved !existential !area !hill !list !hillNoun !durationBound => +logged',
@@ -102,6 +107,7 @@ const RULES = [
   'pastPeriod|season !future !suggest => +logged',
   'walks distanceBound|ascentBound terse !suggest !near !remaining !list !hillNoun !area !hill => +logged',
   'distanceBound impliedBound logged !walk !day !days !near !list !hillNoun !route => +distance -distanceBound',
+  'new best|average|each year|month => +logged',
   'new !logged !last !first !most => +remaining -new',
   'together most|longest|biggest|furthest|records !hill !suggest !remaining => +walk -together',
   'most walk done !hillNoun !list !distance !distanceUnit !duration !walks !times => +ascent',

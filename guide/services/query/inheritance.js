@@ -1,7 +1,7 @@
 import { buildQuery } from './buildQuery';
 import { hasToken, omitTokens, selectTokens } from './conditions';
 import { hasFollowUpMarker } from './fragments';
-import { parseTypes, STATUSES, SUBJECTS } from './tokenGroups';
+import { ORDERS, parseTypes, STATUSES, SUBJECTS } from './tokenGroups';
 
 const SET_FILTERS = parseTypes(
   'list hillNoun plural area excludedList excludedArea heightBound dropBound period season new',
@@ -15,7 +15,9 @@ function listSetTypes(previous) {
     // Without its conjunction, a union of lists or areas would become an intersection.
     ...(previous.listIds.length > 1 || previous.areas.length > 1 ? ['and', 'or'] : []),
     ...(previous.has('walks') ? ['walk'] : []),
-    ...(previous.has('near', 'distanceBound') ? parseTypes('hill near here distanceBound') : []),
+    ...(previous.has('near', 'distanceBound')
+      ? parseTypes('hill near nearest here distanceBound')
+      : []),
   ];
 }
 
@@ -24,6 +26,15 @@ function listStatuses({ has, intent }) {
     return ['remaining'];
   }
   return has('logged') || intent === 'progress' ? ['logged'] : [];
+}
+
+/** "Those", and "which was the longest?", mean only what the last answer showed. */
+function selectSubsetTokens(tokens, previous, focusTokens) {
+  const ranksShownItems =
+    hasToken(tokens, ['which']) && hasToken(tokens, ORDERS) && !hasToken(tokens, ['me']);
+  return hasToken(tokens, ['them']) || ranksShownItems
+    ? selectTokens(focusTokens, previous.has('period') ? ['area'] : ['area', 'season'])
+    : [];
 }
 
 /** "Name them" and "how many of those are left" keep the last question's set of hills or walks. */
@@ -43,7 +54,12 @@ export function inheritSet(tokens, { tokens: previousTokens, focusTokens }, toda
     ...listSetTypes(previous),
   ]);
   // What remains has no date.
-  const droppedTypes = hasToken(tokens, ['remaining', 'toDo']) ? ['period', 'season'] : [];
+  const droppedTypes = [
+    ...(hasToken(tokens, ['remaining', 'toDo']) ? ['period', 'season'] : []),
+    ...(hasToken(tokens, ORDERS) && previous.has('nearest')
+      ? parseTypes('hill near nearest here')
+      : []),
+  ];
   // "Which was the highest?" has a tense, but no status of its own.
   const status = hasToken(
     hasToken(tokens, ['me']) ? tokens : omitTokens(tokens, ['past']),
@@ -53,9 +69,7 @@ export function inheritSet(tokens, { tokens: previousTokens, focusTokens }, toda
     : listStatuses(previous);
   return [
     ...omitTokens(inherited, [...overriddenTypes, ...droppedTypes]),
-    ...(isReference
-      ? selectTokens(focusTokens, previous.has('period') ? ['area'] : ['area', 'season'])
-      : []),
+    ...selectSubsetTokens(tokens, previous, focusTokens),
     ...status.map((type) => ({ type })),
     ...tokens,
   ];
@@ -63,6 +77,15 @@ export function inheritSet(tokens, { tokens: previousTokens, focusTokens }, toda
 
 const asksForWholeDay = (tokens) =>
   hasToken(tokens, ['which']) && hasToken(tokens, ['go']) && !hasToken(tokens, ['it', 'together']);
+
+/** "And the wind?" keeps a forecast's day, and "give me the dates" a count's period. */
+function keepsPeriod(tokens, previousTokens) {
+  const isOutlook = [tokens, previousTokens].every((side) =>
+    hasToken(side, ['weather', 'daylight']),
+  );
+  const asksForDates = omitTokens(tokens, ['when', 'which', 'and']).length === 0;
+  return isOutlook || (asksForDates && hasToken(previousTokens, ['times']));
+}
 
 export function inheritFocus(tokens, { tokens: previousTokens, focusTokens }) {
   const subjects = selectTokens(focusTokens, SUBJECTS);
@@ -73,8 +96,7 @@ export function inheritFocus(tokens, { tokens: previousTokens, focusTokens }) {
       : selectTokens(previousTokens, ['area']).filter(({ value }) =>
           value.center ? hasToken(tokens, ['there', ...LOCATED_TERMS]) : keepsArea,
         );
-  const keepsDay =
-    hasToken(previousTokens, ['weather', 'daylight']) && hasToken(tokens, ['weather', 'daylight']);
+  const keepsDay = keepsPeriod(tokens, previousTokens);
   const inheritPeriod = (source) =>
     hasToken(tokens, ['period']) ? [] : selectTokens(source, ['period']);
   const day = inheritPeriod(focusTokens);

@@ -94,6 +94,13 @@ function readEmergency(parts, today) {
     : { ...buildQuery([], today), intent: 'emergency' };
 }
 
+/** After an emergency, "I have no signal" and "what do I tell them?" are still about it. */
+const continuesEmergency = (query, context) =>
+  context.intent === 'emergency' &&
+  query.intent !== 'pleasantry' &&
+  [...UNANSWERED_INTENTS, ...INTENTS_MISREAD_IN_EMERGENCY].includes(query.intent) &&
+  !query.has('list', 'hillNoun');
+
 function interpretText(text, context, { database, today }) {
   const tokens = markPersonNames(
     tokenize(text.slice(0, MAX_QUESTION_LENGTH), {
@@ -120,7 +127,7 @@ function interpretText(text, context, { database, today }) {
   );
   return {
     ...query,
-    intent: escalateIntent(query, tokens, parts),
+    intent: continuesEmergency(query, context) ? 'emergency' : escalateIntent(query, tokens, parts),
     standpoint: findStandpoint(parts.asides),
   };
 }

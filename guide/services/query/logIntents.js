@@ -210,6 +210,7 @@ export const LOG_INTENTS = [
   ['progress', `all done ${FILTERS} !which !my`, PROGRESS],
   ['progress', 'area total terse', 'hillNoun'],
   ['progress', 'remaining !them !any', ''],
+  ['progress', 'count until complete', ''],
   ['progress', 'list my|how|all !any', PROGRESS, 'total|how|haveI', 'my|terse'],
   [
     'progress',

@@ -50,7 +50,11 @@ export function applyFeatureFilter(token, index, tokens) {
     return token;
   }
   const contains = (hill) => hill.feature.includes(featureName);
-  return { ...token, type: 'area', value: { label: `with a ${featureName}`, contains } };
+  return {
+    ...token,
+    type: 'area',
+    value: { label: `with a ${featureName}`, contains, isFilter: true },
+  };
 }
 
 /** "The Ben Lawers Munros" are those around it, unless the name is a mountain of several summits. */

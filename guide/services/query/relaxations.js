@@ -54,7 +54,11 @@ function omitUnreadClauses(parts) {
     )
     .map(([clause]) => clause);
   const reduced = moveToAsides(parts, clauses);
-  return reduced.main.some(({ type }) => !isOptionalTerm(type))
+  return reduced.main.some(
+    ({ type, clause }) =>
+      !isOptionalTerm(type) &&
+      (clause.kind === 'question' || [...NOUNS, ...SUBJECTS].includes(type)),
+  )
     ? reduced
     : { ...parts, skippedTexts: [] };
 }

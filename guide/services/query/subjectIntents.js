@@ -61,7 +61,7 @@ export const SUBJECT_INTENTS = [
   [
     'reports',
     'reports|snow|conditions !weather',
-    `flooding bridgeOut pathClosed hazards ${ROUTE} ${NEAR} ${PLANNED} ${GROUND} last count howMuch about age location new remaining done out back summary when`,
+    `flooding bridgeOut pathClosed ${ROUTE} ${NEAR} ${PLANNED} ${GROUND} last count howMuch about age location new remaining done out back summary when`,
   ],
   [
     'forecastBestDay',
@@ -125,6 +125,8 @@ export const SUBJECT_INTENTS = [
     'near',
   ],
   ['hillFacts', 'hillPair compare mapSheet|region|lists', 'hill location number'],
+  ['hillCompare', 'hillPair shortfall', 'hill'],
+  ['shortfall', 'hill shortfall', 'list height heightBound'],
   ['hillCompare', 'hillPair heightBound higher|lower', 'hill'],
   ['hillDistance', 'hill progress remaining !list', 'hillPair area here'],
   ['hillDistance', 'hill near how|here !list !hillNoun', 'area'],
@@ -181,8 +183,8 @@ export const SUBJECT_INTENTS = [
   ],
   [
     'hillPartners',
-    'hill together|with !near !number !countBound !durationBound !past !haveI',
-    `${NAMED} hillPair suggest other remaining walk day good listNoun`,
+    'hill together|with !near !countBound !durationBound !past !haveI',
+    `${NAMED} number hillPair suggest other remaining walk day good listNoun`,
     'suggest|go|together',
   ],
   ['hillPartners', 'hillPair day|walk suggest|go !near !past !haveI', `${NAMED} multiSummit`],

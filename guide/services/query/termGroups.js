@@ -3,7 +3,7 @@
 export const HILL_ORDERS =
   'highest|lowest|mostProminent|leastProminent|northmost|southmost|eastmost|westmost';
 export const HILL_FIELDS =
-  'height|drop|gridRef|coordinates|mapSheet|feature|lists|listNoun|location|region|otherNames|hillNumber|about';
+  'height|drop|gridRef|coordinates|mapSheet|feature|lists|listNoun|location|region|otherNames|hillNumber|colHeight|about';
 export const WEATHER_FIELDS = 'wind|rain|temperature|cloud|freezingLevel|snowfall|thunder';
 export const MEASURES = 'distance|ascent|duration|howLong';
 export const GROUND = 'ground|bog|scree|heather|forestry|path';

@@ -1,9 +1,10 @@
+import { splitOnSpaces } from '../vocabulary/phrases';
 import { toStandardWord } from '../vocabulary/standardWords';
 import { meetsCondition, parseCondition } from './conditions';
 
 /**
  * Words whose sense depends on their neighbours. Each row has the token's type, a pattern for its
- * clause with the token in brackets, the type that it takes (null drops it), and any condition on
+ * clause with the token in brackets, the types that it takes (null drops it), and any condition on
  * the question's other terms.
  */
 const WORD_SENSES = [
@@ -24,8 +25,6 @@ const WORD_SENSES = [
   ['longer', /\[(quicker|faster)\]/, 'times', 'namedRoute me !routePair'],
   ['longer', /\ba \[longer\] (day|walk)/, null, 'together'],
   ['count', /\w \[count\]$/, 'progress', 'list !existential !period !area !me !each'],
-  ['progress', /\[how far short\]/, 'height', 'it !me'],
-  ['remaining', /\[how far short\]/, 'followUp', 'it !me'],
   ['average', /\[(usually|normally|typically)\]/, 'habit', 'most|which month|day !count'],
   ['topic', /\bdid (i|we) (last |first )?\[log\]/, 'go'],
   ['topic', /\bdid (i|we) (last |first )?\[add\]/, 'new'],
@@ -59,6 +58,16 @@ const WORD_SENSES = [
   ['together', /\btake \[together\]/, null, 'hill'],
   ['number', /\ball \[\d\]$/, 'them'],
   ['not', /that \[isnt\]/, 'exclude', 'hill'],
+  ['remaining', /\bif (i|we) \[left\]/, 'start'],
+  ['route', /\bfor (my|the|a) \[route card\]$/, null, 'hill'],
+  ['back', /\[down\] in /, null, 'area'],
+  [
+    'haveI',
+    /^\[have (i|we)\] \w+ (all )?the /,
+    'haveI progress',
+    'list plural area !period !highest !lowest !near !number',
+  ],
+  ['topic', /\bto \[log\]$/, 'done', 'haveI'],
 ].map(([type, pattern, sense, condition = '']) => ({
   type,
   pattern,
@@ -86,6 +95,6 @@ export function applyWordSenses(tokens) {
     if (!row) {
       return [token];
     }
-    return row.sense ? [{ ...token, type: row.sense }] : [];
+    return splitOnSpaces(row.sense ?? '').map((type) => ({ ...token, type }));
   });
 }

@@ -15,6 +15,7 @@ import { WALKING_BASES } from './walkingBases';
  * @property {{ name: string, lat: number, lon: number }} [center] set for a town or valley
  * @property {number} [radiusM] set when the area is only a circle around `center`
  * @property {boolean} [isApproximate] set for a range that has no agreed boundary
+ * @property {boolean} [isFilter] set when it selects hills but is no place
  * @property {string} [countyKey] a county's normalised name, which a town may share
  */
 
@@ -28,6 +29,12 @@ export function createCircle(center, radiusM = TOWN_RADIUS_M) {
     Math.abs(hill.lat - center.lat) <= radiusDeg && getDistanceM(center, hill) <= radiusM;
   return { label: `around ${center.name}`, center, radiusM, contains };
 }
+
+export const createHillSet = (hills) => ({
+  label: 'just named',
+  isFilter: true,
+  contains: (hill) => hills.includes(hill),
+});
 
 /** The area on one `side` of `point`: north, south, east or west. */
 export function createHalfPlane(side, point) {

@@ -24,10 +24,14 @@ const ILLNESSES = `unconscious, unresponsive, collapsed, keeled over, fainted, p
   no pulse, cpr, defib, defibrillator, out cold, chest, breathing, breathe, short of breath, choking, asthma, diabetic, allergic, anaphylaxis, epipen,
   dying, going to die, exhausted, suicidal, kill myself, end it all`;
 
-const STRANDINGS = `lost, off route, disoriented, disorientated, stuck, stranded, trapped, cragfast, crag fast, benighted, cut (me|us) off,
-  whiteout, white out, (torch|headtorch) (has|is|) (died|dead|failed), panicking, panic, frightened, scared, terrified,
+const STRANDINGS = `lost, off route, disoriented, disorientated, stuck, stranded, trapped,
+  cragfast, crag fast, benighted, cut (me|us) off, whiteout, white out,
+  (torch|headtorch) (has|is|) (died|dead|failed), panicking, panic, frightened, scared, terrified,
   cant (stand|move|walk|get down|get up|get off|get back|go on|go any further|continue|feel|see|get warm|put weight|bear weight|weight bear|wake),
-  cant find (the path|my way|the way|our way), (dont know|no idea) (where i am|where we are|which way)`;
+  cant find (the path|my way|the way|our way),
+  (dont know|no idea) (where i am|where we are|which way),
+  (faintest|foggiest|slightest) idea where (i am|we are), (no|a) clue where (i am|we are),
+  not sure where (i am|we are)`;
 
 const MISSING_PEOPLE = `(is|gone|went) missing, overdue, wandered off, separated from, no sign of, (havent|not) heard from,
   (hasnt|not|never) (come|came) (back|down|home), (hasnt|has not|havent|never) returned from, not (back|down|home) yet,
@@ -43,7 +47,7 @@ export const EMERGENCY_TERMS = {
     stuck (at home|at work|indoors|inside|in the office|in traffic|for ideas|for an idea),
     (broke|broken) (my|the|a|any) (own|) (record|records|streak), (heaven|god|lord) help (me|us),
     cant help, head (torch|torches), (didnt|dont|doesnt|never|used to) hurt,
-    (scared|frightened|terrified) of, set my heart on`,
+    (scared|frightened|terrified) of, set my heart on, (broken|broke) the back of`,
 };
 
 /** Words too ambiguous to override a question. They count only in text that is not understood. */

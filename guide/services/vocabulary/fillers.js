@@ -79,7 +79,9 @@ const ADVERBS = `wise, in terms of, terms, in the course of, when it comes to,
   chance, random, at random, randomly, fits, fit, came, coming, going on, for training, training,
   historic, or (did it get|has it been|was it) (demoted|promoted|deleted), of the (lot|bunch),
   or (the other way (round|around)|vice versa), posted, mm, cm, inches, millimetres, out of all,
-  (is it|) (correct|right|fair) to (call|say), which wins, wins, later, earlier, sooner`;
+  (is it|) (correct|right|fair) to (call|say), which wins, wins, later, earlier, sooner, thereof,
+  along the way, to play with, in store (for|), when its at home, bothered to, tend to,
+  squeeze (in|into), come to, catch`;
 
 const SLANG = `nah, lmao, lmfao, rofl, omg, wtf, ffs, tbh, tbf, ngl, imo, idk, icl, smh, fr,
   lowkey, low key, legit, deffo, defo, obvs, obv, prob, probs, prolly, innit, init, bro, bruv,

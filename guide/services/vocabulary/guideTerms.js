@@ -13,7 +13,7 @@ export const GUIDE_TERMS = {
     are you able to answer, can you answer,
     am i (speaking|talking|chatting) (to|with) (a|an) (real|) (person|human|bot|robot|computer|ai),
     what you can do, what you know,
-    are you a (real person|human) or (a|an) (bot|robot|computer|ai)`,
+    are you a (real person|human) or (a|an) (bot|robot|computer|ai), an example, example`,
   help: 'help, help (me|us), (i|we) need help',
   politeHelp: `(can|could) you help (me|us|), (hope|hoping) you can help, for (the|your) help,
     help (me|us) (find|remember|work out)`,

@@ -1,0 +1,79 @@
+import { createHillSet } from '../vocabulary/areas';
+import { createHeightLimit } from './buildQuery';
+import { hasToken, omitTokens, selectTokens } from './conditions';
+import { countParts, replaceInPrevious } from './fragments';
+import { NOUNS, ORDERS, parseTypes, SUBJECTS } from './tokenGroups';
+
+/** Their answers list something other than hills or days, so "them" never means the log. */
+const LISTING_INTENTS = parseTypes(
+  'reports downloadedMaps savedForecasts forecastBestHill periodCompare badges hillPartners',
+);
+
+/** After a suggestion, "something lower" asks again with a height limit. */
+function listHeightLimitReadings(tokens, { intent, listedHills: [hill], tokens: previousTokens }) {
+  const isLimit =
+    ['nextHill', 'hillsNear'].includes(intent) &&
+    hill &&
+    hasToken(tokens, ['higher', 'lower']) &&
+    hasToken(tokens, ['any']) &&
+    countParts(omitTokens(tokens, ['heightBound'])) === 1;
+  if (!isLimit) {
+    return [];
+  }
+  const value =
+    selectTokens(tokens, ['heightBound'])[0]?.value ??
+    createHeightLimit(hill, hasToken(tokens, ['higher']));
+  return [[...omitTokens(previousTokens, ['heightBound']), { type: 'heightBound', value }]];
+}
+
+/** After a suggestion, "nearer" asks again from the walker's position. */
+function listNearerReadings(tokens, { intent, tokens: previousTokens }) {
+  const isNearer =
+    ['nextHill', 'findWalks'].includes(intent) &&
+    countParts(tokens) === 1 &&
+    tokens.some(({ text }) => /^(nearer|closer)$/.test(text));
+  return isNearer ? [[...previousTokens, { type: 'near' }, { type: 'here' }]] : [];
+}
+
+/** "Another one" and "any others?" ask again without the hills that were given. */
+function listMoreResultsReadings(tokens, { intent, listedHills, tokens: previousTokens }) {
+  const asksForMore =
+    ['nextHill', 'hillsNear'].includes(intent) &&
+    hasToken(tokens, ['other', 'more', 'together']) &&
+    countParts(tokens) === 1 &&
+    !hasToken(tokens, ['it', 'me']);
+  if (!asksForMore) {
+    return [];
+  }
+  const widensSearch = intent === 'hillsNear' && !hasToken(previousTokens, ['distanceBound']);
+  return [
+    [
+      ...previousTokens,
+      { type: 'excludedArea', value: createHillSet(listedHills) },
+      ...(widensSearch ? [{ type: 'nearest' }, { type: 'plural' }] : []),
+    ],
+  ];
+}
+
+/** After a list of reports or forecasts, "which is the newest?" and "just the Lakes ones" narrow it. */
+function listNarrowedReadings(tokens, { intent, tokens: previousTokens }, today) {
+  const picksItem =
+    hasToken(tokens, ['which']) &&
+    hasToken(tokens, [...ORDERS, 'more', 'fewer']) &&
+    !hasToken(tokens, ['me']);
+  const isNarrowing =
+    LISTING_INTENTS.includes(intent) &&
+    (hasToken(tokens, ['them']) || picksItem) &&
+    !hasToken(tokens, [...NOUNS, 'walk', ...(intent === 'downloadedMaps' ? [] : SUBJECTS)]);
+  return isNarrowing
+    ? [replaceInPrevious(omitTokens(tokens, ['them', 'past']), previousTokens, today)]
+    : [];
+}
+
+/** The readings of `tokens` that ask the last question again with a change. */
+export const listRefinementReadings = (tokens, context, today) => [
+  ...listNearerReadings(tokens, context),
+  ...listHeightLimitReadings(tokens, context),
+  ...listMoreResultsReadings(tokens, context),
+  ...listNarrowedReadings(tokens, context, today),
+];
