@@ -5,10 +5,10 @@ import { activityImports } from '../../walks/activityLink/services/collections';
 import { analyseTrack } from '../../walks/services/analyseTrack';
 import { walks } from '../../walks/services/collections';
 import { encodeTrack } from '../../walks/services/trackCodec';
-import { hashText } from '../account/tokens';
 import { firestore } from '../common/admin';
 import { listRecords, transactRecords, writeBlob } from '../common/syncedRecords';
 import { getImportId, isImportId, readRecord } from './records';
+import { getServiceTrackId } from './serviceTracks';
 import { stageWalk } from './stageWalk';
 import { getActivityUrl } from './strava/settings';
 
@@ -66,7 +66,7 @@ async function findKeptWalkId(uid, summits) {
 
 async function writeTrack(uid, walkId, segments) {
   const bytes = encodeTrack(segments);
-  const blobId = `${walkId}.${hashText(bytes).slice(0, 8)}`;
+  const blobId = getServiceTrackId(walkId, bytes);
   await writeBlob(uid, { collection: walks, recordId: walkId, blobId, bytes });
   return { blobId, chunkCount: getChunkCount(bytes) };
 }

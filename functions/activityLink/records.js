@@ -13,6 +13,9 @@ export const getImportId = (uid, activityId) =>
 
 export const isImportId = (id) => Boolean(id?.startsWith(IMPORT_ID_PREFIX));
 
+/** False for an ActivityImport that was skipped or that duplicates another track. */
+export const isWalkSource = ({ walkId, isDuplicate }) => walkId !== null && !isDuplicate;
+
 /** A walker's live synced record, or null. */
 export async function readRecord(uid, collection, id) {
   const record = await readDocument(getRecordPath(uid, collection, id));

@@ -10,6 +10,8 @@ import { getOwnName, hasOwnContent } from '../../walks/activityLink/services/own
 import { clearServiceData, clearSummitTime } from '../../walks/activityLink/services/serviceData';
 import { walks } from '../../walks/services/collections';
 import { transactRecords } from '../common/syncedRecords';
+import { isWalkSource } from './records';
+import { eraseReleasedTrack } from './serviceTracks';
 
 const IMPORTS_PER_TRANSACTION = 20;
 
@@ -70,8 +72,13 @@ async function stageImportRemoval(transaction, importRecord, reason) {
 /** Removes the service's data for each ActivityImport. No ascent is deleted. */
 export async function removeImports(uid, records, reason) {
   for (const chunk of splitIntoChunks(records, IMPORTS_PER_TRANSACTION)) {
-    await transactRecords(uid, (transaction) =>
-      Promise.all(chunk.map((record) => stageImportRemoval(transaction, record, reason))),
-    );
+    await transactRecords(uid, async (transaction) => {
+      await Promise.all(chunk.map((record) => stageImportRemoval(transaction, record, reason)));
+      await Promise.all(
+        chunk
+          .filter(isWalkSource)
+          .map(({ walkId }) => eraseReleasedTrack(transaction, { uid, walkId })),
+      );
+    });
   }
 }

@@ -7,13 +7,11 @@ import { listRecords, transactRecords } from '../common/syncedRecords';
 import { writeDescription } from './description';
 import { importActivity } from './importActivity';
 import { enqueueJob } from './jobs';
-import { readImport, readPreference } from './records';
+import { isWalkSource, readImport, readPreference } from './records';
 import { removeImports } from './removeImports';
 
 const enqueueSync = ({ athleteId }, input) =>
   enqueueJob({ athleteId, kind: 'syncActivity', input });
-
-const isWalkSource = ({ walkId, isDuplicate }) => walkId !== null && !isDuplicate;
 
 /** A name that was edited in the app is not overwritten. */
 async function renameActivity({ link }, { activity, importRecord }) {

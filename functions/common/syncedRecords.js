@@ -12,13 +12,12 @@ import {
   getCollectionPath,
   getHeadPath,
   getRecordPath,
+  SERVER_WRITER_ID,
 } from '../../account/sync/services/documents';
 import { parseRecordFields } from '../../common/storage/defineCollection';
 import { getRecordKey, isLive } from '../../common/storage/transaction';
 import { firestore, readDocument } from './admin';
 import { assertAccountExists } from './deletedAccounts';
-
-const SERVER_WRITER_ID = 'server';
 
 const toRecord = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
 const toLiveRecords = (querySnapshot) => querySnapshot.docs.map(toRecord).filter(isLive);
@@ -40,15 +39,21 @@ export function applyWrites(batch, writes) {
   }
 }
 
+/**
+ * The snapshots of a record's blob manifests. Every change of ownership writes the head, which
+ * `transactRecords` locks, so this read needs no lock of its own.
+ */
+export async function listManifests(uid, collection, recordId) {
+  const filters = [['recordKey', '==', getRecordKey(collection, recordId)]];
+  return (await buildQuery(uid, 'blobs', filters).get()).docs;
+}
+
 /** A function removes only a linked service's track, which has no retention period. */
 async function prepareBlobWrites({ uid, collection, record }, stored) {
   const [previousIds, nextIds] = [stored, record].map((version) =>
     isLive(version) ? collection.getBlobIds(version) : [],
   );
-  // Every change of ownership writes the head, which is locked, so this read needs no lock.
-  const filters = [['recordKey', '==', getRecordKey(collection, record.id)]];
-  const manifests = await buildQuery(uid, 'blobs', filters).get();
-  return manifests.docs.flatMap((manifest) => {
+  return (await listManifests(uid, collection, record.id)).flatMap((manifest) => {
     const blobId = manifest.id;
     if (nextIds.includes(blobId)) {
       return [createOwnershipWrite({ uid, blobId, unownedSince: null })];
@@ -88,6 +93,7 @@ export function transactRecords(uid, stageEdits) {
     await transaction.get(firestore.doc(getHeadPath(uid)));
     await assertAccountExists(uid);
     const editsByKey = new Map();
+    const blobDeletions = [];
     function stageEdit(collection, fields, deletedAt) {
       editsByKey.set(getRecordKey(collection, fields.id), { collection, fields, deletedAt });
       return fields;
@@ -100,11 +106,14 @@ export function transactRecords(uid, stageEdits) {
       put: (collection, record) =>
         stageEdit(collection, parseRecordFields(collection, record), null),
       remove: (collection, id) => stageEdit(collection, { id }, Date.now()),
+      eraseBlob: (manifest) =>
+        blobDeletions.push(...createBlobDeletions(uid, manifest.id, manifest.data())),
     });
     const edits = [...editsByKey.values()];
-    const writes = (
-      await Promise.all(edits.map((edit) => prepareWrites(transaction, uid, edit)))
-    ).flat();
+    const editWrites = await Promise.all(
+      edits.map((edit) => prepareWrites(transaction, uid, edit)),
+    );
+    const writes = [...editWrites.flat(), ...blobDeletions];
     if (writes.length > 0) {
       const collections = edits.map((edit) => edit.collection);
       const serverTime = FieldValue.serverTimestamp();

@@ -50,23 +50,31 @@ function eraseBlobIfExpired({ uid, reference, cutoffTime }) {
   });
 }
 
+/** One blob's failure does not hold back the others. */
+async function eraseAccountBlobs({ uid, manifests, cutoffTime }) {
+  for (const { ref } of manifests) {
+    await eraseBlobIfExpired({ uid, reference: ref, cutoffTime }).catch((error) =>
+      console.error(`Blob erasure failed for path=${ref.path}.`, error),
+    );
+  }
+}
+
 /** Erases every blob that no record has owned for the retention period. */
 export async function eraseExpiredBlobs() {
   const cutoffTime = new Date(Date.now() - BLOB_RETENTION_DAYS * DAY_MS);
   const query = firestore
     .collectionGroup('blobs')
     .where('unownedSince', '<=', cutoffTime)
+    .orderBy('unownedSince')
     .limit(PAGE_SIZE);
-  let page;
-  do {
-    page = await query.get();
+  let page = await query.get();
+  while (!page.empty) {
     const manifestsByUid = groupBy(page.docs, ({ ref }) => ref.parent.parent.id);
     await Promise.all(
-      [...manifestsByUid].map(async ([uid, manifests]) => {
-        for (const { ref } of manifests) {
-          await eraseBlobIfExpired({ uid, reference: ref, cutoffTime });
-        }
-      }),
+      [...manifestsByUid].map(([uid, manifests]) =>
+        eraseAccountBlobs({ uid, manifests, cutoffTime }),
+      ),
     );
-  } while (page.size === PAGE_SIZE);
+    page = await query.startAfter(page.docs.at(-1)).get();
+  }
 }

@@ -4,6 +4,7 @@ import { activityImports, summitOffers } from '../../walks/activityLink/services
 import { walks } from '../../walks/services/collections';
 import { createAthlete } from '../support/activityService';
 import { readNewestCode } from '../support/inbox';
+import { createSyncDevice } from '../support/syncDevice';
 import {
   createLinkedWalker,
   createWalker,
@@ -129,6 +130,48 @@ describe('disconnecting', () => {
     const expectedAscent = { source: 'manual', reachedAt: null };
     expect(await walker.listRecords(ascents)).toMatchObject([expectedAscent, expectedAscent]);
     expect(await walker.listRecords(summitOffers)).toMatchObject([{ reason: 'disconnected' }]);
+  });
+});
+
+describe('a track that a phone has released', () => {
+  const BYTES = Uint8Array.of(1, 2, 3);
+  let walker;
+  let activity;
+  let phone;
+  let walkId;
+
+  async function listServerBlobIds() {
+    const { docs } = await firestore.collection(`users/${walker.uid}/blobs`).get();
+    return docs.map(({ id }) => id);
+  }
+
+  beforeEach(async () => {
+    walker = await createLinkedWalker();
+    activity = await walker.createActivity({ hikeId: 'fens' });
+    phone = await createSyncDevice({ ...walker, collections: [walks] });
+    await phone.sync.syncNow();
+    walkId = phone.database.list(walks)[0].id;
+  });
+
+  test('by deleting its walk is erased on disconnecting, unlike the walker’s photo', async () => {
+    await phone.database.blobs.write('photo', BYTES);
+    await phone.database.update(walks, walkId, { photoBlobIds: ['photo'] });
+    await phone.sync.syncNow();
+    await phone.database.remove(walks, walkId);
+    await phone.sync.syncNow();
+    await walker.disconnect();
+    expect(await listServerBlobIds()).toEqual(['photo']);
+  });
+
+  test('for the walker’s own track is erased when its activity is deleted', async () => {
+    await phone.database.blobs.write('ownTrack', BYTES);
+    await phone.database.update(walks, walkId, {
+      trackBlobId: 'ownTrack',
+      externalActivityId: null,
+    });
+    await phone.sync.syncNow();
+    await walker.deleteActivity(activity);
+    expect(await listServerBlobIds()).toEqual(['ownTrack']);
   });
 });
 

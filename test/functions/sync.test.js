@@ -117,6 +117,15 @@ describe('the track of a walk that a phone deleted', () => {
     expect(await countChunks()).toBe(expectedChunkCount);
   });
 
+  test('is erased even if the erasure of an older blob fails', async () => {
+    const invalidManifest = firestore.doc(`users/${user.uid}/blobs/invalid`);
+    await invalidManifest.set({ unownedSince: new Date(0) });
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await eraseBlobsAfter(30).finally(() => invalidManifest.delete());
+    logError.mockRestore();
+    expect(await countChunks()).toBe(0);
+  });
+
   test('returns to a phone that restores the walk', async () => {
     await restoreWalk();
     expect(await first.database.blobs.read('track')).toEqual(SHORT_TRACK);

@@ -3,6 +3,9 @@ import { omitMetadata } from '../../../common/storage/transaction';
 
 const MAX_EDIT_ID_COUNT = 8;
 
+/** The functions' writer id. Each phone has a random one. */
+export const SERVER_WRITER_ID = 'server';
+
 /** The head document holds the server time of the last write to each of the walker's collections. */
 export const getHeadPath = (uid) => `users/${uid}`;
 export const getCollectionPath = (uid, collectionName) => `${getHeadPath(uid)}/${collectionName}`;

@@ -1,5 +1,5 @@
 // A completion never reverts, so an automatic import must not cause one without asking.
-import { isEditByWriter } from '../../../account/sync/services/documents';
+import { isEditByWriter, SERVER_WRITER_ID } from '../../../account/sync/services/documents';
 import { removeDuplicates } from '../../../common/arrays';
 import { isLive } from '../../../common/storage/transaction';
 import { ascents } from '../../../hills/services/collections';
@@ -12,8 +12,6 @@ import {
 import { walks } from '../../services/collections';
 import { addTrackSummits, createAscentWriter, getWalkSummits } from '../../services/walkSummits';
 import { heldSummits } from './collections';
-
-const SERVER_WRITER_ID = 'server';
 
 /** For each list, the ascents of the last of its hills among `newAscents`. */
 export function selectCompletingAscents(newAscents, listIds) {
