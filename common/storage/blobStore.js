@@ -30,3 +30,10 @@ export function createBlobStore({ files, getDirectory }) {
     },
   };
 }
+
+/** The blobs that the live records of `collections` refer to. */
+export function listOwnedBlobIds({ collections, database }) {
+  return collections
+    .filter((collection) => collection.hasBlobs)
+    .flatMap((collection) => database.list(collection).flatMap(collection.getBlobIds));
+}

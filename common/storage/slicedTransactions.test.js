@@ -34,6 +34,14 @@ test('a write made during the save is applied after it', async () => {
   expect(database.get(notes, 'n1199').text).toBe('Edited');
 });
 
+test('a partition switch made during the save leaves every write in the first partition', async () => {
+  const database = await openDatabase();
+  await sampleEachTurn(() => Promise.all([putNotes(database), database.switchPartition('other')]));
+  expect(countNotes(database)).toBe(0);
+  await database.switchPartition('initial');
+  expect(countNotes(database)).toBe(NOTES.length);
+});
+
 test('before-commit hooks add their writes', async () => {
   const database = await openDatabase();
   database.addBeforeCommitHook((transaction) =>

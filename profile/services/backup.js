@@ -4,7 +4,8 @@ import { splitIntoChunks } from '../../common/arrays';
 import { createTimeSlicer } from '../../common/async';
 import { UserFacingError } from '../../common/errors';
 import { decodeText, MEGABYTE } from '../../common/format/bytes';
-import { forEachInSteps } from '../../common/steps';
+import { filterInSteps, forEachInSteps } from '../../common/steps';
+import { listOwnedBlobIds } from '../../common/storage/blobStore';
 import { parseRecordFields } from '../../common/storage/defineCollection';
 
 // A backup is JSON Lines: a header, batches of records, one line for each blob, then an end mark.
@@ -129,11 +130,27 @@ function putRestoredRecord(transaction, { collection, fields, updatedAt }) {
   });
 }
 
+/** Steps that return the number stored. Sync or an edit may have changed a record since it was read. */
+function* stageRestore(transaction, entries) {
+  const neededEntries = yield* filterInSteps(entries, (entry) =>
+    isMissingOrOutdated(transaction, entry),
+  );
+  yield* forEachInSteps(neededEntries, (entry) => putRestoredRecord(transaction, entry));
+  return neededEntries.length;
+}
+
+function removeUnownedBlobs({ database, collections }, blobIds) {
+  const ownedIds = new Set(listOwnedBlobIds({ database, collections }));
+  const unownedIds = blobIds.filter((blobId) => !ownedIds.has(blobId));
+  return Promise.allSettled(unownedIds.map(database.blobs.remove));
+}
+
 /**
  * Merges a backup into the log: it adds what is missing and removes nothing. Records are stored in
  * one transaction, after the whole file has been read. Resolves to the number restored.
  */
 export async function restoreBackup({ database, collections, file }) {
+  const { partitionId } = database;
   await assertIsBackup(file);
   const timeSlicer = createTimeSlicer();
   const entries = [];
@@ -141,7 +158,14 @@ export async function restoreBackup({ database, collections, file }) {
   const writtenBlobIds = [];
   let isComplete = false;
 
+  function assertSameAccount() {
+    if (database.partitionId !== partitionId) {
+      throw new UserFacingError('The account changed, so nothing was restored. Please try again.');
+    }
+  }
+
   async function handleLine(text) {
+    assertSameAccount();
     const line = parseLine(text, collections);
     for (const entry of line.entries) {
       const isNeeded = isMissingOrOutdated(database, entry);
@@ -166,12 +190,11 @@ export async function restoreBackup({ database, collections, file }) {
     if (!isComplete) {
       throw createDamageError();
     }
-    await database.transactInSlices((transaction) =>
-      forEachInSteps(entries, (entry) => putRestoredRecord(transaction, entry)),
-    );
-  } catch (error) {
-    await Promise.allSettled(writtenBlobIds.map(database.blobs.remove));
-    throw error;
+    return await database.transactInSlices((transaction) => {
+      assertSameAccount();
+      return stageRestore(transaction, entries);
+    });
+  } finally {
+    await removeUnownedBlobs({ database, collections }, writtenBlobIds);
   }
-  return entries.length;
 }

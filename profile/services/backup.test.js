@@ -58,6 +58,47 @@ test('an edit made after the backup is kept', async () => {
   expect(database.get(ascents, 'ascent').notes).toBe('Edited');
 });
 
+describe('while the file is being read', () => {
+  /** Runs `action` after the backup's records have been read, and before they are stored. */
+  function restoreWithAction(database, text, action) {
+    const writeBlob = database.blobs.write;
+    jest.spyOn(database.blobs, 'write').mockImplementationOnce(async (blobId, bytes) => {
+      await writeBlob(blobId, bytes);
+      await action();
+    });
+    return restoreText(database, text);
+  }
+
+  let source;
+  let database;
+
+  beforeEach(async () => {
+    source = await createBackup();
+    ({ database } = await openHillLog());
+  });
+
+  test('a newer record that arrives is kept', async () => {
+    const ascent = { ...source.database.get(ascents, 'ascent'), notes: 'Edited' };
+    await restoreWithAction(database, source.text, () => database.put(ascents, ascent));
+    expect(database.get(ascents, 'ascent').notes).toBe('Edited');
+  });
+
+  test('a change of account stops the restore', async () => {
+    const result = restoreWithAction(database, source.text, () =>
+      database.switchPartition('other'),
+    );
+    await expect(result).rejects.toThrow('account changed');
+    expect(database.list(ascents)).toEqual([]);
+  });
+
+  test('a walk that arrives keeps its track if the restore fails', async () => {
+    const truncatedText = source.text.replace('{"isEnd":true}', '');
+    const putWalk = () => database.put(walks, source.database.get(walks, 'walk'));
+    await expect(restoreWithAction(database, truncatedText, putWalk)).rejects.toThrow('damaged');
+    expect(await database.blobs.read('track')).toEqual(TRACK_BYTES);
+  });
+});
+
 test('a newer backup replaces records restored from an older one', async () => {
   const source = await createBackup();
   await source.database.update(ascents, 'ascent', { notes: 'Edited' });

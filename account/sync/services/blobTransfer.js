@@ -1,11 +1,12 @@
 import { splitIntoChunks } from '../../../common/arrays';
+import { listOwnedBlobIds } from '../../../common/storage/blobStore';
+import { getRecordKey, isLive } from '../../../common/storage/transaction';
 import {
   createBlobChunkWrites,
   createOwnershipWrite,
   fetchBlob,
   getChunkCount,
 } from './blobDocuments';
-import { getRecordKey, isLive } from '../../../common/storage/transaction';
 import { getCollectionPath } from './documents';
 
 const CHUNK_REQUEST_OPTIONS = { timeoutMs: 120_000 };
@@ -86,12 +87,6 @@ export function downloadBlob(session, blobId) {
     );
   }
   return downloadsByBlobId.get(blobId);
-}
-
-function listOwnedBlobIds({ collections, database }) {
-  return collections
-    .filter((collection) => collection.hasBlobs)
-    .flatMap((collection) => database.list(collection).flatMap(collection.getBlobIds));
 }
 
 /** Fetches every track and photo that the phone lacks, so that they open with no signal. */
