@@ -106,13 +106,31 @@ function putMilestone(transaction, listId, threshold, ascent) {
   });
 }
 
+/** Of two phones' copies of a milestone, sync keeps the first to reach the server, whatever its date. */
+const isReplacedByLaterMilestone = ({ collection, previous, next }) =>
+  collection === badges &&
+  Boolean(previous?.listId && next?.listId) &&
+  previous.revision === 0 &&
+  next.revision > 0 &&
+  comparePartialDates(previous.earnedOn, next.earnedOn) < 0;
+
 /** Reconciles after every change and at each load, which also covers a kill between the two saves. */
 export function watchMilestones({ database, progress, onError }) {
-  return progress.subscribe(({ added, removed }) => {
+  function enqueueReconciliation({ added, removed = [] }) {
     database
       .transactInSlices((transaction) =>
         reconcileMilestones(transaction, { progress, added, removed }),
       )
       .catch(onError);
+  }
+
+  progress.subscribe(enqueueReconciliation);
+  database.subscribe(({ changes = [] }) => {
+    const earlierAscents = changes
+      .filter(isReplacedByLaterMilestone)
+      .flatMap(({ previous }) => progress.getHillAscents(previous.hillId));
+    if (earlierAscents.length > 0) {
+      enqueueReconciliation({ added: earlierAscents });
+    }
   });
 }

@@ -1,7 +1,15 @@
-import { openHillLog } from '../../test/support/hillLog';
-import { ascents } from './collections';
+import { openHillLog, rethrowError } from '../../test/support/hillLog';
+import { syncSequentially } from '../../test/support/syncDevice';
+import { createDevicePair } from '../../test/support/syncFixtures';
+import { ascents, badges } from './collections';
 import { getListHills } from './hillTable';
-import { getMilestoneBadge, getNextMilestone, previewListGains } from './milestones';
+import {
+  getMilestoneBadge,
+  getNextMilestone,
+  previewListGains,
+  watchMilestones,
+} from './milestones';
+import { createProgress } from './progress';
 
 const LIST_ID = 'welsh-3000s';
 const ALL_ASCENTS = getListHills(LIST_ID).map((hill, index) => ({
@@ -47,6 +55,21 @@ test('an older ascent that arrives late moves the date', async () => {
   const { logAscents, getBadge } = await openLogWith(4);
   await logAscents([{ ...ALL_ASCENTS[4], date: '1999' }]);
   expect(getBadge(25).earnedOn).toBe('2003-05-01');
+});
+
+test('a milestone that two offline phones reach has the earlier date once both have synced', async () => {
+  const options = { collections: [ascents, badges], collectionsPulledFirst: [badges] };
+  const { first, second } = await createDevicePair(options, options);
+  async function reachMilestone({ database }, date) {
+    watchMilestones({ database, progress: createProgress(database), onError: rethrowError });
+    for (const { hillId } of ALL_ASCENTS.slice(0, 4)) {
+      await database.put(ascents, { id: `${date}.${hillId}`, hillId, date, source: 'manual' });
+    }
+  }
+  await reachMilestone(first, '2020-05-01');
+  await reachMilestone(second, '2010-05-01');
+  await syncSequentially(first, second, second);
+  expect(getMilestoneBadge(second.database, LIST_ID, 25).earnedOn).toBe('2010-05-01');
 });
 
 test('a completion stays when an ascent is deleted', async () => {
