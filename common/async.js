@@ -1,4 +1,4 @@
-const TIME_SLICE_MS = 40;
+const DEFAULT_SLICE_DURATION_MS = 40;
 
 export class CancelledError extends Error {
   constructor() {
@@ -13,10 +13,10 @@ export const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve
  * Keeps long work responsive: `if (timeSlicer.isYieldDue()) await timeSlicer.yieldToEventLoop()`.
  * Yielding throws CancelledError once `signal` is aborted.
  */
-export function createTimeSlicer({ signal } = {}) {
+export function createTimeSlicer({ signal, sliceDurationMs = DEFAULT_SLICE_DURATION_MS } = {}) {
   let sliceStartedAt = Date.now();
   return {
-    isYieldDue: () => Date.now() - sliceStartedAt >= TIME_SLICE_MS,
+    isYieldDue: () => Date.now() - sliceStartedAt >= sliceDurationMs,
     async yieldToEventLoop() {
       await sleep(0);
       if (signal?.aborted) {

@@ -19,13 +19,11 @@ export function runToCompletion(steps) {
 
 /** Resolves to the result of `steps`. Rejects with CancelledError once `signal` is aborted. */
 export async function runInSlices(steps, { signal } = {}) {
-  const timeSlicer = createTimeSlicer({ signal });
-  let sliceStartedAt = Date.now();
+  const timeSlicer = createTimeSlicer({ signal, sliceDurationMs: SLICE_DURATION_MS });
   let step = steps.next();
   while (!step.done) {
-    if (Date.now() - sliceStartedAt >= SLICE_DURATION_MS) {
+    if (timeSlicer.isYieldDue()) {
       await timeSlicer.yieldToEventLoop();
-      sliceStartedAt = Date.now();
     }
     step = steps.next();
   }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import AppText from '../../common/components/AppText';
 import Card from '../../common/components/Card';
 import LoadingState from '../../common/components/LoadingState';
@@ -9,9 +9,10 @@ import SegmentedControl from '../../common/components/SegmentedControl';
 import useCurrentPosition from '../../common/hooks/useCurrentPosition';
 import useFormatters from '../../common/hooks/useFormatters';
 import useRuntime from '../../common/hooks/useRuntime';
+import useSlicedMemo from '../../common/hooks/useSlicedMemo';
 import useFollowedLists from '../hooks/useFollowedLists';
 import useProgress from '../hooks/useProgress';
-import { selectMainListIds, suggestNextHills } from '../services/nextHill';
+import { selectMainListIds, suggestNextHillsInSteps } from '../services/nextHill';
 import HillRow from './HillRow';
 
 const MODES = [
@@ -31,11 +32,17 @@ function Suggestions({ origin }) {
   const progress = useProgress();
   const { followedIds } = useFollowedLists();
   const listIds = useMemo(() => selectMainListIds(followedIds, progress), [followedIds, progress]);
-  const { basis, suggestions } = useMemo(
-    () => suggestNextHills({ database, progress, origin, listIds }),
-    [database, progress, origin, listIds],
-  );
+  const { value: result } = useSlicedMemo({
+    createSteps: useCallback(
+      () => suggestNextHillsInSteps({ database, progress, origin, listIds }),
+      [database, progress, origin, listIds],
+    ),
+  });
 
+  if (!result) {
+    return <LoadingState message="Choosing your next hill…" />;
+  }
+  const { basis, suggestions } = result;
   if (suggestions.length === 0) {
     return (
       <Notice
@@ -51,7 +58,7 @@ function Suggestions({ origin }) {
           <HillRow
             key={hill.id}
             hill={hill}
-            detail={origin && `${formatDistance(distanceM)} away`}
+            detail={basis === 'position' && `${formatDistance(distanceM)} away`}
             onPress={() => navigation.push('HillDetail', { hillId: hill.id })}
           />
         ))}

@@ -42,6 +42,9 @@ function findRank(hillId) {
   return ranksByNumber[Number(hillId)] ?? -1;
 }
 
+/** False for an id that this version of the table lacks. Decodes no row. */
+export const hasHill = (hillId) => findRank(hillId) >= 0;
+
 /** @returns {?import('./hillRows').Hill} */
 export function getHill(hillId) {
   const rank = findRank(hillId);

@@ -1,5 +1,6 @@
-import { groupBy, removeDuplicates, sumBy } from '../../common/arrays';
+import { groupBy, removeDuplicates, splitIntoChunks, sumBy } from '../../common/arrays';
 import { getCentroid, getDistanceM } from '../../common/geo/distance';
+import { runToCompletion } from '../../common/steps';
 import { getPreference } from '../../common/storage/preferences';
 import { ascents, followedListsPreference } from './collections';
 import {
@@ -9,10 +10,12 @@ import {
   getHillListIds,
   getListHillIds,
   getListHills,
+  hasHill,
 } from './hillTable';
 import { compareAscents } from './progress';
 
 const RECENT_ASCENT_COUNT = 10;
+const ASCENTS_PER_STEP = 400;
 const MIN_HILL_COUNT_FOR_MAIN_LISTS = 10;
 const MIN_MAIN_LIST_SHARE = 0.15;
 const MAX_REMAINING_COUNT_TO_SCAN = 500;
@@ -89,18 +92,21 @@ export function selectMainListIds(followedIds, progress) {
   return mainIds.length > 0 ? mainIds : selectActiveListIds(followedIds, progress);
 }
 
-function getRecentHills(database) {
-  const stored = database.list(ascents);
-  // A log runs in either direction, and a scan from its newer end rarely has to replace an entry.
-  const isOldestFirst = stored.length > 0 && compareAscents(stored[0], stored.at(-1)) < 0;
-  let recent = [];
-  for (const ascent of isOldestFirst ? [...stored].reverse() : stored) {
-    const isRecent = recent.length < RECENT_ASCENT_COUNT || compareAscents(ascent, recent[0]) > 0;
-    if (isRecent && getHill(ascent.hillId)) {
-      recent = [...recent, ascent].sort(compareAscents).slice(-RECENT_ASCENT_COUNT);
-    }
+/** Sorts one chunk at a time, leaving out the ascents that are too old to be among the newest. */
+function* getRecentHills(database) {
+  let recentAscents = [];
+  for (const chunk of splitIntoChunks(database.list(ascents), ASCENTS_PER_STEP)) {
+    yield;
+    const minDate = recentAscents.at(-RECENT_ASCENT_COUNT)?.date ?? '';
+    const candidates = chunk.filter(
+      ({ date, hillId }) => (date ?? '') >= minDate && hasHill(hillId),
+    );
+    recentAscents = recentAscents
+      .concat(candidates)
+      .sort(compareAscents)
+      .slice(-RECENT_ASCENT_COUNT);
   }
-  return recent.map((ascent) => getHill(ascent.hillId));
+  return recentAscents.map(({ hillId }) => getHill(hillId));
 }
 
 function listStarterHills(listIds) {
@@ -132,18 +138,18 @@ function findNearestRemainingHills(centre, { progress, listIds, maxCount }) {
 }
 
 /**
- * Remaining hills on the active lists, nearest first to `origin`, which defaults to the centroid of
- * the last ten ascents. With neither, popular first hills.
- * @returns {{ basis: 'position'|'history'|'starter', suggestions: { hill: object, distanceM: ?number }[] }}
+ * Steps that return the remaining hills on the active lists, nearest first to `origin`, which defaults
+ * to the centroid of the last ten ascents. With neither, popular first hills. The result is
+ * `{ basis: 'position'|'history'|'starter', suggestions: { hill, distanceM: ?number }[] }`.
  */
-export function suggestNextHills({
+export function* suggestNextHillsInSteps({
   database,
   progress,
   origin,
   listIds = selectMainListIds(getPreference(database, followedListsPreference), progress),
   maxCount = 3,
 }) {
-  const recentHills = origin ? [] : getRecentHills(database);
+  const recentHills = origin ? [] : yield* getRecentHills(database);
   if (!origin && recentHills.length === 0) {
     const hills = listStarterHills(listIds).slice(0, maxCount);
     return { basis: 'starter', suggestions: hills.map((hill) => ({ hill, distanceM: null })) };
@@ -155,3 +161,5 @@ export function suggestNextHills({
     suggestions: hills.map((hill) => ({ hill, distanceM: getDistanceM(centre, hill) })),
   };
 }
+
+export const suggestNextHills = (options) => runToCompletion(suggestNextHillsInSteps(options));

@@ -26,6 +26,18 @@ test('only the last ten ascents set the centroid', async () => {
   expect(getFirstName(log)).toBe('Carn Mor Dearg');
 });
 
+test('the last ten ascents are found wherever they lie in a long log', async () => {
+  const log = await openLogFollowing('munros');
+  await log.logAscents(
+    Array.from({ length: 1000 }, (_, index) =>
+      index % 100 === 0
+        ? { hillId: BEN_NEVIS_ID, date: '2024' }
+        : { hillId: BEN_LOMOND_ID, date: null },
+    ),
+  );
+  expect(getFirstName(log)).toBe('Carn Mor Dearg');
+});
+
 test('an origin replaces the centroid', async () => {
   const log = await openLogFollowing('munros');
   await log.logAscents([{ hillId: BEN_NEVIS_ID }]);

@@ -20,8 +20,10 @@ export const getPercentage = (baggedCount, hillCount) =>
 
 /** Oldest first, undated before dated. */
 export function compareAscents(a, b) {
+  if (a.date !== b.date) {
+    return comparePartialDates(a.date, b.date);
+  }
   return (
-    comparePartialDates(a.date, b.date) ||
     (a.reachedAt ?? 0) - (b.reachedAt ?? 0) ||
     a.sequence - b.sequence ||
     Number(a.id > b.id) - Number(a.id < b.id)
