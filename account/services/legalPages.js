@@ -26,7 +26,7 @@ const TERMS = [
 const PRIVACY = [
   {
     title: 'What stays on your phone',
-    text: 'Your questions to the guide and its answers never leave your phone, and are not used to train anything. Without an account, your log, tracks and photos stay there too.',
+    text: 'Your questions to the guide and its answers never leave your phone, and are not used to train anything. Without an account, your log, tracks and photos stay there too. If a live share’s finish is waiting for signal, location stays on for up to six hours so that Fellmark can send it, and those positions are neither stored nor sent.',
   },
   {
     title: 'What your account holds',
