@@ -4,14 +4,5 @@ import { createTimeSlicer } from '../../common/async';
 const SLICE_DURATION_MS = 16;
 
 /** A time slicer whose slices leave room for a garbage collection within 50 ms. */
-export function createTrackTimeSlicer({ signal } = {}) {
-  const timeSlicer = createTimeSlicer({ signal });
-  let sliceStartedAt = Date.now();
-  return {
-    isYieldDue: () => Date.now() - sliceStartedAt >= SLICE_DURATION_MS,
-    async yieldToEventLoop() {
-      await timeSlicer.yieldToEventLoop();
-      sliceStartedAt = Date.now();
-    },
-  };
-}
+export const createTrackTimeSlicer = ({ signal } = {}) =>
+  createTimeSlicer({ signal, sliceDurationMs: SLICE_DURATION_MS });
