@@ -15,6 +15,7 @@ import RouteFigures from './components/RouteFigures';
 import RouteHeadline from './components/RouteHeadline';
 import RouteManageSection from './components/RouteManageSection';
 import RouteReport from './components/RouteReport';
+import { FOOTER_CLEARANCE_PROPS } from './footerClearance';
 import useSavedRoutes from './hooks/useSavedRoutes';
 import RouteOverviewLayer from './layers/RouteOverviewLayer';
 import { routes } from './services/collections';
@@ -47,6 +48,7 @@ export default function RouteDetailScreen({ route: { params }, navigation }) {
         label="Open the map of this route"
         height={260}
         box={getBoundingBox(points)}
+        {...FOOTER_CLEARANCE_PROPS}
         onPress={() => navigation.push('RouteMap', { routeId })}
       >
         <RouteOverviewLayer route={route} />

@@ -73,10 +73,13 @@ function FinderStatus({ finder: { search, centre, hours } }) {
 
 export default function WalkFinderScreen({ route: { params } }) {
   const finder = useWalkFinder(params ?? {});
-  const { centre, search, listIds } = finder;
+  const { hill, centre, search, listIds } = finder;
   const pickOrigin = useOriginPicker({ centre, onPick: finder.setOrigin });
   const [isChanging, setIsChanging] = useState(false);
-  const hills = useMemo(() => removeDuplicates(listIds.flatMap(getListHills)), [listIds]);
+  const hills = useMemo(
+    () => removeDuplicates(listIds.flatMap(getListHills).concat(hill ?? [])),
+    [hill, listIds],
+  );
 
   function chooseOrigin(method) {
     setIsChanging(false);

@@ -3,6 +3,7 @@ import AppText from '../../common/components/AppText';
 import Column from '../../common/components/Column';
 import LineThumbnail from '../../common/components/LineThumbnail';
 import Row from '../../common/components/Row';
+import { preventWrapping } from '../../common/format/preventWrapping';
 import { joinDetails } from '../../common/format/text';
 import { formatDuration } from '../../common/format/units';
 import useFormatters from '../../common/hooks/useFormatters';
@@ -19,18 +20,17 @@ export default function RouteSummaryRow({ route, color, trailing, children }) {
     () => simplifyLine(getRoutePoints(route), route.distanceM * OUTLINE_TOLERANCE_SHARE),
     [route],
   );
+  const figures = [
+    formatDistance(route.distanceM),
+    route.ascentM === null ? 'ascent unknown' : `${formatHeight(route.ascentM)} up`,
+    route.ascentM !== null && formatDuration(route.estMinutes * 60),
+  ];
   return (
     <Row gap={spacing.gap}>
       <LineThumbnail points={outline} color={color} />
       <Column fill gap={2}>
         <AppText variant="strong">{route.name}</AppText>
-        <AppText variant="caption">
-          {joinDetails(
-            formatDistance(route.distanceM),
-            route.ascentM === null ? 'ascent unknown' : `${formatHeight(route.ascentM)} up`,
-            route.ascentM !== null && formatDuration(route.estMinutes * 60),
-          )}
-        </AppText>
+        <AppText variant="caption">{joinDetails(...figures.map(preventWrapping))}</AppText>
         {children}
       </Column>
       {trailing}

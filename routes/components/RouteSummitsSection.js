@@ -28,6 +28,7 @@ export default function RouteSummitsSection({ summits, otherTops }) {
           <HillRow
             key={hill.id}
             hill={hill}
+            showsArea={false}
             trailing={isBagged(hill.id) ? undefined : NEW_LABEL}
             onPress={() => navigation.push('HillDetail', { hillId: hill.id })}
           />

@@ -8,6 +8,7 @@ import { spacing } from '../../common/theme';
 import HillsLayer from '../../hills/layers/HillsLayer';
 import MapView from '../../map/components/MapView';
 import PinLayer from '../../map/layers/PinLayer';
+import { FOOTER_CLEARANCE_PROPS } from '../footerClearance';
 import RouteLineLayer from '../layers/RouteLineLayer';
 import WalkLinesLayer from '../layers/WalkLinesLayer';
 import { getWalkColor } from '../routeColors';
@@ -30,6 +31,7 @@ function WalksMap({ walks, selectedWalk, hills, emptyBox, onSelect }) {
       label="Map of the walks"
       box={walks.length > 0 ? getBoundingBox(framedPoints) : emptyBox}
       style={styles.map}
+      {...FOOTER_CLEARANCE_PROPS}
     >
       <WalkLinesLayer
         id="walks"

@@ -24,7 +24,7 @@ function WalkDetails({ walk }) {
     <>
       <AppText>{joinNames(walk.newHillIds.map((hillId) => getHill(hillId).name))}</AppText>
       {hazards.length > 0 && (
-        <AppText variant="caption" color="warning">
+        <AppText variant="caption" color={hazards[0].isSevere ? 'dangerText' : 'warning'}>
           {joinDetails(...hazards.map(({ title }) => title))}
         </AppText>
       )}

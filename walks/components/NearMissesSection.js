@@ -41,6 +41,7 @@ export default function NearMissesSection({ walk, hills }) {
           <HillRow
             key={hill.id}
             hill={hill}
+            showsArea={false}
             detail={needsRockClimb(hill.id) && 'Rock climb'}
             isChecked={false}
             onChange={() => tick.run(hill)}

@@ -31,6 +31,7 @@ export default function WalkSummitsSection({ walk, summits }) {
           <HillRow
             key={summit.hillId}
             hill={getHill(summit.hillId)}
+            showsArea={!walk.trackBlobId}
             detail={describeArrival(summit, walk)}
             onPress={() => navigation.push('HillDetail', { hillId: summit.hillId })}
           />

@@ -1,7 +1,6 @@
 import { formatPartialDate } from '../../common/format/dates';
+import { preventWrapping } from '../../common/format/preventWrapping';
 import { formatCount, joinDetails } from '../../common/format/text';
-
-const preventWrapping = (text) => text && text.replace(/ /g, '\u00a0');
 
 /** "3 May 2019 · 4 summits · 16.2 km · 1,020 m up", leaving out what is not known. */
 export function describeWalk({ date, distanceM, ascentM }, summitCount, formatters) {

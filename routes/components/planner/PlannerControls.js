@@ -14,7 +14,7 @@ import { ROUTE_TYPE_LABELS } from '../../services/collections';
 import GroundLegend from '../GroundLegend';
 
 const MIN_OFFER_ZOOM = 9;
-const MAP_CREDIT_HEIGHT = 32;
+export const MAP_CREDIT_HEIGHT = 32;
 
 function getHint({ draft, route, pendingEdit }) {
   if (pendingEdit) {

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import Slot from '../../../common/components/Slot';
 import { clampValue } from '../../../common/numbers';
-import { colors } from '../../../common/theme';
+import { colors, TOUCH_TARGET_SIZE } from '../../../common/theme';
 import HillsLayer from '../../../hills/layers/HillsLayer';
 import MapView from '../../../map/components/MapView';
 import MovableMarker from '../../../map/layers/MovableMarker';
@@ -9,7 +9,7 @@ import PinLayer from '../../../map/layers/PinLayer';
 import { getMetresPerPixel } from '../../../map/services/mercator';
 import GroundLayer from '../../layers/GroundLayer';
 import RouteLineLayer from '../../layers/RouteLineLayer';
-import PlannerControls from './PlannerControls';
+import PlannerControls, { MAP_CREDIT_HEIGHT } from './PlannerControls';
 import { getWaypointColor } from './waypointLabels';
 
 const SNAP_RADIUS_PX = 20;
@@ -43,7 +43,12 @@ export default function PlannerMap({
       <MapView
         label="Map for planning a route"
         {...initialCamera}
-        padding={{ top: TYPE_CHIPS_HEIGHT, bottom: coveredHeight }}
+        padding={{
+          top: TYPE_CHIPS_HEIGHT,
+          right: TOUCH_TARGET_SIZE,
+          bottom: coveredHeight + MAP_CREDIT_HEIGHT,
+        }}
+        footerBottom={coveredHeight}
         onCameraChange={setCamera}
         onPress={(point) => placeWaypoint(point, pendingEdit)}
         onLongPress={(point) =>

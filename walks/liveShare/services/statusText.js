@@ -137,7 +137,7 @@ const STATUS_BUILDERS = {
   }),
   unsentFinish: ({ cause }) => ({
     tone: 'danger',
-    title: 'Live share still shows you as out',
+    title: 'Live share shows you as out',
     message: `${cause} Your finish has not been sent. Check here when you have signal, or tell whoever is watching that you are safe.`,
     needsAttention: true,
   }),
