@@ -3,17 +3,12 @@ rules_version = '2';
 // Whatever no rule allows is denied. The functions use the Admin SDK, which bypasses these rules.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // A session from a custom token dates from the token's minting, not from its exchange.
-    function getSessionTimeS(token) {
-      return token.firebase.sign_in_provider == 'custom' ? token.get('mintedAtS', 0) : token.auth_time;
-    }
-
     // functions/account/claims/claimMarks.js repeats this check.
     function isTokenAfterClaim(token, mark) {
       return token.get('email_verified', false)
         && token.email == mark.get('email', token.email)
         && (!('claimedAt' in mark)
-          || getSessionTimeS(token) >= math.floor(mark.claimedAt.toMillis() / 1000.0));
+          || token.auth_time >= math.floor(mark.claimedAt.toMillis() / 1000.0));
     }
 
     // An ID token stays valid for up to an hour after its account is deleted, or is claimed by the

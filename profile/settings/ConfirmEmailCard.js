@@ -40,7 +40,8 @@ export default function ConfirmEmailCard() {
         Confirm your e-mail address
       </AppText>
       <AppText color="muted">
-        Open the link that we sent, so that you can always get back in.
+        Open the link that we sent, so that you can always get back in. Until you do, resetting your
+        password or signing in another way disconnects Strava and ends your gear list links.
       </AppText>
       <Row wrap>
         <Button

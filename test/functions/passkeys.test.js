@@ -1,49 +1,16 @@
-import { createHash, generateKeyPairSync, randomUUID, sign } from 'node:crypto';
 import { createEmailAddress } from '../support/inbox';
-import { auth, createSignedOutCloud, createTestUser, firestore, stack } from './support/backend';
+import { createKeyPair, signChallenge, storePasskey } from './support/authenticator';
+import { auth, createSignedOutCloud, createTestUser } from './support/backend';
 
 const signedOutCloud = createSignedOutCloud();
-const createKeyPair = () => generateKeyPairSync('ec', { namedCurve: 'P-256' });
-const hashBytes = (data) => createHash('sha256').update(data).digest();
 const finishSignIn = (assertion) =>
   signedOutCloud.call('signIn', { operation: 'finishPasskeySignIn', ...assertion });
 
-/** The CBOR map { kty: EC2, alg: ES256, crv: P-256, x, y }. */
-function encodeCoseKey(publicKey) {
-  const jwk = publicKey.export({ format: 'jwk' });
-  const [x, y] = [jwk.x, jwk.y].map((value) => Buffer.from(value, 'base64url').toString('hex'));
-  return Buffer.from(`a5010203262001215820${x}225820${y}`, 'hex');
-}
+const seedPasskey = async () => storePasskey(await auth.createUser({}));
 
-async function seedPasskey() {
-  const id = randomUUID();
-  const { uid } = await auth.createUser({});
-  const { publicKey, privateKey } = createKeyPair();
-  const credential = { id, publicKey: encodeCoseKey(publicKey), counter: 0 };
-  await firestore
-    .doc(`passkeys/${hashBytes(id).toString('hex')}`)
-    .set({ userId: uid, email: null, credential });
-  return { id, uid, privateKey };
-}
-
-async function createAssertion({ id, privateKey, origin = stack.appUrl }) {
-  const { challenge, rpId } = await signedOutCloud.call('signIn', {
-    operation: 'startPasskeySignIn',
-  });
-  const clientData = Buffer.from(JSON.stringify({ type: 'webauthn.get', challenge, origin }));
-  // The flags say "user present and verified". The counter stays 0, as it does for synced passkeys.
-  const authenticatorData = Buffer.concat([hashBytes(rpId), Buffer.from([0b101, 0, 0, 0, 0])]);
-  const signature = sign(
-    'sha256',
-    Buffer.concat([authenticatorData, hashBytes(clientData)]),
-    privateKey,
-  );
-  const response = {
-    clientDataJSON: clientData.toString('base64url'),
-    authenticatorData: authenticatorData.toString('base64url'),
-    signature: signature.toString('base64url'),
-  };
-  return { challenge, response: { id, rawId: id, type: 'public-key', response } };
+async function createAssertion(passkey) {
+  const options = await signedOutCloud.call('signIn', { operation: 'startPasskeySignIn' });
+  return { challenge: options.challenge, response: signChallenge(passkey, options) };
 }
 
 test('an assertion works once', async () => {

@@ -8,6 +8,7 @@ import {
   FUNCTIONS_URL,
   getServerUrl,
 } from './support/backend';
+import { submitConsent } from './support/signIn';
 
 const signedOutCloud = createSignedOutCloud();
 
@@ -16,14 +17,9 @@ const startSignIn = (provider, returnUrl = 'fellmark://consent') =>
 const finishSignIn = (grant) =>
   signedOutCloud.call('signIn', { operation: 'finishProviderSignIn', ...grant });
 
-/** Consents on the stand-in's page, and takes the code from its redirect or its form. */
 async function obtainGrant(provider, email = createEmailAddress()) {
   const { url, verifier } = await startSignIn(provider);
-  const body = new URLSearchParams({ email, decision: 'allow' });
-  const response = await fetch(url, { method: 'POST', body, redirect: 'manual' });
-  const [, code] = /code(?:=|" value=")([\w-]+)/.exec(
-    response.headers.get('location') ?? (await response.text()),
-  );
+  const { code } = await submitConsent(url, email);
   return { provider, code, verifier };
 }
 

@@ -1,5 +1,5 @@
-// An ID token outlives its revocation by up to an hour, and a custom token cannot be revoked. The
-// rules and the callables refuse both by this mark.
+// An ID token outlives its revocation by up to an hour. The rules and the callables refuse it by
+// this mark.
 import { firestore } from '../../common/admin';
 
 const getMarkReference = (uid) => firestore.doc(`claimedAccounts/${uid}`);
@@ -14,15 +14,11 @@ export const getClaimMark = async (uid) => (await getMarkReference(uid).get()).d
  */
 export const updateClaimMark = (uid, mark) => getMarkReference(uid).set(mark, { merge: true });
 
-// A session from a custom token dates from the token's minting, not from its exchange.
-const getSessionTimeS = (token) =>
-  token.firebase.sign_in_provider === 'custom' ? (token.mintedAtS ?? 0) : token.auth_time;
-
-/** firestore.rules repeats this check. */
+/** firestore.rules repeats this check. A mark from version 1.0.0 has no `email`. */
 export function isTokenAfterClaim(token, { email = token.email, claimedAt }) {
   return (
     token.email_verified === true &&
     token.email === email &&
-    (!claimedAt || getSessionTimeS(token) >= claimedAt.seconds)
+    (!claimedAt || token.auth_time >= claimedAt.seconds)
   );
 }

@@ -20,11 +20,7 @@ const mayHaveBeenReset = (user, since = Date.parse(user.metadata.creationTime)) 
 
 async function recordFirstHolder(user) {
   const { uid, email, emailVerified } = user;
-  const mark = await getClaimMark(uid);
-  if (mark?.claimedAt && mark.email === undefined) {
-    // Claimed under version 1.0.0, whose custom tokens are refused. This prompts a new sign-in.
-    await auth.revokeRefreshTokens(uid);
-  } else if (mayHaveBeenReset(user)) {
+  if (mayHaveBeenReset(user)) {
     // The holder may not have changed, so this refuses only tokens that Firebase has revoked.
     await updateClaimMark(uid, { email });
   }

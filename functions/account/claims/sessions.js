@@ -9,7 +9,7 @@ export async function mintCustomToken({ uid, email }) {
   if (!(await recordCustomToken(uid, email))) {
     throw createRefusal('permission-denied', 'Sign in to this account with its e-mail address.');
   }
-  return auth.createCustomToken(uid, { mintedAtS: Math.floor(Date.now() / 1000) });
+  return auth.createCustomToken(uid);
 }
 
 /** Refuses the token of an account's earlier holder. */
