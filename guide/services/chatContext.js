@@ -43,7 +43,7 @@ function listFocusTokens(query, focus = {}) {
     subset && { type: 'area', value: createHillSet(subset) },
     dates && createDatesToken(dates),
     listId && { type: 'list', value: listId },
-    ...selectTokens(query.tokens, ['gearList']),
+    ...selectTokens(query.tokens, ['gearList', 'gearItem']),
   ].filter(Boolean);
 }
 
@@ -54,15 +54,18 @@ function createDeclinedContext({ tokens }) {
   return { ...EMPTY_CONTEXT, declinedTokens: tokens, focusTokens: isOnlySubject ? subjects : [] };
 }
 
-/** The context of the search that gave the hill which `query` is about, if there was one. */
+/** The context of the search that gave the hill or day which `query` is about, if there was one. */
 function findSetContext({ tokens }, context) {
-  const usesFocusHill = selectTokens(context.focusTokens, ['hill']).some((token) =>
+  const usesFocus = selectTokens(context.focusTokens, ['hill', 'period']).some((token) =>
     tokens.includes(token),
   );
-  if (!usesFocusHill) {
+  if (!usesFocus) {
     return null;
   }
-  return hasToken(context.tokens, ['hill']) ? context.setContext : { ...context, focusTokens: [] };
+  return (
+    context.setContext ??
+    (hasToken(context.tokens, ['hill']) ? null : { ...context, focusTokens: [] })
+  );
 }
 
 export function getNextContext(query, reply, context) {
@@ -78,6 +81,7 @@ export function getNextContext(query, reply, context) {
         tokens: removeLinks(query.tokens),
         focusTokens: listFocusTokens(query, reply.focus),
         earlierFocusTokens: context.focusTokens,
+        earlierTokens: context.tokens,
         listedHills: reply.focus?.listedHills ?? reply.focus?.subset ?? [],
         choices: reply.choices ?? [],
       };

@@ -71,7 +71,12 @@ export function answerAreaRanking(parsedQuery, sources) {
 
 /** One list's progress in each of its areas, such as the seven Wainwright books. */
 export function answerAreaProgress(parsedQuery, sources) {
-  const list = getHillList(applyDefaultLists(parsedQuery, sources).listIds[0]);
+  const isAboutBooks = selectTokens(parsedQuery.tokens, ['region']).some(({ text }) =>
+    /book/.test(text),
+  );
+  const list = getHillList(
+    isAboutBooks ? 'wainwrights' : applyDefaultLists(parsedQuery, sources).listIds[0],
+  );
   const query = replaceListIds(parsedQuery, [list.id]);
   const areas = groupByRegion(selectHills(query), query)
     .map(([name, hills]) => ({

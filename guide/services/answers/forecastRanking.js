@@ -53,6 +53,8 @@ function rankEntries(entries, query, now) {
   };
 }
 
+const describeLead = ([first, second]) => (first.value === second?.value ? 'ties for' : 'has');
+
 export async function answerForecastBestDay(parsedQuery, sources) {
   if (parsedQuery.periods.length === 1 && countDays(parsedQuery.period) === 1) {
     return answerForecast(parsedQuery, sources);
@@ -74,7 +76,7 @@ export async function answerForecastBestDay(parsedQuery, sources) {
   );
   return createForecastReply(
     [
-      `${ranked[0].day.label} has the ${criterion} for ${ranked[0].hill.name}, of the days I looked at.`,
+      `${ranked[0].day.label} ${describeLead(ranked)} the ${criterion} for ${ranked[0].hill.name}, of the days I looked at.`,
       ...numberLines(lines),
     ],
     ranked,
@@ -136,7 +138,7 @@ export async function answerForecastBestHill(parsedQuery, sources) {
     [
       isRanking
         ? [
-            `${ranked[0].hill.name} has the ${criterion} of those I have saved.`,
+            `${ranked[0].hill.name} ${describeLead(ranked)} the ${criterion} of those I have saved.`,
             ...numberLines(lines),
           ]
         : lines,

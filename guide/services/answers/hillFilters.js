@@ -1,13 +1,19 @@
 import { removeDuplicates } from '../../../common/arrays';
 import { formatNumber, joinNames } from '../../../common/format/text';
+import { getDistanceM } from '../../../common/geo/distance';
 import { getPreference } from '../../../common/storage/preferences';
 import { followedListsPreference } from '../../../hills/services/collections';
 import { getAllHills, getHillList, getListHills } from '../../../hills/services/hillTable';
-import { getActiveListIds, selectMainListIds } from '../../../hills/services/nextHill';
+import {
+  getActiveListIds,
+  POPULAR_LIST_IDS,
+  selectMainListIds,
+} from '../../../hills/services/nextHill';
 import { isWithinBound } from '../query/buildQuery';
 import { joinWords } from './wording';
 
 export const MAX_NAMED_LIST_COUNT = 4;
+const NEARBY_RADIUS_M = 40_000;
 
 let allHills;
 
@@ -73,13 +79,23 @@ export function applyMainLists(query, { database, progress }) {
     : replaceListIds(query, selectMainListIds(followedIds, progress));
 }
 
+/** With no list named and nothing left nearby on the walker's own, the well-known lists are searched. */
+export function widenListsNear({ point }, query, { progress }) {
+  const isLeftNearby = (hill) =>
+    !progress.isBagged(hill.id) && getDistanceM(point, hill) <= NEARBY_RADIUS_M;
+  return query.has('list') || selectHills(query).some(isLeftNearby)
+    ? query
+    : replaceListIds(query, POPULAR_LIST_IDS);
+}
+
 function describeLists({ listIds, isListUnion, has }, count) {
   const names = listIds.map(getHillList).map((list) => (count === 1 ? list.memberName : list.name));
+  const noun = count === 1 ? 'hill' : 'hills';
   if (names.length === 0) {
-    return count === 1 ? 'hill' : 'hills';
+    return noun;
   }
   if (names.length > (has('list') || count !== 1 ? MAX_NAMED_LIST_COUNT : 1)) {
-    return `${count === 1 ? 'hill' : 'hills'} on your lists`;
+    return `${noun} on ${listIds === POPULAR_LIST_IDS ? 'the well-known' : 'your'} lists`;
   }
   if (!isListUnion) {
     return names.join(count === 1 ? ' that is also a ' : ' that are also ');

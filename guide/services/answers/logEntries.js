@@ -25,7 +25,7 @@ import {
 import { listNotes } from './noteSearch';
 import { getResultCount } from './ranking';
 import { citeHill, createAnswer, createEmptyLogReply, createMissing } from './replies';
-import { formatLines, formatSentence, joinWords, MAX_LINE_COUNT } from './wording';
+import { formatLines, formatOrdinal, formatSentence, joinWords, MAX_LINE_COUNT } from './wording';
 
 const FIGURE_NAMES = ['distance', 'ascent', 'duration'];
 const END_TERMS = ['first', 'last', 'elapsed'];
@@ -98,10 +98,13 @@ function selectShownDays(days, query) {
   // "Was it longer than the one before?" shows both.
   const singularCount = query.has('periodShift') ? 2 : 1;
   const endCount = query.has('walks', 'days') ? getResultCount(query) : singularCount;
-  return query.has(...END_TERMS) ? ordered.slice(0, endCount) : ordered;
+  return query.has(...END_TERMS)
+    ? ordered.slice((query.ordinal ?? 1) - 1).slice(0, endCount)
+    : ordered;
 }
 
-const describeEnd = (query) => (query.has('first') ? 'Your first' : 'Your last');
+const describeEnd = ({ has, ordinal }) =>
+  joinWords('Your', ordinal && formatOrdinal(ordinal), has('first') ? 'first' : 'last');
 
 function describeSingleDay(group, query, sources) {
   const date = describeLoggedDate(group.date, query, sources.today);
@@ -137,12 +140,12 @@ export function answerWalkList(query, sources) {
     return createEmptyLogReply();
   }
   const { days, notes } = selectDays(query, sources);
-  if (days.length === 0) {
+  const shownDays = selectShownDays(days, query);
+  if (shownDays.length === 0) {
     return createAnswer(formatSentence('You logged no day out', describeDayFilters(query)), {
       notes,
     });
   }
-  const shownDays = selectShownDays(days, query);
   const lines = describeDays(shownDays, query, sources);
   const citedDays = shownDays.slice(0, MAX_LINE_COUNT);
   const askedMeasures = query.has('howLong', 'speed', 'fastest')

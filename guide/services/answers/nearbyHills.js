@@ -10,6 +10,7 @@ import {
   matchesStatus,
   replaceListIds,
   selectHills,
+  widenListsNear,
 } from './hillFilters';
 import { describeStatus } from './hillSearch';
 import { findNamedOrigin, findOrigin, findPlace, findWalker, removeOriginArea } from './origin';
@@ -102,7 +103,9 @@ export async function answerHillsNear(parsedQuery, sources) {
     return createNoPositionReply();
   }
   const scope = removeOriginArea(parsedQuery, origin);
-  const query = scope.has('remaining') ? applyDefaultLists(scope, sources) : scope;
+  const query = scope.has('remaining')
+    ? widenListsNear(origin, applyDefaultLists(scope, sources), sources)
+    : scope;
   const candidates = selectCandidates(query, origin, sources);
   if (candidates.length === 0) {
     return createAnswer(
@@ -112,9 +115,6 @@ export async function answerHillsNear(parsedQuery, sources) {
   const { hills, headline } = query.has('nearest', 'furthest')
     ? rankByDistance(candidates, query, origin)
     : selectWithinRadius(candidates, query, origin, sources.formatters);
-  const scopeNote = query.has('remaining')
-    ? 'I looked at the lists that you are working on.'
-    : 'I looked at the well-known lists.';
   return createAnswer(
     [
       headline,
@@ -123,7 +123,12 @@ export async function answerHillsNear(parsedQuery, sources) {
     ],
     {
       citations: hills.map(citeHill),
-      notes: [joinWords('Distances are straight lines.', !query.has('list') && scopeNote)],
+      notes: [
+        joinWords(
+          'Distances are straight lines.',
+          query.listIds.length === 0 && 'I looked at the well-known lists.',
+        ),
+      ],
       focus: getFocus(hills, query),
     },
   );

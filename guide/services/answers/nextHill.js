@@ -11,6 +11,7 @@ import {
   MAX_NAMED_LIST_COUNT,
   replaceListIds,
   selectHills,
+  widenListsNear,
 } from './hillFilters';
 import { findNamedOrigin, findOrigin, removeOriginArea } from './origin';
 import { selectGreatest } from './ranking';
@@ -65,10 +66,13 @@ export async function answerNextHill(parsedQuery, sources) {
   if (isNear && !origin) {
     return createNoPositionReply();
   }
-  const query = applyMainLists(
-    isNear ? removeOriginArea(parsedQuery, origin) : parsedQuery,
-    sources,
-  );
+  const query = isNear
+    ? widenListsNear(
+        origin,
+        applyMainLists(removeOriginArea(parsedQuery, origin), sources),
+        sources,
+      )
+    : applyMainLists(parsedQuery, sources);
   const { basis, hills } = listSuggestions(query, origin, sources);
   if (hills.length === 0) {
     return createAnswer([

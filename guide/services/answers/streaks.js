@@ -19,15 +19,17 @@ export function answerStreak(query, sources) {
   if (isLogEmpty(sources)) {
     return createEmptyLogReply();
   }
+  const history = query.period ? selectLog(query, sources) : getHistory(sources.database);
   const askedUnits = ['day', 'week', 'month'].filter((unit) => query.has(unit, `${unit}s`));
   const lines = (askedUnits.length > 0 ? askedUnits : ['week', 'month']).map((unit) => {
-    const history = getHistory(sources.database);
     const { current, longest } = getStreaks(history, unit, sources.today);
     const steps = listStreakSteps(history, unit);
     const endIndex = steps.findLastIndex(({ length }) => length === longest);
     const dates = [endIndex - longest + 1, endIndex].map((index) => steps[index]?.group.date);
     return formatSentence(
-      `Your streak is ${formatCount(current, unit)} in a row, and your longest is ${formatCount(longest, unit)}`,
+      query.period
+        ? `Your longest streak ${describeWhen(query)} was ${formatCount(longest, unit)}`
+        : `Your streak is ${formatCount(current, unit)} in a row, and your longest is ${formatCount(longest, unit)}`,
       longest > 1 &&
         query.has('when', 'longest', 'start') &&
         `(${dates.map(formatPartialDate).join(' to ')})`,

@@ -6,7 +6,7 @@ import {
   shiftDay,
   toPeriod,
 } from '../periods';
-import { CALENDAR_RULES, createFixedReading } from './calendarRules';
+import { CALENDAR_RULES, createFixedReading, MONTHS } from './calendarRules';
 import { createDayPart } from './quantities';
 import { SEASON_RULES } from './seasonRules';
 import { applyRules, compileRules } from './words';
@@ -74,10 +74,11 @@ const RELATIVE_RULES = compileRules([
     ([side]) => [{ type: side === 'up' ? 'more' : 'fewer' }],
   ],
   [
-    '(?:the )?(?:summer|winter|spring|autumn|christmas|easter) before(?: that)?$|(?:the )?same (?:month|week|period|time) (?:the|a) (?:year before|previous year|year earlier)|(?:the )?same (?:month|week) last year',
+    `(?:the )?(?:summer|winter|spring|autumn|christmas|easter|${MONTHS}) before(?: that)?$|(?:the )?same (?:month|week|period|time) (?:the|a) (?:year before|previous year|year earlier)|(?:the )?same (?:month|week) last year`,
     () => createShift('year', -1),
   ],
   ['since(?: then|$)', () => createShift('since', 1)],
+  ['the walk before(?: that| it)?$', () => createShift('one', -1)],
   ['(?:the )?next day', () => createShift('day', 1)],
   ['(before|after) that', ([side]) => createShift('one', side === 'before' ? -1 : 1)],
   [
@@ -115,14 +116,23 @@ function joinReadings(start, end) {
   return future && { past: joinTense('past') ?? future, future };
 }
 
+/** At the edge of a range, "the end of June" is June and "now" is today. */
+function matchRangeEdges(text, today) {
+  const [prefix] = /^((the )?(start|beginning|end) of )?/.exec(text);
+  const prefixCount = prefix.split(' ').length - 1;
+  return applyRules(
+    CALENDAR_RULES,
+    text.slice(prefix.length).replace(/^now\b/, 'today'),
+    today,
+  ).map(({ wordCount, value }) => ({ wordCount: prefixCount + wordCount, value }));
+}
+
 function matchClosedRanges(text, today) {
   const prefixCount = /^(between|from) /.test(text) ? 1 : 0;
   const joinPattern = text.startsWith('between ') ? /^(and|to) / : /^(to|until|till|through) /;
-  return applyRules(CALENDAR_RULES, dropWords(text, prefixCount), today).flatMap((start) => {
+  return matchRangeEdges(dropWords(text, prefixCount), today).flatMap((start) => {
     const rest = dropWords(text, prefixCount + start.wordCount);
-    const ends = joinPattern.test(rest)
-      ? applyRules(CALENDAR_RULES, dropWords(rest, 1), today)
-      : [];
+    const ends = joinPattern.test(rest) ? matchRangeEdges(dropWords(rest, 1), today) : [];
     return ends.map((end) => ({
       wordCount: prefixCount + start.wordCount + 1 + end.wordCount,
       value: joinReadings(start.value, end.value),

@@ -13,7 +13,7 @@ const ABOVE =
 const BELOW =
   '(?:dont|doesnt|do not|fail to) (?:reach|make)|under|below|sub|(?:less|lower|smaller|shorter|fewer) than';
 const AT_MOST =
-  'at most|up to|within|inside|max|maximum(?: of)?|no (?:more|longer|higher|further) than';
+  'nothing (?:over|above)|(?:without|not) going over|at most|up to|within|inside|max|maximum(?: of)?|no (?:more|longer|higher|further) than';
 const HILL_NOUN =
   '(?:munros|wainwrights|corbetts|grahams|marilyns|hewitts|nuttalls|birketts|hills|fells|mountains|summits|peaks|ascents)';
 const EMERGENCY_NUMBER = `(?:999|112)\\b(?! ${HILL_NOUN})`;
@@ -132,6 +132,14 @@ const RULES = compileRules([
     ([above, amountText, unitName]) =>
       createWeightBound(above ? 'above' : 'below', parseAmount(amountText), unitName),
   ],
+  [
+    'p (\\d{2,3})s?',
+    ([drop]) => [
+      { ...createBound('atLeast', [drop, 'metres'])[0], type: 'dropBound' },
+      { type: 'hillNoun' },
+    ],
+  ],
+  ['(?:a |my )?2th round', () => [...createBound('atLeast', ['2']), { type: 'times' }]],
   ['day ([1-9]|one)', ([day]) => [{ type: 'routeDay', value: parseAmount(day) }]],
   [
     `(?:(${ABOVE}|top|reach|hit)|${BELOW}) (?:minus )?\\d+ (mph|kph|kmh|degrees|c)`,

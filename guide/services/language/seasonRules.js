@@ -37,7 +37,10 @@ export const SEASON_RULES = compileRules([
     `(?:on an?|any|every) (${WEEKDAYS})|(${WEEKDAYS})s(?! (?:weather|forecast|walk|hike|wind|sunset|sunrise)\\b)`,
     (groups) => readEveryWeekday(groups.find(Boolean)),
   ],
-  ['(?:at|on|or|versus) weekends|on a weekend', () => createWeekdaySeason('at weekends', [6, 0])],
+  [
+    '(?:at|on|or|versus|were) weekends|on a weekend',
+    () => createWeekdaySeason('at weekends', [6, 0]),
+  ],
   [
     'midweek|mid week|on (?:weekdays|a weekday)',
     () => createWeekdaySeason('on weekdays', [1, 2, 3, 4, 5]),

@@ -109,6 +109,9 @@ function correctTypo(words, index) {
         correction.hasSameLetters ||
         !isAreaName(correction.word),
     )
+    .filter(
+      ({ word: candidate, editCount }) => editCount === 1 || getWordType(candidate) !== 'emergency',
+    )
     .filter(({ keepsLetters }) => allowsSubstitution || keepsLetters)
     .filter(
       ({ hasSameLetters, keepsInitial, editCount }) =>

@@ -66,6 +66,11 @@ const REPLACEMENTS = [
     /\bthe ((?:far |north )?(?:northern|southern|eastern|western|central))(?: ones)?(?=\W*$)/,
     'the $1 fells',
   ],
+  [
+    /(\w+ \w+)(?:, |,? (?=i mean))(?:(?:no,|no wait|no sorry|sorry|actually|i meant?|make that|or rather|scratch that)[, ]+)+(?=(?:\w+ ?){1,3}(?:[,?.]|$))/,
+    '$1 correction ',
+  ],
+  [/ with at least (one|1|a) (hill|ascent|walk|summit)\b/g, ''],
   [/\bbreak (.+?) down\b/g, 'break down $1'],
   [/%/g, ' percent '],
   [/[&+]/g, ' and '],

@@ -29,8 +29,10 @@ const WORDS_BEFORE_TOWNS = [...WORDS_BEFORE_SMALL_PLACES, 'for'];
 const NON_NAME_EDGE_PATTERN =
   /^(is|of|on|in|up|to|for|the|and|or|i|at|it|my|me|do|did|was|are|than|near|from|high|done|have|vs)$/;
 
-function matchPhrase({ words, isInOneClause }) {
-  const tokens = isInOneClause && getLexicon().tokensByPhrase.get(words.join(' '));
+function matchPhrase({ words, isInOneClause, isInOnePart }) {
+  const phraseTokens = isInOnePart && getLexicon().tokensByPhrase.get(words.join(' '));
+  // "I have no idea where I am" looks like a statement and a question, but is one emergency.
+  const tokens = (isInOneClause || phraseTokens?.[0]?.type === 'emergency') && phraseTokens;
   // On a tie, words are read as part of a meaningful phrase and not as fillers.
   return tokens && { tokens, cost: tokens.length > 0 ? 1 - words.length ** 2 / 1000 : 1 };
 }
@@ -59,6 +61,7 @@ function getSpan({ words, typedWords, clauses }, start, end) {
     typedWords: typedWords.slice(start, end),
     previousWord: words[start - 1],
     isInOneClause: clauses[start] === clauses[end - 1],
+    isInOnePart: clauses[start].partIndex === clauses[end - 1].partIndex,
   };
 }
 

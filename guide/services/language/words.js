@@ -52,6 +52,7 @@ function splitClause(typedWords) {
  * @property {'question'|'statement'|'fragment'} kind
  * @property {string[]} typedWords
  * @property {number} start index of its first word
+ * @property {number} partIndex shared by clauses with no punctuation between them
  * @property {boolean} endsSentence true before a full stop or an exclamation mark
  */
 
@@ -71,7 +72,11 @@ export function splitSentence(text) {
     const partClauses = isPreamble
       ? [{ kind: 'statement', typedWords: partWords }]
       : splitClause(partWords);
-    return partClauses.map((clause) => ({ ...clause, endsSentence: part.endsWith('.') }));
+    return partClauses.map((clause) => ({
+      ...clause,
+      partIndex: index,
+      endsSentence: part.endsWith('.'),
+    }));
   });
   const typedWords = [];
   for (const clause of clauses) {

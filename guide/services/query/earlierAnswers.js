@@ -35,6 +35,23 @@ function listPeriodPairReadings(tokens, previousTokens) {
   return isComparison ? [[...previousTokens, ...tokens]] : [];
 }
 
+/** After "2026" and "and 2025?", "what's the difference?" compares the two. */
+function listEarlierPeriodReadings(tokens, { tokens: previousTokens, earlierTokens = [] }) {
+  const isComparison =
+    hasToken(tokens, ['compare', 'more', 'fewer']) &&
+    countParts(tokens) === 1 &&
+    [earlierTokens, previousTokens].every((side) => selectTokens(side, ['period']).length === 1);
+  return isComparison
+    ? [
+        [
+          ...selectTokens(earlierTokens, ['period']),
+          ...omitTokens(previousTokens, ['and']),
+          ...tokens,
+        ],
+      ]
+    : [];
+}
+
 /** After a choice between namesakes, "and the other one?" asks the same of the rest. */
 function listNamesakeReadings(tokens, previousTokens) {
   const chosenToken = previousTokens.find(({ value }) => value?.chosenHills);
@@ -130,6 +147,7 @@ export function resolveListedHill(tokens, { listedHills }) {
 export const listEarlierAnswerReadings = (tokens, context, today) => [
   ...listPairReadings(tokens, context),
   ...listPeriodPairReadings(tokens, context.tokens),
+  ...listEarlierPeriodReadings(tokens, context),
   ...listNamesakeReadings(tokens, context.tokens),
   ...listAdjacentAscentReadings(tokens, context.tokens, today),
   ...listOccasionReadings(tokens, context),

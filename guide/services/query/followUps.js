@@ -24,6 +24,7 @@ import { parseTypes, QUESTIONS, SUBJECTS, UNITS } from './tokenGroups';
  * @property {object[]} tokens the last question, with everything that it inherited
  * @property {object[]} focusTokens what "it" now means: the hills, route or day of the last answer
  * @property {object[]} earlierFocusTokens the `focusTokens` of the answer before the last
+ * @property {object[]} [earlierTokens] the question before the last
  * @property {object[]} listedHills the hills that the last answer named, in its order
  * @property {import('./choices').Choice[]} choices
  * @property {string} [intent] of the last question
@@ -75,7 +76,8 @@ function listSetReadings(tokens, intent, context, today) {
 
 /** The ways to read `typedTokens` after the last question, likeliest first. */
 export function listReadings(typedTokens, latestContext, today) {
-  const context = (returnsToEarlierSet(typedTokens) && latestContext.setContext) || latestContext;
+  const context =
+    (returnsToEarlierSet(typedTokens, latestContext) && latestContext.setContext) || latestContext;
   const resolvedTokens = resolveListedHill(typedTokens, context);
   const tokens = context.tokens.length > 0 ? addImpliedReference(resolvedTokens) : resolvedTokens;
   const { intent } = buildQuery(tokens, today);

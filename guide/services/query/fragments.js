@@ -58,7 +58,7 @@ export function replaceInPrevious(tokens, previousTokens, today) {
   ]);
   return [
     ...kept,
-    ...omitTokens(tokens, ['followUp', 'any', 'it']).map((token) =>
+    ...omitTokens(tokens, ['followUp', 'any', 'it', 'them']).map((token) =>
       inheritYear(token, previousTokens, today),
     ),
   ];
@@ -128,9 +128,16 @@ const changesOnlyUnit = (tokens) =>
   (hasToken(tokens, ['everests']) && hasToken(tokens, ['it'])) ||
   (hasToken(tokens, UNITS) && tokens[0].previousWord === 'by' && countParts(tokens) === 2);
 
+/** "And the Scottish ones?" */
+const changesOnlyFilter = (tokens) =>
+  hasFollowUpMarker(tokens) &&
+  tokens.at(-1).text === 'ones' &&
+  hasToken(tokens, ['area']) &&
+  countParts(tokens) === 1;
+
 /** A fragment changes part of the last question: "and Corbetts?", "in feet". */
 export function isFragment(tokens, previousTokens) {
-  if (changesOnlyUnit(tokens)) {
+  if (changesOnlyUnit(tokens) || changesOnlyFilter(tokens)) {
     return true;
   }
   if (hasToken(tokens, [...QUESTIONS, 'define', 'about', 'it', 'them', 'haveI', 'past'])) {

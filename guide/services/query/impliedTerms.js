@@ -7,7 +7,7 @@ const OPTIONAL_TERMS = new Set([
   ...splitOnSpaces(`plural top define logged pastPeriod futurePeriod impliedBound heightHint heightUnit
     distanceUnit otherUnit walks terse regions listIntersection remainingInPeriod mountainStatus
     sorted weekly listPair areaPair seasonPair notInPeriod
-    onlyPast dayPartPair myLog`),
+    onlyPast dayPartPair myLog partitiveNumber`),
 ]);
 
 /** An optional term may go unused. Any other must be accepted by the intent. */
@@ -108,6 +108,7 @@ const RULES = [
   'walks distanceBound|ascentBound terse !suggest !near !remaining !list !hillNoun !area !hill => +logged',
   'distanceBound impliedBound logged !walk !day !days !near !list !hillNoun !route => +distance -distanceBound',
   'new best|average|each year|month => +logged',
+  'new total|distinct count => +logged',
   'new !logged !last !first !most => +remaining -new',
   'together most|longest|biggest|furthest|records !hill !suggest !remaining => +walk -together',
   'most walk done !hillNoun !list !distance !distanceUnit !duration !walks !times => +ascent',

@@ -21,8 +21,11 @@ function listSetTypes(previous) {
   ];
 }
 
-function listStatuses({ has, intent }) {
-  if (has('remaining') || (intent === 'progress' && has('until', 'complete', 'more'))) {
+function listStatuses({ has, intent, tokens }) {
+  const looksAhead =
+    has('until', 'more', 'toDo') ||
+    selectTokens(tokens, ['complete']).some(({ text }) => !text.endsWith('ed'));
+  if (has('remaining') || (intent === 'progress' && looksAhead)) {
     return ['remaining'];
   }
   return has('logged') || intent === 'progress' ? ['logged'] : [];
@@ -87,8 +90,16 @@ function keepsPeriod(tokens, previousTokens) {
   return isOutlook || (asksForDates && hasToken(previousTokens, ['times']));
 }
 
+/** After "is there a stove on my list?", "how much does it weigh?" is about the stove. */
+function selectFocusSubjects(tokens, focusTokens) {
+  const isAboutItem =
+    hasToken(tokens, ['weight']) &&
+    omitTokens(tokens, parseTypes('weight it how howMuch which and')).length === 0;
+  return selectTokens(focusTokens, isAboutItem ? [...SUBJECTS, 'gearItem'] : SUBJECTS);
+}
+
 export function inheritFocus(tokens, { tokens: previousTokens, focusTokens }) {
-  const subjects = selectTokens(focusTokens, SUBJECTS);
+  const subjects = selectFocusSubjects(tokens, focusTokens);
   const keepsArea = hasToken(tokens, ['there']) || hasToken(previousTokens, LOCATED_TERMS);
   const place =
     subjects.length > 0

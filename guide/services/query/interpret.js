@@ -12,6 +12,7 @@ import { markPersonNames } from './personNames';
 import { readRequest } from './readRequest';
 import { findRelaxedQuery, isUnreadOnlyInPurpose } from './relaxations';
 import { findStandpoint } from './standpoint';
+import { applyWordSenses } from './wordSenses';
 
 const UNANSWERED_INTENTS = ['notUnderstood', 'unsupportedTopic', 'missingHill'];
 // "What should I do?" after an accident asks for no hill to climb.
@@ -102,13 +103,12 @@ const continuesEmergency = (query, context) =>
   !query.has('list', 'hillNoun');
 
 function interpretText(text, context, { database, today }) {
-  const tokens = markPersonNames(
-    tokenize(text.slice(0, MAX_QUESTION_LENGTH), {
-      database,
-      today,
-      previousIntent: context.intent,
-    }),
-  );
+  const typedTokens = tokenize(text.slice(0, MAX_QUESTION_LENGTH), {
+    database,
+    today,
+    previousIntent: context.intent,
+  });
+  const tokens = applyWordSenses(markPersonNames(typedTokens));
   const parts = splitAsides(tokens);
   if (isEmergency(parts, today)) {
     return readEmergency(parts, today);

@@ -20,7 +20,7 @@ export const LOG_INTENTS = [
   [
     'streak',
     'streak',
-    'done longest best most records howLong count day days week month each walk out hillNoun when start',
+    'done longest best most records howLong count day days week month each walk out hillNoun when start period',
   ],
   [
     'milestone',
@@ -47,7 +47,7 @@ export const LOG_INTENTS = [
     'done complete progress percent count near nearest most best furthest start remaining hillNoun each least fewer',
   ],
   ['listOverview', 'complete haveI !list !it !them', ''],
-  ['listOverview', 'nearest complete me !list', 'near'],
+  ['listOverview', 'near complete !list', 'nearest'],
   [
     'listDefinition',
     'list define|meaning|about|compare|height !logged !total',
@@ -139,7 +139,7 @@ export const LOG_INTENTS = [
   [
     'walkList',
     `first|last|elapsed walk|out|day|days|elapsed|${MEASURES}|location|route !list !hillNoun`,
-    `${LOG} when number count howMuch summary about notes clockTime start complete speed`,
+    `${LOG} when number count howMuch summary about notes clockTime start complete speed ordinal`,
   ],
   ['walkList', 'first|last walk|out|day', `${LOG} ${MEASURES} when count howMuch`, 'my'],
   [
@@ -204,6 +204,7 @@ export const LOG_INTENTS = [
     'progress',
     'count|howMuch|percent|progress|percentage|complete|summary|rank|number|more|compare logged|remaining|percent|progress|me|complete|until',
     `${PROGRESS} until distance near`,
+    '!distanceUnit',
     `${FILTERS}|progress|remaining|percent|percentage`,
     'count|howMuch|percent|progress|percentage|complete|summary|rank|more|compare|terse',
   ],
@@ -231,6 +232,8 @@ export const LOG_INTENTS = [
     'count distinct period season when listNoun location other',
     'list|hillNoun|remaining|logged|heightBound',
     'area|remaining|logged|heightBound|dropBound|count',
+    'list|hillNoun|which|any|them|done|remaining|heightBound|dropBound',
+    'list|hillNoun|which|any|them|area|remaining|heightBound|dropBound',
   ],
   ['hillSearch', 'list !future !how !contentWord', `${FILTERS} distinct listNoun location other`],
 ];

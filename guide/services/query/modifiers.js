@@ -1,6 +1,7 @@
 import { getHillList } from '../../../hills/services/hillTable';
 import { toStandardWord } from '../vocabulary/standardWords';
 import { hasToken, retypeToken, selectTokens } from './conditions';
+import { applyCorrection } from './corrections';
 import { applyAgainAsRepeat, applyIndefiniteRequest } from './impliedRequests';
 import { isOptionalTerm } from './impliedTerms';
 import {
@@ -18,7 +19,6 @@ import {
   isRepeatedName,
 } from './placeModifiers';
 import { RANKING_TYPES } from './tokenGroups';
-import { applyWordSenses } from './wordSenses';
 
 const PARTITIVE_PATTERN = /\b(many|which|any) of the\b|^(out )?of the\b/;
 const REACHING_WORDS = ['reach', 'hit', 'pass', 'to'];
@@ -160,12 +160,12 @@ function applyOrdinalDay(tokens) {
 
 const MODIFIERS = [
   applyOrdinalDay,
-  applyWordSenses,
+  applyCorrection,
   applyExcludedHill,
   applyIslandAsFilter,
   applyTopsOfHill,
-  applyRankingScope,
   applyCountyTop,
+  applyRankingScope,
   applyFromTo,
   applyCompassSide,
   applyNegation,

@@ -49,7 +49,7 @@ export function applyFeatureFilter(token, index, tokens) {
   if (!featureName || !isSearch) {
     return token;
   }
-  const contains = (hill) => hill.feature.includes(featureName);
+  const contains = (hill) => hill.feature.includes(featureName.split(' ')[0]);
   return {
     ...token,
     type: 'area',
@@ -145,13 +145,18 @@ export function applyTopsOfHill(tokens) {
     : tokens;
 }
 
-/** "The county top of Wicklow" is its highest, although a neighbour's top may be on its border. */
+/** "The county top of Wicklow" is its highest hill. The list holds only historic counties' tops. */
 export function applyCountyTop(tokens) {
   const isTopOfCounty =
     selectTokens(tokens, ['list']).some(({ text }) => text.endsWith('county top')) &&
     selectTokens(tokens, ['area']).some(({ value }) => value.countyKey) &&
     !hasToken(tokens, ['near', 'lowest', 'highest', 'hill']);
-  return isTopOfCounty ? [...tokens, { type: 'highest' }] : tokens;
+  const highestHill = [{ type: 'highest' }, { type: 'hillNoun' }];
+  return isTopOfCounty
+    ? tokens.flatMap((token) =>
+        token.type === 'list' ? highestHill.map((part) => ({ ...token, ...part })) : [token],
+      )
+    : tokens;
 }
 
 /** "The highest after Ben Nevis" ranks the other hills. */

@@ -48,7 +48,11 @@ function hasUnresolvedPronoun(query) {
 function selectContext({ main, asides }, context) {
   // In "I was up Mont Blanc, how high is it?", "it" is not the hill of the last answer.
   const hasReferentInAside =
-    hasToken(asides, ['unknown', 'topic', 'hill']) ||
+    hasToken(
+      asides.filter(({ start }) => start < main[0].start),
+      ['unknown', 'topic'],
+    ) ||
+    hasToken(asides, ['hill']) ||
     (hasToken(asides, ['list']) && hasToken(main, ['count']));
   const startsNewSubject = context.tokens.length > 0 && ranksWholeLog(main, context.tokens);
   return hasReferentInAside || startsNewSubject ? EMPTY_CONTEXT : context;
@@ -68,14 +72,17 @@ function readAfterDecline(tokens, context, today) {
     : null;
 }
 
+/** "The one before that" steps through the search that found a day, and not through the calendar. */
+function selectAnchorContext(main, asides, context) {
+  const stepsThroughSet = context.setContext && main.some(({ value }) => value?.unit === 'one');
+  const anchorContext = stepsThroughSet ? context.setContext : context;
+  return { ...anchorContext, tokens: [...asides, ...anchorContext.tokens] };
+}
+
 function readQuestion({ main, asides }, context, today) {
   const ownTokens = inheritFromAsides(
     {
-      main: resolvePeriods(
-        applyModifiers(main),
-        { ...context, tokens: [...asides, ...context.tokens] },
-        today,
-      ),
+      main: resolvePeriods(applyModifiers(main), selectAnchorContext(main, asides, context), today),
       asides,
     },
     today,

@@ -22,7 +22,8 @@ const SET_INTENTS = parseTypes(
 );
 const PARTITIVE_WORDS = ['which', 'any', 'either', 'both', 'all'];
 const SUM_PATTERN = /^(in total|in all|all ?together|altogether|combined)$/;
-const PROFORM_PATTERN = /\b(\w+est|which|new|next|unclimbed|last|first|recent) one\b/;
+const PROFORM_PATTERN =
+  /\b(\w+est|which|new|next|unclimbed|last|first|recent) one\b|\bwhich is (the )?(nearest|closest)\b/;
 const LOCATED_INTENTS = ['forecast', 'daylight', 'reports'];
 
 /** "How far altogether?" sums what the last answer covered, where "total distance" starts afresh. */
@@ -30,10 +31,15 @@ export const sumsLastAnswer = (tokens) =>
   tokens.some(({ text }) => SUM_PATTERN.test(text)) &&
   !hasToken(tokens, ['me', 'period', 'area', ...NOUNS, ...SUBJECTS]);
 
+/** "On top" and "at the summit" are parts of the hill in question. */
+const hasOwnNoun = (tokens) =>
+  selectTokens(tokens, NOUNS).some(({ text }) => !/^(top|summit)$/.test(text));
+
 /** "How many times?" asks about the last hill, and "how many times was I out?" about the log. */
 function lacksSubject(tokens, intent) {
   const isBareCount =
-    hasToken(tokens, ['times']) && !hasToken(tokens, ['out', 'walk', 'area', 'plural', 'most']);
+    hasToken(tokens, ['times', 'back']) &&
+    !hasToken(tokens, ['out', 'walk', 'area', 'plural', 'most']);
   const isBareLists = intent === 'listOverview' && !hasToken(tokens, ['me', 'count']);
   // "When was the first time?"
   const isBareOccasion =
@@ -44,7 +50,7 @@ function lacksSubject(tokens, intent) {
   return (
     isBareLists ||
     isBareNotes ||
-    ((!intent || isBareCount || isBareOccasion) && !hasToken(tokens, NOUNS))
+    ((!intent || isBareCount || isBareOccasion) && !hasOwnNoun(tokens))
   );
 }
 
@@ -85,19 +91,19 @@ export function addImpliedReference(tokens) {
 
 /** "How many left?" and "which is highest?" leave out the noun of the last question. */
 export function omitsNoun(tokens, intent) {
-  const hasOwnNoun = hasToken(tokens, [
+  const hasOwnSubject = hasToken(tokens, [
     ...NOUNS,
     ...SUBJECTS,
     ...UNITS,
     ...parseTypes(`${MEASURES} walk out times any`),
   ]);
   if (
-    !hasOwnNoun &&
+    !hasOwnSubject &&
     tokens.some(({ clause }) => PROFORM_PATTERN.test(clause?.typedWords.join(' ')))
   ) {
     return true;
   }
-  if (hasOwnNoun || (intent && !SET_INTENTS.includes(intent))) {
+  if (hasOwnSubject || (intent && !SET_INTENTS.includes(intent))) {
     return false;
   }
   if (hasToken(tokens, parseTypes(`${HILL_ORDERS} ordered first last nearest longest shortest`))) {
@@ -142,19 +148,21 @@ export const changesOnlyCountedNoun = (tokens, previousTokens) =>
   omitTokens(tokens, parseTypes('count plural list hillNoun walk walks days it past')).length === 0;
 
 /** After "the highest Graham" and "where is that?", "second highest?" is about the Grahams again. */
-export function returnsToEarlierSet(tokens) {
+export function returnsToEarlierSet(tokens, { tokens: previousTokens }) {
   const changesSet = hasToken(tokens, [
     ...ORDERS.filter((type) => !['first', 'last', 'best', 'fastest'].includes(type)),
     'ordinal',
     'area',
+    'periodShift',
   ]);
   const countsSet =
     hasToken(tokens, ['count']) &&
     hasToken(tokens, ['remaining', 'done']) &&
     !hasToken(tokens, ['times']);
+  const changesPeriod = hasToken(tokens, ['period']) && !hasToken(previousTokens, ['hill']);
   const refersToHill = hasToken(tokens, ['it']) && !hasToken(tokens, ['there']);
   return (
-    (changesSet || countsSet) &&
+    (changesSet || countsSet || changesPeriod) &&
     !refersToHill &&
     !hasToken(tokens, [...SUBJECTS, 'weather', 'near'])
   );

@@ -1,6 +1,6 @@
 import { createHillSet } from '../vocabulary/areas';
 import { createHeightLimit } from './buildQuery';
-import { hasToken, omitTokens, selectTokens } from './conditions';
+import { hasToken, meetsCondition, omitTokens, parseCondition, selectTokens } from './conditions';
 import { countParts, replaceInPrevious } from './fragments';
 import { NOUNS, ORDERS, parseTypes, SUBJECTS } from './tokenGroups';
 
@@ -8,6 +8,11 @@ import { NOUNS, ORDERS, parseTypes, SUBJECTS } from './tokenGroups';
 const LISTING_INTENTS = parseTypes(
   'reports downloadedMaps savedForecasts forecastBestHill periodCompare badges hillPartners',
 );
+
+const SAME_LIST_CONDITIONS = {
+  downloadedMaps: parseCondition('hill|area it|haveI'),
+  reports: parseCondition('when|age it !me'),
+};
 
 /** After a suggestion, "something lower" asks again with a height limit. */
 function listHeightLimitReadings(tokens, { intent, listedHills: [hill], tokens: previousTokens }) {
@@ -55,6 +60,16 @@ function listMoreResultsReadings(tokens, { intent, listedHills, tokens: previous
   ];
 }
 
+/** "Does that cover Glen Coe?" after the maps, and "when was that posted?" after the reports. */
+function asksOfSameList(tokens, intent) {
+  const condition = SAME_LIST_CONDITIONS[intent];
+  return (
+    Boolean(condition) &&
+    countParts(tokens) === 1 &&
+    meetsCondition(new Set(tokens.map(({ type }) => type)), condition)
+  );
+}
+
 /** After a list of reports or forecasts, "which is the newest?" and "just the Lakes ones" narrow it. */
 function listNarrowedReadings(tokens, { intent, tokens: previousTokens }, today) {
   const picksItem =
@@ -63,7 +78,7 @@ function listNarrowedReadings(tokens, { intent, tokens: previousTokens }, today)
     !hasToken(tokens, ['me']);
   const isNarrowing =
     LISTING_INTENTS.includes(intent) &&
-    (hasToken(tokens, ['them']) || picksItem) &&
+    (hasToken(tokens, ['them']) || picksItem || asksOfSameList(tokens, intent)) &&
     !hasToken(tokens, [...NOUNS, 'walk', ...(intent === 'downloadedMaps' ? [] : SUBJECTS)]);
   return isNarrowing
     ? [replaceInPrevious(omitTokens(tokens, ['them', 'past']), previousTokens, today)]

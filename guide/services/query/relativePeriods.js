@@ -159,11 +159,19 @@ function distributeYear(tokens) {
     );
 }
 
+/** In "winter Munros, December to February", the months only spell out the season. */
+const omitSeasonMonths = (tokens) =>
+  hasToken(tokens, ['season'])
+    ? tokens.filter(({ type, text }) => type !== 'period' || !/^dec\w* to feb\w*$/.test(text))
+    : tokens;
+
 /** Resolves the periods whose meaning depends on the rest of the question or chat. */
 export const resolvePeriods = (tokens, context, today) =>
   resolvePeriodShifts(
     separateThisAndLast(
-      generaliseAnnualPeriod(specialiseSeason(distributeYear(tokens).flatMap(rankAnnualMonth))),
+      generaliseAnnualPeriod(
+        specialiseSeason(distributeYear(omitSeasonMonths(tokens)).flatMap(rankAnnualMonth)),
+      ),
     ),
     context,
     today,

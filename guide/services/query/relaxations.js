@@ -22,7 +22,7 @@ const WORDS_BEFORE_NOUNS = new Set(
 const IDIOM_PATTERN =
   /^(out|back|down|home|good|nice|should|round|list|work|used|want|try|details|info|.* about)$/;
 /** "… for the route card". */
-const PURPOSE_PATTERN = / for (the|my|a|our) .+$/;
+const PURPOSE_PATTERN = / for (the|my|a|our|little|tired|old) .+$/;
 /** "… that I should warn the group about". */
 const REMARK_PATTERN =
   / (that|when|so|if|as|once) (i|we|im) .+$| (i|we) (can|could|should|need) .+$/;
@@ -57,7 +57,8 @@ function omitUnreadClauses(parts) {
   return reduced.main.some(
     ({ type, clause }) =>
       !isOptionalTerm(type) &&
-      (clause.kind === 'question' || [...NOUNS, ...SUBJECTS].includes(type)),
+      (clause.kind === 'question' ||
+        (clause.start === 0 && [...NOUNS, ...SUBJECTS].includes(type))),
   )
     ? reduced
     : { ...parts, skippedTexts: [] };

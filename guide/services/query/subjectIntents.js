@@ -50,11 +50,14 @@ export const SUBJECT_INTENTS = [
     'namedRoute|hill|route beforeDark|back|start|clock',
     `${ROUTE} ${PLANNED} daylight sunset complete when clockTime suggest duration last done until`,
     'beforeDark|back|complete|clockTime|when|how',
+    '!saved',
+    'beforeDark|clock|clockTime|start|future|when|how|complete|suggest',
   ],
+  ['routeSchedule', 'namedRoute daylight !sunrise !sunset', `${ROUTE} ${PLANNED}`],
   [
     'daylight',
     'daylight',
-    `sunset sunrise beforeDark ${NAMED} near here period futureOnly clock dayPart when clockTime count howMuch howLong duration remaining until day periodPair hillPair more longer`,
+    `sunset sunrise beforeDark ${NAMED} near here period futureOnly clock dayPart when clockTime count howMuch howLong duration remaining until day periodPair hillPair more longer times`,
   ],
   ['daylight', 'daylight clock', `sunset beforeDark ${NAMED} period futureOnly complete back out`],
 
@@ -144,8 +147,8 @@ export const SUBJECT_INTENTS = [
   ],
   [
     'hillHistory',
-    'hill done|haveI|remaining|times|elapsed|notes|first|last|me|pastPeriod',
-    `${NAMED} out hillPair periodPair count countBound when clockTime period season walk year month day rank repeat listNoun ascent ordinal records about each`,
+    'hill done|haveI|remaining|times|elapsed|notes|first|last|me|pastPeriod|season',
+    `${NAMED} out hillPair periodPair count countBound when clockTime period season walk year month day rank repeat listNoun ascent ordinal records about each back`,
     'logged|remaining|times|elapsed|notes|first|last|toDo',
   ],
   [

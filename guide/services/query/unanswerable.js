@@ -17,6 +17,8 @@ const UNANSWERABLE_CONDITIONS = [
   'listIntersection near !hill !area !here !nearest',
   // "The Corbett nearest to being a Munro" is no distance.
   'listIntersection nearest height',
+  // "Which of the three is highest" needs hills that the chat no longer holds.
+  'partitiveNumber !hill !list !area !hillNoun',
   // A search has one sort order.
   'nearest highest|lowest',
   // Lists are ranked only by the walker's progress.

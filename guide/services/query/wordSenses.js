@@ -5,7 +5,7 @@ import { meetsCondition, parseCondition } from './conditions';
 /**
  * Words whose sense depends on their neighbours. Each row has the token's type, a pattern for its
  * clause with the token in brackets, the types that it takes (null drops it), and any condition on
- * the question's other terms.
+ * the clause's other terms.
  */
 const WORD_SENSES = [
   ['listNoun', /^\[list\]/, 'which'],
@@ -68,6 +68,19 @@ const WORD_SENSES = [
     'list plural area !period !highest !lowest !near !number',
   ],
   ['topic', /\bto \[log\]$/, 'done', 'haveI'],
+  ['go', /^\[(tick|tick off|bag|cross off)\]/, 'unknown', 'hill !me'],
+  ['back', /\[down\] there/, null],
+  ['listNoun', /\[round\] there/, 'near'],
+  ['near', /\[next door\]$/, null, 'hill !which !any !list !hillNoun'],
+  ['ascent', /\[ascent\] count/, 'times'],
+  ['saved', /\bi \[save\] for/, 'next'],
+  ['last', /\b(my|good) \[(final|last)\] /, null, 'suggest list !past'],
+  ['topic', /\b(could|can|should) i \[add\]/, 'together'],
+  ['topic', /\bdo i \[log\] (the )?most/, 'go'],
+  ['notes', /\b(i|ever) \[wrote\]/, 'done', 'first hillNoun'],
+  ['not', /\[no\] repeats/, 'exclude'],
+  ['multiSummit', /\d \[bags\]/, 'hillNoun plural'],
+  ['number', /\bof (the|those|these) \[[3-5]\]/, 'partitiveNumber them', '!list !hillNoun'],
 ].map(([type, pattern, sense, condition = '']) => ({
   type,
   pattern,
@@ -83,18 +96,16 @@ function markInClause({ clause, start, end }) {
   );
 }
 
-export function applyWordSenses(tokens) {
-  const terms = new Set(tokens.map(({ type }) => type));
-  return tokens.flatMap((token) => {
-    const row = WORD_SENSES.find(
-      ({ type, pattern, condition }) =>
-        type === token.type &&
-        meetsCondition(terms, condition) &&
-        pattern.test(markInClause(token)),
-    );
-    if (!row) {
-      return [token];
-    }
-    return splitOnSpaces(row.sense ?? '').map((type) => ({ ...token, type }));
-  });
+function applyWordSense(token, tokens) {
+  const listClauseTerms = () =>
+    new Set(tokens.filter(({ clause }) => clause === token.clause).map(({ type }) => type));
+  const row = WORD_SENSES.find(
+    ({ type, pattern, condition }) =>
+      type === token.type &&
+      pattern.test(markInClause(token)) &&
+      meetsCondition(listClauseTerms(), condition),
+  );
+  return row ? splitOnSpaces(row.sense ?? '').map((type) => ({ ...token, type })) : [token];
 }
+
+export const applyWordSenses = (tokens) => tokens.flatMap((token) => applyWordSense(token, tokens));

@@ -132,7 +132,7 @@ export const APPROXIMATE_AREAS = [
   ],
   [
     'in the Peak District',
-    'peak district',
+    'peak district, in the (peak|peaks)',
     (hill) => isInPeakBox(hill) || hill.listIds.includes('ethels'),
   ],
   ['in the Pennines', 'pennines', matchSections(/^3[56]/)],

@@ -81,7 +81,9 @@ const ADVERBS = `wise, in terms of, terms, in the course of, when it comes to,
   or (the other way (round|around)|vice versa), posted, mm, cm, inches, millimetres, out of all,
   (is it|) (correct|right|fair) to (call|say), which wins, wins, later, earlier, sooner, thereof,
   along the way, to play with, in store (for|), when its at home, bothered to, tend to,
-  squeeze (in|into), come to, catch`;
+  squeeze (in|into), come to, catch, expressed, haul, at the mo, version,
+  (if it is|if its|) no trouble, if you were me, (the|) whole lot, remembered to, bless (it|you),
+  to (one|1|2) (decimal|dp) (place|places|)`;
 
 const SLANG = `nah, lmao, lmfao, rofl, omg, wtf, ffs, tbh, tbf, ngl, imo, idk, icl, smh, fr,
   lowkey, low key, legit, deffo, defo, obvs, obv, prob, probs, prolly, innit, init, bro, bruv,

@@ -8,7 +8,7 @@ export const HILL_TERMS = {
     how (many|much) (feet|metres) (high|tall), how (far|high) above (the sea|sea level),
     tops out (at|), top out at`,
   drop: `drop, prominence, prominent, reascent, re ascent, relative height,
-    (rise|rises|stand|stands) above (its|the) col`,
+    (rise|rises|stand|stands) above (its|the) col, p value`,
   gridRef: `(os|) grid (reference|references|square|), gridref, ngr, gr, (map|os) reference,
     (6|8|10) (figure|digit|fig) (grid|) (reference|)`,
   coordinates:
@@ -25,7 +25,7 @@ export const HILL_TERMS = {
     wind shelter, (is there|) a (stone|marker|pillar|cross|tower), pile of stones, summit stone,
     triangulation (point|pillar|station), ordnance survey pillar, marks the (top|summit),
     (expect to|) find (on|at) the (top|summit),
-    (will|would|do) (i|we) find (on|at) (the|) (top|summit), view indicator`,
+    (will|would|do) (i|we) find (on|at) (the|) (top|summit), view indicator, trigged`,
   lists: `(what|which) ticks, (qualify|qualifies|qualified) for, lists, (what|which) (hill|) list, classification, classifications, category, categories, class,
     (kind|sort|type) of hill, status, (count|counts) (towards|for anything), it count for`,
   listNoun: 'list, round, challenge',

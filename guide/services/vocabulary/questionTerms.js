@@ -8,7 +8,8 @@ export const QUESTION_TERMS = {
   elapsed: `how long (ago|since), how long (is it|has it been|its been) since,
     (how many|) (days|weeks|months|years) (since|ago),
     how many (days|weeks|months) (is it|has it been) since, time since,
-    (has it been|is it) (more than|over|less than|) (a|an) (week|month|year|while) since`,
+    (has it been|is it) (more than|over|less than|) (a|an) (week|month|year|while) since,
+    elapsed time, elapsed`,
   not: 'not, no, never, havent, hasnt, didnt, dont, isnt, arent, werent, non',
   exclude: `excluding, except, except for, outside, outwith, (apart|aside) from, other than,
     besides, without, ignoring, not (counting|including), leaving out, bar, minus,
@@ -39,7 +40,7 @@ export const QUESTION_TERMS = {
   'most ascent': 'hilliest',
   least: 'least, fewest, minimum, quietest, leanest',
   'least ascent': 'flattest',
-  best: 'best, nicest, finest, bumper',
+  best: 'best, nicest, finest, bumper, kindest',
   worst: 'worst',
   first: `(start|started|begin|began) (using|walking|recording hills), first, earliest,
     very first, (first|earliest) time, oldest,
@@ -92,6 +93,7 @@ export const QUESTION_TERMS = {
     (lowest|smallest) (first|to highest|to tallest)`,
   'near nearest sorted': `(sort|sorted|order|ordered|rank) (them|those|) by distance,
     (nearest|closest) first`,
+  correction: 'correction',
 };
 
 /** Each row: a token's type, its value and its phrases. */

@@ -32,7 +32,7 @@ const VARIANTS = `
   gonna:gonnae,gunna,gona myself:masel,meself people:ppl between:btwn forecast:fcast,fcst
   prominence:prom total:ttl remaining:rem really:rly,rlly probably:prbly headtorch:headlamp
   route:rte,rout munros:muns information:infos wind:wnd near:neer,nr head:hed g:grams,grammes,gram
-  oz:ounces,ounce earned:earnt
+  oz:ounces,ounce earned:earnt bagged:baged,bagd enough:enuf,enuff
 `;
 const CARDINALS = `two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen`;

@@ -59,7 +59,7 @@ export const WEAK_TERMS = {
     noswaith dda, madainn mhath, feasgar math, halo, dia dhuit, ey up, ay up, eyup, how do,
     hey up, heya, sup, whats up, wassup, greetings, good day to you, how are you (doing|today|),
     hows it going, hows things, fit like, awright, whats the craic, evening all,
-    (are you|you) there`,
+    (are you|you) there, happy (new year|christmas|easter), merry christmas`,
   thanks: `thanks, thank you, many thanks, thanks (a lot|a million|very much|in advance),
     thank you (very|so) much, cheers, ta, nice one, great, brilliant, perfect, cool, lovely,
     grand, wow, bye, diolch, go raibh maith agat, thank you (ever so|so very) much,
@@ -72,7 +72,7 @@ export const WEAK_TERMS = {
     spot on, got it, i see, understood, interesting, goodbye, good (bye|night), goodnight,
     cheerio, see you (later|), ta ra, ttfn, thats all (for now|), that (is|will be) all,
     diolch yn fawr, hwyl, slan, tapadh leat, moran taing, grma, (a|) (big|great|huge|real) help,
-    that helps, (thats|you were|youve been) a help, handy`,
+    that helps, (thats|you were|youve been) a help, handy, god bless`,
   stored: 'stored, cached, downloaded, (for|available) offline (use|)',
   'toDo stillNeeded': 'still (need|needs|needed|require|have to|got to)',
 };
