@@ -49,7 +49,10 @@ function listFocusTokens(query, focus = {}) {
 
 /** After "is Tryfan safe?", "it" is still Tryfan. */
 function createDeclinedContext({ tokens }) {
-  const subjects = selectTokens(tokens, ['hill', 'namedRoute']);
+  const subjects = selectTokens(
+    tokens,
+    hasToken(tokens, ['hill', 'namedRoute']) ? ['hill', 'namedRoute'] : ['area'],
+  );
   const isOnlySubject = subjects.length === 1 && !tokens.some(({ value }) => value === 'abroad');
   return { ...EMPTY_CONTEXT, declinedTokens: tokens, focusTokens: isOnlySubject ? subjects : [] };
 }

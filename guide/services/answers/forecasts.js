@@ -67,6 +67,7 @@ export function createForecastReply(lines, entries, query, { now }) {
     period: query.period,
     citations: entries.map(({ hill }) => citeForecast(hill)),
     notes: [
+      query.has('cloudBase') && 'The forecast gives no height for the cloud base.',
       showsWind && WIND_NOTE,
       entries.some(({ day }) => day.isOutlook) && 'More than five days ahead is only an outlook.',
     ],

@@ -95,7 +95,11 @@ async function findSearchOrigin(query, sources) {
 const getFocus = (hills, query) =>
   hills.length === 1
     ? { hills }
-    : { subset: query.has('nearest', 'number') ? hills : null, listedHills: hills };
+    : {
+        hills: query.has('plural', 'any', 'hill') ? undefined : hills.slice(0, 1),
+        subset: query.has('nearest', 'number') ? hills : null,
+        listedHills: hills,
+      };
 
 export async function answerHillsNear(parsedQuery, sources) {
   const origin = await findSearchOrigin(parsedQuery, sources);

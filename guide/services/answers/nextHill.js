@@ -56,23 +56,23 @@ function describeLocalAlternative(suggestedHill, query, sources) {
   );
 }
 
+/** A hill for today or tomorrow has to be within reach. */
+const isImminent = ({ period, has }, today) => period?.to <= addDaysTo(today, 1) || has('now');
+
 export async function answerNextHill(parsedQuery, sources) {
   const isNear = parsedQuery.has('near', 'here');
-  // A hill for today or tomorrow has to be within reach.
-  const isImminent =
-    parsedQuery.period?.to <= addDaysTo(sources.today, 1) || parsedQuery.has('now');
   const origin =
-    isNear || isImminent ? await findOrigin(parsedQuery, sources) : findNamedOrigin(parsedQuery);
+    isNear || isImminent(parsedQuery, sources.today)
+      ? await findOrigin(parsedQuery, sources)
+      : findNamedOrigin(parsedQuery);
   if (isNear && !origin) {
     return createNoPositionReply();
   }
-  const query = isNear
-    ? widenListsNear(
-        origin,
-        applyMainLists(removeOriginArea(parsedQuery, origin), sources),
-        sources,
-      )
-    : applyMainLists(parsedQuery, sources);
+  const scope = applyMainLists(
+    isNear ? removeOriginArea(parsedQuery, origin) : parsedQuery,
+    sources,
+  );
+  const query = origin ? widenListsNear(origin, scope, sources) : scope;
   const { basis, hills } = listSuggestions(query, origin, sources);
   if (hills.length === 0) {
     return createAnswer([

@@ -34,7 +34,8 @@ export function answerRepeatedHills(query, sources) {
     });
   if (query.has('most') && ranked.length > 0) {
     const tied = ranked.filter(({ count }) => count === ranked[0].count).slice(0, MAX_TIE_COUNT);
-    const entries = getResultCount(query) > 1 ? ranked.slice(0, getResultCount(query)) : tied;
+    const resultCount = query.ordinal ?? getResultCount(query);
+    const entries = resultCount > 1 ? ranked.slice(0, resultCount) : tied;
     return createReply(
       [
         formatSentence(

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../../common/arrays';
 import { joinNames } from '../../../common/format/text';
 import { formatDuration } from '../../../common/format/units';
 import { getDistanceM } from '../../../common/geo/distance';
@@ -77,9 +78,13 @@ function describeCriteria(query, origin, { maxMinutes, minCount }) {
 }
 
 export function describeWalk(walk, query, formatters) {
-  const names = joinNames(walk.newHillIds.map((hillId) => getHill(hillId).name));
+  const hills = removeDuplicates([
+    ...query.hills.filter(({ id }) => walk.hillIds.includes(id)),
+    ...walk.newHillIds.map(getHill),
+  ]);
+  const names = joinNames(hills.map(({ name }) => name));
   const start = walk.startName ? ` from ${walk.startName.replace(/^Parking /, 'parking ')}` : '';
-  const summary = `${formatHillCount(query, walk.newHillIds.length)}, ${describeRouteFigures(walk, formatters)}`;
+  const summary = `${formatHillCount(query, walk.newHillIds.length)} new to you, ${describeRouteFigures(walk, formatters)}`;
   return `${walk.routeId ? walk.name : 'A loop'}${start}: ${summary}. Over ${names}.`;
 }
 

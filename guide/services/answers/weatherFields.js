@@ -16,6 +16,12 @@ import {
 } from '../../../conditions/services/forecast/weatherFormatters';
 import { getTimeOnDay } from './daylight';
 
+const SKY_FIELD = {
+  name: 'weather',
+  figure: 'weatherCode',
+  describe: (day) => describeWeather(day).toLowerCase(),
+};
+
 /** `figure` is the ForecastDay field that ranks hills or days, and that the text needs. */
 const WEATHER_FIELDS = {
   wind: {
@@ -51,13 +57,10 @@ const WEATHER_FIELDS = {
     figure: 'freezingLevelM',
     describe: (day, formatters) => `freezing level ${formatters.formatHeight(day.freezingLevelM)}`,
   },
-  thunder: {
-    name: 'weather',
-    figure: 'weatherCode',
-    describe: (day) => describeWeather(day).toLowerCase(),
-  },
+  thunder: SKY_FIELD,
+  sky: SKY_FIELD,
 };
-const OVERVIEW_TERMS = ['thunder', 'temperature', 'wind', 'rain'];
+const OVERVIEW_TERMS = ['sky', 'temperature', 'wind', 'rain'];
 
 export const WIND_NOTE = 'Wind is not corrected for height, so expect more on the top.';
 
@@ -106,7 +109,7 @@ export function selectForecastDays(forecast, { periods, time, dayParts, has }, n
   const days = listForecastDays(forecast, now).filter(({ date }) =>
     periods.some(({ from, to }) => date >= from && date <= to),
   );
-  const isHourly = days.length === 1 && !time && has('hourly', 'when');
+  const isHourly = days.length === 1 && (time ? has('until', 'after') : has('hourly', 'when'));
   return days.flatMap((day) =>
     isHourly
       ? splitIntoHours(day, forecast, now)

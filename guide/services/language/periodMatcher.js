@@ -62,7 +62,7 @@ const RELATIVE_RULES = compileRules([
     ([unit, side]) => createShift(unit, ['before', 'earlier'].includes(side) ? -1 : 1),
   ],
   [
-    `(?:the )?(previous|preceding|following) ${SHIFT_UNIT}`,
+    `(?:the )?(previous|preceding|prior|following) ${SHIFT_UNIT}`,
     ([side, unit]) => createShift(unit, side === 'following' ? 1 : -1),
   ],
   [

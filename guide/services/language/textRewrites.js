@@ -67,10 +67,16 @@ const REPLACEMENTS = [
     'the $1 fells',
   ],
   [
-    /(\w+ \w+)(?:, |,? (?=i mean))(?:(?:no,|no wait|no sorry|sorry|actually|i meant?|make that|or rather|scratch that)[, ]+)+(?=(?:\w+ ?){1,3}(?:[,?.]|$))/,
+    /(\w+ \w+)(?:[,.] | - |,? (?=i mean))(?:(?:no,|no wait|no sorry|sorry|actually|i meant?|make that|or rather|scratch that)[, ]+)+(?=(?:\w+ ?){1,3}(?:[,?.]|$))/,
     '$1 correction ',
   ],
   [/ with at least (one|1|a) (hill|ascent|walk|summit)\b/g, ''],
+  [/\b(northern|southern|eastern|western|central) book\b/g, '$1 fells'],
+  [/\b(small|wee|little) (easy|gentle)\b/g, '$2 $1'],
+  [
+    /^how many ((?:ben|beinn|carn|geal|meall|sgurr|stob|red|high) \w+)s are there\W*$/,
+    'how many hills are called $1',
+  ],
   [/\bbreak (.+?) down\b/g, 'break down $1'],
   [/%/g, ' percent '],
   [/[&+]/g, ' and '],

@@ -50,7 +50,7 @@ function matchUplandPlace({ typedWords, words, previousWord }) {
   const isPlausible =
     words.some(isNameWord) &&
     WORDS_BEFORE_SMALL_PLACES.includes(previousWord) &&
-    !(words.length === 1 && isCommonWord(words[0]));
+    !words.every(isCommonWord);
   const place = isPlausible && findUplandPlace(typedWords.join(' '));
   return place && { tokens: [{ type: 'area', value: place }], cost: 1.45 };
 }

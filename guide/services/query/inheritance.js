@@ -104,8 +104,8 @@ export function inheritFocus(tokens, { tokens: previousTokens, focusTokens }) {
   const place =
     subjects.length > 0
       ? subjects
-      : selectTokens(previousTokens, ['area']).filter(({ value }) =>
-          value.center ? hasToken(tokens, ['there', ...LOCATED_TERMS]) : keepsArea,
+      : selectTokens(previousTokens.length > 0 ? previousTokens : focusTokens, ['area']).filter(
+          ({ value }) => (value.center ? hasToken(tokens, ['there', ...LOCATED_TERMS]) : keepsArea),
         );
   const keepsDay = keepsPeriod(tokens, previousTokens);
   const inheritPeriod = (source) =>

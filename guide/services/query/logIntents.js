@@ -125,7 +125,7 @@ export const LOG_INTENTS = [
   [
     'repeatedHills',
     'most|repeat|countBound logged|times',
-    `${FILTERS} done period count number`,
+    `${FILTERS} done period count number ordinal`,
     'most|repeat|times',
   ],
   ['repeatedHills', 'hill my most done hillNoun|list !hillPair', 'times'],

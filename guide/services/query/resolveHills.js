@@ -36,7 +36,7 @@ function listQualifiers(query, token) {
   const { chosenHills = [] } = token.value;
   return [
     (hill) => query.areas.some((area) => area.contains(hill)),
-    (hill) => chosenHills.includes(hill),
+    (hill) => chosenHills.includes(hill) || hill === query.standpoint,
     (hill) => query.routes.some(({ hillIds }) => hillIds.includes(hill.id)),
     (hill) =>
       !isFiltering &&

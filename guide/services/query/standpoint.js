@@ -8,8 +8,10 @@ const IN_PLACE_PATTERN =
 /** True for a clause such as "standing on Great Gable" or "I'm in Braemar". */
 export function statesPosition(clauseTokens) {
   const text = clauseTokens[0].clause.typedWords.join(' ');
-  const pattern = hasToken(clauseTokens, ['hill']) ? ON_HILL_PATTERN : IN_PLACE_PATTERN;
-  return selectTokens(clauseTokens, ['hill', 'area']).length === 1 && pattern.test(text);
+  const [type, pattern] = hasToken(clauseTokens, ['hill'])
+    ? ['hill', ON_HILL_PATTERN]
+    : ['area', IN_PLACE_PATTERN];
+  return selectTokens(clauseTokens, [type]).length === 1 && pattern.test(text);
 }
 
 /** @returns {?{ name: string, lat: number, lon: number }} the hill or place where an aside puts the walker */
@@ -17,5 +19,8 @@ export function findStandpoint(asides) {
   const token = selectTokens(asides, ['hill', 'area']).find(({ clause }) =>
     statesPosition(asides.filter((other) => other.clause === clause)),
   );
-  return token?.value.hills?.[0] ?? token?.value.center ?? null;
+  const { hills = [], center = null } = token?.value ?? {};
+  const isInNamedArea = (hill) =>
+    selectTokens(asides, ['area']).some(({ value }) => value.contains(hill));
+  return hills.find(isInNamedArea) ?? hills[0] ?? center;
 }

@@ -101,7 +101,7 @@ export const SUBJECT_INTENTS = [
   [
     'routeFacts',
     'namedRoute',
-    `${ROUTE_FACTS} routePair remaining new highest start location longer compare more fewer`,
+    `${ROUTE_FACTS} routePair remaining new highest start location longer compare more fewer after next`,
   ],
 
   ['routeFacts', 'area route my|saved !plural !any !hill !past !done', ROUTE_FACTS],
@@ -193,7 +193,7 @@ export const SUBJECT_INTENTS = [
   ['hillPartners', 'hillPair day|walk suggest|go !near !past !haveI', `${NAMED} multiSummit`],
   [
     'findWalks',
-    'walk|route|multiSummit|together|day|days|durationBound number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|most|which|futureOnly !past !haveI !done !myLog !onlyPast',
+    'walk|route|multiSummit|together|day|days|durationBound number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|most|which|futureOnly !past !done !myLog !onlyPast',
     `${NAMED} ${NEAR} ${PLANNED} ascentBound hillPair best next other start location count`,
     'walk|route|multiSummit|day|days|durationBound|suggest|go|me',
     'number|countBound|multiSummit|remaining|suggest|durationBound|together|near|good|any|area|futureOnly',

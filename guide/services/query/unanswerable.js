@@ -3,7 +3,7 @@ import { meetsCondition, parseCondition } from './conditions';
 /** Combinations of known terms that ask for something that no stored record holds. */
 const UNANSWERABLE_CONDITIONS = [
   // "When was it first climbed" is not about the walker.
-  'hill past first done !me',
+  'hill past first done !me !hillPair',
   // The log does not hold the weather of a walk.
   'weather|snow|conditions|daylight me past !reports !age',
   'weather past !period !age',

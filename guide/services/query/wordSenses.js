@@ -81,6 +81,7 @@ const WORD_SENSES = [
   ['not', /\[no\] repeats/, 'exclude'],
   ['multiSummit', /\d \[bags\]/, 'hillNoun plural'],
   ['number', /\bof (the|those|these) \[[3-5]\]/, 'partitiveNumber them', '!list !hillNoun'],
+  ['higher', /\ba \[bigger\] day/, null, 'together'],
 ].map(([type, pattern, sense, condition = '']) => ({
   type,
   pattern,

@@ -169,17 +169,17 @@ export const APPROXIMATE_AREAS = [
   ['in the Mournes', 'mournes, mourne (mountains|), mountains of mourne', matchSections(/^43B/)],
   [
     'in the Antrim hills',
-    '(county|co) antrim, antrim (hills|glens), glens of antrim',
+    '(county|co|in) antrim, antrim (hills|glens), glens of antrim',
     matchSections(/^43C/),
   ],
   [
     'in the Armagh hills',
-    '(county|co) armagh',
+    '(county|co|in) armagh',
     matchBoth(matchSections(/^43A/), isInNorthernIreland),
   ],
   [
     'in the Derry and Tyrone hills',
-    '(county|co) (derry|londonderry|tyrone), tyrone',
+    '(county|co|in) (derry|londonderry|tyrone), tyrone',
     matchBoth(matchSections(/^44/), matchBox(-7.6, 54.5, -6.5, 55.2)),
   ],
   ['in the Sperrins', 'sperrins', matchSections(/^44B/)],

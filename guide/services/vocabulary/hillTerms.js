@@ -1,6 +1,6 @@
 /** @type {import('./lexicon').TermTable} facts of a hill */
 export const HILL_TERMS = {
-  hillNoun: 'hill, mountain, peak, summit, top, fell, ben, mount',
+  hillNoun: 'hill, mountain, peak, summit, top, fell, ben, mount, lump',
   'hillNoun mountainStatus': '(a|an) (proper|real|true|actual|official|) mountain',
   'hillNoun plural': 'hills, mountains, peaks, summits, tops, fells, bens, ticks',
   height: `(stand|stands) at, (make it|makes it|rise|rises) to, reaches, big, how (high|tall|big),
@@ -15,7 +15,8 @@ export const HILL_TERMS = {
     '(gps|) (coordinates|coords|co ordinates), (lat|latitude) (and|) (long|lon|lng|longitude|), longitude, gps',
   mapSheet: `(os|osi|osni|ordnance survey|paper|) (map|maps|sheet|sheets) (number|numbers|),
     (os|) (landranger|explorer|discovery) (number|), os, mapscale,
-    (landranger|explorer|sheet|map) no, (map|sheet) (do i|should i|) (need to|to|) buy`,
+    (landranger|explorer|sheet|map) no, (map|sheet) (do i|should i|) (need to|to|) buy,
+    (map|sheet) (do i|should i) (need to|) pack`,
   feature: `(how (will|do|would|can) i|) (recognise|recognize|identify|spot) the (top|summit),
     how (will|do|would) i know (im|i am|when im) (at|on) the (top|summit),
     (whats|what is) (on|at) the very (top|summit), whats up there, toposcope, monument,
@@ -31,7 +32,8 @@ export const HILL_TERMS = {
   listNoun: 'list, round, challenge',
   location:
     'locate, what (book|volume), place, places, where, wheres, whereabouts, where abouts, location, position, where (can|do|would|will) i find',
-  'location region regions': 'counties, areas, regions, countries, sections, books',
+  'location region regions': `counties, areas, regions, countries, sections, books,
+    (which|what) islands`,
   'location region each': 'by (area|region|book|section|county|country)',
   'location region': `county, area, region, country, section, range, island, council,
     part of the (country|world), (what|which) part, book`,

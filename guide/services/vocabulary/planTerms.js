@@ -41,8 +41,8 @@ export const PLAN_TERMS = {
     sun (set|sets|setting|down), sun (go|goes|going) down, dusk, dark, darkness, nightfall,
     last light, twilight, gloaming, lose the light, light (go|goes|fade|fades),
     (end of|) civil twilight`,
-  'daylight sunrise':
-    'sunrise, sunup, sun (rise|rises|up), sun (come|comes) up, dawn, first light, daybreak, (get|gets) (light|bright)',
+  'daylight sunrise': `sunrise, sunup, sun (rise|rises|up), sun (come|comes) up, dawn,
+    first light, daybreak, (get|gets) (light|bright), light enough (to start|to walk|)`,
   'daylight sunset beforeDark': `enough (daylight|light|time),
     (before|by|until|till|til) (it gets|its|the|) (dark|sunset|dusk|nightfall|sundown),
     in (the|) (daylight|light), need a (headtorch|head torch|torch),
@@ -51,7 +51,8 @@ export const PLAN_TERMS = {
     before it (gets|goes|is|becomes|turns) dark, beat the (dark|sunset),
     run out of (light|daylight), without a (headtorch|head torch|torch),
     need the (headtorch|head torch|torch), (without|) needing a (headtorch|head torch|torch),
-    (headtorch|head torch|torch) (needed|required), (fit|fits) (the|today|) (daylight|light)`,
+    (headtorch|head torch|torch) (needed|required), (fit|fits) (the|today|) (daylight|light),
+    (is there|have i got|do i have) time (to|for)`,
   gear: `gear, kit, pack, rucksack, backpack, daypack, sack, equipment, my bag, load, carrying,
     carry, setup, packed`,
   weight: `weight, weights, weigh, weighs, weighing, heavy,
@@ -71,4 +72,5 @@ export const PLAN_TERMS = {
   multiDay: 'multi day, multiday, overnight, 2 day, more than (one|1|a) day',
   'ground bog more': 'boggier, muddier',
   'me future daylight sunset beforeDark': '(will|would) (i|we) (get|be) benighted',
+  'multiSummit walk': 'link up',
 };

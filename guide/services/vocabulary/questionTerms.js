@@ -59,8 +59,8 @@ export const QUESTION_TERMS = {
   compass: '(further|farther|more) (north|south|east|west), north or south of, east or west of',
   more: 'on (track|course) to beat, improve, improved, improving, more, better, ahead, busier, beat, beaten, beating',
   fewer: 'fewer, less, worse, behind',
-  compare:
-    'same, gap, similar, compare, compared, compares, comparison, versus, against, difference, differ, stack up',
+  compare: `same, gap, similar, compare, compared, compares, comparison, versus, against,
+    difference, differ, stack up, variance`,
   near: `in the area, round about here, doorstep, near, nearby, near by, close (to|by), close,
     around, round about, next to, beside, in the vicinity, neighbours, neighbouring, adjacent,
     surrounding, handy for, local, (in|within) reach,
