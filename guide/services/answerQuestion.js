@@ -79,17 +79,17 @@ async function answerOneQuestion(question, sources, context) {
   const today = toDeviceDay(now);
   const parsed = interpretQuestion(question, context, { database, today });
   const names = resolveHills(parsed);
-  const standpoint = parsed.standpoint ?? context.standpoint;
+  const statedPosition = parsed.statedPosition ?? context.statedPosition;
   const query = {
     ...parsed,
-    standpoint,
+    statedPosition,
     hills: removeDuplicates(names.flatMap(({ hills }) => hills)),
   };
   const formatters = createUnitFormatters({
     ...getPreference(database, unitsPreference),
     ...query.units,
   });
-  const answerSources = { ...sources, today, formatters, standpoint };
+  const answerSources = { ...sources, today, formatters, statedPosition };
   const usedNames = INTENTS_WITHOUT_HILLS.includes(query.intent) ? [] : names;
   const ambiguousName = usedNames.find(({ isAmbiguous }) => isAmbiguous);
   const ownReply = ambiguousName

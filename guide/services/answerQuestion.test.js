@@ -3,11 +3,13 @@ import fc from 'fast-check';
 import { DEFAULT_UNITS } from '../../common/format/units';
 import { setPreference, unitsPreference } from '../../common/storage/preferences';
 import { getHill } from '../../hills/services/hillTable';
+import { routes } from '../../routes/services/collections';
 import { listBatchPaths, runBatch } from '../../test/support/guideBatches';
 import { openGuideFixture } from '../../test/support/guideFixture';
 import { createGuideSources } from '../../test/support/guideSources';
 import { openHillLog } from '../../test/support/hillLog';
 import { describeWithRealData, resolveDataPath } from '../../test/support/realData';
+import { walks } from '../../walks/services/collections';
 import { answerQuestion, formatMessageText } from './answerQuestion';
 import { createHillContext } from './chatContext';
 import { MAX_QUESTION_LENGTH } from './collections';
@@ -44,7 +46,7 @@ describeWithRealData('the example questions', () => {
       .trim()
       .split('\n');
     let context;
-    for (const { question, followsPrevious, intent, slots, expect: kind } of lines.map((line) =>
+    for (const { question, followsPrevious, slots, expect: kind } of lines.map((line) =>
       JSON.parse(line),
     )) {
       const result = await answerQuestion(question, sources, followsPrevious ? context : undefined);
@@ -55,8 +57,7 @@ describeWithRealData('the example questions', () => {
         kind: result.message.kind,
       }).toMatchObject({
         question,
-        // The fixture has no map region for the walk finder.
-        kind: intent === 'find_walks' ? 'missing' : kind,
+        kind,
         ...(slots.hills && { hillIds: slots.hills.map(({ dobih }) => String(dobih)) }),
         ...(slots.period && { period: slots.period }),
       });
@@ -91,6 +92,49 @@ test('gives the walk finder a shorter time limit for a distance limit', async ()
   const findWalks = jest.fn(async () => ({ walks: [], isCovered: true }));
   await answerQuestion('walk under 10 km with 2 Wainwrights', { ...sources, findWalks });
   expect(findWalks).toHaveBeenCalledWith(expect.objectContaining({ maxMinutes: 240 }));
+});
+
+test('gives one day of a multi-day route', async () => {
+  const ownSources = await openGuideFixture();
+  const { waypoints } = ownSources.database.get(routes, 'kinder');
+  await ownSources.database.update(routes, 'kinder', {
+    waypoints: [waypoints[0], { ...waypoints[0], pointIndex: 4 }, waypoints[1]],
+    dayBreaks: [1],
+  });
+  const { message } = await answerQuestion('how far is day 2 of the Kinder Loop', ownSources);
+  expect(message.answer).toMatch(/^Kinder Loop, day 2: 6\.0 km/);
+});
+
+test('does not answer from a route that was deleted during the chat', async () => {
+  const ownSources = await openGuideFixture();
+  const { context } = await answerQuestion('how long is the Kinder Loop', ownSources);
+  await ownSources.database.transact((transaction) => transaction.remove(routes, 'kinder'));
+  const { message } = await answerQuestion('how boggy is it', ownSources, context);
+  expect(message.kind).toBe('missing');
+});
+
+test('does not count a route without heights as flat', async () => {
+  const ownSources = await openGuideFixture();
+  await ownSources.database.update(routes, 'steall', { ascentM: null });
+  const { message } = await answerQuestion('which of my routes has the least ascent', ownSources);
+  expect(message.citations.map(({ id }) => id)).toEqual(['kinder']);
+});
+
+test('finds a walk by a word in its note', async () => {
+  const ownSources = await openGuideFixture();
+  await ownSources.database.update(walks, '2026-04-05', { notes: 'Two eagles over the ridge' });
+  const { message } = await answerQuestion('when did I see an eagle', ownSources);
+  expect(message.citations.map(({ id }) => id)).toEqual(['2026-04-05']);
+});
+
+test('says which downloaded map covers a hill', async () => {
+  const packs = [{ name: 'Lake District' }];
+  const regions = { listInstalled: () => packs, findCovering: () => packs };
+  const { message } = await answerQuestion('do I have a map downloaded for Helvellyn', {
+    ...sources,
+    regions,
+  });
+  expect(message.answer).toMatch(/^Your Lake District download covers Helvellyn/);
 });
 
 test('recognises an emergency in a question that is too long', async () => {

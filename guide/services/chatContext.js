@@ -5,7 +5,7 @@ import { EMPTY_CONTEXT, removeLinks } from './query/followUps';
 import { createHillSet } from './vocabulary/areas';
 
 /** A stated position lasts while the questions are on what lies around it. */
-const STANDPOINT_INTENTS = ['hillDistance', 'hillsNear', 'nextHill', 'hillPartners'];
+const STATED_POSITION_INTENTS = ['hillDistance', 'hillsNear', 'nextHill', 'hillPartners'];
 
 const LOG_PERIOD_INTENTS = ['totals', 'hillSearch', 'walkList'];
 
@@ -79,7 +79,9 @@ export function getNextContext(query, reply, context) {
     ? createDeclinedContext(query)
     : {
         intent: query.intent,
-        standpoint: STANDPOINT_INTENTS.includes(query.intent) ? query.standpoint : null,
+        statedPosition: STATED_POSITION_INTENTS.includes(query.intent)
+          ? query.statedPosition
+          : null,
         setContext: findSetContext(query, context),
         tokens: removeLinks(query.tokens),
         focusTokens: listFocusTokens(query, reply.focus),

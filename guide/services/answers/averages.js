@@ -57,7 +57,7 @@ export function answerAverage(query, sources) {
   if (query.has('speed')) {
     return answerAverageSpeed(dateGroups, query, sources.formatters);
   }
-  const [asked = MEASURES.distance] = query.has('howLong')
+  const [asked = MEASURES.distance] = query.has('howLong', 'duration')
     ? [MEASURES.duration]
     : listAskedMeasures(query);
   const measure = asked === MEASURES.hills ? MEASURES.ascents : asked;

@@ -18,6 +18,7 @@ export const answerCapabilities = () =>
   createAnswer([
     'I answer from what is on this phone: the Database of British and Irish Hills, and your own records.',
     SCOPE_TEXT,
+    'Try “Munros left on Skye”, “miles last month” or “when does it get dark?”.',
   ]);
 
 export const answerDataSource = () =>

@@ -82,9 +82,12 @@ function getStartAt(query, { now, today }) {
 
 export const answerRouteSchedule = requireRoute((route, query, sources) => {
   const isDeadline =
-    !query.has('start') &&
+    (!query.has('start') || query.has('when', 'back')) &&
     query.tokens.some(({ type, text }) => type === 'clock' && text.startsWith('by '));
-  const startAt = getStartAt(query, sources) - (isDeadline ? route.estMinutes * MINUTE_MS : 0);
+  const askedAt = getStartAt(query, sources);
+  const startAt = isDeadline
+    ? Math.max(sources.now, askedAt - route.estMinutes * MINUTE_MS)
+    : askedAt;
   const { finishAt, sunsetAt, sunriseAt, marginText } = getSchedule({
     point: route.waypoints[0],
     startAt,

@@ -41,7 +41,7 @@ export async function answerEmergency(query, sources) {
     [
       await describeEmergencyCall(sources),
       'Say where you are, what has happened, and how many of you there are. Keep everyone warm, and stay where you are unless that puts you in danger.',
-      'With no signal, try anyway: the call can use any network. Six whistle blasts or torch flashes, repeated each minute, call for help.',
+      'With no signal, try anyway: the call can use any network. A registered phone can also text 999, or 112 in Ireland. Six whistle blasts or torch flashes, repeated each minute, call for help.',
     ],
     { isEmergency: true },
   );

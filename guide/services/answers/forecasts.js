@@ -11,7 +11,7 @@ import {
   createClarification,
   createMissing,
 } from './replies';
-import { createNoRouteReply } from './routeSelection';
+import { createNoRouteReply, listRouteDays } from './routeSelection';
 import {
   describeForecastAge,
   describeForecastDay,
@@ -91,7 +91,10 @@ export function describeEntries(entries, query, formatters) {
   const formatEntry = ({ hill, day }) =>
     `${hill.name}, ${day.label}: ${describeForecastDay(day, query, formatters)}`;
   const lacksThunder = query.has('thunder') && !entries.some(({ day }) => hasThunder(day));
-  return [lacksThunder && 'No thunder is forecast.', ...formatLines(entries, formatEntry)];
+  return [
+    lacksThunder && 'No thunder is forecast for the times below.',
+    ...formatLines(entries, formatEntry),
+  ];
 }
 
 async function describeForecasts(hills, query, sources) {
@@ -121,7 +124,9 @@ export async function answerForecast(parsedQuery, sources) {
   const query = applyDefaultPeriod(parsedQuery, toPeriod(sources.today));
   if (query.has('namedRoute')) {
     const routeHills = query.routes
-      .flatMap((route) => route.hillIds)
+      .flatMap((route) =>
+        query.routeDay ? (listRouteDays(route)[query.routeDay - 1]?.hillIds ?? []) : route.hillIds,
+      )
       .map(getHill)
       .filter(Boolean);
     return query.routes.length > 0

@@ -25,7 +25,7 @@ export function answerHillsNotInPeriod(parsedQuery, sources) {
         `You logged no ascent of ${formatHillCount(query, hills.length)}`,
         describeWhen(query),
       ),
-      describeGroup('Climbed at another time', true),
+      describeGroup('Climbed at another time, or undated', true),
       describeGroup('Never climbed', false),
     ],
     { notes: [uncertaintyNote, ...listAreaNotes(query, sources.formatters)] },

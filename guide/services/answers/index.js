@@ -40,7 +40,7 @@ import {
 } from './listProgress';
 import { answerListProjection } from './listProjection';
 import { answerWalkList } from './logEntries';
-import { answerHabits, answerLogShare, answerNewAndRepeated } from './logPatterns';
+import { answerCyclicTotals, answerLogShare, answerNewAndRepeated } from './logPatterns';
 import { answerHillAtPoint, answerHillsNear } from './nearbyHills';
 import { answerNextHill } from './nextHill';
 import { answerNoteSearch } from './noteSearch';
@@ -69,6 +69,7 @@ export const HANDLERS_BY_INTENT = {
   complaint: answerComplaint,
   conversion: answerConversion,
   currentTime: answerCurrentTime,
+  cyclicTotals: answerCyclicTotals,
   dataSource: answerDataSource,
   daylight: answerDaylight,
   downloadedMaps: answerDownloadedMaps,
@@ -80,7 +81,6 @@ export const HANDLERS_BY_INTENT = {
   forecastBestDay: answerForecastBestDay,
   forecastBestHill: answerForecastBestHill,
   gear: answerGear,
-  habits: answerHabits,
   help: answerHelp,
   hillAtPoint: answerHillAtPoint,
   hillCompare: answerHillCompare,

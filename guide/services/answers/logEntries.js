@@ -65,6 +65,12 @@ function describeDay(group, query, { formatters }) {
     .join(' · ');
 }
 
+/** "On the same day" needs every named hill. */
+const hasEveryNamedHill = ({ ascents }, query) =>
+  !query.has('together') ||
+  !query.has('and') ||
+  query.hills.every(({ id }) => ascents.some(({ hillId }) => hillId === id));
+
 /** Whole days, with every summit of each, that pass the query's filters. Oldest first. */
 function selectDays(query, sources) {
   const log = selectLog(query.hills.length > 0 ? toHillQuery(query, query.hills) : query, sources);
@@ -75,7 +81,11 @@ function selectDays(query, sources) {
       group.walks.some((walk) => isWithinBound(walk[MEASURES[name].field], query.bounds[name])),
     );
   const days = getHistory(sources.database).dateGroups.filter(
-    (group) => group.date && dates.has(group.date) && isWithinBounds(group),
+    (group) =>
+      group.date &&
+      dates.has(group.date) &&
+      isWithinBounds(group) &&
+      hasEveryNamedHill(group, query),
   );
   return { days, notes: [log.uncertaintyNote, describeImprecise(log.dateGroups, 'year')] };
 }

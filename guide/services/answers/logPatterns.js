@@ -1,58 +1,58 @@
 import { groupBy } from '../../../common/arrays';
 import { formatCount, formatNumber } from '../../../common/format/text';
-import { formatDay } from '../../../conditions/services/forecast/weatherFormatters';
-import { getFirstDay, truncateDate } from '../../../profile/services/calendar';
+import { truncateDate } from '../../../profile/services/calendar';
 import { getTotals } from '../../../profile/services/totals';
 import { replaceTerms } from '../query/buildQuery';
+import { splitOnSpaces } from '../vocabulary/phrases';
 import { describeImprecise, describeWhen, isLogEmpty, selectLog } from './logSelection';
 import { listAskedMeasures, MEASURES } from './measures';
 import { createAnswer, createEmptyLogReply, createMissing, LOGBOOK_CITATION } from './replies';
 import { formatSentence } from './wording';
 
-const SEASON_NAMES = ['Winter', 'Spring', 'Summer', 'Autumn'];
-
-const getMonthNumber = (date) => Number(date.slice(5, 7));
-const getSeasonIndex = (date) => Math.floor(getMonthNumber(date) / 3) % 4;
+const getMonthIndex = (date) => Number(date.slice(5, 7)) - 1;
 
 /** Each is a term, and the way in which it groups dates of any year. */
 const CYCLES = {
   month: {
     name: 'month of the year',
     precision: 'month',
-    getKey: getMonthNumber,
-    formatName: (date) => formatDay(getFirstDay(date), 'MMMM'),
+    labels: splitOnSpaces(
+      'January February March April May June July August September October November December',
+    ),
+    getIndex: getMonthIndex,
   },
   quarter: {
     name: 'season',
     precision: 'month',
-    getKey: getSeasonIndex,
-    formatName: (date) => SEASON_NAMES[getSeasonIndex(date)],
+    labels: splitOnSpaces('Winter Spring Summer Autumn'),
+    getIndex: (date) => Math.floor((getMonthIndex(date) + 1) / 3) % 4,
   },
   day: {
     name: 'day of the week',
     precision: 'day',
-    getKey: (date) => new Date(date).getUTCDay(),
-    formatName: (date) => formatDay(date, 'EEEE'),
+    labels: splitOnSpaces('Sunday Monday Tuesday Wednesday Thursday Friday Saturday'),
+    getIndex: (date) => new Date(date).getUTCDay(),
   },
 };
 
 /** "Which month of the year am I out most?" */
-export function answerHabits(query, sources) {
-  const { name, precision, getKey, formatName } =
+export function answerCyclicTotals(query, sources) {
+  const { name, precision, labels, getIndex } =
     CYCLES[Object.keys(CYCLES).find((term) => query.has(term))];
   const { dateGroups, uncertaintyNote } = selectLog(query, sources);
   const [measure = MEASURES.days] = listAskedMeasures(query);
   const sign = query.has('least', 'worst') ? -1 : 1;
   const datedGroups = dateGroups.filter(({ date }) => truncateDate(date, precision));
-  const rows = [...groupBy(datedGroups, ({ date }) => getKey(date)).values()]
-    .map((groups) => ({
-      label: formatName(groups[0].date),
-      value: getTotals({ dateGroups: groups })[measure.field],
-    }))
-    .sort((a, b) => sign * (b.value - a.value));
-  if (rows.length === 0) {
+  if (datedGroups.length === 0) {
     return createMissing(formatSentence('Your log has nothing of that kind', describeWhen(query)));
   }
+  const groupsByIndex = groupBy(datedGroups, ({ date }) => getIndex(date));
+  const rows = labels
+    .map((label, index) => ({
+      label,
+      value: getTotals({ dateGroups: groupsByIndex.get(index) ?? [] })[measure.field],
+    }))
+    .sort((a, b) => sign * (b.value - a.value));
   return createAnswer(
     [
       formatSentence(

@@ -28,8 +28,8 @@ export function findNamedOrigin(query) {
 }
 
 export async function findWalker(sources) {
-  if (sources.standpoint) {
-    return { point: sources.standpoint, name: sources.standpoint.name };
+  if (sources.statedPosition) {
+    return { point: sources.statedPosition, name: sources.statedPosition.name };
   }
   const point = await sources.getPosition();
   return point && { point, name: 'you' };

@@ -66,7 +66,7 @@ function listCandidates(dateGroups, unit, { field }) {
     .map(([, groups]) => ({ value: getTotals({ dateGroups: groups })[field], dateGroups: groups }));
 }
 
-function describeOccasion({ dateGroups, walk }, unit, sources) {
+function describeRecordDate({ dateGroups, walk }, unit, sources) {
   const [{ date, ascents }] = dateGroups;
   if (walk) {
     return `${describeDate(date)} (${citeWalk(walk, sources).label})`;
@@ -106,7 +106,7 @@ function selectAdjective(measure, isLeast) {
 
 function describeResults(results, { unit, measure, adjective }, query, sources) {
   const formatResult = (result) =>
-    `${measure.format(result.value, query, sources.formatters)}, ${describeOccasion(result, unit, sources)}`;
+    `${measure.format(result.value, query, sources.formatters)}, ${describeRecordDate(result, unit, sources)}`;
   const title = joinWords(
     'Your',
     query.ordinal && formatOrdinal(query.ordinal),
@@ -120,7 +120,7 @@ function describeResults(results, { unit, measure, adjective }, query, sources) 
     : [`${title}, and the runners-up:`, ...numberLines(results.map(formatResult))];
 }
 
-function getOccasionFocus({ dateGroups: [{ date }] }, unit) {
+function getRecordFocus({ dateGroups: [{ date }] }, unit) {
   return unit === 'walk' ? { date } : { period: getCalendarPeriod(date, unit) };
 }
 
@@ -182,7 +182,7 @@ export function answerRecord(parsedQuery, sources) {
         uncertaintyNote,
         describeImprecise(measure.figureName ? [] : dateGroups, unit),
       ],
-      focus: getOccasionFocus(results[0], unit),
+      focus: getRecordFocus(results[0], unit),
     },
   );
 }

@@ -30,7 +30,7 @@ export function answerRepeatedHills(query, sources) {
     createAnswer(lines, {
       citations: entries.map(({ hill }) => citeHill(hill)),
       notes: [uncertaintyNote],
-      focus: { hills: entries.slice(0, 1).map(({ hill }) => hill) },
+      focus: { hills: query.has('most') ? entries.slice(0, 1).map(({ hill }) => hill) : [] },
     });
   if (query.has('most') && ranked.length > 0) {
     const tied = ranked.filter(({ count }) => count === ranked[0].count).slice(0, MAX_TIE_COUNT);

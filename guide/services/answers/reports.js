@@ -11,6 +11,7 @@ import { findNearestHills, getHill } from '../../../hills/services/hillTable';
 import { getRoutePoints } from '../../../routes/services/routeLine';
 import { describePeriod, locateDate } from '../periods';
 import { replaceTerms } from '../query/buildQuery';
+import { selectTokens } from '../query/conditions';
 import { answerForecast } from './forecasts';
 import { describeHills, filterHills } from './hillFilters';
 import { findWalker } from './origin';
@@ -70,6 +71,11 @@ async function selectByPlace(reports, query, sources) {
   return { place: '', reports };
 }
 
+const asksForOneReport = ({ tokens }) =>
+  selectTokens(tokens, ['last']).some(({ clause }) =>
+    /\b(one|report)\b/.test(clause.typedWords.join(' ')),
+  );
+
 function describeReports({ place, reports }, query, { now, today }) {
   const categories = ASKABLE_CATEGORIES.filter((category) => query.has(category));
   // Bog has no category, so it is looked for in the notes.
@@ -109,7 +115,7 @@ function describeReports({ place, reports }, query, { now, today }) {
   return createAnswer(
     [
       formatSentence('I have', formatCount(matches.length, joinWords(kind, 'report')), place, ':'),
-      ...formatLines(matches, formatReport),
+      ...formatLines(matches, formatReport, asksForOneReport(query) ? 1 : undefined),
     ],
     {
       citations: matches.map(citeReport),

@@ -6,14 +6,14 @@ import { getBestEffort } from '../../../walks/ghosts/services/efforts';
 import { formatSeconds } from '../../../walks/ghosts/services/gapText';
 import { describeDate } from '../periods';
 import { citeWalk } from './logSelection';
-import { describeSpeed } from './measures';
+import { describeSpeed, selectTimedWalks } from './measures';
 import { createAnswer, createMissing } from './replies';
 import { citeRoute, requireRoute, selectRoutes } from './routeSelection';
 import { createQuickestOnHillReply } from './timeRecords';
 import { formatLines, formatSentence } from './wording';
 
 function describeAverage(walks, route, formatters) {
-  const timedWalks = walks.filter((walk) => walk.distanceM && walk.durationS);
+  const timedWalks = selectTimedWalks([{ walks }]);
   const averageS = sumBy(timedWalks, (walk) => walk.durationS) / timedWalks.length;
   return (
     timedWalks.length > 0 &&
@@ -46,7 +46,15 @@ const describeEfforts = requireRoute((route, query, sources) => {
       describeDate(walk.date),
       walk.durationS && `: ${formatDuration(walk.durationS)}`,
     );
-  const isComparison = query.has('average', 'speed', 'compare', 'more', 'longer');
+  const isComparison = query.has(
+    'average',
+    'speed',
+    'compare',
+    'more',
+    'longer',
+    'last',
+    'duration',
+  );
   const walkLines = [
     `You have recorded ${formatCount(walks.length, 'walk')} on ${route.name}.`,
     ...formatLines(walks, formatWalk),

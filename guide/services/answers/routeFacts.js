@@ -11,7 +11,13 @@ import { selectTokens } from '../query/conditions';
 import { filterHills, formatHillCount } from './hillFilters';
 import { selectGreatest } from './ranking';
 import { citeHill, createAnswer } from './replies';
-import { citeRoute, describeRouteFigures, listRouteDays, requireRoute } from './routeSelection';
+import {
+  citeRoute,
+  describeMissingHeights,
+  describeRouteFigures,
+  listRouteDays,
+  requireRoute,
+} from './routeSelection';
 import { formatSentence } from './wording';
 
 const GRADIENT_WINDOW_M = 200;
@@ -141,7 +147,10 @@ const describeWholeRoute = ({ hillIds }) =>
 function describeGreatestRoute(routes, query) {
   const [, field, verdict] =
     COMPARED_FIGURES.find(([term]) => query.has(term)) ?? COMPARED_FIGURES.at(-1);
-  return `${selectGreatest(routes, (route) => route[field] ?? 0, 1)[0].name} ${verdict}.`;
+  return (
+    (field === 'ascentM' && describeMissingHeights(routes)) ||
+    `${selectGreatest(routes, (route) => route[field], 1)[0].name} ${verdict}.`
+  );
 }
 
 function describeRoutes(routes, query, sources) {

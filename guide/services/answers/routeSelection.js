@@ -39,14 +39,14 @@ function matchesPlace({ hillIds }, { hills, areas }) {
 /** The saved routes that the query names, that cross all of its hills, or that are in its area. */
 export function selectRoutes(query, { database }) {
   return query.has('namedRoute')
-    ? query.routes
+    ? query.routes.map(({ id }) => database.get(routes, id)).filter(Boolean)
     : database.list(routes).filter((route) => matchesPlace(route, query));
 }
 
 function describeRouteFilter({ tokens, hills, areas }) {
   const [name] = selectTokens(tokens, ['namedRoute']);
   if (name) {
-    return `called “${name.text}”`;
+    return name.text ? `called “${name.text}”` : 'of that name now';
   }
   return hills.length > 0
     ? `over ${joinNames(hills.map((hill) => hill.name))}`
@@ -112,3 +112,10 @@ export const requireRoute = (answerRoute) => (query, sources) => {
   }));
   return createClarification('Which route do you mean?', { choices });
 };
+
+export function describeMissingHeights(savedRoutes) {
+  const names = savedRoutes.filter(({ ascentM }) => ascentM === null).map(({ name }) => name);
+  return (
+    names.length > 0 && `I have no heights for ${joinNames(names)}, so that ascent is not counted.`
+  );
+}

@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { sumBy } from '../../../common/arrays';
 import { MINUTE_MS } from '../../../common/format/dates';
 import { formatCount } from '../../../common/format/text';
@@ -6,6 +5,7 @@ import { getDistanceM } from '../../../common/geo/distance';
 import { getDaylight } from '../../../conditions/services/daylight';
 import { describeDate } from '../periods';
 import { isWithinBound } from '../query/buildQuery';
+import { getTimeOnDay } from './daylight';
 import { listHillPredicates } from './hillFilters';
 import { findOrigin } from './origin';
 import { selectGreatest } from './ranking';
@@ -21,6 +21,7 @@ import {
 import {
   citeRoute,
   createNoRouteReply,
+  describeMissingHeights,
   describeRouteFigures,
   selectRoutes,
 } from './routeSelection';
@@ -86,9 +87,12 @@ function orderRoutes(routes, query, sources) {
 }
 
 function fitsDaylight(route, query, sources) {
-  const dayStartAt = parseISO(getWalkingDay(query, sources)).getTime();
-  const { sunriseAt, sunsetAt } = getDaylight(route.waypoints[0], dayStartAt);
-  return Math.max(sunriseAt, sources.now) + route.estMinutes * MINUTE_MS <= sunsetAt;
+  const startAt = getTimeOnDay(
+    getWalkingDay(query, sources),
+    query.time ?? { hours: 0, minutes: 0 },
+  );
+  const { sunriseAt, sunsetAt } = getDaylight(route.waypoints[0], startAt);
+  return Math.max(sunriseAt, startAt, sources.now) + route.estMinutes * MINUTE_MS <= sunsetAt;
 }
 
 function filterRoutes(routes, query, sources) {
@@ -102,6 +106,7 @@ function filterRoutes(routes, query, sources) {
         isWithinBound(route.estMinutes * 60, duration),
     )
     .filter((route) => !needsHills || listRouteHills(route, query, sources).length > 0)
+    .filter((route) => !query.has('ascent') || route.ascentM !== null)
     .filter((route) => !query.has('multiDay') || route.dayBreaks.length > 0)
     .filter((route) => !query.has('beforeDark') || fitsDaylight(route, query, sources));
 }
@@ -157,7 +162,10 @@ export function answerSavedRoutes(parsedQuery, sources) {
     ],
     {
       citations: shown.map(citeRoute),
-      notes: [query.has('beforeDark') && TIMING_NOTE],
+      notes: [
+        query.has('beforeDark') && TIMING_NOTE,
+        query.has('ascent', 'total') && describeMissingHeights(saved),
+      ],
       focus: { routes: shown },
     },
   );

@@ -1,5 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatClockTime } from '../../../common/format/dates';
+import { formatClockTime, MINUTE_MS } from '../../../common/format/dates';
 import { formatDuration } from '../../../common/format/units';
 import { getHistory } from '../../../profile/services/history';
 import { describeDate } from '../periods';
@@ -44,9 +43,8 @@ export function answerFastestWalk(query, sources) {
 
 /** Minutes on the clock, counted from the midnight before `startedAt`. */
 function getClockMinutes(timestamp, startedAt) {
-  const hours =
-    differenceInCalendarDays(timestamp, startedAt) * 24 + new Date(timestamp).getHours();
-  return hours * 60 + new Date(timestamp).getMinutes();
+  const start = new Date(startedAt);
+  return start.getHours() * 60 + start.getMinutes() + (timestamp - startedAt) / MINUTE_MS;
 }
 
 /** The earliest or latest start, or the latest finish. A finish after midnight is later than any before it. */

@@ -90,13 +90,13 @@ function applyTime(day, forecast, time) {
   };
 }
 
-/** The daytime hours of `day` that are still to come, or the day itself if its hours are not held. */
-function splitIntoHours(day, forecast, now) {
+/** The hours of `day` that are still to come, or the day itself if its hours are not held. */
+function splitIntoHours(day, forecast, { now, includesNight }) {
   const hours = listForecastHours(forecast, {
     from: Math.max(now, day.firstHourAt),
     to: day.lastHourAt,
   });
-  const entries = selectDaytimeHours(hours, day).map((hour) => ({
+  const entries = (includesNight ? hours : selectDaytimeHours(hours, day)).map((hour) => ({
     ...day,
     ...summariseHours([hour]),
     label: `${formatDay(day.date, 'EEE')} ${formatBritishTime(hour.at)}`,
@@ -112,7 +112,7 @@ export function selectForecastDays(forecast, { periods, time, dayParts, has }, n
   const isHourly = days.length === 1 && (time ? has('until', 'after') : has('hourly', 'when'));
   return days.flatMap((day) =>
     isHourly
-      ? splitIntoHours(day, forecast, now)
+      ? splitIntoHours(day, forecast, { now, includesNight: Boolean(time) })
       : (has('dayPartPair') ? dayParts : [time]).map((part) => applyTime(day, forecast, part)),
   );
 }

@@ -221,6 +221,7 @@ const RULES = compileRules([
   ['at ([01]\\d)([0-5]\\d)', createClock],
   ['(?:at |by |around )?(\\d\\d?|one) oclock', createClock],
   ['at (?:about |around )?(\\d\\d?|one)', createClock],
+  ['by ([1-7])$', ([hour]) => createClock([hour, 0, 'pm'])],
   ['(?:at )?half (?:past )?(\\d\\d?)', ([hour]) => createClock([hour, 30])],
   ['(?:at |around )?(?:noon|midday|lunchtime)', () => createClock(['12'])],
   ['(?:in the |at )?(morning|afternoon|evening|night)', ([name]) => [createDayPart(name)]],

@@ -2,7 +2,7 @@ import { groupBy } from '../../../common/arrays';
 import { buildQuery } from './buildQuery';
 import { hasToken, omitTokens, selectTokens } from './conditions';
 import { isOptionalTerm } from './impliedTerms';
-import { statesPosition } from './standpoint';
+import { statesPosition } from './statedPosition';
 import { NOUNS, SUBJECTS } from './tokenGroups';
 
 const RESTRICTION_PATTERN =
@@ -49,7 +49,7 @@ function isPartOfQuestion(clauseTokens, isEarlierSentence) {
     !hasRequiredTerm(omitTokens(clauseTokens, ['done', 'remaining']));
   return (
     clauseTokens[0].clause.kind === 'question' ||
-    isOwnVerb ||
+    (isOwnVerb && !isEarlierSentence) ||
     (isRestriction(clauseTokens) && !isEarlierSentence)
   );
 }
@@ -72,7 +72,7 @@ function isAside(clauseTokens, questionStart) {
 
 const isQuestion = (tokens) =>
   hasRequiredTerm(tokens) ||
-  hasToken(tokens, ['haveI', 'it', 'then']) ||
+  hasToken(tokens, ['haveI', 'it', 'then', 'them']) ||
   (hasToken(tokens, ['past']) && hasToken(tokens, ['go']));
 
 /** Separates the question from the chat around it, such as "I am off to Mayo next week". */
@@ -132,7 +132,10 @@ function listReferencedTypes(main, today) {
 /** Adds what the question leaves to its asides: the hill behind "it", or the day of a forecast. */
 export function inheritFromAsides({ main, asides }, today) {
   function inheritType(tokens, type) {
-    const extended = [...tokens, ...selectTokens(asides, [type])];
+    const extended = [
+      ...tokens,
+      ...selectTokens(asides, [type]).slice(0, type === 'period' ? 1 : undefined),
+    ];
     const isNeeded =
       extended.length > tokens.length && !hasToken(tokens, listConflictingTypes(type));
     return isNeeded && buildQuery(extended, today).intent ? extended : tokens;

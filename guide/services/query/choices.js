@@ -12,7 +12,7 @@ import { isOptionalTerm } from './impliedTerms';
  * @property {object} [hill]
  */
 
-const HEIGHT_TOLERANCE_M = 2;
+export const HEIGHT_TOLERANCE_M = 2;
 const MAX_DISTANCE_FROM_PLACE_M = 30_000;
 
 /** The question in `tokens` with the name `hillToken` resolved to `hills`. */

@@ -1,7 +1,8 @@
 const REPORTING_VERB =
   'says|said|saying|reckons|insists|claims|thinks|swears|believes|(?:told|tells) (?:me|(?:the|my) \\w+)|telling (?:my |a )?\\w+|heard|read|told|sure';
 const CLAIM_END = '[,.?;!]| and (?:i|we|the \\w+ want)\\b| but ';
-const CHECK_PATTERN = /(\b(right|true|correct|wrong|so|the case)|[.,] (am|have|did) i)\W*$/i;
+const CHECK_PATTERN =
+  /\b((is|whos) [\w ]{0,20}(right|true|correct)|(am|have|did) i)\W*$|, right\?/i;
 const CLAIM_PATTERN = new RegExp(
   `\\b(?:${REPORTING_VERB})(?: somewhere)?(?: that)? (.+?)(?:${CLAIM_END})`,
   'i',

@@ -2,14 +2,14 @@ import { listAdjacentAscentReadings } from './adjacentAscents';
 import { createHillToken, hasToken, omitTokens, selectTokens } from './conditions';
 import { countParts } from './fragments';
 import { isOptionalTerm } from './impliedTerms';
-import { MEASURES } from './termGroups';
+import { MEASURE_TERMS } from './termGroups';
 import { FIELDS, NOUNS, PAIR_COMPARISONS, parseTypes, PLACES, SUBJECTS } from './tokenGroups';
 
 const DAY_INTENTS = parseTypes(
   'record fastestWalk walkTimeRecord walkList noteSearch totals hillSearch',
 );
 const DAY_DETAIL_TYPES = parseTypes(
-  `${MEASURES} when clockTime location count howMuch hillNoun list notes speed done start complete back walk out new about summary together`,
+  `${MEASURE_TERMS} when clockTime location count howMuch hillNoun list notes speed done start complete back walk out new about summary together`,
 );
 const ROUTE_INTENTS = parseTypes('routeFacts routeSchedule routeEfforts');
 
@@ -63,17 +63,17 @@ function listNamesakeReadings(tokens, previousTokens) {
   return [previousTokens.map((token) => (token === chosenToken ? { ...token, value } : token))];
 }
 
+const asksForDayDetail = (tokens) =>
+  (hasToken(tokens, ['it', 'them', 'then', 'past']) || !hasToken(tokens, ['me', 'total'])) &&
+  hasToken(tokens, [...DAY_DETAIL_TYPES, 'them']) &&
+  !tokens.some(({ text }) => text === 'number of') &&
+  hasToken(tokens, parseTypes('it them then past which when location count howMuch howLong')) &&
+  omitTokens(tokens, DAY_DETAIL_TYPES).every(({ type }) => isOptionalTerm(type));
+
 /** After "my longest walk", "where was that?" and "name them" ask about that day. */
-function listOccasionReadings(tokens, { intent, focusTokens, tokens: previousTokens }) {
+function listSameDayReadings(tokens, { intent, focusTokens, tokens: previousTokens }) {
   const period = selectTokens(focusTokens, ['period']);
-  const isAboutOccasion =
-    DAY_INTENTS.includes(intent) &&
-    period.length > 0 &&
-    (hasToken(tokens, ['it', 'them', 'then', 'past']) || !hasToken(tokens, ['me', 'total'])) &&
-    hasToken(tokens, [...DAY_DETAIL_TYPES, 'them']) &&
-    hasToken(tokens, parseTypes('it them then past which when location count howMuch howLong')) &&
-    omitTokens(tokens, DAY_DETAIL_TYPES).every(({ type }) => isOptionalTerm(type));
-  if (!isAboutOccasion) {
+  if (!DAY_INTENTS.includes(intent) || period.length === 0 || !asksForDayDetail(tokens)) {
     return [];
   }
   const namesHills = hasToken(tokens, ['them']) && !hasToken(tokens, NOUNS);
@@ -85,7 +85,8 @@ function listOccasionReadings(tokens, { intent, focusTokens, tokens: previousTok
 function listRouteHillReadings(tokens, { intent, focusTokens }) {
   const isAboutSummits =
     ROUTE_INTENTS.includes(intent) &&
-    hasToken(tokens, ['them', 'any', 'routeDay']) &&
+    (hasToken(tokens, ['them', 'any', 'routeDay']) ||
+      omitTokens(tokens, ['which', 'hillNoun', 'plural']).length === 0) &&
     !hasToken(tokens, [...SUBJECTS, 'area', 'near', 'route', 'walk']);
   return isAboutSummits ? [[...selectTokens(focusTokens, ['namedRoute']), ...tokens]] : [];
 }
@@ -96,7 +97,7 @@ function listSamePeriodReadings(tokens, { intent, tokens: previousTokens }) {
     ['totals', 'hillSearch', 'walkList'].includes(intent) &&
     selectTokens(previousTokens, ['period']).length === 1 &&
     tokens.some(({ text }) => text === 'did') &&
-    hasToken(tokens, parseTypes(`${MEASURES} count howMuch`)) &&
+    hasToken(tokens, parseTypes(`${MEASURE_TERMS} count howMuch`)) &&
     !hasToken(tokens, [...SUBJECTS, ...parseTypes('period season total first last area it')]);
   return isSamePeriod ? [[...tokens, ...selectTokens(previousTokens, ['period'])]] : [];
 }
@@ -150,7 +151,7 @@ export const listEarlierAnswerReadings = (tokens, context, today) => [
   ...listEarlierPeriodReadings(tokens, context),
   ...listNamesakeReadings(tokens, context.tokens),
   ...listAdjacentAscentReadings(tokens, context.tokens, today),
-  ...listOccasionReadings(tokens, context),
+  ...listSameDayReadings(tokens, context),
   ...listRouteHillReadings(tokens, context),
   ...listSamePeriodReadings(tokens, context),
   ...listOrdinalReadings(tokens, context.tokens),

@@ -15,7 +15,7 @@ import {
   returnsToEarlierSet,
 } from './references';
 import { listRefinementReadings } from './refinements';
-import { MEASURES } from './termGroups';
+import { MEASURE_TERMS } from './termGroups';
 import { parseTypes, QUESTIONS, SUBJECTS, UNITS } from './tokenGroups';
 
 /**
@@ -29,7 +29,7 @@ import { parseTypes, QUESTIONS, SUBJECTS, UNITS } from './tokenGroups';
  * @property {import('./choices').Choice[]} choices
  * @property {string} [intent] of the last question
  * @property {?ChatContext} [setContext] of the search whose result the last question was about
- * @property {?object} [standpoint] where the walker said that they are
+ * @property {?object} [statedPosition] where the walker said that they are
  * @property {object[]} [declinedTokens] the last question, if it was declined
  */
 
@@ -46,11 +46,14 @@ const BARE_QUESTION_TYPES = [
   ...LINKS,
   ...QUESTIONS,
   ...UNITS,
-  ...parseTypes(`${MEASURES} hillNoun plural walk walks days`),
+  ...parseTypes(`${MEASURE_TERMS} hillNoun plural walk walks days`),
 ];
 const PLANNING_INTENTS = parseTypes(
   'forecast forecastBestDay forecastBestHill daylight reports routeFacts routeSchedule',
 );
+
+const measuresLastAnswer = (tokens, intent) =>
+  sumsLastAnswer(tokens) || (intent === 'average' && hasToken(tokens, ['past']));
 
 function listFocusReadings(tokens, intent, context) {
   // "When is sunset?" is about the walker's position, unless the chat is already on a plan.
@@ -62,7 +65,7 @@ function listFocusReadings(tokens, intent, context) {
   const usesFocus =
     refersToNamedHills(tokens, context) ||
     (refersToFocus(tokens, intent) && !isLocalDaylight) ||
-    (sumsLastAnswer(tokens) && hasToken(context.focusTokens, ['namedRoute']));
+    (measuresLastAnswer(tokens, intent) && hasToken(context.focusTokens, ['namedRoute']));
   return usesFocus ? inheritFocus(tokens, context) : [];
 }
 

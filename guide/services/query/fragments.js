@@ -1,7 +1,7 @@
 import { hasToken, omitTokens, selectTokens } from './conditions';
 import { isOptionalTerm } from './impliedTerms';
 import { inheritYear } from './relativePeriods';
-import { MEASURES } from './termGroups';
+import { MEASURE_TERMS } from './termGroups';
 import {
   FIELDS,
   ORDERS,
@@ -15,7 +15,7 @@ import {
 
 const CONDITION_SOURCES = ['weather', 'reports', 'daylight'];
 /** With no "and", one of these is a question of its own. */
-const STANDALONE_TYPES = parseTypes('summary streak badges records gear progress');
+const STANDALONE_TYPES = parseTypes('summary streak badges records gear progress stored');
 
 // Each row: the types of a new token, and the types that it replaces in the last question.
 const REPLACEMENTS = [
@@ -23,10 +23,10 @@ const REPLACEMENTS = [
   [['list'], ['list', 'hillNoun']],
   [
     parseTypes('hillNoun walks days'),
-    parseTypes(`list hillNoun walk walks days ${MEASURES} distanceUnit heightUnit`),
+    parseTypes(`list hillNoun walk walks days ${MEASURE_TERMS} distanceUnit heightUnit`),
   ],
   [FIELDS, [...FIELDS, ...UNITS]],
-  [parseTypes(MEASURES), parseTypes('list hillNoun walks days nearer')],
+  [parseTypes(MEASURE_TERMS), parseTypes('list hillNoun walks days nearer')],
   [CONDITION_SOURCES, [...CONDITION_SOURCES, ...FIELDS]],
   [ORDERS, [...ORDERS, 'ordinal']],
   [['times'], ['first', 'last']],
@@ -54,7 +54,8 @@ export function replaceInPrevious(tokens, previousTokens, today) {
   const kept = omitTokens(previousTokens, [
     ...(replacesNearest ? ['near', 'nearest'] : []),
     ...replacedTypes,
-    ...tokens.map(({ type }) => type),
+    // A second exclusion adds to the first.
+    ...tokens.map(({ type }) => type).filter((type) => !type.startsWith('excluded')),
   ]);
   return [
     ...kept,

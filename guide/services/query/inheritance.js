@@ -84,7 +84,7 @@ const asksForWholeDay = (tokens) =>
 /** "And the wind?" keeps a forecast's day, and "give me the dates" a count's period. */
 function keepsPeriod(tokens, previousTokens) {
   const isOutlook = [tokens, previousTokens].every((side) =>
-    hasToken(side, ['weather', 'daylight']),
+    hasToken(side, ['weather', 'daylight', 'start']),
   );
   const asksForDates = omitTokens(tokens, ['when', 'which', 'and']).length === 0;
   return isOutlook || (asksForDates && hasToken(previousTokens, ['times']));

@@ -82,6 +82,19 @@ function joinPairs(tokens) {
   return result;
 }
 
+/** In "not in Knoydart or Fisherfield", both areas are excluded. */
+function distributeExclusion(tokens) {
+  const result = [];
+  for (const token of tokens) {
+    const excludedType = { area: 'excludedArea', list: 'excludedList' }[token.type];
+    const [conjunction, previous] = result.filter(({ type }) => type !== 'plural').reverse();
+    const isExcluded =
+      excludedType && previous?.type === excludedType && ['and', 'or'].includes(conjunction.type);
+    result.push(isExcluded ? retypeToken(token, excludedType) : token);
+  }
+  return result;
+}
+
 /** "Within 500 m" is a radius. No intent accepts "closest to 1000 m", which is not a minimum. */
 function applyHeightPreposition(token, index, tokens) {
   if (token.type !== 'heightBound') {
@@ -170,6 +183,7 @@ const MODIFIERS = [
   applyCompassSide,
   applyNegation,
   joinPairs,
+  distributeExclusion,
   applyTrailingBefore,
   applyAgainAsRepeat,
   applyIndefiniteRequest,

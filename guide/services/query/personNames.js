@@ -1,6 +1,15 @@
 const FIRST_NAME_TYPES = ['unknown', 'area', 'period', 'hillNoun'];
 // Each is also a list or a word for a hill.
-const FIRST_NAMES = ['ben', 'graham', 'fiona', 'donald', 'marilyn', 'ethel', 'murdo', 'clem'];
+const AMBIGUOUS_FIRST_NAMES = [
+  'ben',
+  'graham',
+  'fiona',
+  'donald',
+  'marilyn',
+  'ethel',
+  'murdo',
+  'clem',
+];
 
 /** "How many Munros has Calum got?" is not about Beinn Challuim. */
 const isMisreadAsHill = ({ type, value, previousWord, text, clause }) =>
@@ -12,7 +21,7 @@ const isMisreadAsHill = ({ type, value, previousWord, text, clause }) =>
 
 function isPersonName(token, nextToken) {
   if (token.previousWord === 'with') {
-    return FIRST_NAMES.includes(token.text);
+    return AMBIGUOUS_FIRST_NAMES.includes(token.text);
   }
   const isOneWord = /^[a-z]+$/.test(token.text);
   const isBeforeVerb = ['done', 'go'].includes(nextToken.type) && nextToken.start === token.end;

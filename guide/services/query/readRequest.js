@@ -1,3 +1,4 @@
+import { isCommonWord } from '../vocabulary/lexicon';
 import { inheritFromAsides } from './asides';
 import { buildQuery } from './buildQuery';
 import { hasToken, omitTokens } from './conditions';
@@ -45,13 +46,15 @@ function hasUnresolvedPronoun(query) {
         !query.has('me', 'count', 'percent', 'period', 'there', 'meaning');
 }
 
+const mayBePlaceName = ({ type, value, text, previousWord }) =>
+  value === 'abroad' ||
+  (type === 'unknown' &&
+    (!isCommonWord(text) || ['up', 'climbed', 'mount'].includes(previousWord)));
+
 function selectContext({ main, asides }, context) {
   // In "I was up Mont Blanc, how high is it?", "it" is not the hill of the last answer.
   const hasReferentInAside =
-    hasToken(
-      asides.filter(({ start }) => start < main[0].start),
-      ['unknown', 'topic'],
-    ) ||
+    asides.some((token) => token.start < main[0].start && mayBePlaceName(token)) ||
     hasToken(asides, ['hill']) ||
     (hasToken(asides, ['list']) && hasToken(main, ['count']));
   const startsNewSubject = context.tokens.length > 0 && ranksWholeLog(main, context.tokens);

@@ -1,7 +1,7 @@
 import { hasToken, omitTokens, selectTokens } from './conditions';
 import { hasFollowUpMarker } from './fragments';
 import { isOptionalTerm } from './impliedTerms';
-import { HILL_ORDERS, MEASURES } from './termGroups';
+import { HILL_ORDERS, MEASURE_TERMS } from './termGroups';
 import {
   NOUNS,
   ORDERS,
@@ -23,7 +23,7 @@ const SET_INTENTS = parseTypes(
 const PARTITIVE_WORDS = ['which', 'any', 'either', 'both', 'all'];
 const SUM_PATTERN = /^(in total|in all|all ?together|altogether|combined)$/;
 const PROFORM_PATTERN =
-  /\b(\w+est|which|new|next|unclimbed|last|first|recent) one\b|\bwhich is (the )?(nearest|closest)\b/;
+  /\b(\w+est|which|new|next|unclimbed|last|first|recent) one\b|\bwhich is (the )?(nearest|closest)\b|\bmy (first|last|latest|\w+est)$|\bwhich would you\b/;
 const LOCATED_INTENTS = ['forecast', 'daylight', 'reports'];
 
 /** "How far altogether?" sums what the last answer covered, where "total distance" starts afresh. */
@@ -42,15 +42,13 @@ function lacksSubject(tokens, intent) {
     !hasToken(tokens, ['out', 'walk', 'area', 'plural', 'most']);
   const isBareLists = intent === 'listOverview' && !hasToken(tokens, ['me', 'count']);
   // "When was the first time?"
-  const isBareOccasion =
+  const isBareDate =
     hasToken(tokens, ['when']) &&
     omitTokens(tokens, [...LINKS, 'when', 'past', 'first', 'last']).length === 0;
   const isBareNotes =
     intent === 'noteSearch' && !hasToken(tokens, ['period', 'total', 'all', 'walk']);
   return (
-    isBareLists ||
-    isBareNotes ||
-    ((!intent || isBareCount || isBareOccasion) && !hasOwnNoun(tokens))
+    isBareLists || isBareNotes || ((!intent || isBareCount || isBareDate) && !hasOwnNoun(tokens))
   );
 }
 
@@ -63,11 +61,19 @@ function hasReferringPronoun(tokens, intent) {
   );
 }
 
+/** "Is it higher than Skiddaw?" and "how far from Skiddaw?" */
+function comparesWithFocus(tokens) {
+  const lacksSecondHill =
+    selectTokens(tokens, ['hill']).length === 1 && !hasToken(tokens, ['here', 'area']);
+  const isBareOrigin = tokens.map(({ type }) => type).join(' ') === 'distance from hill';
+  return (
+    isBareOrigin || (lacksSecondHill && hasToken(tokens, ['it']) && hasToken(tokens, COMPARISONS))
+  );
+}
+
 export function refersToFocus(tokens, intent) {
   if (hasToken(tokens, SUBJECTS)) {
-    const lacksSecondHill =
-      selectTokens(tokens, ['hill']).length === 1 && !hasToken(tokens, ['here', 'area']);
-    return lacksSecondHill && hasToken(tokens, ['it']) && hasToken(tokens, COMPARISONS);
+    return comparesWithFocus(tokens);
   }
   const needsPlace =
     LOCATED_INTENTS.includes(intent) &&
@@ -95,7 +101,7 @@ export function omitsNoun(tokens, intent) {
     ...NOUNS,
     ...SUBJECTS,
     ...UNITS,
-    ...parseTypes(`${MEASURES} walk out times any`),
+    ...parseTypes(`${MEASURE_TERMS} walk out times any`),
   ]);
   if (
     !hasOwnSubject &&
@@ -116,6 +122,11 @@ export function omitsNoun(tokens, intent) {
   );
 }
 
+/** "And what did I climb on Saturday?" is a whole question. */
+const asksAboutOwnPeriod = (tokens) =>
+  ['which', 'me', 'period'].every((type) => hasToken(tokens, [type])) &&
+  !hasToken(tokens, ['them']);
+
 export function refersToSet(tokens, intent) {
   const isLinked = hasToken(tokens, ['them', 'then']) || hasFollowUpMarker(tokens);
   const isBareAverage =
@@ -123,7 +134,9 @@ export function refersToSet(tokens, intent) {
   return (
     isBareAverage ||
     omitsNoun(tokens, intent) ||
-    (isLinked && (!hasToken(tokens, SUBJECTS) || hasToken(tokens, ['near'])))
+    (isLinked &&
+      !asksAboutOwnPeriod(tokens) &&
+      (!hasToken(tokens, SUBJECTS) || hasToken(tokens, ['near'])))
   );
 }
 

@@ -12,6 +12,7 @@ const LISTING_INTENTS = parseTypes(
 const SAME_LIST_CONDITIONS = {
   downloadedMaps: parseCondition('hill|area it|haveI'),
   reports: parseCondition('when|age it !me'),
+  forecast: parseCondition('age it'),
 };
 
 /** After a suggestion, "something lower" asks again with a height limit. */
@@ -77,8 +78,8 @@ function listNarrowedReadings(tokens, { intent, tokens: previousTokens }, today)
     hasToken(tokens, [...ORDERS, 'more', 'fewer']) &&
     !hasToken(tokens, ['me']);
   const isNarrowing =
-    LISTING_INTENTS.includes(intent) &&
-    (hasToken(tokens, ['them']) || picksItem || asksOfSameList(tokens, intent)) &&
+    ((LISTING_INTENTS.includes(intent) && (hasToken(tokens, ['them']) || picksItem)) ||
+      asksOfSameList(tokens, intent)) &&
     !hasToken(tokens, [...NOUNS, 'walk', ...(intent === 'downloadedMaps' ? [] : SUBJECTS)]);
   return isNarrowing
     ? [replaceInPrevious(omitTokens(tokens, ['them', 'past']), previousTokens, today)]

@@ -104,7 +104,7 @@ function toMonthSeasonToken(token) {
 
 /** "Have I ever climbed in February" means every February, and "on Boxing Day" every one. */
 function generaliseAnnualPeriod(tokens) {
-  const isAllTime = tokens.some(({ text }) => text === 'ever');
+  const isAllTime = tokens.some(({ text }) => ['ever', 'over the years'].includes(text));
   return tokens.map((token) => {
     if (!isAllTime || !token.value?.getPeriodInYear) {
       return token;

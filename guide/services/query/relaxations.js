@@ -12,6 +12,7 @@ import { FIELDS, NOUNS, SUBJECTS } from './tokenGroups';
 
 const MAX_SKIPPED_WORD_COUNT = 1;
 const MIN_REMARK_WORD_COUNT = 3;
+const OPINION_TOPICS = ['difficulty', 'judgement'];
 const UNREAD_TYPES = ['unknown', 'topic'];
 const WORDS_BEFORE_VERBS = splitOnSpaces('i we ive weve');
 const WORDS_BEFORE_NOUNS = new Set(
@@ -100,10 +101,18 @@ function replaceEasyWithLow(parts) {
     : reduced;
 }
 
-const hasLowHills = ({ listIds, bounds }) =>
-  listIds.every((listId) =>
-    getListHills(listId).some(({ heightM }) => heightM < bounds.height.max),
+export const hasOpinionTopic = (tokens) =>
+  tokens.some(({ value }) => OPINION_TOPICS.includes(value));
+
+/** The only answer that may be given to a request for something easy, or for children. */
+function suggestsLowHills({ intent, listIds, bounds }) {
+  const maxHeightM = bounds.height?.max;
+  return (
+    ['nextHill', 'hillsNear'].includes(intent) &&
+    maxHeightM <= createSmallHillBound()[0].value.limit &&
+    listIds.every((listId) => getListHills(listId).some(({ heightM }) => heightM < maxHeightM))
   );
+}
 
 function mayBeNoun(token, tokens) {
   const next = tokens.find(({ start }) => start === token.end);
@@ -137,12 +146,6 @@ function listSkippableTokens(tokens) {
   return words.length > MAX_SKIPPED_WORD_COUNT ? [] : [...words, ...remarkTokens];
 }
 
-export const isUnreadOnlyInPurpose = (tokens) =>
-  hasToken(tokens, ['unknown']) &&
-  selectTokens(tokens, UNREAD_TYPES).every((token) =>
-    listEndingTokens(tokens, PURPOSE_PATTERN).includes(token),
-  );
-
 const reportsOnOneSubject = (query) =>
   (SINGLE_SUBJECT_INTENTS.includes(query.intent) &&
     (query.intent !== 'forecast' || query.has('weather'))) ||
@@ -175,7 +178,7 @@ export function findRelaxedQuery(parts, readParts) {
     { parts: omitFromMain(base, skippableTokens), isAccepted: reportsOnOneSubject },
     {
       parts: replaceEasyWithLow(base),
-      isAccepted: (query) => query.has('heightBound') && hasLowHills(query),
+      isAccepted: suggestsLowHills,
     },
     ...base.main
       .filter(({ text }) => IDIOM_PATTERN.test(text))
@@ -187,7 +190,11 @@ export function findRelaxedQuery(parts, readParts) {
   ];
   for (const candidate of candidates) {
     const query = readParts(candidate.parts);
-    if (query && candidate.isAccepted(query)) {
+    if (
+      query &&
+      candidate.isAccepted(query) &&
+      (!hasOpinionTopic(parts.main) || suggestsLowHills(query))
+    ) {
       return { ...query, skippedTexts: candidate.parts.skippedTexts };
     }
   }

@@ -1,12 +1,12 @@
 import { getDistanceM } from '../../../common/geo/distance';
 import { toNameKey } from '../../../hills/services/hillNames';
 import { searchHills } from '../../../hills/services/hillSearch';
+import { HEIGHT_TOLERANCE_M } from './choices';
 import { selectTokens } from './conditions';
 
 // A namesake is a real candidate unless it is both obscure and far less known than the first.
 const MAX_FAMILIAR_RANK = 1500;
 const MAX_RANK_RATIO = 6;
-const HEIGHT_TOLERANCE_M = 2;
 const MAX_NEIGHBOUR_DISTANCE_M = 5000;
 const MAX_TWIN_TOP_DISTANCE_M = 1000;
 // In these, a list or area filters other hills and says nothing about the named one.
@@ -36,7 +36,7 @@ function listQualifiers(query, token) {
   const { chosenHills = [] } = token.value;
   return [
     (hill) => query.areas.some((area) => area.contains(hill)),
-    (hill) => chosenHills.includes(hill) || hill === query.standpoint,
+    (hill) => chosenHills.includes(hill) || hill === query.statedPosition,
     (hill) => query.routes.some(({ hillIds }) => hillIds.includes(hill.id)),
     (hill) =>
       !isFiltering &&
@@ -56,9 +56,9 @@ const isNearOtherNamedHill = (hill, query, token) =>
     .some((other) => getDistanceM(hill, other.value.hills[0]) <= MAX_NEIGHBOUR_DISTANCE_M);
 
 /** "The Sugar Loaf in Wicklow" has a longer name in the table than its Welsh namesake. */
-function listCandidates({ areas }, { text, value }) {
+function listCandidates({ areas, has }, { text, value }) {
   const isInArea = (hill) => areas.some((area) => !area.center && area.contains(hill));
-  if (areas.every(({ center }) => center) || value.hills.some(isInArea)) {
+  if (has('hillPair') || areas.every(({ center }) => center) || value.hills.some(isInArea)) {
     return value.hills;
   }
   const name = toNameKey(text);

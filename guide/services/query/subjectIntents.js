@@ -4,7 +4,7 @@ import {
   GROUND,
   HILL_FIELDS,
   HILL_ORDERS,
-  MEASURES,
+  MEASURE_TERMS,
   NAMED,
   NEAR,
   PLANNED,
@@ -81,7 +81,16 @@ export const SUBJECT_INTENTS = [
   ],
   ['forecastBestHill', `weather hillPair ${RANKING}|more|fewer`, `${FORECAST} ${NAMED}`],
   ['forecast', 'weather', `${FORECAST} ${ROUTE} near here compare when reports`],
-  ['forecast', 'hill futurePeriod !past !haveI', `${PLANNED} ${NAMED} hillPair suggest good day`],
+  [
+    'forecast',
+    'hill futurePeriod !past !haveI !list',
+    `${PLANNED} ${NAMED} hillPair suggest good day`,
+  ],
+  [
+    'hillFacts',
+    'hill period|clock gridRef|mapSheet|feature|height|list !past !haveI !done !suggest',
+    `${NAMED} ${PLANNED} until`,
+  ],
 
   ['routeFacts', 'namedRoute done them|hillNoun|list', `${ROUTE} count`],
   [
@@ -142,7 +151,7 @@ export const SUBJECT_INTENTS = [
   ['hillRank', `hill rank|${HILL_ORDERS} !logged`, `${NAMED} height ordinal listNoun location`],
   [
     'walkList',
-    `hill past|done ${MEASURES}|together|with|other|speed|walks|summary`,
+    `hill past|done ${MEASURE_TERMS}|together|with|other|speed|walks|summary`,
     `${NAMED} hillPair walk first last period count howMuch ascent day when`,
   ],
   [
@@ -181,7 +190,7 @@ export const SUBJECT_INTENTS = [
   [
     'savedRoutes',
     'route|saved my|saved|haveI plural|any|which|count',
-    `${ROUTE} ${WALK_BOUNDS} ${MEASURES} ${GROUND} near nearest here start multiDay count suggest remaining new longest shortest fastest most least last first`,
+    `${ROUTE} ${WALK_BOUNDS} ${MEASURE_TERMS} ${GROUND} near nearest here start multiDay count suggest remaining new longest shortest fastest most least last first`,
     'plural|any|longest|shortest|fastest|most|least|last|first|saved|haveI',
   ],
   [
@@ -201,12 +210,12 @@ export const SUBJECT_INTENTS = [
   [
     'savedRoutes',
     'route|saved !hill !past',
-    `${WALK_BOUNDS} ${MEASURES} ${GROUND} list hillNoun remaining walk count longest shortest fastest most least last first`,
+    `${WALK_BOUNDS} ${MEASURE_TERMS} ${GROUND} list hillNoun remaining walk count longest shortest fastest most least last first`,
   ],
   [
     'routeFacts',
-    `hill route|walk|${MEASURES}|${GROUND}|hazards|how`,
+    `hill route|walk|${MEASURE_TERMS}|${GROUND}|hazards|how`,
     `${ROUTE_FACTS} best shortest suggest good average`,
-    `route|walk|${MEASURES}|${GROUND}|hazards|me|go|toDo`,
+    `route|walk|${MEASURE_TERMS}|${GROUND}|hazards|me|go|toDo`,
   ],
 ];

@@ -1,4 +1,4 @@
-import { GROUND, HILL_FIELDS, HILL_ORDERS, MEASURES, WEATHER_FIELDS } from './termGroups';
+import { GROUND, HILL_FIELDS, HILL_ORDERS, MEASURE_TERMS, WEATHER_FIELDS } from './termGroups';
 
 // Groups of token types. A follow-up replaces or inherits a whole group.
 
@@ -11,7 +11,7 @@ export const NOUNS = parseTypes('list hillNoun walks days route lists badges');
 export const STATUSES = parseTypes('done remaining logged toDo haveI past progress');
 export const QUESTIONS = parseTypes('which count howMuch when how percent');
 export const FIELDS = parseTypes(
-  `${HILL_FIELDS} ${WEATHER_FIELDS} ${MEASURES} ${GROUND} snow sunrise sunset flooding bridgeOut pathClosed`,
+  `${HILL_FIELDS} ${WEATHER_FIELDS} ${MEASURE_TERMS} ${GROUND} snow sunrise sunset flooding bridgeOut pathClosed`,
 );
 export const RANKING_TYPES = parseTypes(`${HILL_ORDERS} top biggest`);
 export const ORDERS = parseTypes(

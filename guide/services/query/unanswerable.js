@@ -19,6 +19,11 @@ const UNANSWERABLE_CONDITIONS = [
   'listIntersection nearest height',
   // "Which of the three is highest" needs hills that the chat no longer holds.
   'partitiveNumber !hill !list !area !hillNoun',
+  // An average a month or week would have to count only the season's own.
+  'average season month|week',
+  // "In both 2025 and 2026" intersects two sets of hills.
+  'both periodPair logged !hill !weather !daylight',
+  'snow|conditions onlyPast !reports',
   // A search has one sort order.
   'nearest highest|lowest',
   // Lists are ranked only by the walker's progress.

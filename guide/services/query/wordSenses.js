@@ -82,6 +82,11 @@ const WORD_SENSES = [
   ['multiSummit', /\d \[bags\]/, 'hillNoun plural'],
   ['number', /\bof (the|those|these) \[[3-5]\]/, 'partitiveNumber them', '!list !hillNoun'],
   ['higher', /\ba \[bigger\] day/, null, 'together'],
+  ['period', /\bfor (a |the )?\[/, null, 'highest|lowest|top !me !past !done !weather !daylight'],
+  ['each', /\bfor \[a (week|month)\]/, 'unknown', '!me'],
+  ['period', /days \[(until|till) /, 'unknown', '!me'],
+  ['distance', /\[how far\] back/, 'unknown'],
+  ['shortest', /\bthe \[shortest\] day/, 'unknown', 'when !me'],
 ].map(([type, pattern, sense, condition = '']) => ({
   type,
   pattern,

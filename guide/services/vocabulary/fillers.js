@@ -83,7 +83,8 @@ const ADVERBS = `wise, in terms of, terms, in the course of, when it comes to,
   along the way, to play with, in store (for|), when its at home, bothered to, tend to,
   squeeze (in|into), come to, catch, expressed, haul, at the mo, version,
   (if it is|if its|) no trouble, if you were me, (the|) whole lot, remembered to, bless (it|you),
-  to (one|1|2) (decimal|dp) (place|places|), (on to|onto|on) (this|my) (telephone|phone)`;
+  to (one|1|2) (decimal|dp) (place|places|), (on to|onto|on) (this|my) (telephone|phone),
+  (newest|latest|most recent) first`;
 
 const SLANG = `nah, lmao, lmfao, rofl, omg, wtf, ffs, tbh, tbf, ngl, imo, idk, icl, smh, fr,
   lowkey, low key, legit, deffo, defo, obvs, obv, prob, probs, prolly, innit, init, bro, bruv,

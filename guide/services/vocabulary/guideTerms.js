@@ -32,5 +32,5 @@ export const GUIDE_TERMS = {
     what (day|date|year|month) is it (today|now|), what time is it now, today date,
     what day of the week is (it|today), current (date|time), date today`,
   complaint: `(thats|that is|youre|you are|this is) (wrong|incorrect|not right|rubbish|useless|no help),
-    wrong answer, try again, not what i (asked|meant), useless, wrong`,
+    wrong answer, try again, not what i (asked|meant), useless, you got that wrong`,
 };

@@ -78,7 +78,8 @@ export const UNSUPPORTED_TOPICS = {
       camped, bivvied, bivied, sleep, slept, wear, wore, drink, drank, ate, eaten, burn, burned,
       burnt, pay, paid, enjoy, enjoyed, liked, loved, hate, hated, rated, fail, failed, abandon,
       abandoned, attempted, bailed, (turn|turned) back, (give|gave|given) up, met, lead, led,
-      photograph, photographed, drove, driven, did i meet`,
+      photograph, photographed, drove, driven, did i meet, miss, cancelled, skip, skipped, avoid,
+      avoided, postpone, postponed, regret, deleted, shared`,
     reply:
       'Your log holds dates, hills, figures and notes. It doesn’t record how you went, what you wore or how it felt.',
   },
