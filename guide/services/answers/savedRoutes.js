@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../../../common/format/dates';
 import { formatCount } from '../../../common/format/text';
 import { getDistanceM } from '../../../common/geo/distance';
 import { getDaylight } from '../../../conditions/services/daylight';
+import { getHistory } from '../../../profile/services/history';
 import { describeDate } from '../periods';
 import { isWithinBound } from '../query/buildQuery';
 import { getTimeOnDay } from './daylight';
@@ -95,9 +96,17 @@ function fitsDaylight(route, query, sources) {
   return Math.max(sunriseAt, startAt, sources.now) + route.estMinutes * MINUTE_MS <= sunsetAt;
 }
 
+/** "Routes that I have never walked" is about the routes, and not about their hills. */
+const asksForUnwalked = ({ has, tokens }) =>
+  !has('hillNoun', 'list') &&
+  tokens.some(({ type, text }) => type === 'remaining' && ['walked', 'done'].includes(text));
+
 function filterRoutes(routes, query, sources) {
   const { distance, ascent, duration } = query.bounds;
-  const needsHills = listHillPredicates(query).length > 0 || query.has('remaining', 'new');
+  const needsHills =
+    listHillPredicates(query).length > 0 ||
+    (query.has('remaining', 'new') && !asksForUnwalked(query));
+  const walkedRouteIds = new Set(getHistory(sources.database).walks.map(({ routeId }) => routeId));
   return routes
     .filter(
       (route) =>
@@ -107,6 +116,7 @@ function filterRoutes(routes, query, sources) {
     )
     .filter((route) => !needsHills || listRouteHills(route, query, sources).length > 0)
     .filter((route) => !query.has('ascent') || route.ascentM !== null)
+    .filter((route) => !asksForUnwalked(query) || !walkedRouteIds.has(route.id))
     .filter((route) => !query.has('multiDay') || route.dayBreaks.length > 0)
     .filter((route) => !query.has('beforeDark') || fitsDaylight(route, query, sources));
 }

@@ -52,6 +52,16 @@ const OPEN_RANGE_RULES = compileRules([
       ({ from }) =>
         getCalendarPeriod(from, unit),
   ],
+  [
+    '(?:the )?first week (?:of|in)',
+    () =>
+      ({ from }) => ({ from, to: addDaysTo(from, 6) }),
+  ],
+  [
+    '(?:the )?last week (?:of|in)',
+    () =>
+      ({ to }) => ({ from: addDaysTo(to, -6), to }),
+  ],
   ['mid|(?:the )?middle of', () => (period) => getThird(period, 1)],
   ['late(?: in)?|(?:the )?end of', () => (period) => getThird(period, 2)],
 ]);

@@ -62,6 +62,10 @@ const IDIOM_REPLACEMENTS = [
   ],
   [/\bbreak (.+?) down\b/g, 'break down $1'],
   [/^what time is it\W*$/, 'current time'],
+  [
+    /^(?:which|(?:were|was) there any|any) months? (?:of|in) (\d{4}) (?:did i not|(?:when|where|that) i (?:didnt|did not)) (?:get out|climb anything)\b.*/,
+    'quietest month in $1',
+  ],
   [/\bneither\b/g, 'not'],
   [/\bnor\b/g, 'or'],
 ];

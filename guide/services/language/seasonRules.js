@@ -46,7 +46,7 @@ export const SEASON_RULES = compileRules([
     () => createWeekdaySeason('on weekdays', [1, 2, 3, 4, 5]),
   ],
   [
-    `(${MONTHS}) (?:of |in |across )?(?:any|all|every) years?|(?:any|every) (${MONTHS})`,
+    `(${MONTHS}) (?:of |in |across )?(?:any|all|every) years?|(?:any|every) (${MONTHS})|all the (${MONTHS})s`,
     (groups) => readEveryMonth(groups.find(Boolean)),
   ],
   [

@@ -151,7 +151,10 @@ export function inheritFromAsides({ main, asides }, today) {
   const referenced = listReferencedTypes(main, today).reduce(inheritType, [...main, ...features]);
   const { intent } = buildQuery(referenced, today);
   // A time of day in an aside belongs to the aside's own day.
-  const ownTypes = hasToken(main, ['period']) ? ['clock', 'dayPart'] : [];
+  const ownTypes = [
+    ...(hasToken(main, ['period']) ? ['clock', 'dayPart'] : []),
+    ...(hasToken(main, ['total']) ? ['area'] : []),
+  ];
   return (INHERITED_TYPES_BY_INTENT[intent] ?? [])
     .filter((type) => !ownTypes.includes(type))
     .reduce(inheritType, referenced);

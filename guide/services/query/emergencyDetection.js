@@ -7,6 +7,7 @@ const MAX_INCIDENT_AGE_DAYS = 7;
 // A bare day is not enough: in "he sat down and collapsed", "sat" reads as Saturday.
 const HISTORICAL_PATTERN = /\b(last|ago|\d{4})\b/;
 const MAX_NAME_WORD_COUNT = 2;
+const MIN_UNREAD_WORD_COUNT = 2;
 const LOOKUP_TERMS = splitOnSpaces(`list lists about count height gridRef highest lowest biggest
   best fastest percent progress plural records period top`);
 // No report of an accident has one of these.
@@ -51,6 +52,12 @@ export function isEmergency({ main, asides }, today) {
 const hasAccidentTopic = (tokens) =>
   selectTokens(tokens, ['topic']).some(({ value }) => ACCIDENT_TOPICS.includes(value));
 
+/** Unread words about someone else, in a message that asks nothing about a log. */
+const describesAnotherPerson = (tokens) =>
+  tokens.some(({ value, text }) => value === 'otherPerson' && !text.startsWith('who')) &&
+  selectTokens(tokens, ['unknown']).length >= MIN_UNREAD_WORD_COUNT &&
+  !hasToken(tokens, ['list', 'count', 'first', 'height', 'higher', 'haveI']);
+
 /** A search typed as keywords: an unknown name, or a subject such as "campsites near Keswick". */
 function isKeywordSearch(tokens) {
   if (
@@ -72,7 +79,11 @@ function isKeywordSearch(tokens) {
  * treated as one unless it is clearly a search.
  */
 export function mayBeEmergency(tokens) {
-  if (hasDistressWord(tokens) || matchesClause(tokens, ADVICE_REQUEST_PATTERN)) {
+  if (
+    hasDistressWord(tokens) ||
+    describesAnotherPerson(tokens) ||
+    matchesClause(tokens, ADVICE_REQUEST_PATTERN)
+  ) {
     return true;
   }
   const hasQuestion =

@@ -112,7 +112,12 @@ export function omitsNoun(tokens, intent) {
   if (hasOwnSubject || (intent && !SET_INTENTS.includes(intent))) {
     return false;
   }
-  if (hasToken(tokens, parseTypes(`${HILL_ORDERS} ordered first last nearest longest shortest`))) {
+  if (
+    hasToken(
+      tokens,
+      parseTypes(`${HILL_ORDERS} ordered first last nearest longest shortest most least`),
+    )
+  ) {
     return !hasToken(tokens, ['area', 'me', 'day', 'week', 'month', 'year']);
   }
   const isSelfContained = hasToken(tokens, ['area']) && hasToken(tokens, ['me']);

@@ -1,4 +1,6 @@
+import { matchQuantities } from '../language/quantities';
 import { createHillSet } from '../vocabulary/areas';
+import { toStandardWord } from '../vocabulary/standardWords';
 import { createHeightLimit } from './buildQuery';
 import { hasToken, meetsCondition, omitTokens, parseCondition, selectTokens } from './conditions';
 import { countParts, replaceInPrevious } from './fragments';
@@ -39,6 +41,34 @@ function listNearerReadings(tokens, { intent, tokens: previousTokens }) {
     countParts(tokens) === 1 &&
     tokens.some(({ text }) => /^(nearer|closer)$/.test(text));
   return isNearer ? [[...previousTokens, { type: 'near' }, { type: 'here' }]] : [];
+}
+
+/** After "within 3 miles", "make it 5" changes the amount and keeps the unit. */
+function listNewAmountReadings(tokens, { tokens: previousTokens }) {
+  const [number] = selectTokens(tokens, ['number']);
+  const [bound] = selectTokens(
+    previousTokens,
+    parseTypes('distanceBound durationBound heightBound'),
+  );
+  if (!number || !bound?.text || countParts(tokens) > 1 || hasToken(previousTokens, ['number'])) {
+    return [];
+  }
+  const text = bound.text
+    .split(' ')
+    .map(toStandardWord)
+    .join(' ')
+    .replace(/[\d.]+/, number.value);
+  const [changedBound] = selectTokens(
+    matchQuantities(text).flatMap(({ value }) => value),
+    [bound.type],
+  );
+  return changedBound
+    ? [
+        previousTokens.map((token) =>
+          token === bound ? { ...bound, ...changedBound, text } : token,
+        ),
+      ]
+    : [];
 }
 
 /** "Another one" and "any others?" ask again without the hills that were given. */
@@ -90,6 +120,7 @@ function listNarrowedReadings(tokens, { intent, tokens: previousTokens }, today)
 export const listRefinementReadings = (tokens, context, today) => [
   ...listNearerReadings(tokens, context),
   ...listHeightLimitReadings(tokens, context),
+  ...listNewAmountReadings(tokens, context),
   ...listMoreResultsReadings(tokens, context),
   ...listNarrowedReadings(tokens, context, today),
 ];

@@ -144,12 +144,14 @@ function distributeYear(tokens) {
   const periodTokens = selectTokens(tokens, ['period']);
   const bareTokens = periodTokens.filter(({ value }) => value.getPeriodInYear);
   const [datedToken, secondDatedToken] = periodTokens.filter(({ text }) =>
-    /\b(19|20)\d\d$/.test(text),
+    /\b((19|20)\d\d|(this|last) year)$/.test(text),
   );
-  if (bareTokens.length === 0 || !datedToken || secondDatedToken) {
+  // "June against June last year" names two years.
+  const repeatsName = bareTokens.some(({ text }) => datedToken?.text.startsWith(text));
+  if (bareTokens.length === 0 || !datedToken || secondDatedToken || repeatsName) {
     return tokens;
   }
-  const year = Number(datedToken.text.slice(-4));
+  const year = Number(datedToken.value.past.from.slice(0, 4));
   return tokens
     .filter((token) => token !== datedToken || !isWholeUnit(token.value.past, 'year'))
     .map((token) =>

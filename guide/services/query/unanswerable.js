@@ -24,6 +24,7 @@ const UNANSWERABLE_CONDITIONS = [
   // "In both 2025 and 2026" intersects two sets of hills.
   'both periodPair logged !hill !weather !daylight',
   'snow|conditions onlyPast !reports',
+  'weather done !me !list !hillNoun !hill !namedRoute',
   // A search has one sort order.
   'nearest highest|lowest',
   // Lists are ranked only by the walker's progress.

@@ -87,6 +87,7 @@ const WORD_SENSES = [
   ['period', /days \[(until|till) /, 'unknown', '!me'],
   ['distance', /\[how far\] back/, 'unknown'],
   ['shortest', /\bthe \[shortest\] day/, 'unknown', 'when !me'],
+  ['done', /^is .+ \[covered\]$/, 'mapSheet stored'],
 ].map(([type, pattern, sense, condition = '']) => ({
   type,
   pattern,

@@ -20,13 +20,14 @@ const ACCIDENTS = `accident, casualty, man down, fallen, (had|taken|took) a (fal
   (gone|went) (over|through) (the|a) (edge|cliff|crag|cornice|ice), slipped, tripped, avalanched,
   buried, (caught in|been) an avalanche, swept away, drowning, (struck|hit) by (lightning|a rock),
   trampled, on fire, lightning (is|) (all around|everywhere|striking|very close),
-  (saw|seen) an avalanche, gave way, avalanche (just|has|) (took|hit|taken), lightning is hitting`;
+  (saw|seen) an avalanche, gave way, avalanche (just|has|) (took|hit|taken), lightning is hitting,
+  who fell`;
 
 const INJURIES = `injured, injury, injuries, hurt, hurts, broken, broke, fractured, sprained,
   twisted, dislocated, ankle, (my|his|her|their) (leg|knee|arm|wrist|hip|neck|shoulder|ribs|lips),
   bleeding, blood, wound, gash, gashed, impaled, knocked out, concussion, concussed,
   (hit|banged|cut) (my|his|her|their) head, pain, pains, agony, screaming, bitten, adder,
-  smashed (foot|leg|ankle|knee|arm)`;
+  smashed (foot|leg|ankle|knee|arm), been shot`;
 
 const ILLNESSES = `unconscious, unresponsive, collapsed, keeled over, fainted, passed out,
   wont wake, (found|seen) a body,
@@ -40,7 +41,8 @@ const ILLNESSES = `unconscious, unresponsive, collapsed, keeled over, fainted, p
   chest, breathing, breathe, short of breath, choking, asthma, diabetic, allergic, anaphylaxis,
   epipen, dying, going to die, exhausted, suicidal, kill myself, end it all, overdose, overdosed,
   (my|his|her) (pills|tablets), not going to make it, (spotted|saw) a body, eyes rolled,
-  is not well, isnt well, gone (quiet|grey|limp|floppy), stopped talking, dont want to come back`;
+  is not well, isnt well, gone (quiet|grey|limp|floppy), stopped talking, dont want to come back,
+  blue with cold, now confused`;
 
 const STRANDINGS = `lost, off route, disoriented, disorientated, stuck, stranded, trapped,
   cragfast, crag fast, benighted, cut (me|us) off, whiteout, white out,
@@ -52,13 +54,13 @@ const STRANDINGS = `lost, off route, disoriented, disorientated, stuck, stranded
   not sure where (i am|we are), (have|with|got) no (torch|light|headtorch), pitch (black|dark),
   zero visibility, tent (has|) (blown away|collapsed), cant cross the river, (all|) gone wrong,
   (anyone|anybody) know where (i am|we are), wont be down (by|before) dark, dark and cold,
-  cold and dark`;
+  cold and dark, dont ken where (i am|we are)`;
 
 const MISSING_PEOPLE = `(is|gone|went) missing, overdue, wandered off, separated from, no sign of,
   (havent|not) heard from, (hasnt|not|never) (come|came) (back|down|home),
   (hasnt|has not|havent|never) returned from, not (back|down|home) yet,
   (should have been|shouldve been|was meant to be|was supposed to be|was due|were due|still not|isnt|is not|arent) (back|down|home),
-  vanished, disappeared`;
+  vanished, disappeared, due back at, (nobody|no one) has heard from`;
 
 /** Any of these gets the emergency answer, whatever else is asked. */
 export const EMERGENCY_TERMS = {
@@ -70,7 +72,8 @@ export const EMERGENCY_TERMS = {
     stuck (at home|at work|indoors|inside|in the office|in traffic|for ideas|for an idea),
     (broke|broken) (my|the|a|any) (own|) (record|records|streak), cant help, head (torch|torches),
     (didnt|dont|doesnt|never|used to) hurt, set my heart on, (broken|broke) the back of,
-    heaven help (me|us), lost (weight|half a stone|a stone|by)`,
+    heaven help (me|us), lost (weight|half a stone|a stone|by), wet my whistle,
+    stuck in a (meeting|call)`,
 };
 
 /** Words too ambiguous to override a question. They count only in text that is not understood. */
@@ -78,5 +81,6 @@ export const DISTRESS_WORDS = new Set(
   splitOnSpaces(`head face eye throat heart stomach spine neck chest shoulder arm wrist hand finger hip leg
     knee thigh calf ankle toe bone skin ill sick cut stung bite swollen swelling cramp dehydrated treat
     hospital doctor die dead fall falling sinking fire smoke rockfall survive surviving descend escape
-    afraid death gully cliff ledge jump stretcher snapped consciousness insulin saving awake hanging`),
+    afraid death gully cliff ledge jump stretcher snapped consciousness insulin saving awake hanging
+    conscious transceiver crying fitting ibuprofen`),
 );

@@ -61,6 +61,7 @@ export const HILL_TERMS = {
   hillNumber: '(dobih|hill|database) (number|no|id)',
   'gridRef me': 'what (location|position) (do|should) i give (them|)',
   'gridRef here': 'current grid (reference|)',
-  shortfall: 'how (far|much|many metres|many feet) (short|shy), how (far|much) (below|under)',
+  shortfall: `how (far|much|many metres|many feet) (short|shy), how (far|much) (below|under),
+    (fall|falls) short`,
   colHeight: 'col height, (height of|how high is) (the key|its) col, key col',
 };

@@ -44,7 +44,7 @@ export const LOG_TERMS = {
     duplicates, (been|gone|went) back (to|up), returned to, returned, duplicate`,
   times: `time before (that|), (only|other) time, times, how often, visits,
     (including|counting|with) repeats, often, frequently, occasions, reps, laps, how frequently,
-    how many goes, occasion`,
+    how many goes, occasion, time before last`,
   'times plural': 'ascents, climbs, entries',
   walk: `big (day|walk), wander, stroll, plod, session, expedition, walk, hike, outing, trip,
     day out, hill day, hillwalk, hill walk, trek, day walk, ramble, activity, run, fell run,

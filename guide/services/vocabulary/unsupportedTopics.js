@@ -105,7 +105,7 @@ export const UNSUPPORTED_TOPICS = {
       (set|create) (a|an), remind me to, text, email, play, switch (to|units),
       change (the|my|) (units|settings), how (do|can) i change, how i can change, turn (on|off),
       (tick|mark) (it|that|them) (off|as done) for me, book (a|me), call my, share my, dark mode,
-      back up, backup, sync, alarm, timer, reminder, switch`,
+      back up, backup, sync, alarm, timer, reminder, switch, how (do|can) i (make|create) (a|an)`,
     reply:
       'I only answer questions, and can’t change anything. Log a summit from its hill page, record from the Walks tab, and find settings under Profile.',
   },
