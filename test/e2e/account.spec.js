@@ -158,6 +158,8 @@ test('a free trial outlasts a restart with no signal, and ends with a refund', a
   await pressButton(page, 'Start free trial');
   await expect(getVisibleText(page, 'Premium is on')).toBeVisible();
   await goBack(page);
+  // A history traversal that is still pending would abort the reload.
+  await expect(page).toHaveURL('/settings');
 
   await callTestApi(page, 'setAirplaneMode', true);
   await page.route(/identitytoolkit|securetoken/, (route) => route.abort());
