@@ -1,4 +1,5 @@
 import { watchHeadingAsync } from 'expo-location';
+import { subscribeListener } from './asyncSubscription';
 
 // Calibration runs from 0 to 3. Below 2 the error can exceed 35 degrees.
 const MIN_ACCURACY = 2;
@@ -15,14 +16,6 @@ export default {
    * `listener` receives degrees from true north, or null while the compass is unreliable. It is
    * never called on a device with no compass. Returns a function that unsubscribes.
    */
-  watchHeading(listener) {
-    let isSubscribed = true;
-    const subscribing = watchHeadingAsync(
-      (heading) => isSubscribed && listener(toHeadingDeg(heading)),
-    ).catch(console.warn);
-    return () => {
-      isSubscribed = false;
-      subscribing.then((subscription) => subscription?.remove());
-    };
-  },
+  watchHeading: (listener) =>
+    subscribeListener(watchHeadingAsync, (heading) => listener(toHeadingDeg(heading))),
 };

@@ -5,6 +5,7 @@ import { createSerialQueue } from '../common/async';
 import { UserFacingError } from '../common/errors';
 import { getGeoidHeightM } from '../common/geo/geoid';
 import { colors } from '../common/theme';
+import { subscribeListener } from './asyncSubscription';
 
 /** @typedef {import('../common/geo/distance').Point & { accuracyM: ?number }} Fix */
 
@@ -88,15 +89,10 @@ async function getCurrentPosition() {
 }
 
 function watchPosition(listener) {
-  let isSubscribed = true;
-  const subscribing = Location.watchPositionAsync(
-    UPDATE_OPTIONS,
-    (location) => isSubscribed && listener(toForegroundFix(location)),
-  ).catch(console.warn);
-  return () => {
-    isSubscribed = false;
-    subscribing.then((subscription) => subscription?.remove());
-  };
+  return subscribeListener(
+    (callback) => Location.watchPositionAsync(UPDATE_OPTIONS, callback),
+    (location) => listener(toForegroundFix(location)),
+  );
 }
 
 const getPermission = async () => (await Location.getForegroundPermissionsAsync()).status;
