@@ -2,7 +2,7 @@ import { createSerialQueue } from '../../../common/async';
 import { CloudError } from '../../../common/cloudError';
 import { createEmitter } from '../../../common/emitter';
 import { getPreference, unitsPreference } from '../../../common/storage/preferences';
-import { getServerTime, hasUnsentChange, liveShares } from './collections';
+import { getServerTime, hasUnsentChange, isWalking, liveShares } from './collections';
 import { MAX_CLOCK_ERROR_MS, SEND_INTERVAL_MS } from './limits';
 import { getClockCorrection, getConfirmation } from './replies';
 
@@ -58,7 +58,6 @@ export default class ShareSender {
   /** The current share comes first. Only the server's clock can stop a walk's updates. */
   listSendableShares() {
     const hasExpired = (share) => this.deliveries[share.id]?.lastSentAt >= share.expiresAt;
-    const isWalking = (share) => share.status === 'on' && share.walkId !== null;
     return this.database
       .list(liveShares)
       .filter((share) => hasUnsentChange(share) || (isWalking(share) && !hasExpired(share)))

@@ -54,6 +54,11 @@ export const getServerTime = (share, phoneTime = Date.now()) => phoneTime + shar
 
 export const hasUnsentChange = (share) => share.revision !== share.confirmed?.revision;
 
+export const isWalking = (share) => share.status === 'on' && share.walkId !== null;
+
+/** The page shows the walker as out until the server has the finish or the switch-off. */
+export const isShownAsOut = (share) => share.status === 'on' || hasUnsentChange(share);
+
 /** An ending or a new due-back time, without which the page can wrongly turn overdue. */
 export function hasUnsentUrgentChange(share) {
   const hasNewDueBack = Boolean(share.confirmed) && share.dueBackAt !== share.confirmed.dueBackAt;

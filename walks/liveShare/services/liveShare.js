@@ -4,8 +4,8 @@ import { createBackgroundSending } from './backgroundSending';
 import {
   findCurrentShare,
   getServerTime,
-  hasUnsentChange,
   isObsolete,
+  isShownAsOut,
   liveShares,
 } from './collections';
 import { getDueBackProblem, shiftDueBackAt } from './dueBack';
@@ -126,9 +126,7 @@ class LiveShareService {
 
   /** A signed-out phone could never tell the watcher that the walk is over. */
   assertNotSharing = () => {
-    const isShownAsOut = (share) =>
-      !isObsolete(share) && (share.status === 'on' || hasUnsentChange(share));
-    if (this.database.list(liveShares).some(isShownAsOut)) {
+    if (this.database.list(liveShares).some((share) => !isObsolete(share) && isShownAsOut(share))) {
       throw new UserFacingError('Switch off live share first, somewhere with signal.');
     }
   };

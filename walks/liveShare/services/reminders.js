@@ -1,6 +1,6 @@
 import { createSerialQueue } from '../../../common/async';
 import { formatBritishTime, MINUTE_MS } from '../../../common/format/dates';
-import { getServerTime, hasUnsentChange, liveShares } from './collections';
+import { getServerTime, isShownAsOut, liveShares } from './collections';
 import { DUE_BACK_WARNING_MS, EXPIRY_WARNING_MS } from './limits';
 
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
@@ -46,12 +46,12 @@ function listReminders(share) {
     },
     ...listUnsentEndReminders(share),
   ];
-  const isShownAsOut = isOn || hasUnsentChange(share);
   return reminders.map(({ name, at, title, body }) => ({
     id: `liveShare.${share.id}.${name}`,
     title,
     body,
-    delayMs: isShownAsOut && at !== null && at <= expiresAt ? at - getServerTime(share) : null,
+    delayMs:
+      isShownAsOut(share) && at !== null && at <= expiresAt ? at - getServerTime(share) : null,
   }));
 }
 

@@ -1,6 +1,6 @@
 import { getUserMessage } from '../../../common/errors';
 import { formatAge } from '../../../common/format/dates';
-import { getFinishedShareEnd, hasUnsentChange } from './collections';
+import { getFinishedShareEnd, hasUnsentChange, isWalking } from './collections';
 import { needsKeepAlive } from './keepAlive';
 import {
   DUE_BACK_WARNING_MS,
@@ -176,8 +176,7 @@ export function describeShareStatus({ share, delivery = {}, now }) {
   };
   const code = getStatusCode(context);
   const status = { code, ...STATUS_BUILDERS[code](context) };
-  const isWalking = share.status === 'on' && share.walkId !== null;
-  return error && !isWalking && needsKeepAlive(share, delivery)
+  return error && !isWalking(share) && needsKeepAlive(share, delivery)
     ? { ...status, message: `${status.message} ${KEEP_ALIVE_NOTE}` }
     : status;
 }
