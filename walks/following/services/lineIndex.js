@@ -1,6 +1,7 @@
 import Flatbush from 'flatbush';
 import { getDistanceM, getRuler, toLonLat } from '../../../common/geo/distance';
 import { projectOntoSegment } from '../../../common/geo/projection';
+import { interpolateValue } from '../../../common/numbers';
 import { interpolatePoint } from '../../../routes/services/geometry';
 import { locateInSeries } from './series';
 
@@ -37,7 +38,7 @@ class LineIndex {
   projectPoint(point, index) {
     const { points, distancesM } = this;
     const { fraction, offsetM } = projectOntoSegment(point, points[index], points[index + 1]);
-    const alongM = distancesM[index] + (distancesM[index + 1] - distancesM[index]) * fraction;
+    const alongM = interpolateValue(distancesM[index], distancesM[index + 1], fraction);
     return { index, fraction, alongM, offsetM };
   }
 

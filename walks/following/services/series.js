@@ -1,4 +1,4 @@
-import { clampValue } from '../../../common/numbers';
+import { clampValue, interpolateValue } from '../../../common/numbers';
 
 /** The index of the interval of the ascending `keys` that holds `key`, and how far through it is. */
 export function locateInSeries(keys, key) {
@@ -20,5 +20,5 @@ export function locateInSeries(keys, key) {
 /** Linear interpolation over at least two ascending `keys`, clamped at both ends. */
 export function interpolateSeries(keys, values, key) {
   const { index, fraction } = locateInSeries(keys, key);
-  return values[index] + (values[index + 1] - values[index]) * fraction;
+  return interpolateValue(values[index], values[index + 1], fraction);
 }
