@@ -70,12 +70,14 @@ export function setWalkHillTicked({ database, progress, walkId, hillId, isTicked
   });
 }
 
+export function stageWalkDeletion(transaction, { progress, walkId }) {
+  progress.getWalkAscents(walkId).forEach((ascent) => transaction.remove(ascents, ascent.id));
+  transaction.remove(walks, walkId);
+}
+
 /** Deletes the walk with its ascents, track and photos. */
 export function deleteWalk({ database, progress, walkId }) {
-  return database.transact((transaction) => {
-    progress.getWalkAscents(walkId).forEach((ascent) => transaction.remove(ascents, ascent.id));
-    transaction.remove(walks, walkId);
-  });
+  return database.transact((transaction) => stageWalkDeletion(transaction, { progress, walkId }));
 }
 
 function updatePhotoIds(database, walkId, update) {

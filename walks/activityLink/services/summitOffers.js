@@ -1,5 +1,5 @@
-import { ascents } from '../../../hills/services/collections';
 import { walks } from '../../services/collections';
+import { stageWalkDeletion } from '../../services/walkEdits';
 import { getWalkSummits } from '../../services/walkSummits';
 import { summitOffers } from './collections';
 import { hasOwnContent } from './ownContent';
@@ -27,8 +27,7 @@ export function removeOfferedSummits({ database, progress, walkIds }) {
   return database.transact((transaction) => {
     const openIds = new Set(listOpenOffers({ database, progress }).map((offer) => offer.walkId));
     for (const walkId of walkIds.filter((id) => openIds.has(id))) {
-      progress.getWalkAscents(walkId).forEach((ascent) => transaction.remove(ascents, ascent.id));
-      transaction.remove(walks, walkId);
+      stageWalkDeletion(transaction, { progress, walkId });
       transaction.remove(summitOffers, walkId);
     }
   });
