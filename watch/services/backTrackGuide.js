@@ -11,6 +11,8 @@ export function createBackTrackGuide({ recorder, haptics, onError }) {
   const enqueue = createSerialQueue();
   const updateGuidance = createBackTrackUpdater(recorder);
   let guidance = null;
+  /** The recorder's state from which `guidance` was derived. */
+  let sourceRecording = null;
   let hasSignalledArrival = false;
 
   function signalChanges({ isOffPath, hasArrived }) {
@@ -26,6 +28,10 @@ export function createBackTrackGuide({ recorder, haptics, onError }) {
   /** Resolves to the guidance once it reflects the recorder's current state. */
   const refreshGuidance = () =>
     enqueue(async () => {
+      const recording = recorder.getState();
+      if (recording === sourceRecording) {
+        return guidance;
+      }
       const newGuidance = await updateGuidance();
       if (newGuidance) {
         signalChanges(newGuidance);
@@ -33,6 +39,7 @@ export function createBackTrackGuide({ recorder, haptics, onError }) {
         hasSignalledArrival = false;
       }
       guidance = newGuidance;
+      sourceRecording = recording;
       emitter.emit();
       return guidance;
     });

@@ -105,6 +105,15 @@ describe('back-track', () => {
     expect(remainingM).toBeCloseTo(700, -2);
   });
 
+  test('notifies subscribers once per fix', async () => {
+    const { recorder, backTrackGuide } = await startBackTrack([]);
+    const listener = jest.fn();
+    backTrackGuide.subscribe(listener);
+    const lastFix = buildFixes(OUTWARD_CORNERS).at(-1);
+    await recorder.handleFixes([{ ...lastFix, t: lastFix.t + 5000 }]);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   test('continues after a kill', async () => {
     const { files } = await startBackTrack([CORNER, [0, 200]]);
     const { bearingDeg, headingDeg, remainingM } = await (
