@@ -11,10 +11,10 @@ import StorageNotice from '../common/components/StorageNotice';
 import ListProgressRow from './components/ListProgressRow';
 import ListProgressSummary from './components/ListProgressSummary';
 import NextHillSection from './components/NextHillSection';
-import useFollowedLists from './hooks/useFollowedLists';
+import useMainListIds from './hooks/useMainListIds';
 import useProgress from './hooks/useProgress';
 import { getHillList, HILL_LISTS } from './services/hillTable';
-import { POPULAR_LIST_IDS, selectMainListIds } from './services/nextHill';
+import { POPULAR_LIST_IDS } from './services/nextHill';
 
 const MAX_OTHER_LIST_COUNT = 6;
 
@@ -28,8 +28,7 @@ function listOtherStartedLists(progress, mainListIds) {
 
 export default function ListsScreen({ navigation }) {
   const progress = useProgress();
-  const { followedIds } = useFollowedLists();
-  const mainListIds = selectMainListIds(followedIds, progress);
+  const mainListIds = useMainListIds();
   const otherLists = listOtherStartedLists(progress, mainListIds);
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import AppText from '../../common/components/AppText';
 import Card from '../../common/components/Card';
 import LoadingState from '../../common/components/LoadingState';
@@ -10,9 +10,9 @@ import useCurrentPosition from '../../common/hooks/useCurrentPosition';
 import useFormatters from '../../common/hooks/useFormatters';
 import useRuntime from '../../common/hooks/useRuntime';
 import useSlicedMemo from '../../common/hooks/useSlicedMemo';
-import useFollowedLists from '../hooks/useFollowedLists';
+import useMainListIds from '../hooks/useMainListIds';
 import useProgress from '../hooks/useProgress';
-import { selectMainListIds, suggestNextHillsInSteps } from '../services/nextHill';
+import { suggestNextHillsInSteps } from '../services/nextHill';
 import HillRow from './HillRow';
 
 const MODES = [
@@ -30,8 +30,7 @@ function Suggestions({ origin }) {
   const { database } = useRuntime();
   const { formatDistance } = useFormatters();
   const progress = useProgress();
-  const { followedIds } = useFollowedLists();
-  const listIds = useMemo(() => selectMainListIds(followedIds, progress), [followedIds, progress]);
+  const listIds = useMainListIds();
   const { value: result } = useSlicedMemo({
     createSteps: useCallback(
       () => suggestNextHillsInSteps({ database, progress, origin, listIds }),

@@ -3,9 +3,8 @@ import { sumBy } from '../../../common/arrays';
 import useRuntime from '../../../common/hooks/useRuntime';
 import useSlicedMemo from '../../../common/hooks/useSlicedMemo';
 import useForecasts from '../../../conditions/hooks/useForecasts';
-import useFollowedLists from '../../../hills/hooks/useFollowedLists';
+import useMainListIds from '../../../hills/hooks/useMainListIds';
 import useProgress from '../../../hills/hooks/useProgress';
-import { selectMainListIds } from '../../../hills/services/nextHill';
 import { findCandidates, findFairDate, rankDestinations } from '../services/destinations';
 import { isFairOrBetter } from '../services/rating';
 
@@ -18,8 +17,7 @@ const NO_CANDIDATES = { hills: [], groups: [] };
 export default function useDestinations({ origin, maxDistanceM, date, dates, now }) {
   const { services, reportError } = useRuntime();
   const progress = useProgress();
-  const { followedIds } = useFollowedLists();
-  const listIds = useMemo(() => selectMainListIds(followedIds, progress), [followedIds, progress]);
+  const listIds = useMainListIds();
   const { value: candidates, isPending } = useSlicedMemo({
     createSteps: useCallback(
       () => findCandidates({ origin, maxDistanceM, listIds, isBagged: progress.isBagged }),
