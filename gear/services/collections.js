@@ -1,5 +1,9 @@
 import * as v from 'valibot';
-import { createOptionalTextSchema, createRangeSchema } from '../../common/schemas';
+import {
+  createIntegerSchema,
+  createOptionalTextSchema,
+  createRangeSchema,
+} from '../../common/schemas';
 import { defineCollection, idSchema } from '../../common/storage/defineCollection';
 import { MAX_QUANTITY, MAX_WEIGHT_G, WEIGHT_UNIT_IDS } from './amounts';
 import { GEAR_CATEGORIES, OTHER_CATEGORY_ID } from './categories';
@@ -37,7 +41,7 @@ const gearItemSchema = v.object({
   name: createOptionalTextSchema(MAX_TEXT_LENGTHS.name),
   category: v.picklist(GEAR_CATEGORIES.map((category) => category.id)),
   importedCategory: createOptionalTextSchema(MAX_TEXT_LENGTHS.importedCategory),
-  weightG: v.pipe(createRangeSchema(0, MAX_WEIGHT_G), v.integer()),
+  weightG: createIntegerSchema(0, MAX_WEIGHT_G),
   exactWeight: v.nullish(
     v.object({ amount: createRangeSchema(0, MAX_WEIGHT_G), unit: v.picklist(WEIGHT_UNIT_IDS) }),
     null,
