@@ -250,24 +250,26 @@ service cloud.firestore {
       allow read, write: if false;
     }
 
+    // The fields that a saved route and its published copy have in common.
+    function hasValidRouteFields(data) {
+      return isText(data.name, 120)
+        && data.type in ['loop', 'outAndBack', 'oneWay', 'multiDay']
+        && isList(data.waypoints, 200)
+        && isList(data.dayBreaks, 200)
+        && isList(data.hillIds, 5000)
+        && hasExactFields(data.line, ['positions', 'heights', 'segments'])
+        && isText(data.line.positions, 200000)
+        && isText(data.line.heights, 200000)
+        && isList(data.line.segments, 4000);
+    }
+
     match /users/{uid}/routes/{id} {
-      function isValidSavedLine(line) {
-        return hasExactFields(line, ['positions', 'heights', 'segments'])
-          && isText(line.positions, 200000)
-          && isText(line.heights, 200000)
-          && isList(line.segments, 4000);
-      }
       function isValidSavedRoute(data) {
-        return isText(data.name, 120)
-          && data.type in ['loop', 'outAndBack', 'oneWay', 'multiDay']
+        return hasValidRouteFields(data)
           && data.createdAt is number
-          && isList(data.waypoints, 200)
-          && isList(data.dayBreaks, 200)
           && data.distanceM is number
           && isNumberOrNull(data.ascentM)
-          && data.estMinutes is number
-          && isList(data.hillIds, 5000)
-          && isValidSavedLine(data.line);
+          && data.estMinutes is number;
       }
       allow read: if isUser(uid);
       allow create, update: if isSyncedWrite(uid, id,
@@ -412,17 +414,9 @@ service cloud.firestore {
         return hasExactFields(data, ['userId', 'authorName', 'name', 'type', 'createdAt',
             'waypoints', 'dayBreaks', 'hillIds', 'line'])
           && isText(data.authorName, 40)
-          && isText(data.name, 120)
-          && data.type in ['loop', 'outAndBack', 'oneWay', 'multiDay']
           // A later date would pin the route to the top of its hills' pages.
           && isNumberBetween(data.createdAt, 0, (request.time + duration.value(1, 'd')).toMillis())
-          && isList(data.waypoints, 200)
-          && isList(data.dayBreaks, 200)
-          && isList(data.hillIds, 5000)
-          && hasExactFields(data.line, ['positions', 'heights', 'segments'])
-          && isText(data.line.positions, 200000)
-          && isText(data.line.heights, 200000)
-          && isList(data.line.segments, 4000);
+          && hasValidRouteFields(data);
       }
       allow get: if true;
       allow list: if request.query.limit <= 20;
