@@ -16,6 +16,16 @@ export async function findAthleteLink(athleteId) {
   return toLink(docs[0]);
 }
 
+/** Does nothing if the account has no link. */
+export function transactLink(uid, stageEdits) {
+  return firestore.runTransaction(async (transaction) => {
+    const link = toLink(await transaction.get(getLinkReference(uid)));
+    if (link) {
+      stageEdits(transaction, link);
+    }
+  });
+}
+
 export async function requireActiveLink(uid) {
   const link = await getLink(uid);
   if (!link || link.isDisconnecting) {

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../common/format/dates';
 import { isScanRunning } from '../../walks/activityLink/services/collections';
-import { firestore } from '../common/admin';
 import { stageJob } from './jobs';
-import { getLinkReference, getLinksCollection, toLink } from './links';
+import { getLinkReference, getLinksCollection, transactLink } from './links';
 
 const CATCH_UP_INTERVAL_MS = DAY_MS;
 // The list is filtered by start time, and a watch may upload weeks after a trip.
@@ -30,15 +29,6 @@ function createScan(link, isCatchUp) {
     endedAt: null,
     isStopped: false,
   };
-}
-
-function transactLink(uid, stageEdits) {
-  return firestore.runTransaction(async (transaction) => {
-    const link = toLink(await transaction.get(getLinkReference(uid)));
-    if (link) {
-      stageEdits(transaction, link);
-    }
-  });
 }
 
 /** A running scan continues, except that a full scan replaces a catch-up. */

@@ -4,7 +4,7 @@ import { firestore } from '../common/admin';
 import { listRecords } from '../common/syncedRecords';
 import { enqueueJob, stageJob } from './jobs';
 import { runWithLease } from './leases';
-import { getLink, getLinkReference, getTokensReference, toLink } from './links';
+import { getLink, getLinkReference, getTokensReference, transactLink } from './links';
 import { removeImports } from './removeImports';
 import { stopScan } from './scanState';
 import { revokeAccess } from './strava/oauth';
@@ -26,13 +26,10 @@ async function revokeAndDeleteLink({ uid, athleteId }) {
 }
 
 /** Once this resolves no further job uses the link, if any, and the worker removes it. */
-export async function requestUnlink(uid) {
-  await firestore.runTransaction(async (transaction) => {
-    const link = toLink(await transaction.get(getLinkReference(uid)));
-    if (link) {
-      transaction.update(getLinkReference(uid), { isDisconnecting: true });
-      stageJob(transaction, { athleteId: link.athleteId, kind: 'startWorker' });
-    }
+export function requestUnlink(uid) {
+  return transactLink(uid, (transaction, { athleteId }) => {
+    transaction.update(getLinkReference(uid), { isDisconnecting: true });
+    stageJob(transaction, { athleteId, kind: 'startWorker' });
   });
 }
 
