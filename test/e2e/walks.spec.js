@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { getListHillIds } from '../../hills/services/hillTable';
 import { writeGpx } from '../support/writeGpx';
 import {
   callTestApi,
@@ -18,15 +18,10 @@ const listRecords = (page, collectionName) => callTestApi(page, 'listRecords', c
 const getRecorderState = (page) =>
   page.evaluate(() => globalThis.fellmark.runtime.services.recorder.getState());
 
-function readListHillIds(listId) {
-  const table = JSON.parse(readFileSync('assets/hills.json'));
-  return table.ranksByListId[listId].map((rank) => String(table.numbers[rank]));
-}
-
 test('check 12: deleting a walk removes its ascents and keeps the completion badge', async ({
   page,
 }) => {
-  const [lastHillId, ...otherHillIds] = readListHillIds('welsh-3000s');
+  const [lastHillId, ...otherHillIds] = getListHillIds('welsh-3000s');
   const listBadgeIds = async () => (await listRecords(page, 'badges')).map((badge) => badge.id);
   await openApp(page, { path: `/log?hillId=${lastHillId}` });
   await callTestApi(page, 'putRecords', 'preferences', [
