@@ -1,13 +1,12 @@
 import { getSharedRoutePath, isSharedRouteId } from '../../routes/sharing/services/links';
 import { parseSharedRouteDocument } from '../../routes/sharing/services/sharedRouteDocument';
-import { firestore } from '../common/admin';
+import { readDocument } from '../common/admin';
 import { defineHttpEndpoint } from '../common/endpoints';
 import { sendPage } from '../common/html';
 import { buildRoutePage, NOT_PUBLISHED_PAGE } from './pageContent';
 
 async function readSharedRoute(id) {
-  const snapshot = await firestore.doc(getSharedRoutePath(id)).get();
-  return parseSharedRouteDocument({ id, data: snapshot.data() });
+  return parseSharedRouteDocument({ id, data: await readDocument(getSharedRoutePath(id)) });
 }
 
 /** Serves /route/ID, the page behind a published route's link and QR code. */

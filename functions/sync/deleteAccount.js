@@ -1,4 +1,4 @@
-import { auth, firestore } from '../common/admin';
+import { auth, firestore, mapMissingUserToNull } from '../common/admin';
 import { markAccountDeleted } from '../common/deletedAccounts';
 import { defineCallable } from '../common/endpoints';
 import userDataSources from './userDataSources';
@@ -31,10 +31,6 @@ export const deleteAccount = defineCallable(
   async ({ uid }) => {
     await markAccountDeleted(uid);
     await deleteUserData(uid);
-    await auth.deleteUser(uid).catch((error) => {
-      if (error.code !== 'auth/user-not-found') {
-        throw error;
-      }
-    });
+    await auth.deleteUser(uid).catch(mapMissingUserToNull);
   },
 );
