@@ -34,8 +34,10 @@ export function createGpxReader() {
       },
     },
     closeHandlers: {
-      ele(text) {
-        point.eleM = parseXmlNumber(text);
+      ele(text, parentName) {
+        if (parentName === 'trkpt' || parentName === 'rtept') {
+          point.eleM = parseXmlNumber(text);
+        }
       },
       time(text, parentName) {
         if (parentName === 'trkpt') {

@@ -22,6 +22,8 @@ const READER_FACTORIES_BY_ROOT = new Map([
 const CHUNK_LENGTH = 128 * 1024;
 const EXTENSIONS_START_TAG = '<extensions>';
 const EXTENSIONS_END_TAG = '</extensions>';
+// Beside CDATA, a comment or a start tag with attributes, only the parser can pair the tags.
+const UNSAFE_TO_CUT_PATTERN = /<!|<extensions\s|]]>|-->/;
 const MAX_DEPTH = 100;
 const MAX_ELEMENT_LENGTH = 4 * MEGABYTE;
 
@@ -37,6 +39,9 @@ function createReader(rootName) {
 
 /** Sensor extensions are most of a recorded GPX file, and cutting them out is faster than parsing. */
 function removeExtensions(chunk) {
+  if (UNSAFE_TO_CUT_PATTERN.test(chunk)) {
+    return chunk;
+  }
   const [first, ...parts] = chunk.split(EXTENSIONS_START_TAG);
   const remainders = parts.map((part) => {
     const endIndex = part.indexOf(EXTENSIONS_END_TAG);

@@ -18,6 +18,8 @@ const POINTS = [
 const GPX = writeGpx({ name: 'Sgùrr & ridge', segments: [POINTS] });
 
 const readContent = (content) => readTrackFile(createPickedFile(content));
+const addExtensions = (xml) =>
+  GPX.replaceAll('</trkpt>', `<extensions>${xml}</extensions></trkpt>`);
 
 const writeTcxPoint = ({ lat, lon, eleM, t }, odometerM = 0) =>
   `<Trackpoint><Time>${new Date(t).toISOString()}</Time><Position><LatitudeDegrees>${lat}</LatitudeDegrees>
@@ -37,9 +39,18 @@ describe('GPX', () => {
     ['a commented-out point', GPX.replace('<trkseg>', '<trkseg><!-- <trkpt lat="1" lon="1"/> -->')],
     ['a name in CDATA', GPX.replace('Sgùrr &amp; ridge', '<![CDATA[Sgùrr & ridge]]>')],
     ['a route beside the track', GPX.replace('<trk>', '<rte><rtept lat="1" lon="1"/></rte><trk>')],
+    ['sensor extensions', addExtensions('<hr>128</hr>')],
+    ['nested extensions', addExtensions('<extensions xmlns="urn:maker"><ele>7</ele></extensions>')],
+    ['an end tag quoted in extensions', addExtensions('<![CDATA[</extensions>]]>')],
     ['gzip', gzipSync(GPX)],
   ])('gives the same result with %s', async (variant, content) => {
     expect(await readContent(content)).toMatchObject({ name: 'Sgùrr & ridge', segments: [POINTS] });
+  });
+
+  test('keeps a note that quotes extensions', async () => {
+    const notes = 'The watch wrote <extensions>nothing</extensions> today';
+    const content = GPX.replace('<trkseg>', `<desc><![CDATA[${notes}]]></desc><trkseg>`);
+    expect((await readContent(content)).notes).toBe(notes);
   });
 
   test('reads a route without its times', async () => {
