@@ -3,7 +3,6 @@ import { ascents } from '../../hills/services/collections';
 import { activityImports, summitOffers } from '../../walks/activityLink/services/collections';
 import { walks } from '../../walks/services/collections';
 import { createAthlete } from '../support/activityService';
-import { readNewestCode } from '../support/inbox';
 import { createSyncDevice } from '../support/syncDevice';
 import {
   createLinkedWalker,
@@ -11,6 +10,7 @@ import {
   resumePostponedJob,
   waitForPostponedJob,
 } from './support/linkedWalker';
+import { requestProof } from './support/signIn';
 
 async function expectUnlinked(walker) {
   expect(await walker.getLink()).toBeUndefined();
@@ -227,15 +227,9 @@ test('deleting the account revokes and removes the link', async () => {
 
 test('the owner of an address who claims its account removes the registrant’s link', async () => {
   const registrant = await createLinkedWalker();
-  const cloud = createSignedOutCloud();
-  const { requestToken } = await cloud.call('signIn', {
-    operation: 'sendCode',
-    channel: 'email',
-    address: registrant.email,
-  });
-  const code = await readNewestCode(registrant.email);
+  const proof = await requestProof(registrant.email);
   await registrant.waitForJobs(
-    cloud.call('signIn', { operation: 'verifyCode', requestToken, code }),
+    createSignedOutCloud().call('signIn', { operation: 'verifyCode', ...proof }),
   );
   await expectUnlinked(registrant);
 });

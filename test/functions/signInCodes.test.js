@@ -1,7 +1,8 @@
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { decodeJwt } from 'jose';
-import { createEmailAddress, createPhoneNumber, readNewestCode } from '../support/inbox';
+import { createEmailAddress, createPhoneNumber } from '../support/inbox';
 import { auth, createSignedOutCloud, createTestUser, firestore } from './support/backend';
+import { requestProof } from './support/signIn';
 
 const NEW_PASSWORD = 'a new password';
 
@@ -14,11 +15,6 @@ const withWrongCode = (proof) => ({
   ...proof,
   code: proof.code === '000000' ? '000001' : '000000',
 });
-
-async function requestProof(address, channel) {
-  const { requestToken } = await sendCode(address, channel);
-  return { requestToken, code: await readNewestCode(address) };
-}
 
 async function signInByCode(address, channel) {
   const { customToken } = await verifyCode(await requestProof(address, channel));
