@@ -1,3 +1,5 @@
+import { createSerialQueue } from '../../common/async';
+import { getMedian } from '../../common/numbers';
 import { getLineMinutes } from './timing';
 import { thinTrack } from './trackLine';
 
@@ -25,6 +27,8 @@ function measurePaceFactor(walk, segments) {
 /** `readTrack(walk)` resolves to the segments of one of `listWalks()`, or to null. */
 export function createPace({ listWalks, readTrack }) {
   const factorsByWalk = new WeakMap();
+  // Calls run in order, so that those made together share the factors that the first one caches.
+  const enqueue = createSerialQueue();
 
   async function getWalkFactor(walk) {
     if (!factorsByWalk.has(walk)) {
@@ -37,22 +41,23 @@ export function createPace({ listWalks, readTrack }) {
     return factorsByWalk.get(walk);
   }
 
+  async function computePaceFactor() {
+    const walks = listWalks()
+      .filter((walk) => walk.trackBlobId && walk.durationS)
+      .sort((a, b) => b.startedAt - a.startedAt)
+      .slice(0, MAX_EXAMINED_WALK_COUNT);
+    const factors = [];
+    for (const walk of walks) {
+      const factor = factors.length < MAX_WALK_COUNT && (await getWalkFactor(walk));
+      if (factor) {
+        factors.push(factor);
+      }
+    }
+    return factors.length >= MIN_WALK_COUNT ? getMedian(factors) : null;
+  }
+
   return {
     /** The median over the latest recorded walks, or null with fewer than five. */
-    async getPaceFactor() {
-      const walks = listWalks()
-        .filter((walk) => walk.trackBlobId && walk.durationS)
-        .sort((a, b) => b.startedAt - a.startedAt)
-        .slice(0, MAX_EXAMINED_WALK_COUNT);
-      const factors = [];
-      for (const walk of walks) {
-        const factor = factors.length < MAX_WALK_COUNT && (await getWalkFactor(walk));
-        if (factor) {
-          factors.push(factor);
-        }
-      }
-      factors.sort((a, b) => a - b);
-      return factors.length >= MIN_WALK_COUNT ? factors[Math.floor(factors.length / 2)] : null;
-    },
+    getPaceFactor: () => enqueue(computePaceFactor),
   };
 }

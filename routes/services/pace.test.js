@@ -37,3 +37,11 @@ test('a damaged track is skipped', async () => {
     .mockResolvedValue(SEGMENTS);
   expect(await getPaceFactor(Array(6).fill(80), readTrack)).toBeCloseTo(0.8, 3);
 });
+
+test('concurrent calls read a track once', async () => {
+  const walks = [{ trackBlobId: 'track', durationS: 7200, startedAt: 0 }];
+  const readTrack = jest.fn().mockResolvedValue(SEGMENTS);
+  const pace = createPace({ listWalks: () => walks, readTrack });
+  await Promise.all([pace.getPaceFactor(), pace.getPaceFactor()]);
+  expect(readTrack).toHaveBeenCalledTimes(1);
+});
