@@ -43,13 +43,14 @@ export function findAscent(graph, hill) {
   return ascent && { ...ascent, summit };
 }
 
-/** The cheapest ascent that passes among no crags, or null if there is none within `maxCost`. */
-function findCragFreeAscent({ graph, terrain }, hill, maxCost) {
+/** The cheapest ascent that passes among no crags, or null if it costs much more than `cheapest`. */
+function findCragFreeAscent({ graph, terrain }, hill, cheapest) {
+  const maxCost = cheapest.cost * MAX_CRAG_DETOUR_RATIO;
   const isAmongCrags = (edge) =>
     getEdgePoints(graph, edge).some((point) => isCragCell(terrain.getCellAt(point)));
   // The search excludes scrambles, so marking an arc as one in a copy excludes it too.
   const restrictedGraph = { ...graph, arcIsScramble: graph.arcIsScramble.slice() };
-  let ascent = findAscent(restrictedGraph, hill);
+  let ascent = cheapest;
   while (ascent && ascent.cost <= maxCost) {
     const cragEdges = ascent.edges.filter(isAmongCrags);
     if (cragEdges.length === 0) {
@@ -69,7 +70,6 @@ export function findApproach(network, hill) {
   if (!cheapest) {
     return null;
   }
-  const { origin, summit, points } =
-    findCragFreeAscent(network, hill, cheapest.cost * MAX_CRAG_DETOUR_RATIO) ?? cheapest;
+  const { origin, summit, points } = findCragFreeAscent(network, hill, cheapest) ?? cheapest;
   return { waypoints: [origin, summit], legs: [points] };
 }
