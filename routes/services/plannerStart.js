@@ -9,7 +9,7 @@ const PLANNING_ZOOM = 12;
 
 const startFromRoute = (route) => ({
   initialRoute: route,
-  initialCamera: { box: getBoundingBox(route.line ? getRoutePoints(route) : route.waypoints) },
+  initialCamera: { box: getBoundingBox(getRoutePoints(route)) },
 });
 
 const startAtPoint = (center, waypoints) => ({
@@ -49,7 +49,7 @@ function startEmpty({ database, services }, { center, zoom }) {
  * proposal. Null if the params name something that does not exist.
  */
 export async function getPlannerStart(runtime, params) {
-  const { routeId, hillId, unsavedRoute, waypoints, name, point } = params;
+  const { routeId, hillId, unsavedRoute, point } = params;
   const { routing } = runtime.services;
   if (routeId) {
     const route = runtime.database.get(routes, routeId);
@@ -58,9 +58,8 @@ export async function getPlannerStart(runtime, params) {
   if (hillId) {
     return getHill(hillId) && startAtHill(routing, getHill(hillId));
   }
-  const route = unsavedRoute ?? { waypoints, name };
-  if (Array.isArray(route.waypoints)) {
-    return startFromRoute(route);
+  if (Array.isArray(unsavedRoute?.waypoints)) {
+    return startFromRoute(unsavedRoute);
   }
   return point?.lat
     ? startAtPoint(point, [await routing.snapWaypoint(point)])
