@@ -1,4 +1,4 @@
-import { removeDuplicates } from '../../common/arrays';
+import { groupBy, removeDuplicates } from '../../common/arrays';
 import { ascents, MAX_NOTES_LENGTH } from '../../hills/services/collections';
 import { TRACK_FIELDS, walks } from './collections';
 import { getWalkBlobId, isFullerTrack } from './trackedWalks';
@@ -14,7 +14,7 @@ function moveAscents(transaction, { progress, kept, duplicate }) {
     if (!keptAscent) {
       transaction.put(ascents, buildAscent(kept, ascent, ascent.sequence));
     } else if (ascent.notes) {
-      const notes = joinNotes(keptAscent.notes, ascent.notes).slice(0, MAX_NOTES_LENGTH);
+      const notes = joinNotes(keptAscent.notes, ascent.notes);
       transaction.update(ascents, keptAscent.id, { notes });
     }
   }
@@ -75,13 +75,28 @@ function stageMerge(transaction, options, copyIdsByBlobId) {
   transaction.remove(walks, duplicate.id);
 }
 
+function canJoinAllNotes(progress, bothWalks) {
+  const walkAscents = bothWalks.flatMap(({ id }) => progress.getWalkAscents(id));
+  return [bothWalks, ...groupBy(walkAscents, ({ hillId }) => hillId).values()].every(
+    (records) => joinNotes(...records.map(({ notes }) => notes)).length <= MAX_NOTES_LENGTH,
+  );
+}
+
 /**
  * Copies `blobIds` of the stored walk `duplicate` for `kept`, then commits
  * `stageWrites(transaction, copyIdsByBlobId)`. Changes nothing if notes or a blob would be lost, or
  * if either walk is edited meanwhile. `readBlob(blobId)` resolves to null for an unavailable blob.
  */
-export async function commitMerge({ database, readBlob, kept, duplicate, blobIds, stageWrites }) {
-  if (joinNotes(kept.notes, duplicate.notes).length > MAX_NOTES_LENGTH) {
+export async function commitMerge({
+  database,
+  progress,
+  readBlob,
+  kept,
+  duplicate,
+  blobIds,
+  stageWrites,
+}) {
+  if (!canJoinAllNotes(progress, [kept, duplicate])) {
     return;
   }
   const isUnchanged = () =>

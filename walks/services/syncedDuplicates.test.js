@@ -1,4 +1,4 @@
-import { ascents, badges } from '../../hills/services/collections';
+import { ascents, badges, MAX_NOTES_LENGTH } from '../../hills/services/collections';
 import { createMemoryServer } from '../../test/support/memoryCloud';
 import { createWalkPhone, syncWalkPhones } from '../../test/support/walkPhones';
 import { crossHill, FAIRFIELD_ID, getSampleTrack } from '../../test/support/walkTracks';
@@ -50,6 +50,17 @@ test('the merged walk has the notes of both', async () => {
   await savePoints(phones[1], { id: 'b', notes: 'Icy' });
   await syncPhones({ isConcurrent: true });
   expect(listOnEachPhone(walks, 'notes')).toEqual([['Windy\n\nIcy'], ['Windy\n\nIcy']]);
+});
+
+test('walks stay separate when their notes on a summit are too long to join', async () => {
+  const notes = ['a', 'b'].map((letter) => letter.repeat(MAX_NOTES_LENGTH / 2));
+  for (const [index, id] of ['a', 'b'].entries()) {
+    await savePoints(phones[index], { id }, crossHill(FAIRFIELD_ID));
+    await phones[index].database.update(ascents, `${id}.${FAIRFIELD_ID}`, { notes: notes[index] });
+  }
+  await syncPhones();
+  const notesByPhone = listOnEachPhone(ascents, 'notes').map((texts) => texts.sort());
+  expect(notesByPhone).toEqual([notes, notes]);
 });
 
 test('the duplicate’s photo reaches the other phone', async () => {

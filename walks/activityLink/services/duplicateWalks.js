@@ -2,7 +2,7 @@
 import { groupBy } from '../../../common/arrays';
 import { createSerialQueue } from '../../../common/async';
 import { DAY_MS } from '../../../common/format/dates';
-import { ascents, MAX_NOTES_LENGTH } from '../../../hills/services/collections';
+import { ascents } from '../../../hills/services/collections';
 import { walks } from '../../services/collections';
 import { commitMerge, joinNotes, mergeOwnContent } from '../../services/mergeWalks';
 import { planMerge } from '../../services/trackedWalks';
@@ -33,7 +33,7 @@ const hasAllAscents = (database, activityImport) =>
 function moveAscentNotes(transaction, ownWalk, linkedAscent) {
   const moved = buildAscent(ownWalk, clearSummitTime(linkedAscent), linkedAscent.sequence);
   const ownAscent = transaction.get(ascents, moved.id) ?? moved;
-  const notes = joinNotes(ownAscent.notes, moved.notes).slice(0, MAX_NOTES_LENGTH);
+  const notes = joinNotes(ownAscent.notes, moved.notes);
   transaction.put(ascents, { ...ownAscent, notes });
 }
 
@@ -63,6 +63,7 @@ function mergeIntoOwnWalk({ database, progress, sync }, { linkedWalk, ownWalk, a
   return commitMerge({
     ...pair,
     database,
+    progress,
     readBlob: sync.readBlob,
     blobIds: linkedWalk.photoBlobIds,
     stageWrites(transaction, copyIdsByBlobId) {
