@@ -27,3 +27,5 @@ export function createStorageError(cause) {
     cause,
   });
 }
+
+export const isStorageError = (error) => ['disk-full', 'write-failed'].includes(error.code);

@@ -1,8 +1,7 @@
-import { getUserMessage } from '../../common/errors';
+import { getUserMessage, isStorageError } from '../../common/errors';
 import { formatCount } from '../../common/format/text';
 import { formatCompassPoint } from '../../common/format/units';
 import { isSignalLost } from '../../walks/recording/services/liveStatus';
-import { isStorageError } from '../../walks/watchLink/services/storageErrors';
 
 const RECORDER_PROBLEMS = { storage: 'Storage full', location: 'GPS is off' };
 const SYNC_PROBLEMS = {

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { createSerialQueue } from '../../../common/async';
 import { createEmitter } from '../../../common/emitter';
+import { isStorageError } from '../../../common/errors';
 import { MINUTE_MS } from '../../../common/format/dates';
 import { getPreference, setPreference } from '../../../common/storage/preferences';
 import { matchNewTrack } from '../../ghosts/services/matchedEfforts';
@@ -9,7 +10,6 @@ import { saveTrack } from '../../services/trackedWalks';
 import { createPayloadAssembler, splitPayload } from './chunks';
 import { watchReceipts, watchStatusPreference } from './collections';
 import { decodeMessage, encodeMessage, parseBody, WatchLinkError } from './protocol';
-import { isStorageError } from './storageErrors';
 import { encodeSettings } from './watchSettings';
 
 /** An unchanged status is written to disk no more often than this. */
