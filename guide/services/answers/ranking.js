@@ -1,3 +1,4 @@
+import { matchesClause } from '../query/conditions';
 import { MAX_LINE_COUNT } from './wording';
 
 const DEFAULT_PLURAL_COUNT = 5;
@@ -34,9 +35,7 @@ export function selectGreatest(items, getValue, count) {
 /** How many results the question asks for. */
 export function getResultCount(query) {
   // "Which of my Munros is highest" has a plural noun, and asks for one hill.
-  const asksForOne = query.tokens.some(({ clause }) =>
-    SINGULAR_PATTERN.test(clause?.typedWords.join(' ')),
-  );
+  const asksForOne = matchesClause(query.tokens, SINGULAR_PATTERN);
   const pluralCount = query.has('sorted') ? MAX_LINE_COUNT : DEFAULT_PLURAL_COUNT;
   const defaultCount = query.has('plural') && !asksForOne ? pluralCount : 1;
   return Math.min(query.number ?? defaultCount, MAX_LINE_COUNT);

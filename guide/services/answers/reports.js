@@ -11,7 +11,7 @@ import { findNearestHills, getHill } from '../../../hills/services/hillTable';
 import { getRoutePoints } from '../../../routes/services/routeLine';
 import { describePeriod, locateDate } from '../periods';
 import { replaceTerms } from '../query/buildQuery';
-import { selectTokens } from '../query/conditions';
+import { matchesClause, selectTokens } from '../query/conditions';
 import { answerForecast } from './forecasts';
 import { describeHills, filterHills } from './hillFilters';
 import { findWalker } from './origin';
@@ -72,9 +72,7 @@ async function selectByPlace(reports, query, sources) {
 }
 
 const asksForOneReport = ({ tokens }) =>
-  selectTokens(tokens, ['last']).some(({ clause }) =>
-    /\b(one|report)\b/.test(clause.typedWords.join(' ')),
-  );
+  matchesClause(selectTokens(tokens, ['last']), /\b(one|report)\b/);
 
 function describeReports({ place, reports }, query, { now, today }) {
   const categories = ASKABLE_CATEGORIES.filter((category) => query.has(category));

@@ -51,6 +51,7 @@ function splitClause(typedWords) {
  * @typedef {object} Clause
  * @property {'question'|'statement'|'fragment'} kind
  * @property {string[]} typedWords
+ * @property {string} text `typedWords` joined by spaces
  * @property {number} start index of its first word
  * @property {number} partIndex shared by clauses with no punctuation between them
  * @property {boolean} endsSentence true before a full stop or an exclamation mark
@@ -74,6 +75,7 @@ export function splitSentence(text) {
       : splitClause(partWords);
     return partClauses.map((clause) => ({
       ...clause,
+      text: clause.typedWords.join(' '),
       partIndex: index,
       endsSentence: part.endsWith('.'),
     }));

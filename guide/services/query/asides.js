@@ -35,7 +35,7 @@ const hasRequiredTerm = (tokens) => tokens.some(({ type }) => !isOptionalTerm(ty
 
 /** True for a clause such as "not counting repeats", which narrows the question. */
 export const isRestriction = (clauseTokens) =>
-  RESTRICTION_PATTERN.test(clauseTokens[0].clause.typedWords.join(' ')) ||
+  RESTRICTION_PATTERN.test(clauseTokens[0].clause.text) ||
   hasToken(clauseTokens.slice(0, 2), ['exclude', 'followUp']);
 
 const isPurpose = (clauseTokens) =>

@@ -18,3 +18,7 @@ export const selectTokens = (tokens, types) => tokens.filter(({ type }) => types
 export const omitTokens = (tokens, types) => tokens.filter(({ type }) => !types.includes(type));
 export const hasToken = (tokens, types) => tokens.some(({ type }) => types.includes(type));
 export const retypeToken = (token, type) => ({ ...token, type });
+
+/** True if the clause of any token matches `pattern`. An implied token has no clause. */
+export const matchesClause = (tokens, pattern) =>
+  tokens.some(({ clause }) => clause && pattern.test(clause.text));

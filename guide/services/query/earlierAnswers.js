@@ -137,7 +137,7 @@ export function resolveListedHill(tokens, { listedHills }) {
     `(the|that) ${token.text}( one| of (those|these|them)| on (the|that) list|$)`,
   );
   const hill = listedHills.at({ first: 0, last: -1 }[token.type] ?? token.value - 1);
-  return hill && pattern.test(token.clause.typedWords.join(' '))
+  return hill && pattern.test(token.clause.text)
     ? omitTokens(tokens, ['them', 'listNoun']).map((other) =>
         other === token ? { ...token, ...createHillToken([hill]) } : other,
       )

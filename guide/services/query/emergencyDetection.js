@@ -1,7 +1,7 @@
 import { addDaysTo } from '../periods';
 import { DISTRESS_WORDS } from '../vocabulary/emergencyTerms';
 import { splitOnSpaces } from '../vocabulary/phrases';
-import { hasToken, selectTokens } from './conditions';
+import { hasToken, matchesClause, selectTokens } from './conditions';
 
 const MAX_INCIDENT_AGE_DAYS = 7;
 // A bare day is not enough: in "he sat down and collapsed", "sat" reads as Saturday.
@@ -28,9 +28,6 @@ const BARE_ADVICE_PATTERN = /\b(what (do|should|shall) (i|we) do|what now)( now)
 // A word inside a name, as in Dale Head, is not a token by itself.
 const hasDistressWord = (tokens) =>
   tokens.some(({ text }) => DISTRESS_WORDS.has(text) || DISTRESS_WORDS.has(text.replace(/s$/, '')));
-
-const matchesClause = (tokens, pattern) =>
-  tokens.some(({ clause }) => pattern.test(clause.typedWords.join(' ')));
 
 /** Any emergency term counts, unless it is in an aside dated more than a week ago. */
 export function isEmergency({ main, asides }, today) {

@@ -4,10 +4,9 @@ import { RANKING_TYPES } from './tokenGroups';
 
 /** After a verb on a set of hills, "again" selects repeats. Elsewhere it asks for a reminder. */
 export function applyAgainAsRepeat(tokens) {
-  const followsVerb = selectTokens(tokens, ['done', 'go']).some(({ text, clause }) => {
-    const clauseText = clause.typedWords.join(' ');
-    return /\bagain\b/.test(clauseText.slice(clauseText.indexOf(text)));
-  });
+  const followsVerb = selectTokens(tokens, ['done', 'go']).some(({ text, clause }) =>
+    /\bagain\b/.test(clause.text.slice(clause.text.indexOf(text))),
+  );
   const isReminder =
     hasToken(tokens, [...RANKING_TYPES, 'hill', 'it', 'first', 'last', 'ordinal', 'remaining']) ||
     (hasToken(tokens, ['count']) && !hasToken(tokens, ['period']));

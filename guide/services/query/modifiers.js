@@ -1,6 +1,6 @@
 import { getHillList } from '../../../hills/services/hillTable';
 import { toStandardWord } from '../vocabulary/standardWords';
-import { hasToken, retypeToken, selectTokens } from './conditions';
+import { hasToken, matchesClause, retypeToken, selectTokens } from './conditions';
 import { applyCorrection } from './corrections';
 import { applyAgainAsRepeat, applyIndefiniteRequest } from './impliedRequests';
 import { isOptionalTerm } from './impliedTerms';
@@ -148,9 +148,7 @@ function applyRankingScope(tokens) {
   }
   const isVerbObject =
     subject.start < ranking.start && !hasToken(tokens, ['which', 'location', 'how']);
-  const isPartitive = tokens.some(({ clause }) =>
-    PARTITIVE_PATTERN.test(clause.typedWords.join(' ')),
-  );
+  const isPartitive = matchesClause(tokens, PARTITIVE_PATTERN);
   const isRankedFirst =
     hasToken(tokens, ['done', 'remaining', 'haveI', 'past']) &&
     hasToken(tokens, ['list', 'hillNoun']) &&

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../../common/arrays';
 import { hasToken, selectTokens } from './conditions';
 
 const ARTICLE = '(?:(?:seeing|an?|the|any|some|that|those) )*';
@@ -10,9 +11,7 @@ const SIGHTING_PATTERN = new RegExp(
 );
 const KEYWORD_TYPES = ['unknown', 'topic', 'weather', 'snow', 'ground'];
 
-const listClauseTexts = (tokens) => [
-  ...new Set(tokens.map(({ clause }) => clause.typedWords.join(' '))),
-];
+const listClauseTexts = (tokens) => removeDuplicates(tokens.map(({ clause }) => clause.text));
 
 /** For "which walk had the note about an eagle?" and "when did I see an eagle?", a search of the notes. */
 export function readNoteSearch(tokens) {

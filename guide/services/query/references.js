@@ -1,4 +1,4 @@
-import { hasToken, omitTokens, selectTokens } from './conditions';
+import { hasToken, matchesClause, omitTokens, selectTokens } from './conditions';
 import { hasFollowUpMarker } from './fragments';
 import { isOptionalTerm } from './impliedTerms';
 import { HILL_ORDERS, MEASURE_TERMS } from './termGroups';
@@ -103,10 +103,7 @@ export function omitsNoun(tokens, intent) {
     ...UNITS,
     ...parseTypes(`${MEASURE_TERMS} walk out times any`),
   ]);
-  if (
-    !hasOwnSubject &&
-    tokens.some(({ clause }) => PROFORM_PATTERN.test(clause?.typedWords.join(' ')))
-  ) {
+  if (!hasOwnSubject && matchesClause(tokens, PROFORM_PATTERN)) {
     return true;
   }
   if (hasOwnSubject || (intent && !SET_INTENTS.includes(intent))) {

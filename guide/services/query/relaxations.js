@@ -40,7 +40,7 @@ function moveToAsides({ main, asides }, clauses) {
   return {
     main: main.filter((token) => !isMoved(token)),
     asides: [...asides, ...main.filter(isMoved)],
-    skippedTexts: clauses.map(({ typedWords }) => typedWords.join(' ')),
+    skippedTexts: clauses.map(({ text }) => text),
   };
 }
 
@@ -126,7 +126,7 @@ function mayBeNoun(token, tokens) {
 /** The tokens that `pattern` captures at the end of the question, if they hold an unread word and no subject. */
 function listEndingTokens(tokens, pattern) {
   const { clause } = tokens.at(-1);
-  const [ending = ''] = pattern.exec(clause.typedWords.join(' ')) ?? [];
+  const [ending = ''] = pattern.exec(clause.text) ?? [];
   const endingStart = clause.start + clause.typedWords.length - ending.trim().split(' ').length;
   const endingTokens = ending ? tokens.filter(({ start }) => start >= endingStart) : [];
   const hasSubject =

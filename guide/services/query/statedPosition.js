@@ -7,7 +7,7 @@ const IN_PLACE_PATTERN =
 
 /** True for a clause such as "standing on Great Gable" or "I'm in Braemar". */
 export function statesPosition(clauseTokens) {
-  const text = clauseTokens[0].clause.typedWords.join(' ');
+  const { text } = clauseTokens[0].clause;
   const [type, pattern] = hasToken(clauseTokens, ['hill'])
     ? ['hill', ON_HILL_PATTERN]
     : ['area', IN_PLACE_PATTERN];
