@@ -4,7 +4,7 @@ import { getHillList } from '../../../hills/services/hillTable';
 import { selectTokens } from '../query/conditions';
 import { describeHills, selectHills, applyDefaultLists, replaceListIds } from './hillFilters';
 import { describeStatus, selectByStatus } from './hillSearch';
-import { citeRecord, createAnswer, createMissing } from './replies';
+import { citeList, createAnswer, createMissing } from './replies';
 import { formatLines, formatSentence } from './wording';
 
 const MAX_AREA_COUNT = 8;
@@ -92,6 +92,6 @@ export function answerAreaProgress(parsedQuery, sources) {
       ? `Your ${describeHills(query)} by area, most complete first:`
       : `There are no ${describeHills(query)}.`;
   return createAnswer([headline, ...formatLines(areas, formatArea)], {
-    citations: [citeRecord('list', list)],
+    citations: [citeList(list)],
   });
 }

@@ -2,7 +2,7 @@ import { formatCount } from '../../../common/format/text';
 import { badges } from '../../../hills/services/collections';
 import { toAchievements } from '../../../profile/services/achievements/achievements';
 import { describeDate, describePeriod, locateDate } from '../periods';
-import { citeScreen, createAnswer } from './replies';
+import { ACHIEVEMENTS_CITATION, createAnswer } from './replies';
 import { formatLines, formatSentence } from './wording';
 
 const MAX_SHOWN_COUNT = 8;
@@ -40,6 +40,6 @@ export function answerBadges(query, { database }) {
     database.list(badges).filter(isOfAskedKind).filter(isInPeriod),
   );
   return createAnswer(describeAchievements(achievements, query), {
-    citations: [citeScreen('achievements', 'Achievements')],
+    citations: [ACHIEVEMENTS_CITATION],
   });
 }

@@ -3,7 +3,7 @@ import { formatCount, joinNames } from '../../../common/format/text';
 import { listForecastDays } from '../../../conditions/services/forecast/forecast';
 import { getHill } from '../../../hills/services/hillTable';
 import { findNamedOrigin } from './origin';
-import { citeRecord, citeScreen, createAnswer, createMissing } from './replies';
+import { citeForecast, citeScreen, createAnswer, createMissing } from './replies';
 import { formatLines } from './wording';
 
 const joinPackNames = (packs) => joinNames(packs.map(({ name }) => name));
@@ -52,6 +52,6 @@ export async function answerSavedForecasts(query, { loadForecasts, now }) {
       `I have a forecast for ${formatCount(entries.length, 'hill')}:`,
       ...formatLines(entries, ({ hill, ageMs }) => `${hill.name}, fetched ${formatAge(ageMs)}`),
     ],
-    { citations: entries.map(({ hill }) => citeRecord('forecast', hill)) },
+    { citations: entries.map(({ hill }) => citeForecast(hill)) },
   );
 }

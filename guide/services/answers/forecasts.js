@@ -5,11 +5,11 @@ import { describePeriod, toPeriod } from '../periods';
 import { findOrigin } from './origin';
 import { selectGreatest } from './ranking';
 import {
-  citeRecord,
-  citeScreen,
+  citeForecast,
   createAnswer,
   createClarification,
   createMissing,
+  WHERE_TO_GO_CITATION,
 } from './replies';
 import { createNoRouteReply, listRouteDays } from './routeSelection';
 import {
@@ -23,9 +23,6 @@ import {
 import { formatLines, formatSentence } from './wording';
 
 const LOCAL_FORECAST_RADIUS_M = 15_000;
-const WHERE_TO_GO_CITATION = citeScreen('whereToGo', 'Where to go');
-
-const citeForecast = (hill) => citeRecord('forecast', hill);
 
 export function applyDefaultPeriod(query, period) {
   return query.period ? query : { ...query, period, periods: [period] };

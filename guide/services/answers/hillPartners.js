@@ -3,7 +3,7 @@ import { answerHillDistance } from './hillComparisons';
 import { applyDefaultLists } from './hillFilters';
 import { answerHillsNear } from './nearbyHills';
 import { selectGreatest } from './ranking';
-import { citeScreen, createAnswer, joinReplies } from './replies';
+import { citePlanner, createAnswer, joinReplies } from './replies';
 import { citeRoute, describeRouteFigures, selectRoutes } from './routeSelection';
 import { describeWalk } from './walkFinder';
 
@@ -43,10 +43,7 @@ export async function answerHillPartners(parsedQuery, sources) {
   const answerNeighbours = query.hills.length > 1 ? answerHillDistance : answerHillsNear;
   const neighbours = await answerNeighbours(query, sources);
   const walks = createAnswer(await describeWalks(query, routes, sources), {
-    citations: [
-      ...routes.map(citeRoute),
-      { ...citeScreen('planner', 'Plan a route'), id: query.hills[0].id },
-    ],
+    citations: [...routes.map(citeRoute), citePlanner(query.hills[0])],
   });
   return { ...joinReplies([neighbours, walks]), focus: neighbours.focus };
 }

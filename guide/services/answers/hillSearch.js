@@ -21,7 +21,7 @@ import {
   selectGreatest,
   selectRanked,
 } from './ranking';
-import { citeHill, citeRecord, createAnswer, createEmptyLogReply, joinReplies } from './replies';
+import { citeHill, citeList, createAnswer, createEmptyLogReply, joinReplies } from './replies';
 import {
   formatLines,
   formatOrdinal,
@@ -214,7 +214,7 @@ function searchHills(parsedQuery, sources) {
     : nameHills(selection, query, sources);
   const lists = parsedQuery.listIds.map(getHillList);
   return createAnswer(lines, {
-    citations: [...shownHills.map(citeHill), ...lists.map((list) => citeRecord('list', list))],
+    citations: [...shownHills.map(citeHill), ...lists.map(citeList)],
     notes: [note, selection.uncertaintyNote, ...listAreaNotes(query, sources.formatters)],
     focus: {
       hills:

@@ -16,13 +16,12 @@ import {
   applyDefaultLists,
   replaceListIds,
 } from './hillFilters';
-import { citeHill, citeRecord, createAnswer } from './replies';
+import { citeHill, citeList, createAnswer } from './replies';
 import { formatLines } from './wording';
 
 const MAX_NAMED_REMAINING_COUNT = 6;
 const MAX_SHOWN_COUNT = 8;
 
-export const citeList = (list) => citeRecord('list', list);
 export const selectLists = (query, sources) =>
   applyDefaultLists(query, sources).listIds.map(getHillList);
 

@@ -2,8 +2,8 @@ import { formatCount, formatNumber } from '../../../common/format/text';
 import { formatPartialDate } from '../../../common/format/dates';
 import { getListTrend } from '../../../profile/services/listTrend';
 import { countDays, DAYS_PER_UNIT, describeDate } from '../periods';
-import { citeList, selectLists } from './listProgress';
-import { createAnswer, createMissing } from './replies';
+import { selectLists } from './listProgress';
+import { citeList, createAnswer, createMissing } from './replies';
 
 function describeRequiredRate({ list, remainingCount }, query, today) {
   const deadline = query.period.to;

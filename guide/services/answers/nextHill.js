@@ -15,7 +15,7 @@ import {
 } from './hillFilters';
 import { findNamedOrigin, findOrigin, removeOriginArea } from './origin';
 import { selectGreatest } from './ranking';
-import { citeHill, citeScreen, createAnswer, createNoPositionReply } from './replies';
+import { citeHill, createAnswer, createNoPositionReply, WHERE_TO_GO_CITATION } from './replies';
 import { formatHillWithArea, MAX_LINE_COUNT, numberLines } from './wording';
 
 const SUGGESTION_COUNT = 3;
@@ -92,10 +92,7 @@ export async function answerNextHill(parsedQuery, sources) {
       !origin && describeLocalAlternative(hills[0], query, sources),
     ],
     {
-      citations: [
-        ...hills.map(citeHill),
-        ...(query.period ? [citeScreen('whereToGo', 'Where to go')] : []),
-      ],
+      citations: [...hills.map(citeHill), ...(query.period ? [WHERE_TO_GO_CITATION] : [])],
       notes: [
         `From your remaining ${listNames}: ${SUGGESTION_BASES[basis](origin)}. This takes no account of weather or difficulty.`,
       ],

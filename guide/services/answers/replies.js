@@ -45,9 +45,18 @@ export function joinReplies(replies) {
 
 export const citeRecord = (type, { id, name }) => ({ type, id, label: name });
 export const citeHill = (hill) => citeRecord('hill', hill);
+export const citeList = (list) => citeRecord('list', list);
+export const citeForecast = (hill) => citeRecord('forecast', hill);
 export const citeScreen = (type, label) => ({ type, id: '', label });
+export const citePlanner = (hill) => ({
+  type: 'planner',
+  id: hill?.id ?? '',
+  label: 'Plan a route',
+});
 
+export const ACHIEVEMENTS_CITATION = citeScreen('achievements', 'Achievements');
 export const LOGBOOK_CITATION = citeScreen('logbook', 'Your logbook');
+export const WHERE_TO_GO_CITATION = citeScreen('whereToGo', 'Where to go');
 
 export const createNoPositionReply = () =>
   createMissing([

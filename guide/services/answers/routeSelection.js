@@ -6,8 +6,8 @@ import { encodeRouteLine, getRoutePoints } from '../../../routes/services/routeL
 import { splitIntoDays } from '../../../routes/services/routeSummary';
 import { omitTokens, selectTokens } from '../query/conditions';
 import {
+  citePlanner,
   citeRecord,
-  citeScreen,
   createAnswer,
   createClarification,
   createMissing,
@@ -54,13 +54,12 @@ function describeRouteFilter({ tokens, hills, areas }) {
 }
 
 export function createNoRouteReply(query) {
-  const [hill] = query.hills;
   return createMissing(
     [
       formatSentence('You have no saved route', describeRouteFilter(query)),
       'Plan and save one, and I can give its time, ascent and ground.',
     ],
-    { citations: [{ ...citeScreen('planner', 'Plan a route'), id: hill?.id ?? '' }] },
+    { citations: [citePlanner(query.hills[0])] },
   );
 }
 

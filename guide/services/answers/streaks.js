@@ -7,7 +7,7 @@ import { describeHills, listHillPredicates } from './hillFilters';
 import { describeImprecise, describeWhen, isLogEmpty, selectLog } from './logSelection';
 import { selectGreatest } from './ranking';
 import {
-  citeScreen,
+  ACHIEVEMENTS_CITATION,
   createAnswer,
   createEmptyLogReply,
   createMissing,
@@ -35,7 +35,7 @@ export function answerStreak(query, sources) {
         `(${dates.map(formatPartialDate).join(' to ')})`,
     );
   });
-  return createAnswer(lines, { citations: [citeScreen('achievements', 'Achievements')] });
+  return createAnswer(lines, { citations: [ACHIEVEMENTS_CITATION] });
 }
 
 export function answerLongestGap(query, sources) {
