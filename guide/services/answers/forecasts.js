@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../../common/arrays';
 import { joinNames } from '../../../common/format/text';
 import { getDistanceM } from '../../../common/geo/distance';
 import { getHill } from '../../../hills/services/hillTable';
@@ -59,7 +60,7 @@ export function createNoForecastReply(subject, query, today) {
 
 export function createForecastReply(lines, entries, query, { now }) {
   const showsWind = query.has('wind') || listAskedFields(query).length === 0;
-  const forecasts = [...new Set(entries.map(({ forecast }) => forecast))];
+  const forecasts = removeDuplicates(entries.map(({ forecast }) => forecast));
   return createAnswer([...lines, describeForecastAge(forecasts, now)], {
     period: query.period,
     citations: entries.map(({ hill }) => citeForecast(hill)),

@@ -24,7 +24,7 @@ const combinePredicates = (predicates, isUnion) =>
   isUnion && predicates.length > 1 ? [matchAny(predicates)] : predicates;
 
 /** One predicate for each of the query's lists, areas and bounds. A hill must pass them all. */
-export function listHillPredicates(query) {
+function listHillPredicates(query) {
   const { height, drop } = query.bounds;
   return [
     height && ((hill) => isWithinBound(hill.heightM, height)),
@@ -38,6 +38,8 @@ export function listHillPredicates(query) {
     ...query.excludedAreas.map((area) => negatePredicate(area.contains)),
   ].filter(Boolean);
 }
+
+export const hasHillFilter = (query) => listHillPredicates(query).length > 0;
 
 export const filterHills = (query, hills) =>
   listHillPredicates(query).reduce((passed, predicate) => passed.filter(predicate), hills);

@@ -1,10 +1,10 @@
 import { formatClockTime, formatPartialDate } from '../../../common/format/dates';
-import { joinNames } from '../../../common/format/text';
+import { joinDetails, joinNames } from '../../../common/format/text';
 import { getHistory } from '../../../profile/services/history';
 import { getTotals } from '../../../profile/services/totals';
 import { countDays } from '../periods';
 import { isWithinBound } from '../query/buildQuery';
-import { describeHills, listHillPredicates } from './hillFilters';
+import { describeHills, hasHillFilter } from './hillFilters';
 import { describeLoggedDate, toHillQuery } from './hillHistory';
 import {
   citeWalk,
@@ -53,16 +53,14 @@ function describeDay(group, query, { formatters }) {
   );
   const walkNames = joinNames(group.walks.map((walk) => walk.name).filter(Boolean));
   const timedWalks = selectTimedWalks([group]);
-  return [
+  return joinDetails(
     walkNames,
     hillNames || 'no summits',
     figures.join(', '),
     query.has('clockTime', 'start', 'complete', 'back') && describeClockTimes(group),
     query.has('speed') && timedWalks.length > 0 && describeSpeed(timedWalks, formatters),
     query.has('notes') && describeNotes(group),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** "On the same day" needs every named hill. */
@@ -94,7 +92,7 @@ function describeDayFilters(query) {
   const hills =
     query.hills.length > 0
       ? joinNames(query.hills.map((hill) => hill.name))
-      : listHillPredicates(query).length > 0 && describeHills(query);
+      : hasHillFilter(query) && describeHills(query);
   const bounds = FIGURE_NAMES.map(
     (name) =>
       query.bounds[name] &&

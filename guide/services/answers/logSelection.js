@@ -5,7 +5,7 @@ import { DATE_LENGTHS } from '../../../profile/services/calendar';
 import { getHistory } from '../../../profile/services/history';
 import { getWalkTitle } from '../../../walks/services/walkTitle';
 import { describePeriod, locateDate } from '../periods';
-import { filterHills, listHillPredicates } from './hillFilters';
+import { filterHills, hasHillFilter } from './hillFilters';
 import { joinWords } from './wording';
 
 // These answer a question about repeats by counting each hill's ascents, including its first.
@@ -34,7 +34,7 @@ export function selectFirstAscents(ascents) {
 
 function listAscentPredicates(query, { progress }, history) {
   const predicates = [];
-  if (listHillPredicates(query).length > 0) {
+  if (hasHillFilter(query)) {
     const baggedHills = progress.getBaggedHillIds().map(getHill).filter(Boolean);
     const hillIds = new Set(filterHills(query, baggedHills).map((hill) => hill.id));
     predicates.push((ascent) => hillIds.has(ascent.hillId));
@@ -57,7 +57,7 @@ function filterGroups(dateGroups, isIncluded) {
 }
 
 export function describeUncertain(dateGroups, impreciseReason = 'dated too vaguely to place') {
-  const ascentCount = dateGroups.flatMap((group) => group.ascents).length;
+  const ascentCount = listAscents(dateGroups).length;
   const walkCount = dateGroups.flatMap((group) => group.walks).length;
   const entries =
     ascentCount > 0 ? formatCount(ascentCount, 'ascent') : formatCount(walkCount, 'walk');

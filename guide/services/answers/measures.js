@@ -2,14 +2,13 @@ import { secondsInHour } from 'date-fns/constants';
 import { sumBy } from '../../../common/arrays';
 import { formatCount, formatNumber } from '../../../common/format/text';
 import { formatDuration } from '../../../common/format/units';
-import { describeHills, listHillPredicates } from './hillFilters';
+import { describeHills, hasHillFilter } from './hillFilters';
 import { joinWords } from './wording';
 
 // Averages are fractions, and totals are whole.
 const formatAmount = (value) => formatNumber(value, Number.isInteger(value) ? 0 : 1);
 const formatItems = (value, singular, plural) =>
   `${formatAmount(value)} ${value === 1 ? singular : plural}`;
-const isFiltered = (query) => listHillPredicates(query).length > 0;
 
 /** `field` is a key of getTotals' result. A walk figure is known only for a walk that has one. */
 export const MEASURES = {
@@ -30,7 +29,7 @@ export const MEASURES = {
         query.has('repeat')
           ? formatItems(value, 'repeat', 'repeats')
           : formatItems(value, 'ascent', 'ascents'),
-        isFiltered(query) && `of ${describeHills(query)}`,
+        hasHillFilter(query) && `of ${describeHills(query)}`,
       ),
   },
   walks: { field: 'walkCount', format: (value) => formatItems(value, 'walk', 'walks') },
@@ -76,7 +75,7 @@ export function listAskedMeasures(query) {
 /** A hill filter on a measure of whole days: "on days with Munros". */
 export function describeDayFilter(query, measures) {
   const namesHills = measures.includes(MEASURES.hills) || measures.includes(MEASURES.ascents);
-  return !namesHills && isFiltered(query) && `on days with ${describeHills(query)}`;
+  return !namesHills && hasHillFilter(query) && `on days with ${describeHills(query)}`;
 }
 
 export const hasFigure = (group, { field }) => group.walks.some((walk) => walk[field] !== null);

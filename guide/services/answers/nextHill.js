@@ -7,7 +7,7 @@ import { addDaysTo } from '../periods';
 import {
   applyMainLists,
   describeHills,
-  listHillPredicates,
+  hasHillFilter,
   MAX_NAMED_LIST_COUNT,
   replaceListIds,
   selectHills,
@@ -29,7 +29,7 @@ const SUGGESTION_BASES = {
 
 function listSuggestions(query, origin, { database, progress }) {
   const count = Math.min(query.number ?? SUGGESTION_COUNT, MAX_LINE_COUNT);
-  const isFiltered = listHillPredicates(replaceListIds(query, [])).length > 0;
+  const isFiltered = hasHillFilter(replaceListIds(query, []));
   const { basis, suggestions } = suggestNextHills({
     database,
     progress,

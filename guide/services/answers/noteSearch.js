@@ -1,5 +1,5 @@
 import { formatPartialDate } from '../../../common/format/dates';
-import { formatCount, joinNames, normalizeText } from '../../../common/format/text';
+import { formatCount, joinDetails, joinNames, normalizeText } from '../../../common/format/text';
 import { citeWalk, describeWhen, listAscentHills, selectLog } from './logSelection';
 import { createAnswer, createMissing } from './replies';
 import { formatLines, formatSentence, MAX_LINE_COUNT } from './wording';
@@ -11,13 +11,11 @@ export const listNotes = (group) =>
 
 function formatEntry(group) {
   const hillNames = listAscentHills(group.ascents).map(({ name }) => name);
-  return [
+  return joinDetails(
     formatPartialDate(group.date),
     joinNames(hillNames, MAX_HILL_COUNT),
     ...listNotes(group).map((note) => `“${note}”`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** The days whose notes have any of the query's keywords. With no keyword, every day with a note. */

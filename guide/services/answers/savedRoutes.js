@@ -7,7 +7,7 @@ import { getHistory } from '../../../profile/services/history';
 import { describeDate } from '../periods';
 import { isWithinBound } from '../query/buildQuery';
 import { getTimeOnDay } from './daylight';
-import { listHillPredicates } from './hillFilters';
+import { hasHillFilter } from './hillFilters';
 import { findOrigin } from './origin';
 import { selectGreatest } from './ranking';
 import { createAnswer, createNoPositionReply } from './replies';
@@ -104,8 +104,7 @@ const asksForUnwalked = ({ has, tokens }) =>
 function filterRoutes(routes, query, sources) {
   const { distance, ascent, duration } = query.bounds;
   const needsHills =
-    listHillPredicates(query).length > 0 ||
-    (query.has('remaining', 'new') && !asksForUnwalked(query));
+    hasHillFilter(query) || (query.has('remaining', 'new') && !asksForUnwalked(query));
   const walkedRouteIds = new Set(getHistory(sources.database).walks.map(({ routeId }) => routeId));
   return routes
     .filter(

@@ -3,7 +3,7 @@ import { formatCount } from '../../../common/format/text';
 import { getDayIndex } from '../../../profile/services/calendar';
 import { getHistory } from '../../../profile/services/history';
 import { getStreaks, listStreakSteps } from '../../../profile/services/streaks';
-import { describeHills, listHillPredicates } from './hillFilters';
+import { describeHills, hasHillFilter } from './hillFilters';
 import { describeImprecise, describeWhen, isLogEmpty, selectLog } from './logSelection';
 import { selectGreatest } from './ranking';
 import {
@@ -41,7 +41,7 @@ export function answerStreak(query, sources) {
 export function answerLongestGap(query, sources) {
   const { dateGroups, uncertaintyNote } = selectLog(query, sources);
   const days = dateGroups.map(({ date }) => date).filter(isFullDate);
-  const subject = listHillPredicates(query).length > 0 ? describeHills(query) : 'days out';
+  const subject = hasHillFilter(query) ? describeHills(query) : 'days out';
   if (days.length < 2) {
     return createMissing(
       formatSentence('Your log has too few dated', subject, describeWhen(query)),
