@@ -22,13 +22,15 @@ export default function MessageList({
   chat: { messages, pendingQuestion, activeMessageId, askQuestion },
 }) {
   const scrollRef = useRef(null);
-  const revealedIdRef = useRef(null);
+  const revealedKeyRef = useRef(null);
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  // A late answer goes above the newest one, which then mounts again and is scrolled back into view.
+  const newestKey = `${messages.at(-2)?.id}/${messages.at(-1)?.id}`;
 
   // Scrolls to the start of the newest answer, not its end: the first line matters most.
   function revealIfNewest(message, { nativeEvent: { layout } }) {
-    if (message === messages.at(-1) && revealedIdRef.current !== message.id) {
-      revealedIdRef.current = message.id;
+    if (message === messages.at(-1) && revealedKeyRef.current !== newestKey) {
+      revealedKeyRef.current = newestKey;
       requestAnimationFrame(() =>
         scrollRef.current?.scrollTo({ y: layout.y - spacing.gap, animated: false }),
       );
@@ -51,7 +53,7 @@ export default function MessageList({
       )}
       {messages.slice(-shownCount).map((message) => (
         <Exchange
-          key={message.id}
+          key={message === messages.at(-1) ? newestKey : message.id}
           question={message.question}
           onLayout={(event) => revealIfNewest(message, event)}
         >

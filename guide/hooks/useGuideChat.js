@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import useAsyncAction from '../../common/hooks/useAsyncAction';
 import useFeedback from '../../common/hooks/useFeedback';
@@ -17,6 +17,8 @@ export default function useGuideChat({ hill }) {
   const openingContext = useMemo(() => (hill ? createHillContext(hill) : undefined), [hill]);
   const [latest, setLatest] = useState(null);
   const [pendingQuestion, setPendingQuestion] = useState(null);
+  const askedCountRef = useRef(0);
+  const latestQuestionNumberRef = useRef(0);
 
   useFocusEffect(
     useCallback(() => {
@@ -28,10 +30,19 @@ export default function useGuideChat({ hill }) {
     // An emergency must not queue behind a question that is waiting for GPS.
     allowsOverlap: true,
     async action(question, context) {
+      const askedAt = Date.now();
+      askedCountRef.current += 1;
+      const questionNumber = askedCountRef.current;
       setPendingQuestion(question);
       const result = await services.guide
         .askQuestion(question, context)
         .finally(() => setPendingQuestion(null));
+      if (questionNumber < latestQuestionNumberRef.current) {
+        // A later question, which may be an emergency, was answered first and stays the newest.
+        await services.guide.saveMessage({ ...result.message, createdAt: askedAt });
+        return;
+      }
+      latestQuestionNumberRef.current = questionNumber;
       setLatest({ ...result, isUnsaved: true });
       AccessibilityInfo.announceForAccessibility(result.message.answer);
       await services.guide.saveMessage(result.message);

@@ -10,6 +10,7 @@ export const sortMessages = (messages) => [...messages].sort((a, b) => a.created
 export function createGuide({ createId, ...sources }) {
   const { database } = sources;
 
+  /** Saves the message as the newest, unless it has a `createdAt`. */
   function saveMessage(fields) {
     return database.transact((transaction) => {
       const earlier = sortMessages(database.list(guideMessages));
@@ -18,7 +19,7 @@ export function createGuide({ createId, ...sources }) {
         .forEach(({ id }) => transaction.remove(guideMessages, id));
       // A clock that was set back must not put the answer above older messages.
       const createdAt = Math.max(transaction.now, (earlier.at(-1)?.createdAt ?? 0) + 1);
-      transaction.put(guideMessages, { ...fields, createdAt });
+      transaction.put(guideMessages, { createdAt, ...fields });
     });
   }
 

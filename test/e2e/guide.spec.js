@@ -75,6 +75,29 @@ test('the citation of a disambiguated hill opens a chat about that hill', async 
   await expect(getVisibleText(page, /^Ben More: Mull/)).toBeVisible();
 });
 
+test('an answer that waited for GPS leaves a later emergency in view', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Guide');
+  await page.evaluate(() => {
+    const { promise, resolve } = Promise.withResolvers();
+    globalThis.fellmark.runtime.drivers.location.getCurrentPosition = () => promise;
+    globalThis.deliverFix = () => resolve({ lat: 54.43, lon: -2.96, accuracyM: 8, t: Date.now() });
+  });
+  await askGuide(page, 'tell me about ben nevis');
+  await askGuide(page, 'nearest hills to me');
+  await askGuide(page, 'my friend has fallen and is unconscious');
+  await expect.poll(() => callTestApi(page, 'listRecords', 'guideMessages')).toHaveLength(2);
+
+  await page.evaluate(() => globalThis.deliverFix());
+
+  await expect.poll(() => callTestApi(page, 'listRecords', 'guideMessages')).toHaveLength(3);
+  await expect(page.getByText(/^(nearest hills to me|my friend has fallen)/)).toHaveText([
+    'nearest hills to me',
+    'my friend has fallen and is unconscious',
+  ]);
+  await expect(page.getByRole('button', { name: 'Open Emergency' })).toBeInViewport();
+});
+
 test('history persists across a restart until it is cleared', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Guide');
