@@ -74,12 +74,13 @@ async function selectByPlace(reports, query, sources) {
 const asksForOneReport = ({ tokens }) =>
   matchesClause(selectTokens(tokens, ['last']), /\b(one|report)\b/);
 
-function describeReports({ place, reports }, query, { now, today }) {
+function describeReports({ place, reports: selected }, query, { now, today }) {
+  const reports = [...new Map(selected.map((report) => [report.id, report])).values()];
   const categories = ASKABLE_CATEGORIES.filter((category) => query.has(category));
   // Bog has no category, so it is looked for in the notes.
   const isAboutBog = query.has('bog') && categories.length === 0;
   const period = query.has('reports') && query.period?.from <= today ? query.period : null;
-  const matches = [...new Map(reports.map((report) => [report.id, report])).values()]
+  const matches = reports
     .filter((report) => categories.length === 0 || categories.includes(report.category))
     .filter((report) => !isAboutBog || /bog|mud|wet/i.test(report.note))
     .filter((report) => !period || locateDate(toDeviceDay(report.createdAt), period) === 'inside');
