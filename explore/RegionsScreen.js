@@ -6,7 +6,7 @@ import Notice from '../common/components/Notice';
 import Screen from '../common/components/Screen';
 import SearchField from '../common/components/SearchField';
 import Section from '../common/components/Section';
-import useActiveListIds from '../hills/hooks/useActiveListIds';
+import useMainListIds from '../hills/hooks/useMainListIds';
 import useInstalledPacks from '../map/hooks/useInstalledPacks';
 import useRegions from '../map/hooks/useRegions';
 import { describeStorage } from '../map/services/regionText';
@@ -35,7 +35,7 @@ export default function RegionsScreen() {
   const { regions, ...catalogueState } = useRegions();
   const packs = useInstalledPacks();
   const listCoveredLists = useListCoverage();
-  const [listId] = useActiveListIds();
+  const [listId] = useMainListIds();
   const [query, setQuery] = useState('');
   const matches = filterRegions(regions, query);
   const installed = matches.filter((region) => region.installedPack);

@@ -1,3 +1,4 @@
+import { getListHillIds } from '../../hills/services/hillTable';
 import {
   callTestApi,
   expect,
@@ -119,4 +120,15 @@ test('the Map tab follows the walker during a recording', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
   await openTab(page, 'Map');
   await expect(page.getByRole('button', { name: 'Stop following my position' })).toBeVisible();
+});
+
+test('the home map opens on the list that makes up most of the log', async ({ page }) => {
+  const hillIds = [...getListHillIds('wainwrights').slice(0, 20), getListHillIds('munros')[0]];
+  const ascents = hillIds.map((hillId) => ({ id: hillId, hillId, source: 'manual', date: null }));
+  await openApp(page);
+  await callTestApi(page, 'putRecords', 'ascents', ascents);
+
+  await pressButton(page, 'Open the map of your hills');
+
+  await expect(page).toHaveURL(/listId=wainwrights/);
 });
