@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../common/components/AppText';
 import Button from '../../common/components/Button';
 import Card from '../../common/components/Card';
+import { preventWrapping } from '../../common/format/preventWrapping';
 import { colors, spacing } from '../../common/theme';
 import ChoiceList from './ChoiceList';
 import CitationChips from './CitationChips';
@@ -10,8 +11,7 @@ import CitationChips from './CitationChips';
 // A grid reference, or a number with its unit.
 const FIGURE_PATTERN = /\b[A-Z]{1,2} \d{3} \d{3}\b|\d (m|ft|km|mi|mph|h|min)\b/g;
 
-const preventBreaksInFigures = (text) =>
-  text.replace(FIGURE_PATTERN, (figure) => figure.replaceAll(' ', '\u00a0'));
+const preventBreaksInFigures = (text) => text.replace(FIGURE_PATTERN, preventWrapping);
 
 function AnswerLines({ lines, variant }) {
   return lines.map((line, index) => (
