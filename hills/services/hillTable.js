@@ -58,6 +58,9 @@ export function getHillListIds(hillId) {
 }
 
 /** A list's hills, best known first. The array is shared: copy it before sorting. */
+export const isOnAnyList = (hill, listIds) =>
+  hill.listIds.some((listId) => listIds.includes(listId));
+
 export function getListHills(listId) {
   if (!hillsByListId.has(listId)) {
     hillsByListId.set(listId, table.ranksByListId[listId].map(getHillByRank));

@@ -11,6 +11,7 @@ import {
   getListHillIds,
   getListHills,
   hasHill,
+  isOnAnyList,
 } from './hillTable';
 import { compareAscents } from './progress';
 
@@ -110,8 +111,7 @@ function* getRecentHills(database) {
 }
 
 function listStarterHills(listIds) {
-  const isOnActiveList = (hill) => hill.listIds.some((listId) => listIds.includes(listId));
-  const starters = STARTER_HILL_IDS.map(getHill).filter(isOnActiveList);
+  const starters = STARTER_HILL_IDS.map(getHill).filter((hill) => isOnAnyList(hill, listIds));
   return starters.length > 0 ? starters : getListHills(listIds[0]);
 }
 
@@ -122,7 +122,7 @@ function findNearestRemainingHills(centre, { progress, listIds, maxCount }) {
   if (sumBy(listIds, countRemaining) > MAX_REMAINING_COUNT_TO_SCAN) {
     return findNearestHills(centre, {
       maxCount,
-      filter: (hill) => isRemaining(hill.id) && hill.listIds.some((id) => listIds.includes(id)),
+      filter: (hill) => isRemaining(hill.id) && isOnAnyList(hill, listIds),
     });
   }
   // The spatial index would visit most of the table to find the last few hills of a list.

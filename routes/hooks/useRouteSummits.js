@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import useActiveListIds from '../../hills/hooks/useActiveListIds';
 import useProgress from '../../hills/hooks/useProgress';
-import { getHill } from '../../hills/services/hillTable';
+import { getHill, isOnAnyList } from '../../hills/services/hillTable';
 
 /** Splits a route's hills into those on the walker's lists and other tops, unless all are others. */
 export default function useRouteSummits({ hillIds }) {
@@ -9,7 +9,7 @@ export default function useRouteSummits({ hillIds }) {
   const progress = useProgress();
   return useMemo(() => {
     const hills = hillIds?.map(getHill).filter(Boolean) ?? [];
-    const listed = hills.filter((hill) => hill.listIds.some((id) => activeListIds.includes(id)));
+    const listed = hills.filter((hill) => isOnAnyList(hill, activeListIds));
     const summits = listed.length > 0 ? listed : hills;
     return {
       summits,

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { removeDuplicates } from '../../common/arrays';
 import useRuntime from '../../common/hooks/useRuntime';
 import useActiveListIds from '../../hills/hooks/useActiveListIds';
-import { findNearestHills, getHill } from '../../hills/services/hillTable';
+import { findNearestHills, getHill, isOnAnyList } from '../../hills/services/hillTable';
 import { POPULAR_LIST_IDS } from '../../hills/services/nextHill';
 import useInstalledPacks from '../../map/hooks/useInstalledPacks';
 import { MIN_NEW_SUMMIT_COUNT } from '../services/loops/generateLoops';
@@ -18,8 +18,7 @@ const CATCH_ALL_LIST_ID = 'tumps';
 function selectListChoices(centre, activeListIds) {
   const hills = centre ? findNearestHills(centre, { maxDistanceM: NEARBY_DISTANCE_M }) : [];
   const hasHills = (listIds) =>
-    hills.filter((hill) => hill.listIds.some((id) => listIds.includes(id))).length >=
-    MIN_NEW_SUMMIT_COUNT;
+    hills.filter((hill) => isOnAnyList(hill, listIds)).length >= MIN_NEW_SUMMIT_COUNT;
   const listIds = removeDuplicates([...activeListIds, ...POPULAR_LIST_IDS, CATCH_ALL_LIST_ID]);
   return [
     ...(hasHills(activeListIds) ? [ACTIVE_LISTS] : []),

@@ -27,7 +27,7 @@ import RouteForecastSection from '../../explore/routeConditions/RouteForecastSec
 import { WhereToGoCard, WhereToGoChip } from '../../explore/whereToGo/components/entryPoints';
 import WhereToGoScreen from '../../explore/whereToGo/WhereToGoScreen';
 import HillsLayer from '../../hills/layers/HillsLayer';
-import { findNearestHills, getHill } from '../../hills/services/hillTable';
+import { findNearestHills, getHill, isOnAnyList } from '../../hills/services/hillTable';
 import { POPULAR_LIST_IDS } from '../../hills/services/nextHill';
 
 // A report is named after a hill that walkers know, not the nearest knoll.
@@ -35,7 +35,7 @@ function findNearestHill(point) {
   const [hill = null] = findNearestHills(point, {
     maxCount: 1,
     maxDistanceM: HILL_REPORT_RADIUS_M,
-    filter: ({ listIds }) => listIds.some((listId) => POPULAR_LIST_IDS.includes(listId)),
+    filter: (neighbour) => isOnAnyList(neighbour, POPULAR_LIST_IDS),
   });
   return hill;
 }

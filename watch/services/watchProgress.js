@@ -1,4 +1,4 @@
-import { findNearestHills, getListHillIds } from '../../hills/services/hillTable';
+import { findNearestHills, getListHillIds, isOnAnyList } from '../../hills/services/hillTable';
 
 const MAX_NEARBY_HILL_COUNT = 8;
 
@@ -24,7 +24,7 @@ export function findNearbyHills(position, { activeListIds, maxDistanceM }) {
   const limits = { maxDistanceM, maxCount: MAX_NEARBY_HILL_COUNT };
   const listedHills = findNearestHills(position, {
     ...limits,
-    filter: (hill) => hill.listIds.some((listId) => activeListIds.includes(listId)),
+    filter: (hill) => isOnAnyList(hill, activeListIds),
   });
   return listedHills.length > 0 ? listedHills : findNearestHills(position, limits);
 }

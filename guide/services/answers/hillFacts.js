@@ -3,7 +3,7 @@ import { formatCount, formatNumber, joinNames } from '../../../common/format/tex
 import { getDistanceM } from '../../../common/geo/distance';
 import { needsRockClimb } from '../../../hills/services/climbingTops';
 import { splitAlternativeNames } from '../../../hills/services/hillNames';
-import { getHillList } from '../../../hills/services/hillTable';
+import { getHillList, isOnAnyList } from '../../../hills/services/hillTable';
 import { listMapSheets25k, listMapSheets50k } from '../../../hills/services/mapSheets';
 import { POPULAR_LIST_IDS } from '../../../hills/services/nextHill';
 import { isWithinBound } from '../query/buildQuery';
@@ -177,9 +177,7 @@ const asksForLongGridRef = ({ tokens }) =>
 
 export function answerHillFacts(query, sources) {
   const { hills } = query;
-  const memberCount = hills.filter((hill) =>
-    query.listIds.some((listId) => hill.listIds.includes(listId)),
-  ).length;
+  const memberCount = hills.filter((hill) => isOnAnyList(hill, query.listIds)).length;
   return createAnswer(
     [
       query.has('count') &&

@@ -1,6 +1,7 @@
 import { getDistanceM } from '../../../common/geo/distance';
 import { toNameKey } from '../../../hills/services/hillNames';
 import { searchHills } from '../../../hills/services/hillSearch';
+import { isOnAnyList } from '../../../hills/services/hillTable';
 import { HEIGHT_TOLERANCE_M } from './choices';
 import { selectTokens } from './conditions';
 
@@ -38,10 +39,7 @@ function listQualifiers(query, token) {
     (hill) => query.areas.some((area) => area.contains(hill)),
     (hill) => chosenHills.includes(hill) || hill === query.statedPosition,
     (hill) => query.routes.some(({ hillIds }) => hillIds.includes(hill.id)),
-    (hill) =>
-      !isFiltering &&
-      !asksMembership &&
-      query.listIds.some((listId) => hill.listIds.includes(listId)),
+    (hill) => !isFiltering && !asksMembership && isOnAnyList(hill, query.listIds),
     (hill) => Math.abs(hill.heightM - query.heightHint?.min) <= HEIGHT_TOLERANCE_M,
   ];
 }

@@ -1,4 +1,4 @@
-import { findNearestHills, getHill } from '../../../hills/services/hillTable';
+import { findNearestHills, getHill, isOnAnyList } from '../../../hills/services/hillTable';
 import { getPaddedBox } from '../geometry';
 import { getRoutePoints } from '../routeLine';
 import { describeWalk } from './foundWalk';
@@ -16,8 +16,7 @@ export async function findWalks(
 ) {
   const requiredHill = hillId ? getHill(hillId) : null;
   const centre = requiredHill ?? point;
-  const isNewHill = (hill) =>
-    Boolean(hill) && !isBagged(hill.id) && hill.listIds.some((listId) => listIds.includes(listId));
+  const isNewHill = (hill) => Boolean(hill) && !isBagged(hill.id) && isOnAnyList(hill, listIds);
   const newHills = findNearestHills(centre, {
     maxCount: MAX_CANDIDATE_COUNT,
     maxDistanceM: requiredHill ? MAX_DISTANCE_FROM_HILL_M : MAX_DISTANCE_FROM_POINT_M,

@@ -1,6 +1,11 @@
 import { removeDuplicates } from '../../../common/arrays';
 import { joinDetails, joinNames } from '../../../common/format/text';
-import { getHill, getHillList, getListHillIds } from '../../../hills/services/hillTable';
+import {
+  getHill,
+  getHillList,
+  getListHillIds,
+  isOnAnyList,
+} from '../../../hills/services/hillTable';
 import { POPULAR_LIST_IDS } from '../../../hills/services/nextHill';
 import { getPercentage } from '../../../hills/services/progress';
 
@@ -28,7 +33,7 @@ function formatHillNames(hills, listIds) {
   if (hills.length <= MAX_HILL_NAME_COUNT) {
     return hills.map((hill) => hill.name).join(', ');
   }
-  const listedHills = hills.filter((hill) => hill.listIds.some((id) => listIds.includes(id)));
+  const listedHills = hills.filter((hill) => isOnAnyList(hill, listIds));
   const names = removeDuplicates([...listedHills, ...hills]).map((hill) => hill.name);
   return joinNames(names, MAX_HILL_NAME_COUNT);
 }

@@ -1,6 +1,6 @@
 import { getBearingDeg } from '../../../common/geo/distance';
 import { getDaylight } from '../../../conditions/services/daylight';
-import { getHill } from '../../../hills/services/hillTable';
+import { getHill, isOnAnyList } from '../../../hills/services/hillTable';
 import { getSchedule } from '../../../routes/services/schedule';
 import { getStepMinutes } from '../../../routes/services/timing';
 import { measureStretch } from './course';
@@ -37,9 +37,7 @@ function findStageEnd({ dayEndsM, lengthM }, { alongM, walkedM }) {
 
 /** The course's summits on the walker's lists, or all of them if none is. */
 function selectSummits({ summits }, listIds) {
-  const listed = summits.filter(({ hillId }) =>
-    getHill(hillId).listIds.some((listId) => listIds.includes(listId)),
-  );
+  const listed = summits.filter(({ hillId }) => isOnAnyList(getHill(hillId), listIds));
   return listed.length > 0 ? listed : summits;
 }
 
